@@ -1,0 +1,176 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const i18next = require('eslint-plugin-i18next');
+
+const TESTS = ['**/*.test.{ts,tsx}', 'testing/**', 'e2e/**'];
+const NODE_ONLY = ['scripts/**', 'plugins/**', '**/*.node.ts', '*.config.{js,ts}'];
+
+// Imports only point down this list.
+const LAYERS = [
+  ['app'],
+  ['components'],
+  ['hooks'],
+  ['services/import', 'services/export'],
+  ['services/*.ts', 'services/!(import|export|database|device)/**'],
+  ['services/database', 'services/device'],
+  ['widgets'],
+  ['utils', 'constants', 'types', 'locales'],
+];
+const asGlob = (path) => (/[*]/.test(path) ? `./${path}` : `./${path}/**`);
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: layer.map(asGlob),
+  from: LAYERS.slice(0, index + 1)
+    .flat()
+    .map(asGlob),
+  message: 'Imports only point down the layers in docs/architecture.md.',
+}));
+
+const DEVICE_MODULES = {
+  regex:
+    '^(expo-(?!linear-gradient|image$|font|status-bar)|@react-native-community/netinfo|react-native-android-widget)',
+  message: 'Put it behind an interface in services/device.',
+};
+const DATABASE = {
+  regex: '^(drizzle-orm|@/services/database/)',
+  message: 'SQL belongs in a service.',
+};
+const COVERS_CRISIS_BUTTON = {
+  name: 'react-native',
+  importNames: ['Modal', 'Alert'],
+  message: 'It would cover the crisis button. Use the Sheet or confirm() of the kit.',
+};
+const OUTSIDE_THE_KIT = {
+  name: 'react-native',
+  importNames: ['Modal', 'Alert', 'Text', 'TextInput', 'Pressable', 'TouchableOpacity', 'Switch'],
+  message: 'Use components/ui: its controls are labelled, themed and clear of the crisis button.',
+};
+const restrictImports = (files, options, ignores = []) => ({
+  files,
+  ignores: [...TESTS, ...ignores],
+  rules: { 'no-restricted-imports': ['error', options] },
+});
+
+// Node and Chromium have these, so only lint can tell that a phone would fail.
+const NOT_IN_HERMES = 'Hermes does not have this.';
+const missingInHermes = (object, properties) =>
+  properties.map((property) => ({ ...(object && { object }), property, message: NOT_IN_HERMES }));
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'ios', 'android', '.expo', 'test-results', 'fixtures'] },
+  expo,
+  {
+    settings: { 'import/ignore': ['node_modules'] },
+    // The type checker covers these, and far faster.
+    rules: {
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: layerZones }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: [...TESTS, ...NODE_ONLY],
+    rules: {
+      // What users write must never reach a log.
+      'no-console': 'error',
+      'import/no-default-export': 'error',
+      'import/no-nodejs-modules': 'error',
+      'no-restricted-globals': [
+        'error',
+        ...['crypto', 'Temporal', 'Iterator', 'Buffer'].map((name) => ({
+          name,
+          message: NOT_IN_HERMES,
+        })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...missingInHermes(null, ['toSorted', 'fromBase64', 'toBase64', 'toArray']),
+        ...missingInHermes('Object', ['groupBy']),
+        ...missingInHermes('Map', ['groupBy']),
+        ...missingInHermes('Array', ['fromAsync']),
+        ...missingInHermes('Intl', [
+          'Segmenter',
+          'DisplayNames',
+          'RelativeTimeFormat',
+          'ListFormat',
+          'DurationFormat',
+        ]),
+        { property: 'localeCompare', message: 'Slow in Hermes. Use compareText from utils/text.' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[regex.flags=/v/]', message: NOT_IN_HERMES },
+        {
+          selector:
+            'MemberExpression[property.name=/^(map|filter|reduce|some|every|find|flatMap|forEach|take|drop)$/] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
+          message: 'Hermes has no iterator helpers. Spread into an array first.',
+        },
+      ],
+    },
+  },
+  restrictImports(['app/**', 'components/**'], {
+    paths: [OUTSIDE_THE_KIT],
+    patterns: [DEVICE_MODULES, DATABASE],
+  }),
+  restrictImports(['components/ui/**'], {
+    paths: [COVERS_CRISIS_BUTTON],
+    patterns: [DEVICE_MODULES, DATABASE],
+  }),
+  restrictImports(['hooks/**'], {
+    paths: [COVERS_CRISIS_BUTTON],
+    patterns: [DEVICE_MODULES, { ...DATABASE, regex: '^(drizzle-orm|@/services/database/schema)' }],
+  }),
+  restrictImports(
+    ['services/**', 'utils/**', 'constants/**', 'types/**', 'locales/**'],
+    {
+      patterns: [
+        {
+          regex: '^(react|expo|@expo|@react|zustand)|\\.(web|node|ios|android)$',
+          message: 'Rules run in Node too: no React, Expo or platform file.',
+          allowTypeImports: true,
+        },
+      ],
+    },
+    ['services/database/**', 'services/device/**'],
+  ),
+  {
+    files: ['app/**/*.tsx', 'components/**/*.tsx'],
+    ignores: TESTS,
+    plugins: { i18next },
+    rules: {
+      'i18next/no-literal-string': [
+        'error',
+        {
+          mode: 'jsx-only',
+          'jsx-attributes': {
+            include: [
+              'label',
+              'title',
+              'eyebrow',
+              'hint',
+              'detail',
+              'message',
+              'placeholder',
+              'error',
+              'aria-label',
+              'accessibilityLabel',
+              'accessibilityHint',
+            ],
+          },
+          callees: { exclude: ['.*'] },
+        },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,35 @@
+const expo = require('jest-expo/jest-preset');
+
+// Packages that ship only as ES modules, so Jest has to transform them.
+const ES_MODULES = '@noble|@scure|@formatjs';
+const common = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/(dist|ios|android)/'],
+};
+
+module.exports = {
+  // The first screen test of a cold run waits for the whole app to be transformed.
+  testTimeout: 180_000,
+  projects: [
+    {
+      ...common,
+      displayName: 'rules',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      transform: { '\\.[jt]sx?$': expo.transform['\\.[jt]sx?$'] },
+      transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES})/)`],
+    },
+    {
+      ...common,
+      displayName: 'screens',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/**/*.test.tsx'],
+      // Without this resolver Reanimated is mocked as {} and the bottom sheet fails to load.
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/setup-screens.ts'],
+      transformIgnorePatterns: expo.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', `(?!(${ES_MODULES}|@shopify|@gorhom|`),
+      ),
+    },
+  ],
+};
