@@ -1,0 +1,3 @@
+import { defineMessages } from './messages';
+
+export const grounding = defineMessages({ en: {}, es: {}, de: {}, fr: {}, 'pt-BR': {} });

@@ -1,0 +1,3 @@
+import { defineMessages } from './messages';
+
+export const navigation = defineMessages({ en: {}, es: {}, de: {}, fr: {}, 'pt-BR': {} });

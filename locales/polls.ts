@@ -1,0 +1,3 @@
+import { defineMessages } from './messages';
+
+export const polls = defineMessages({ en: {}, es: {}, de: {}, fr: {}, 'pt-BR': {} });

@@ -1,0 +1,31 @@
+import type { ParseKeys } from 'i18next';
+
+import { i18n } from '@/locales/i18n';
+
+type Values = Record<string, string | number>;
+
+/** A refusal or failure that can be explained. Its message is a key, so it holds no one's text. */
+export class AppError extends Error {
+  constructor(
+    readonly key: ParseKeys,
+    readonly values: Values = {},
+  ) {
+    super(key);
+    this.name = 'AppError';
+  }
+}
+
+const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|no space left|QuotaExceeded|out of space/i;
+
+function isDiskFull(error: unknown): boolean {
+  if (!(error instanceof Object)) return false;
+  const { name, message, cause } = error as Error;
+  // Drizzle's own message quotes the query and its values; the reason is in the cause.
+  return cause ? isDiskFull(cause) : DISK_FULL.test(`${name} ${message}`);
+}
+
+/** Words for the user. Other errors' messages are never shown: they can quote what was written. */
+export function describeError(error: unknown): string {
+  if (error instanceof AppError) return i18n.t(error.key, error.values);
+  return i18n.t(isDiskFull(error) ? 'common.errors.diskFull' : 'common.errors.unexpected');
+}

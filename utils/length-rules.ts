@@ -1,0 +1,19 @@
+import { AppError } from './app-error';
+import { textLength } from './text';
+
+/**
+ * Refuses text past its limit. Imported text can be longer than ours and must stay editable,
+ * so text that was `before` may keep its length.
+ */
+export function checkLength(text: string, max: number, before = ''): void {
+  const allowed = Math.max(max, textLength(before));
+  if (textLength(text) > allowed) throw new AppError('common.errors.tooLong', { max: allowed });
+}
+
+/** Gives the text trimmed, refusing it when blank or too long. */
+export function requireText(text: string, max = Infinity, before = ''): string {
+  const trimmed = text.trim();
+  if (!trimmed) throw new AppError('common.errors.required');
+  checkLength(trimmed, max, before);
+  return trimmed;
+}
