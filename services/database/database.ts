@@ -1,0 +1,107 @@
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type { Driver, SqlValue } from './driver';
+import { migrate } from './migrate';
+import { tablesChanged, tablesMentioned } from './table-use';
+
+/** The connection, for as long as one `read` or `write` runs. */
+export interface Session {
+  orm: SqliteRemoteDatabase;
+  /** Plain SQL, for hot paths and bulk work. Each row is an array. */
+  rows<Row extends SqlValue[] = SqlValue[]>(sql: string, params?: SqlValue[]): Promise<Row[]>;
+}
+
+type Work<T> = (session: Session) => Promise<T>;
+type ChangeListener = (tables: ReadonlySet<string>) => void;
+
+/**
+ * Work runs one piece at a time, in the order asked. Calling `read` or `write` from inside
+ * another would wait forever: hand the session down instead.
+ */
+export interface Database {
+  read<T>(work: Work<T>): Promise<T>;
+  /** One transaction: all of it is stored, or none. */
+  write<T>(work: Work<T>): Promise<T>;
+  /** The same database, adding to `tables` each table that its reads use. */
+  tracking(tables: Set<string>): Database;
+  /** Tells which tables each committed write changed. Returns how to stop listening. */
+  onChange(listener: ChangeListener): () => void;
+  close(): Promise<void>;
+}
+
+function createSession(driver: Driver, onStatement: (sql: string) => void): Session {
+  const rows = (sql: string, params: SqlValue[] = []): Promise<SqlValue[][]> => {
+    onStatement(sql);
+    return driver.rows(sql, params);
+  };
+  const orm = drizzle(
+    async (sql, params: SqlValue[], method) => {
+      const result = await rows(sql, params);
+      // Drizzle's type leaves out that `get` must answer undefined when there is no row.
+      return { rows: (method === 'get' ? result[0] : result) as unknown[] };
+    },
+    // No batch callback; Drizzle reads the casing only from a third argument.
+    undefined,
+    { casing: 'snake_case' },
+  );
+  return { orm, rows: rows as Session['rows'] };
+}
+
+/** Brings the file up to the current schema and puts one queue in front of it. */
+export async function openDatabase(driver: Driver): Promise<Database> {
+  // The browser's SQLite has no WAL and keeps its rollback journal.
+  await driver.exec(
+    'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
+  );
+  await migrate(driver);
+
+  const listeners = new Set<ChangeListener>();
+  let queue: Promise<unknown> = Promise.resolve();
+  let statements = new Set<string>();
+  const session = createSession(driver, (sql) => statements.add(sql));
+
+  function enqueue<T>(job: () => Promise<T>): Promise<T> {
+    const result = queue.then(() => {
+      statements = new Set();
+      return job();
+    });
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  async function transact<T>(work: Work<T>): Promise<T> {
+    await driver.exec('BEGIN IMMEDIATE');
+    let result: T;
+    try {
+      result = await work(session);
+      await driver.exec('COMMIT');
+    } catch (error) {
+      // After some errors, a full disk among them, SQLite has already rolled back.
+      await driver.exec('ROLLBACK').catch(() => undefined);
+      throw error;
+    }
+    const changed = new Set([...statements].flatMap(tablesChanged));
+    if (changed.size > 0) listeners.forEach((listener) => listener(changed));
+    return result;
+  }
+
+  const database: Database = {
+    read: (work) => enqueue(() => work(session)),
+    write: (work) => enqueue(() => transact(work)),
+    tracking: (tables) => ({
+      ...database,
+      read: (work) =>
+        enqueue(() =>
+          work(session).finally(() => {
+            for (const table of [...statements].flatMap(tablesMentioned)) tables.add(table);
+          }),
+        ),
+    }),
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () => enqueue(() => driver.close()),
+  };
+  return database;
+}

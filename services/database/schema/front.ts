@@ -1,0 +1,28 @@
+import { sql } from 'drizzle-orm';
+import { check, index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+
+import { members } from './members';
+
+export const frontEntries = sqliteTable(
+  'front_entries',
+  {
+    id: text().primaryKey(),
+    memberId: text()
+      .notNull()
+      .references(() => members.id, { onDelete: 'cascade' }),
+    startAt: integer().notNull(),
+    endAt: integer(),
+    isPrimary: integer({ mode: 'boolean' }).notNull(),
+    status: text(),
+    notes: text(),
+  },
+  (table) => [
+    index('front_entries_by_start').on(table.startAt),
+    index('front_entries_by_member').on(table.memberId, table.startAt, table.endAt),
+    // Finds the current front at once, and refuses a second open entry for one member.
+    uniqueIndex('front_entries_open')
+      .on(table.memberId)
+      .where(sql`end_at IS NULL`),
+    check('front_entries_have_length', sql`end_at IS NULL OR end_at > start_at`),
+  ],
+);

@@ -1,0 +1,57 @@
+import {
+  type AnySQLiteColumn,
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+} from 'drizzle-orm/sqlite-core';
+
+import type { CustomField } from '@/types/model';
+
+export const members = sqliteTable('members', {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  pronouns: text(),
+  color: text().notNull(),
+  photoUri: text(),
+  archived: integer({ mode: 'boolean' }).notNull().default(false),
+  favorite: integer({ mode: 'boolean' }).notNull().default(false),
+  isCustomFront: integer({ mode: 'boolean' }).notNull().default(false),
+  createdAt: integer().notNull(),
+  importSource: text(),
+  externalId: text(),
+  roles: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+  customFields: text({ mode: 'json' }).$type<CustomField[]>().notNull().default([]),
+  description: text(),
+  helps: text(),
+});
+
+export const groups = sqliteTable(
+  'groups',
+  {
+    id: text().primaryKey(),
+    name: text().notNull(),
+    description: text(),
+    parentId: text().references((): AnySQLiteColumn => groups.id, { onDelete: 'set null' }),
+    color: text(),
+    order: integer().notNull(),
+  },
+  (table) => [index('groups_by_parent').on(table.parentId)],
+);
+
+export const groupMembers = sqliteTable(
+  'group_members',
+  {
+    groupId: text()
+      .notNull()
+      .references(() => groups.id, { onDelete: 'cascade' }),
+    memberId: text()
+      .notNull()
+      .references(() => members.id, { onDelete: 'cascade' }),
+  },
+  (table) => [
+    primaryKey({ columns: [table.groupId, table.memberId] }),
+    index('group_members_by_member').on(table.memberId),
+  ],
+);

@@ -1,0 +1,33 @@
+import { getTableName, is } from 'drizzle-orm';
+import { getTableConfig, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import * as schema from './schema';
+
+const TABLES = Object.values(schema).filter((value) => is(value, SQLiteTable));
+const ALL_NAMES: string[] = TABLES.map((table) => getTableName(table));
+const MENTION = new RegExp(`\\b(?:${ALL_NAMES.join('|')})\\b`, 'g');
+const WRITE = /\b(insert(?: or \w+)? into|replace into|update(?: or \w+)?|delete from)\s+"?(\w+)/gi;
+
+/** The table itself, and those that a delete from it reaches through foreign keys. */
+function withDependents(name: string, found = new Set<string>()): Set<string> {
+  found.add(name);
+  for (const table of TABLES) {
+    const { name: child, foreignKeys } = getTableConfig(table);
+    const depends = foreignKeys.some((key) => getTableName(key.reference().foreignTable) === name);
+    if (depends && !found.has(child)) withDependents(child, found);
+  }
+  return found;
+}
+
+/** Every table that a statement names. One too many costs only a refresh. */
+export function tablesMentioned(sql: string): string[] {
+  return sql.match(MENTION) ?? [];
+}
+
+export function tablesChanged(sql: string): string[] {
+  const changed: string[] = [];
+  for (const [, verb = '', name = ''] of sql.matchAll(WRITE)) {
+    changed.push(...(/^delete/i.test(verb) ? withDependents(name) : [name]));
+  }
+  return changed;
+}
