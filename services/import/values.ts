@@ -1,0 +1,177 @@
+/** Reads values of unknown shape. Nothing here throws: what does not fit is null or empty. */
+import { base64 } from '@scure/base';
+
+import { i18n } from '@/locales/i18n';
+import type { Instant } from '@/types/model';
+
+import type { SourcePhoto } from './source-data';
+
+export type Row = Readonly<Record<string, unknown>>;
+
+const NO_ROW: Row = Object.freeze({});
+
+export function isRow(value: unknown): value is Row {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+export function asRow(value: unknown): Row {
+  return isRow(value) ? value : NO_ROW;
+}
+
+/** The list itself, not a copy. */
+export function asList(value: unknown): readonly unknown[] {
+  return Array.isArray(value) ? value : [];
+}
+
+/** The objects in a list. Its length against `asList` tells how many items were something else. */
+export function asRows(value: unknown): Row[] {
+  return asList(value).filter(isRow);
+}
+
+/** Text as written, or a number as text. Null for anything else, and for empty text. */
+export function asText(value: unknown): string | null {
+  if (typeof value === 'string') return value === '' ? null : value;
+  return typeof value === 'number' && Number.isFinite(value) ? String(value) : null;
+}
+
+/** Ids are compared as text, whether the file has strings or numbers. */
+export const asId = asText;
+
+const isFilledText = (value: unknown): boolean => typeof value === 'string' && value !== '';
+
+/** The texts or ids in a list. A clean list is not copied. */
+export function asTexts(value: unknown): string[] {
+  const list = asList(value);
+  if (list.every(isFilledText)) return list as string[];
+  return list.map(asText).filter((text) => text !== null);
+}
+
+export function asNumber(value: unknown): number | null {
+  return typeof value === 'number' && Number.isFinite(value) ? value : null;
+}
+
+const LAST_INSTANT = Date.UTC(9999, 11, 31);
+const ISO_TIME =
+  /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(:\d\d)?(?:[.,](\d+))?\s?(?:Z|([+-]\d\d):?(\d\d)?)?)?$/i;
+
+function usableInstant(ms: number): Instant | null {
+  // Zero and the year 0000 are how apps write "unknown".
+  return ms >= 1 && ms <= LAST_INSTANT ? Math.floor(ms) : null;
+}
+
+function parseTime(text: string): number {
+  // Engines agree only on this one form, so every other is rewritten to it.
+  if (text.length === 24 && text[23] === 'Z' && text[19] === '.' && text[10] === 'T') {
+    return Date.parse(text);
+  }
+  const parts = ISO_TIME.exec(text.trim());
+  if (!parts) return /^\d+$/.test(text) ? Number(text) : NaN;
+  const [, day, time = '00:00', seconds = ':00', fraction = '', hours, minutes = '00'] = parts;
+  const zone = hours ? `${hours}:${minutes}` : 'Z';
+  return Date.parse(`${day}T${time}${seconds}.${fraction.padEnd(3, '0').slice(0, 3)}${zone}`);
+}
+
+/**
+ * An instant from epoch milliseconds (a number or digits), ISO text (no zone is UTC; the fraction
+ * is cut, not rounded), a `Date`, or Firestore's seconds and nanoseconds.
+ */
+export function asTime(value: unknown): Instant | null {
+  if (typeof value === 'number') return usableInstant(value);
+  if (typeof value === 'string') return usableInstant(parseTime(value));
+  if (value instanceof Date) return usableInstant(value.getTime());
+  if (!isRow(value)) return null;
+  const seconds = asNumber(value._seconds ?? value.seconds);
+  const nanoseconds = asNumber(value._nanoseconds ?? value.nanoseconds) ?? 0;
+  return seconds === null ? null : usableInstant(seconds * 1000 + Math.floor(nanoseconds / 1e6));
+}
+
+/** `#rrggbb` from six hex digits, with or without `#`; from three or eight only when allowed. */
+export function asColor(
+  value: unknown,
+  allowed: { short?: boolean; alpha?: 'first' | 'last' } = {},
+): string | null {
+  const digits = /^#?([0-9a-f]{3,8})$/.exec(asText(value)?.trim().toLowerCase() ?? '')?.[1] ?? '';
+  if (digits.length === 6) return `#${digits}`;
+  if (digits.length === 3 && allowed.short) return `#${digits.replace(/./g, '$&$&')}`;
+  if (digits.length !== 8 || !allowed.alpha) return null;
+  return `#${allowed.alpha === 'first' ? digits.slice(2) : digits.slice(0, 6)}`;
+}
+
+/** The date cut from the text, or `MM-DD` where the year is one that stands for "no year". */
+export function asBirthday(value: unknown): string | null {
+  const text = asText(value);
+  const date = /^(\d{4})-(\d\d-\d\d)/.exec(text ?? '');
+  if (!date) return text;
+  return ['0000', '0001', '0004'].includes(date[1] ?? '') ? (date[2] ?? null) : date[0];
+}
+
+type Part = string | null | undefined | false;
+
+/** Joins the parts that are not blank. Null when all are. */
+export function joinText(parts: readonly Part[], separator: string): string | null {
+  return parts.filter((part) => part && part.trim()).join(separator) || null;
+}
+
+export const joinList = (parts: readonly Part[]): string | null => joinText(parts, ', ');
+export const joinLines = (parts: readonly Part[]): string | null => joinText(parts, '\n');
+export const joinParagraphs = (parts: readonly Part[]): string | null => joinText(parts, '\n\n');
+
+/** The items of text such as "host, protector". */
+export function splitList(value: unknown): string[] {
+  const items = (asText(value) ?? '').split(',');
+  return items.map((item) => item.trim()).filter(Boolean);
+}
+
+/** A custom field's value as text: Yes or No, a list joined, any other object as JSON. */
+export function fieldText(value: unknown): string | null {
+  if (typeof value === 'boolean') return i18n.t(value ? 'common.yes' : 'common.no');
+  if (Array.isArray(value)) return joinList(value.map(fieldText));
+  return isRow(value) ? JSON.stringify(value) : asText(value);
+}
+
+/** A line such as "Mood: calm". Null when there is no value. */
+export function labelled(label: string, value: string | null | undefined): string | null {
+  return value?.trim() ? i18n.t('common.labelAndValue', { label, value }) : null;
+}
+
+/** A proxy tag as Discord bots show it. Null when both halves are empty. */
+export function proxyTag(prefix: unknown, suffix: unknown): string | null {
+  const before = asText(prefix) ?? '';
+  const after = asText(suffix) ?? '';
+  return before || after ? `${before}text${after}` : null;
+}
+
+/** From a list of `{ prefix, suffix }`. */
+export function asProxyTags(value: unknown): string[] {
+  const tags = asRows(value).map((tag) => proxyTag(tag.prefix, tag.suffix));
+  return tags.filter((tag) => tag !== null);
+}
+
+export function pollQuestion(title: unknown, detail: unknown, separator = '\n\n'): string | null {
+  return joinText([asText(title), asText(detail)], separator);
+}
+
+/** What a mention becomes, given the name that its id has in the file, if any. */
+export function mention(name: string | null | undefined): string {
+  return `@${name?.trim() || i18n.t('importing.names.unknownMember')}`;
+}
+
+/** A copy in the order of a number that rows may lack. Those come last; ties keep their order. */
+export function sortedBy<T>(rows: readonly T[], position: (row: T) => unknown): T[] {
+  const place = (row: T): number => asNumber(position(row)) ?? Number.MAX_SAFE_INTEGER;
+  return [...rows].sort((a, b) => place(a) - place(b));
+}
+
+/** A photo from a base64 data URI or bare base64. Null for anything else, such as a link. */
+export function asInlinePhoto(value: unknown): SourcePhoto | null {
+  if (typeof value !== 'string') return null;
+  const start = /^data:[^,]{0,200};base64,/i.exec(value)?.[0].length ?? 0;
+  if (!/^[A-Za-z0-9+/=\s]{16,}$/.test(value.slice(start, start + 200))) return null;
+  return {
+    sizeBytes: Math.floor((value.length - start) * 0.75),
+    read() {
+      const digits = value.slice(start).replace(/[\s=]/g, '');
+      return base64.decode(digits.padEnd(Math.ceil(digits.length / 4) * 4, '='));
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import { AppError } from './app-error';
+
+/** How a screen follows and stops long work. */
+export type TaskOptions = {
+  signal?: AbortSignal;
+  /** How much is done, from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+};
+
+export class Cancelled extends AppError {
+  constructor() {
+    super('importing.errors.cancelled');
+  }
+}
+
+const LONGEST_RUN_MS = 20;
+// Reading the clock for every record would cost more than most records do.
+const ITEMS_PER_LOOK = 128;
+
+/** Lets long work share the one thread with the screen, and stop when it is cancelled. */
+export class Pace {
+  private restedAt = Date.now();
+
+  constructor(private readonly options: TaskOptions = {}) {}
+
+  /** Throws `Cancelled` once the signal has fired. For callbacks that cannot wait. */
+  checkCancelled(): void {
+    if (this.options.signal?.aborted) throw new Cancelled();
+  }
+
+  /** Gives the screen a turn if it has waited long enough. Call it between steps. */
+  async breathe(): Promise<void> {
+    if (Math.abs(Date.now() - this.restedAt) >= LONGEST_RUN_MS) {
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      this.restedAt = Date.now();
+    }
+    this.checkCancelled();
+  }
+
+  progress(fraction: number): void {
+    this.options.onProgress?.(Math.min(1, fraction));
+  }
+
+  /** `forEach` for a list of any length. */
+  async each<T>(items: readonly T[], visit: (item: T, index: number) => void): Promise<void> {
+    for (let index = 0; index < items.length;) {
+      const stop = Math.min(index + ITEMS_PER_LOOK, items.length);
+      for (; index < stop; index++) visit(items[index] as T, index);
+      await this.breathe();
+    }
+  }
+
+  /** `map` for a list of any length. */
+  async map<T, U>(items: readonly T[], convert: (item: T, index: number) => U): Promise<U[]> {
+    const converted: U[] = [];
+    await this.each(items, (item, index) => converted.push(convert(item, index)));
+    return converted;
+  }
+}
