@@ -1,0 +1,10 @@
+/** A file from outside the app. Its size is known first, so that it can be refused unread. */
+export interface PickedFile {
+  sizeBytes: number;
+  /** The bytes from `start` up to `end`; fewer if the file ends first. */
+  read(start: number, end: number): Promise<Uint8Array>;
+}
+
+export function fileFromBytes(bytes: Uint8Array): PickedFile {
+  return { sizeBytes: bytes.length, read: async (start, end) => bytes.subarray(start, end) };
+}

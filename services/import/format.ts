@@ -1,0 +1,39 @@
+import type { PickedFile } from '@/services/device/picked-file';
+import type { Pace } from '@/utils/pace';
+
+import type { Zip } from './file/zip';
+import type { SourceData } from './source-data';
+import type { Row } from './values';
+
+/** What a reader may ask of whoever is importing. Each call throws once they have cancelled. */
+export interface Reading {
+  pace: Pace;
+  /** Ask again after a wrong one. Where no one can be asked, this throws the cause. */
+  askPassphrase(afterWrongOne: boolean): Promise<string>;
+  /** Which of several systems in one file to read, as an index. */
+  askSystem(names: string[]): Promise<number>;
+}
+
+/** Where in a zip a JSON document was found. Its pictures are at `zip.at(folder + path)`. */
+export interface ZipPlace {
+  zip: Zip;
+  folder: string;
+}
+
+/** How one app's files are recognised, always by their content, and turned into the neutral shape. */
+export interface Format {
+  /** A document on its own, or one found anywhere in a zip. */
+  json?: {
+    matches(json: Row): boolean;
+    read(json: Row, reading: Reading, place: ZipPlace | null): Promise<SourceData>;
+  };
+  /** A zip that needs more than one of its documents handed to `json`. Null if it is another's. */
+  readZip?(zip: Zip, reading: Reading): Promise<SourceData | null>;
+  /** The same, but asked last, of a zip in which no format found a document. */
+  readZipWithoutData?(zip: Zip, reading: Reading): Promise<SourceData | null>;
+  binary?: {
+    /** `head` is the first 64 bytes, or all of a shorter file. */
+    matches(head: Uint8Array): boolean;
+    read(file: PickedFile, reading: Reading): Promise<SourceData>;
+  };
+}
