@@ -16,16 +16,28 @@ export class AppError extends Error {
 }
 
 const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|no space left|QuotaExceeded|out of space/i;
+const DAMAGED = /disk image is malformed|malformed database schema|file is not a database/i;
 
-function isDiskFull(error: unknown): boolean {
-  if (!(error instanceof Object)) return false;
+function isCausedBy(error: unknown, pattern: RegExp): boolean {
+  if (typeof error !== 'object' || error === null) return false;
   const { name, message, cause } = error as Error;
   // Drizzle's own message quotes the query and its values; the reason is in the cause.
-  return cause ? isDiskFull(cause) : DISK_FULL.test(`${name} ${message}`);
+  return cause ? isCausedBy(cause, pattern) : pattern.test(`${name} ${message}`);
+}
+
+export function isDiskFull(error: unknown): boolean {
+  return isCausedBy(error, DISK_FULL);
+}
+
+/** Whether the error says that a database file is damaged. */
+export function isDamage(error: unknown): boolean {
+  if (error instanceof AppError) return error.key === 'backups.errors.damagedData';
+  return isCausedBy(error, DAMAGED);
 }
 
 /** Words for the user. Other errors' messages are never shown: they can quote what was written. */
 export function describeError(error: unknown): string {
   if (error instanceof AppError) return i18n.t(error.key, error.values);
+  if (isDamage(error)) return i18n.t('backups.errors.damagedData');
   return i18n.t(isDiskFull(error) ? 'common.errors.diskFull' : 'common.errors.unexpected');
 }

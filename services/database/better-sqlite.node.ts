@@ -1,19 +1,25 @@
+import { mkdirSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
 import Sqlite from 'better-sqlite3';
 
-import type { Driver, SqlValue } from './driver';
+import type { Connection, Driver, SqlValue, StoredFile } from './driver';
+
+type Statement = Sqlite.Statement<[SqlValue[]], SqlValue[]>;
 
 const KEPT_STATEMENTS = 200;
+// The library asks after each step how many pages to copy in the next.
+const IN_ONE_STEP = { progress: (): number => 0x7fffffff };
 
-/** The driver for tests, the data command and benchmarks. */
-export function openNodeDriver(path: string): Driver {
-  const connection = new Sqlite(path);
-  const statements = new Map<string, Sqlite.Statement<[SqlValue[]], SqlValue[]>>();
+function connect(sqlite: Sqlite.Database): Connection {
+  const statements = new Map<string, Statement>();
 
-  function prepare(sql: string): Sqlite.Statement<[SqlValue[]], SqlValue[]> {
+  function prepare(sql: string): Statement {
     let statement = statements.get(sql);
     if (!statement) {
       if (statements.size >= KEPT_STATEMENTS) statements.clear();
-      statement = connection.prepare<[SqlValue[]], SqlValue[]>(sql);
+      statement = sqlite.prepare<[SqlValue[]], SqlValue[]>(sql);
       if (statement.reader) statement.raw();
       statements.set(sql, statement);
     }
@@ -22,7 +28,7 @@ export function openNodeDriver(path: string): Driver {
 
   return {
     async exec(sql) {
-      connection.exec(sql);
+      sqlite.exec(sql);
     },
     async rows(sql, params) {
       const statement = prepare(sql);
@@ -31,7 +37,43 @@ export function openNodeDriver(path: string): Driver {
       return [];
     },
     async close() {
-      connection.close();
+      sqlite.close();
+    },
+  };
+}
+
+async function locate({ files, path }: StoredFile): Promise<string> {
+  return fileURLToPath(await files.uri(path));
+}
+
+/** The driver for tests, the data command and benchmarks. */
+export function openNodeDriver(path: string): Driver {
+  let sqlite = new Sqlite(path);
+  let connection = connect(sqlite);
+
+  async function install(source: Sqlite.Database): Promise<void> {
+    if (!sqlite.memory) {
+      await source.backup(path, IN_ONE_STEP);
+      return;
+    }
+    // The library copies only into files, so a database in memory is swapped instead.
+    sqlite.close();
+    sqlite = new Sqlite(source.serialize());
+    connection = connect(sqlite);
+  }
+
+  return {
+    exec: (sql) => connection.exec(sql),
+    rows: (sql, params) => connection.rows(sql, params),
+    close: () => connection.close(),
+    async copyTo(target) {
+      const location = await locate(target);
+      mkdirSync(dirname(location), { recursive: true });
+      await sqlite.backup(location, IN_ONE_STEP);
+    },
+    async openSide(source) {
+      const side = new Sqlite(source ? await locate(source) : ':memory:');
+      return { ...connect(side), install: () => install(side) };
     },
   };
 }

@@ -1,8 +1,10 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import type { Driver, SqlValue } from './driver';
+import { createQueue } from '@/utils/queue';
+
+import type { Connection, Driver, SqlValue } from './driver';
 import { migrate } from './migrate';
-import { tablesChanged, tablesMentioned } from './table-use';
+import { TABLE_NAMES, tablesChanged, tablesMentioned } from './table-use';
 
 /** The connection, for as long as one `read` or `write` runs. */
 export interface Session {
@@ -24,15 +26,22 @@ export interface Database {
   write<T>(work: Work<T>): Promise<T>;
   /** The same database, adding to `tables` each table that its reads use. */
   tracking(tables: Set<string>): Database;
+  /** Lends out the connection itself, in its turn, for copying or compacting the file. */
+  withDriver<T>(work: (driver: Driver) => Promise<T>): Promise<T>;
+  /** The same, for work that overwrites the file: every table is then reported as changed. */
+  overwrite<T>(work: (driver: Driver) => Promise<T>): Promise<T>;
   /** Tells which tables each committed write changed. Returns how to stop listening. */
   onChange(listener: ChangeListener): () => void;
   close(): Promise<void>;
 }
 
-function createSession(driver: Driver, onStatement: (sql: string) => void): Session {
+export function createSession(
+  connection: Connection,
+  onStatement?: (sql: string) => void,
+): Session {
   const rows = (sql: string, params: SqlValue[] = []): Promise<SqlValue[][]> => {
-    onStatement(sql);
-    return driver.rows(sql, params);
+    onStatement?.(sql);
+    return connection.rows(sql, params);
   };
   const orm = drizzle(
     async (sql, params: SqlValue[], method) => {
@@ -47,26 +56,35 @@ function createSession(driver: Driver, onStatement: (sql: string) => void): Sess
   return { orm, rows: rows as Session['rows'] };
 }
 
-/** Brings the file up to the current schema and puts one queue in front of it. */
-export async function openDatabase(driver: Driver): Promise<Database> {
+/**
+ * Brings the file up to the current schema and puts one queue in front of it. `beforeMigrating`
+ * is told the stored version, 0 for a new file, and can throw to leave the file as it is.
+ */
+export async function openDatabase(
+  driver: Driver,
+  beforeMigrating?: (version: number) => Promise<void>,
+): Promise<Database> {
   // The browser's SQLite has no WAL and keeps its rollback journal.
   await driver.exec(
     'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
   );
-  await migrate(driver);
+  await migrate(driver, beforeMigrating);
 
   const listeners = new Set<ChangeListener>();
-  let queue: Promise<unknown> = Promise.resolve();
+  const queue = createQueue();
   let statements = new Set<string>();
   const session = createSession(driver, (sql) => statements.add(sql));
 
   function enqueue<T>(job: () => Promise<T>): Promise<T> {
-    const result = queue.then(() => {
+    return queue(() => {
       statements = new Set();
       return job();
     });
-    queue = result.catch(() => undefined);
-    return result;
+  }
+
+  function announce(tables: string[]): void {
+    const changed = new Set(tables);
+    if (changed.size > 0) listeners.forEach((listener) => listener(changed));
   }
 
   async function transact<T>(work: Work<T>): Promise<T> {
@@ -80,8 +98,7 @@ export async function openDatabase(driver: Driver): Promise<Database> {
       await driver.exec('ROLLBACK').catch(() => undefined);
       throw error;
     }
-    const changed = new Set([...statements].flatMap(tablesChanged));
-    if (changed.size > 0) listeners.forEach((listener) => listener(changed));
+    announce([...statements].flatMap(tablesChanged));
     return result;
   }
 
@@ -97,6 +114,13 @@ export async function openDatabase(driver: Driver): Promise<Database> {
           }),
         ),
     }),
+    withDriver: (work) => enqueue(() => work(driver)),
+    overwrite: (work) =>
+      enqueue(async () => {
+        const result = await work(driver);
+        announce(TABLE_NAMES);
+        return result;
+      }),
     onChange(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

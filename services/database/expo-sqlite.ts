@@ -1,23 +1,71 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import {
+  backupDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 
-import type { Driver, SqlValue } from './driver';
+import type { Connection, Driver, SqlValue } from './driver';
+import { openFile, saveFile } from './expo-sqlite-files';
 
-const FILE_NAME = 'porch.db';
+const KEPT_STATEMENTS = 100;
 
-/** The driver for phones and the browser. */
-export async function openExpoDriver(): Promise<Driver> {
-  const connection = await openDatabaseAsync(FILE_NAME);
+// Finalizing repeats the statement's last error, which its caller has already been given.
+const release = (statement: SQLiteStatement): Promise<void> =>
+  statement.finalizeAsync().catch(() => undefined);
+
+/** Keeps statements prepared, since preparing and finalizing are each a trip to another thread. */
+function connect(sqlite: SQLiteDatabase): Connection {
+  // Least recently used first. A running statement is taken out, for it has only one cursor.
+  const idle = new Map<string, SQLiteStatement>();
+
+  async function keep(sql: string, statement: SQLiteStatement): Promise<void> {
+    if (idle.has(sql)) return release(statement);
+    idle.set(sql, statement);
+    const [oldest] = idle;
+    if (!oldest || idle.size <= KEPT_STATEMENTS) return;
+    idle.delete(oldest[0]);
+    await release(oldest[1]);
+  }
+
   return {
-    exec: (sql) => connection.execAsync(sql),
+    exec: (sql) => sqlite.execAsync(sql),
     async rows(sql, params) {
-      const statement = await connection.prepareAsync(sql);
+      const kept = idle.get(sql);
+      idle.delete(sql);
+      const statement = kept ?? (await sqlite.prepareAsync(sql));
       try {
         const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
-        return await result.getAllAsync();
-      } finally {
-        await statement.finalizeAsync();
+        const rows = await result.getAllAsync();
+        await keep(sql, statement);
+        return rows;
+      } catch (error) {
+        await release(statement);
+        throw error;
       }
     },
-    close: () => connection.closeAsync(),
+    async close() {
+      await Promise.all([...idle.values()].map(release));
+      idle.clear();
+      await sqlite.closeAsync();
+    },
+  };
+}
+
+/** The driver for phones and the browser. The file is in the document directory's `SQLite/`. */
+export async function openExpoDriver(name: string): Promise<Driver> {
+  const sqlite = await openDatabaseAsync(name);
+  return {
+    ...connect(sqlite),
+    copyTo: (target) => saveFile(sqlite, target),
+    async openSide(source) {
+      const side = await (source
+        ? openFile(source)
+        : openDatabaseAsync(':memory:', { useNewConnection: true }));
+      return {
+        ...connect(side),
+        install: () => backupDatabaseAsync({ sourceDatabase: side, destDatabase: sqlite }),
+      };
+    },
   };
 }

@@ -4,8 +4,8 @@ import { getTableConfig, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import * as schema from './schema';
 
 const TABLES = Object.values(schema).filter((value) => is(value, SQLiteTable));
-const ALL_NAMES: string[] = TABLES.map((table) => getTableName(table));
-const MENTION = new RegExp(`\\b(?:${ALL_NAMES.join('|')})\\b`, 'g');
+export const TABLE_NAMES: string[] = TABLES.map((table) => getTableName(table));
+const MENTION = new RegExp(`\\b(?:${TABLE_NAMES.join('|')})\\b`, 'g');
 const WRITE = /\b(insert(?: or \w+)? into|replace into|update(?: or \w+)?|delete from)\s+"?(\w+)/gi;
 
 /** The table itself, and those that a delete from it reaches through foreign keys. */
@@ -17,6 +17,12 @@ function withDependents(name: string, found = new Set<string>()): Set<string> {
     if (depends && !found.has(child)) withDependents(child, found);
   }
   return found;
+}
+
+/** Every table, each after all those that refer to it, so that emptying them cascades nowhere. */
+export function tablesLeavesFirst(): string[] {
+  const reach = new Map(TABLE_NAMES.map((name) => [name, withDependents(name).size]));
+  return [...reach].sort(([, a], [, b]) => a - b).map(([name]) => name);
 }
 
 /** Every table that a statement names. One too many costs only a refresh. */

@@ -1,0 +1,31 @@
+import { File, Paths } from 'expo-file-system';
+import { backupDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+import { FILE_SUFFIXES, type StoredFile } from './driver';
+
+export async function openFile({ files, path }: StoredFile): Promise<SQLiteDatabase> {
+  const { name, parentDirectory } = new File(await files.uri(path));
+  return openDatabaseAsync(name, { useNewConnection: true }, parentDirectory.uri);
+}
+
+/** SQLite copies from file to file, so the database never has to fit in memory. */
+export async function saveFile(sqlite: SQLiteDatabase, target: StoredFile): Promise<void> {
+  await target.files.write(target.path, new Uint8Array());
+  const copy = await openFile(target);
+  try {
+    await backupDatabaseAsync({ sourceDatabase: sqlite, destDatabase: copy });
+  } finally {
+    await copy.closeAsync();
+  }
+}
+
+/** Moves a closed database, with its journals, into the file store. */
+export async function moveDatabase(name: string, { files, path }: StoredFile): Promise<void> {
+  for (const suffix of FILE_SUFFIXES) {
+    const file = new File(Paths.document, 'SQLite', name + suffix);
+    if (!file.exists) continue;
+    const target = new File(await files.uri(path + suffix));
+    target.parentDirectory.create({ intermediates: true, idempotent: true });
+    await file.move(target);
+  }
+}

@@ -1,0 +1,11 @@
+export type Queue = <T>(job: () => Promise<T>) => Promise<T>;
+
+/** Runs jobs one at a time, in the order given. One that fails does not hold up the next. */
+export function createQueue(): Queue {
+  let last: Promise<unknown> = Promise.resolve();
+  return (job) => {
+    const result = last.then(job);
+    last = result.catch(() => undefined);
+    return result;
+  };
+}
