@@ -1,0 +1,77 @@
+import { AppError, isDiskFull } from '@/utils/app-error';
+
+import type { Session } from './database/database';
+import type { Context } from './device/context';
+import { type FileStore, FOLDERS } from './device/file-store';
+import { inFileTurn } from './file-turns';
+
+/** Photos stored since launch that no member has yet been seen with: their write may be to come. */
+const awaitingUse = new WeakMap<FileStore, Set<string>>();
+
+function awaitingUseIn(files: FileStore): Set<string> {
+  const paths = awaitingUse.get(files) ?? new Set();
+  awaitingUse.set(files, paths);
+  return paths;
+}
+
+/** Stores a picture that is already shrunk, such as one from our own export, byte for byte. */
+export async function storeShrunkPhoto(context: Context, bytes: Uint8Array): Promise<string> {
+  const path = `${FOLDERS.photos}/${context.newId()}.jpg`;
+  awaitingUseIn(context.files).add(path);
+  try {
+    await context.files.write(path, bytes);
+  } catch (error) {
+    await context.files.remove(path);
+    throw error;
+  }
+  return path;
+}
+
+/** Shrinks a picture and gives the path for `photoUri`. The file there never changes. */
+export async function storePhoto(context: Context, bytes: Uint8Array): Promise<string> {
+  const small = await context.shrinkImage(bytes).catch((error: unknown) => {
+    throw isDiskFull(error) ? error : new AppError('backups.errors.notAPicture');
+  });
+  return storeShrunkPhoto(context, small);
+}
+
+export async function readPhotoPaths({ rows }: Session): Promise<string[]> {
+  const found = await rows<[string]>('SELECT photo_uri FROM members WHERE photo_uri IS NOT NULL');
+  return found.map(([path]) => path);
+}
+
+/** `removeUnusedPhotos` for a caller whose turn with the files it already is. */
+export async function sweepPhotos({ db, files }: Context): Promise<void> {
+  const stored = (await files.names(FOLDERS.photos)).map((name) => `${FOLDERS.photos}/${name}`);
+  if (stored.length === 0) return;
+  const [used, drafts] = await db.read(
+    async (session) =>
+      [
+        new Set(await readPhotoPaths(session)),
+        await session.rows<[string]>('SELECT value FROM local_state WHERE instr(value, ?)', [
+          `${FOLDERS.photos}/`,
+        ]),
+      ] as const,
+  );
+  const awaiting = awaitingUseIn(files);
+  for (const path of stored) {
+    if (used.has(path)) awaiting.delete(path);
+    else if (!awaiting.has(path) && !drafts.some(([draft]) => draft.includes(path))) {
+      await files.remove(path);
+    }
+  }
+}
+
+/**
+ * Removes the photos that no member or unsent draft refers to. Call it after a write, not inside.
+ * A photo stored since launch and not yet seen in use is spared, unless it is among `letGo`:
+ * pass the photo that was replaced, or those of a write that failed.
+ * It never fails the change that it follows, since the next launch sweeps again.
+ */
+export async function removeUnusedPhotos(
+  context: Context,
+  letGo: (string | null | undefined)[] = [],
+): Promise<void> {
+  for (const path of letGo) if (path) awaitingUseIn(context.files).delete(path);
+  await inFileTurn(context.files, () => sweepPhotos(context)).catch(() => undefined);
+}

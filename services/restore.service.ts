@@ -1,0 +1,112 @@
+import type { SavedCopy } from '@/types/backup';
+import type { Settings } from '@/types/settings';
+import { AppError, isDamage } from '@/utils/app-error';
+
+import { addCopy, findCopy, isIntact, pruneCopies, removeDatabaseFile } from './database/copies';
+import { bringBackPhotos } from './database/copy-photos';
+import { createSession } from './database/database';
+import { type Driver, emptyJournal, type SideConnection, withConnection } from './database/driver';
+import { readLastSettings } from './database/last-settings';
+import { migrate } from './database/migrate';
+import type { Context } from './device/context';
+import { type FileStore, FOLDERS } from './device/file-store';
+import { inFileTurn } from './file-turns';
+import { readPhotoPaths, sweepPhotos } from './photo.service';
+import { readSettings, writeSettings } from './settings.service';
+
+export interface RestoreResult {
+  /** Photos whose files were lost from both the app and the backup. */
+  missingPhotos: number;
+}
+
+const STAGING_PATH = `${FOLDERS.temporary}/restoring.db`;
+
+/** A fresh path for a database that is too damaged to be a snapshot. It is never pruned. */
+export function damagedPath({ now, newId }: Pick<Context, 'now' | 'newId'>): string {
+  return `${FOLDERS.damaged}/${now()}_${newId()}.db`;
+}
+
+/** What no restore changes: the lock, and what has happened on this device. */
+export function lastingSettings(current: Settings | null): Partial<Settings> {
+  if (!current) return {};
+  const { biometricLock, showNamesWhileLocked, lastBackupAt, lastExportAt } = current;
+  return { biometricLock, showNamesWhileLocked, lastBackupAt, lastExportAt };
+}
+
+export async function findIntactCopy(files: FileStore, id: string): Promise<SavedCopy> {
+  const copy = await findCopy(files, id);
+  if (!(await isIntact(files, copy))) throw new AppError('backups.errors.damagedCopy');
+  return copy;
+}
+
+/**
+ * Makes a duplicate of the copy ready beside the app's database: migrated, its photos back in
+ * place. `install` is then the one step that changes what the user has.
+ */
+export async function withStagedCopy(
+  { files, driver }: { files: FileStore; driver: Driver },
+  copy: SavedCopy,
+  install: (staged: SideConnection) => Promise<void>,
+): Promise<RestoreResult> {
+  await removeDatabaseFile(files, STAGING_PATH);
+  try {
+    await files.copy(copy.fileUri, STAGING_PATH);
+    return await withConnection(driver.openSide({ files, path: STAGING_PATH }), async (staged) => {
+      await migrate(staged);
+      const session = createSession(staged);
+      const lost = await bringBackPhotos(files, await readPhotoPaths(session));
+      await session.rows(
+        'UPDATE members SET photo_uri = NULL WHERE photo_uri IN (SELECT value FROM json_each(?))',
+        [JSON.stringify(lost)],
+      );
+      await install(staged);
+      return { missingPhotos: lost.length };
+    });
+  } finally {
+    await removeDatabaseFile(files, STAGING_PATH).catch(() => undefined);
+  }
+}
+
+/** A damaged database is the very reason to restore, so it is kept as it is and stops nothing. */
+async function keepPresentData(context: Context, driver: Driver): Promise<void> {
+  const { files } = context;
+  try {
+    await addCopy(files, { reason: 'restore', createdAt: context.now() }, (work) => work(driver));
+  } catch (error) {
+    if (!isDamage(error)) throw error;
+    await driver.copyTo({ files, path: damagedPath(context) });
+  }
+}
+
+async function readPresentSettings(files: FileStore, driver: Driver): Promise<Settings | null> {
+  try {
+    return await readSettings(createSession(driver));
+  } catch (error) {
+    if (!isDamage(error)) throw error;
+    return readLastSettings(files);
+  }
+}
+
+/** Puts back a snapshot or a backup, all of it or none, after a snapshot of what is here. */
+export function restoreSnapshot(context: Context, id: string): Promise<RestoreResult> {
+  const { db, files } = context;
+  return inFileTurn(files, async () => {
+    const copy = await findIntactCopy(files, id);
+    // One turn with the database, so that no write falls between the snapshot and the restore.
+    const result = await db.overwrite((driver) =>
+      withStagedCopy({ files, driver }, copy, async (staged) => {
+        const lasting = lastingSettings(await readPresentSettings(files, driver));
+        await writeSettings(createSession(staged), lasting);
+        await keepPresentData(context, driver);
+        await staged.install();
+      }),
+    );
+    // The restore has happened, so a failure to tidy up must not say otherwise.
+    await Promise.allSettled([
+      db.withDriver(emptyJournal),
+      pruneCopies(files),
+      sweepPhotos(context),
+    ]);
+    return result;
+  });
+}
