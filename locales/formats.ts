@@ -28,6 +28,30 @@ export const formats = defineMessages({
       largerThanStated:
         'The archive unpacks to more than it says, so it is damaged or too large. Porch unpacks up to 1 GB.',
     },
+    tupperbox: {
+      groupTags: 'Tags of groups',
+      holdsLittle:
+        'A Tupperbox export has no front history, colors or custom fields, and its pictures are only links. Nothing is wrong with your file.',
+    },
+    pluralkit: {
+      groupNames: 'Display names of groups',
+    },
+    octocon: {
+      notInFile:
+        'Octocon left journals, friends and the primary fronter out of its export, and also who was archived, pinned or untracked.',
+      fullFileBringsMore:
+        'This is the file that Octocon made for PluralKit. If you also have octocon_export_full.json, choose that: it brings front history, custom fields and polls too.',
+    },
+    simplyPlural: {
+      archivedReason: 'Archived reason',
+      encryptedMessages: 'Chat messages that Simply Plural encrypted',
+      encryptedChat:
+        'Until March 2026, Simply Plural exported chat under a key that only its server had, so no app can read those messages. The channels still come over.',
+      photosComeApart:
+        'Simply Plural gave photos as a second file. If you have it, you can add them after this import, or any time later.',
+      filters: 'Saved filters',
+      undelivered: 'Messages to friends that were never delivered',
+    },
   },
   es: {
     unreadable: 'No se pudo leer este archivo',
@@ -56,6 +80,30 @@ export const formats = defineMessages({
       unpackedTooLarge: 'El archivo es demasiado grande: descomprimido ocuparía más de 1 GB.',
       largerThanStated:
         'El archivo se descomprime a más de lo que indica, así que está dañado o es demasiado grande. Porch descomprime hasta 1 GB.',
+    },
+    tupperbox: {
+      groupTags: 'Etiquetas de grupos',
+      holdsLittle:
+        'Una exportación de Tupperbox no tiene historial del frente, colores ni campos personalizados, y sus imágenes son solo enlaces. Tu archivo está bien.',
+    },
+    pluralkit: {
+      groupNames: 'Nombres visibles de grupos',
+    },
+    octocon: {
+      notInFile:
+        'Octocon no incluyó en su exportación los diarios, las amistades ni quién era el frente principal, y tampoco qué perfiles estaban archivados, fijados o sin seguimiento.',
+      fullFileBringsMore:
+        'Este es el archivo que Octocon hizo para PluralKit. Si también tienes octocon_export_full.json, elige ese: trae además el historial del frente, los campos personalizados y las encuestas.',
+    },
+    simplyPlural: {
+      archivedReason: 'Motivo del archivo',
+      encryptedMessages: 'Mensajes de chat que Simply Plural cifró',
+      encryptedChat:
+        'Hasta marzo de 2026, Simply Plural exportaba el chat con una clave que solo tenía su servidor, así que ninguna app puede leer esos mensajes. Los canales sí se importan.',
+      photosComeApart:
+        'Simply Plural entregaba las fotos en un segundo archivo. Si lo tienes, puedes añadirlas después de esta importación o más adelante.',
+      filters: 'Filtros guardados',
+      undelivered: 'Mensajes a amistades que nunca se entregaron',
     },
   },
   de: {
@@ -86,6 +134,30 @@ export const formats = defineMessages({
       largerThanStated:
         'Das Archiv ist entpackt größer als angegeben, also beschädigt oder zu groß. Porch entpackt bis zu 1 GB.',
     },
+    tupperbox: {
+      groupTags: 'Tags von Gruppen',
+      holdsLittle:
+        'Ein Tupperbox-Export enthält keinen Front-Verlauf, keine Farben und keine eigenen Felder, und seine Bilder sind nur Links. Mit deiner Datei ist alles in Ordnung.',
+    },
+    pluralkit: {
+      groupNames: 'Anzeigenamen von Gruppen',
+    },
+    octocon: {
+      notInFile:
+        'Octocon hat Tagebücher, Freundschaften und die Hauptfront nicht exportiert, auch nicht, wer archiviert, angeheftet oder nicht erfasst war.',
+      fullFileBringsMore:
+        'Das ist die Datei, die Octocon für PluralKit erstellt hat. Wenn du auch octocon_export_full.json hast, wähle diese: Sie bringt auch Front-Verlauf, eigene Felder und Umfragen mit.',
+    },
+    simplyPlural: {
+      archivedReason: 'Grund der Archivierung',
+      encryptedMessages: 'Chatnachrichten, die Simply Plural verschlüsselt hat',
+      encryptedChat:
+        'Bis März 2026 hat Simply Plural den Chat mit einem Schlüssel exportiert, den nur sein Server hatte. Deshalb kann keine App diese Nachrichten lesen. Die Kanäle kommen trotzdem mit.',
+      photosComeApart:
+        'Simply Plural hat Fotos als zweite Datei ausgegeben. Wenn du sie hast, kannst du die Fotos nach diesem Import oder jederzeit später hinzufügen.',
+      filters: 'Gespeicherte Filter',
+      undelivered: 'Nachrichten an Befreundete, die nie zugestellt wurden',
+    },
   },
   fr: {
     unreadable: 'Ce fichier n’a pas pu être lu',
@@ -115,6 +187,30 @@ export const formats = defineMessages({
       largerThanStated:
         'L’archive décompressée dépasse la taille annoncée : elle est endommagée ou trop volumineuse. Porch décompresse jusqu’à 1 Go.',
     },
+    tupperbox: {
+      groupTags: 'Étiquettes des groupes',
+      holdsLittle:
+        'Un export Tupperbox n’a ni historique de front, ni couleurs, ni champs personnalisés, et ses images ne sont que des liens. Ton fichier n’a aucun problème.',
+    },
+    pluralkit: {
+      groupNames: 'Noms affichés des groupes',
+    },
+    octocon: {
+      notInFile:
+        'Octocon n’a exporté ni les journaux, ni les amitiés, ni le front principal, ni les profils archivés, épinglés ou non suivis en tant que tels.',
+      fullFileBringsMore:
+        'C’est le fichier qu’Octocon a créé pour PluralKit. Si tu as aussi octocon_export_full.json, choisis-le : il apporte en plus l’historique de front, les champs personnalisés et les sondages.',
+    },
+    simplyPlural: {
+      archivedReason: 'Raison de l’archivage',
+      encryptedMessages: 'Messages de chat chiffrés par Simply Plural',
+      encryptedChat:
+        'Jusqu’en mars 2026, Simply Plural exportait le chat avec une clé que seul son serveur possédait : aucune appli ne peut donc lire ces messages. Les salons sont quand même importés.',
+      photosComeApart:
+        'Simply Plural fournissait les photos dans un second fichier. Si tu l’as, tu peux les ajouter après cet import ou plus tard.',
+      filters: 'Filtres enregistrés',
+      undelivered: 'Messages à des proches jamais distribués',
+    },
   },
   'pt-BR': {
     unreadable: 'Não foi possível ler este arquivo',
@@ -142,6 +238,30 @@ export const formats = defineMessages({
       unpackedTooLarge: 'O arquivo é grande demais: descompactado, passaria de 1 GB.',
       largerThanStated:
         'O pacote descompactado é maior do que informa, então está danificado ou é grande demais. O Porch descompacta até 1 GB.',
+    },
+    tupperbox: {
+      groupTags: 'Tags de grupos',
+      holdsLittle:
+        'Uma exportação do Tupperbox não tem histórico de front, cores nem campos personalizados, e as imagens são só links. Não há nada de errado com o seu arquivo.',
+    },
+    pluralkit: {
+      groupNames: 'Nomes de exibição de grupos',
+    },
+    octocon: {
+      notInFile:
+        'O Octocon deixou fora da exportação os diários, as amizades e o front principal, e também quais perfis estavam arquivados, fixados ou sem registro.',
+      fullFileBringsMore:
+        'Este é o arquivo que o Octocon fez para o PluralKit. Se você também tiver o octocon_export_full.json, escolha esse: ele traz também histórico de front, campos personalizados e enquetes.',
+    },
+    simplyPlural: {
+      archivedReason: 'Motivo do arquivamento',
+      encryptedMessages: 'Mensagens de chat que o Simply Plural criptografou',
+      encryptedChat:
+        'Até março de 2026, o Simply Plural exportava o chat com uma chave que só o servidor dele tinha, então nenhum app consegue ler essas mensagens. Os canais vêm mesmo assim.',
+      photosComeApart:
+        'O Simply Plural entregava as fotos em um segundo arquivo. Se você o tiver, pode adicioná-las depois desta importação ou quando quiser.',
+      filters: 'Filtros salvos',
+      undelivered: 'Mensagens para amizades que nunca foram entregues',
     },
   },
 });

@@ -1,0 +1,105 @@
+import type { Findings } from '../findings';
+import type { Format, Reading } from '../format';
+import {
+  createSourceData,
+  type ForeignFormat,
+  type SourceData,
+  type SourceGroup,
+  type SourceMember,
+} from '../source-data';
+import {
+  asBirthday,
+  asColor,
+  asId,
+  asProxyTags,
+  asText,
+  asTexts,
+  asTime,
+  type Row,
+} from '../values';
+import { countFilled, readRows } from './rows';
+
+function toMember(member: Row): SourceMember {
+  return {
+    id: asId(member.id) ?? asId(member.uuid),
+    name: asText(member.name),
+    pronouns: asText(member.pronouns),
+    description: asText(member.description),
+    color: asColor(member.color),
+    createdAt: asTime(member.created),
+    displayName: asText(member.display_name),
+    birthday: asBirthday(member.birthday),
+    // Before `proxy_tags`, the member itself had one prefix and suffix.
+    proxyTags: asProxyTags(member.proxy_tags ?? [member]),
+  };
+}
+
+/** Files from other apps may name members by `uuid`. A member's `id` wins over another's `uuid`. */
+function memberLookup(members: Row[]): (references: unknown) => string[] {
+  const ids = new Map<string | null, string | null>();
+  for (const member of members) ids.set(asId(member.uuid), asId(member.id));
+  for (const member of members) ids.delete(asId(member.id));
+  return (references) => {
+    const listed = asTexts(references);
+    return listed.some((id) => ids.has(id)) ? listed.map((id) => ids.get(id) ?? id) : listed;
+  };
+}
+
+function toGroup(group: Row, members: string[]): SourceGroup {
+  return {
+    id: asId(group.id) ?? asId(group.uuid),
+    name: asText(group.name),
+    description: asText(group.description),
+    color: asColor(group.color),
+    members,
+  };
+}
+
+function reportLeft(findings: Findings, system: Row, members: Row[], groups: Row[]): void {
+  const hasProfile = countFilled([system], 'name', 'description', 'tag', 'pronouns');
+  const otherPictures =
+    countFilled([system, ...members, ...groups], 'banner') +
+    countFilled([system], 'avatar_url') +
+    countFilled(groups, 'icon');
+  const links = countFilled(members, 'avatar_url', 'webhook_avatar_url');
+  findings.notBroughtOver('importing.left.systemProfile', hasProfile);
+  findings.notBroughtOver('importing.left.linkedImages', links, 'photos');
+  findings.notBroughtOver('importing.left.banners', otherPictures);
+  findings.notBroughtOver('formats.pluralkit.groupNames', countFilled(groups, 'display_name'));
+}
+
+export function isPluralKitShaped(json: Row): boolean {
+  return Array.isArray(json.members) && Array.isArray(json.switches);
+}
+
+/** Every version reads the same way: each only added keys. */
+export async function readPluralKitShape(
+  json: Row,
+  { pace }: Reading,
+  format: ForeignFormat,
+): Promise<SourceData> {
+  const systemId = asId(json.id);
+  // Other apps write no system id, and may number members by their place in the list.
+  const data = createSourceData(format, { systemId, ids: systemId ? 'lasting' : 'file-only' });
+  const members = readRows(json.members, data.findings, 'members');
+  const groups = readRows(json.groups, data.findings, 'groups');
+  const memberIds = memberLookup(members);
+
+  data.members = await pace.map(members, toMember);
+  data.groups = await pace.map(groups, (group) => toGroup(group, memberIds(group.members)));
+  // The file is newest first, so of two switches in one millisecond the first listed is the later.
+  const switches = readRows(json.switches, data.findings, 'frontEntries').reverse();
+  data.switches = await pace.map(switches, (row) => ({
+    at: asTime(row.timestamp),
+    members: memberIds(row.members),
+  }));
+  reportLeft(data.findings, json, members, groups);
+  return data;
+}
+
+export const pluralKit: Format = {
+  json: {
+    matches: isPluralKitShaped,
+    read: (json, reading) => readPluralKitShape(json, reading, 'pluralkit'),
+  },
+};

@@ -1,0 +1,93 @@
+import { i18n } from '@/locales/i18n';
+
+import type { SourceField } from '../../source-data';
+import { asId, asRow, asText, fieldText, isRow, type Row, sortedBy } from '../../values';
+import { readColor } from './color';
+import type { Dump } from './dump';
+
+const TYPE = { color: 1, date: 2, month: 3, year: 4, monthYear: 5, timestamp: 6, monthDay: 7 };
+const DATE_TIME =
+  /^(\d{4})-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])(?:[T ](\d\d:\d\d)[\d:.]*(?:Z|[+-][\d:]+)?)?$/;
+
+type Definition = { name: string; type: unknown; place: number };
+
+/** Every date type holds a whole date and time. Its digits are cut as written, in no time zone. */
+function dateText(value: string, type: unknown): string | null {
+  const [, year, month, day, time = '00:00'] = DATE_TIME.exec(value.trim()) ?? [];
+  if (!year) return null;
+  switch (type) {
+    case TYPE.date:
+      return `${year}-${month}-${day}`;
+    case TYPE.month:
+      return new Intl.DateTimeFormat(i18n.language, { month: 'long', timeZone: 'UTC' }).format(
+        Date.UTC(2000, Number(month) - 1),
+      );
+    case TYPE.year:
+      return year;
+    case TYPE.monthYear:
+      // The stock "Birthday" field had this type, and some picked a day in it.
+      return day === '01' ? `${year}-${month}` : `${year}-${month}-${day}`;
+    case TYPE.timestamp:
+      return `${year}-${month}-${day} ${time}`;
+    case TYPE.monthDay:
+      return `${month}-${day}`;
+    default:
+      return null;
+  }
+}
+
+function valueText(value: string, type: unknown): string {
+  return (type === TYPE.color ? readColor(value) : dateText(value, type)) ?? value;
+}
+
+/** `order` is a rank that only sorts right by code unit. */
+function byRank(a: Row, b: Row): number {
+  const [first, second] = [asText(a.order) ?? '\uffff', asText(b.order) ?? '\uffff'];
+  return first < second ? -1 : Number(first > second);
+}
+
+/**
+ * Definitions by each key that a value can stand under. Since 2024 they are rows, whose `oid` is
+ * their earlier key; before, they stood on the user, where a stale copy can remain.
+ */
+function readDefinitions(dump: Dump): { byId: Map<string, Definition>; oldKeys: Set<string> } {
+  const byId = new Map<string, Definition>();
+  const oldKeys = new Set<string>();
+  const rows = dump.rows('customFields', null).sort(byRank);
+  const onUser = Object.entries(asRow(dump.user.fields)).flatMap(([key, field]) =>
+    isRow(field) ? [{ ...field, _id: key } as Row] : [],
+  );
+  [...rows, ...sortedBy(onUser, (field) => field.order)].forEach((row, place) => {
+    const definition = { name: asText(row.name) ?? '', type: row.type, place };
+    const [id, oldKey] = [asId(row._id), asId(row.oid)];
+    if (id && !byId.has(id)) byId.set(id, definition);
+    if (oldKey && !byId.has(oldKey)) {
+      byId.set(oldKey, definition);
+      oldKeys.add(oldKey);
+    }
+  });
+  return { byId, oldKeys };
+}
+
+/** Gives the function that turns a member's `info` into custom fields. */
+export function createFieldReader(dump: Dump): (info: unknown) => SourceField[] {
+  const { byId, oldKeys } = readDefinitions(dump);
+  return (info) => {
+    const filled = Object.entries(asRow(info)).flatMap(([key, stored]) => {
+      const value = dump.text(fieldText(stored));
+      return value?.trim() ? [{ key, value }] : [];
+    });
+    // In the oldest shape, each key is itself the field's name.
+    if (byId.size === 0) return filled;
+
+    const values = new Map<Definition, string>();
+    for (const { key, value } of filled) {
+      const definition = byId.get(key);
+      if (!definition) dump.findings.skipped(null, 'importing.skipped.deletedField');
+      else if (!oldKeys.has(key) || !values.has(definition)) values.set(definition, value);
+    }
+    return [...values]
+      .sort(([a], [b]) => a.place - b.place)
+      .map(([{ name, type }, value]) => ({ key: name, value: valueText(value, type) }));
+  };
+}

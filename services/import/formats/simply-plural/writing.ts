@@ -1,0 +1,27 @@
+import type { Pace } from '@/utils/pace';
+
+import type { SourceJournalEntry, SourceNote } from '../../source-data';
+import { asId, asTexts, asTime, joinParagraphs } from '../../values';
+import { type Dump, timeInId } from './dump';
+
+/** What Simply Plural calls notes are one member's own writing. */
+export function readJournal(dump: Dump, pace: Pace): Promise<SourceJournalEntry[]> {
+  return pace.map(dump.rows('notes', 'journalEntries'), (row) => ({
+    id: asId(row._id),
+    member: asId(row.member),
+    title: dump.text(row.title),
+    body: dump.text(row.note),
+    createdAt: asTime(row.date) ?? timeInId(row._id),
+  }));
+}
+
+export function readBoard(dump: Dump, pace: Pace): Promise<SourceNote[]> {
+  return pace.map(dump.rows('boardMessages', 'notes'), (row) => ({
+    id: asId(row._id),
+    author: asId(row.writtenBy),
+    to: asId(row.writtenFor),
+    body: joinParagraphs([dump.text(row.title), dump.text(row.message)]),
+    readBy: row.read === true ? asTexts([row.writtenFor]) : [],
+    createdAt: asTime(row.writtenAt) ?? timeInId(row._id),
+  }));
+}
