@@ -4,7 +4,7 @@ import { AppError, isDamage } from '@/utils/app-error';
 
 import { addCopy, findCopy, isIntact, pruneCopies, removeDatabaseFile } from './database/copies';
 import { bringBackPhotos } from './database/copy-photos';
-import { createSession } from './database/database';
+import { createSession, type Session } from './database/database';
 import { type Driver, emptyJournal, type SideConnection, withConnection } from './database/driver';
 import { readLastSettings } from './database/last-settings';
 import { migrate } from './database/migrate';
@@ -19,6 +19,11 @@ export interface RestoreResult {
   missingPhotos: number;
 }
 
+interface Opened {
+  files: FileStore;
+  driver: Driver;
+}
+
 const STAGING_PATH = `${FOLDERS.temporary}/restoring.db`;
 
 /** A fresh path for a database that is too damaged to be a snapshot. It is never pruned. */
@@ -26,11 +31,17 @@ export function damagedPath({ now, newId }: Pick<Context, 'now' | 'newId'>): str
   return `${FOLDERS.damaged}/${now()}_${newId()}.db`;
 }
 
-/** What no restore changes: the lock, and what has happened on this device. */
-export function lastingSettings(current: Settings | null): Partial<Settings> {
-  if (!current) return {};
-  const { biometricLock, showNamesWhileLocked, lastBackupAt, lastExportAt } = current;
-  return { biometricLock, showNamesWhileLocked, lastBackupAt, lastExportAt };
+/** From the database if it still gives them, or else as they were last seen. */
+export function readPresentSettings({ files, driver }: Opened): Promise<Settings | null> {
+  return readSettings(createSession(driver)).catch(() => readLastSettings(files));
+}
+
+/** Carries over what no restore changes: the lock, and what has happened on this device. */
+async function carryOverSettings(from: Opened, to: Session): Promise<void> {
+  const present = await readPresentSettings(from);
+  if (!present) return;
+  const { biometricLock, showNamesWhileLocked, lastBackupAt, lastExportAt } = present;
+  await writeSettings(to, { biometricLock, showNamesWhileLocked, lastBackupAt, lastExportAt });
 }
 
 export async function findIntactCopy(files: FileStore, id: string): Promise<SavedCopy> {
@@ -44,7 +55,7 @@ export async function findIntactCopy(files: FileStore, id: string): Promise<Save
  * place. `install` is then the one step that changes what the user has.
  */
 export async function withStagedCopy(
-  { files, driver }: { files: FileStore; driver: Driver },
+  { files, driver }: Opened,
   copy: SavedCopy,
   install: (staged: SideConnection) => Promise<void>,
 ): Promise<RestoreResult> {
@@ -54,6 +65,7 @@ export async function withStagedCopy(
     return await withConnection(driver.openSide({ files, path: STAGING_PATH }), async (staged) => {
       await migrate(staged);
       const session = createSession(staged);
+      await carryOverSettings({ files, driver }, session);
       const lost = await bringBackPhotos(files, await readPhotoPaths(session));
       await session.rows(
         'UPDATE members SET photo_uri = NULL WHERE photo_uri IN (SELECT value FROM json_each(?))',
@@ -78,15 +90,6 @@ async function keepPresentData(context: Context, driver: Driver): Promise<void> 
   }
 }
 
-async function readPresentSettings(files: FileStore, driver: Driver): Promise<Settings | null> {
-  try {
-    return await readSettings(createSession(driver));
-  } catch (error) {
-    if (!isDamage(error)) throw error;
-    return readLastSettings(files);
-  }
-}
-
 /** Puts back a snapshot or a backup, all of it or none, after a snapshot of what is here. */
 export function restoreSnapshot(context: Context, id: string): Promise<RestoreResult> {
   const { db, files } = context;
@@ -95,8 +98,6 @@ export function restoreSnapshot(context: Context, id: string): Promise<RestoreRe
     // One turn with the database, so that no write falls between the snapshot and the restore.
     const result = await db.overwrite((driver) =>
       withStagedCopy({ files, driver }, copy, async (staged) => {
-        const lasting = lastingSettings(await readPresentSettings(files, driver));
-        await writeSettings(createSession(staged), lasting);
         await keepPresentData(context, driver);
         await staged.install();
       }),

@@ -1,9 +1,10 @@
+import { DAY } from '@/constants/time';
 import { addMember, createTestContext } from '@/testing/context';
+import { filesUnder, givePhoto, memberNames } from '@/testing/stored-data';
 
+import { backUpNow, listKeptCopies } from './backup.service';
+import { removeUnusedPhotos } from './photo.service';
 import { listSnapshots, restoreSnapshot, takeSnapshot } from './snapshot.service';
-
-const names = async ({ db }) =>
-  (await db.read(({ rows }) => rows('SELECT name FROM members ORDER BY name'))).flat();
 
 test.each([true, false])('a snapshot brings back what was there (on disk: %s)', async (onDisk) => {
   const context = await createTestContext({ onDisk });
@@ -13,8 +14,61 @@ test.each([true, false])('a snapshot brings back what was there (on disk: %s)', 
 
   await restoreSnapshot(context, snapshot.id);
 
-  expect(await names(context)).toEqual(['Ash']);
-  const [beforeRestore] = await listSnapshots(context);
-  await restoreSnapshot(context, beforeRestore.id);
-  expect(await names(context)).toEqual(['Ash', 'Bo']);
+  expect(snapshot).toMatchObject({ reason: 'import', createdAt: context.now() });
+  expect(await memberNames(context)).toEqual(['Ash']);
+});
+
+test('the newest five snapshots stay, with the newest of each kind, apart from backups', async () => {
+  const context = await createTestContext();
+  const backup = await backUpNow(context);
+  await takeSnapshot(context, 'import');
+  const lastImport = await takeSnapshot(context, 'import');
+  const deletions = [];
+  for (let count = 0; count < 7; count++)
+    deletions.unshift(await takeSnapshot(context, 'deletion'));
+
+  expect(await listKeptCopies(context)).toEqual({
+    backups: [backup],
+    snapshots: [...deletions.slice(0, 5), lastImport],
+    damagedBytes: 0,
+  });
+});
+
+test('a snapshot taken after the clock was set back is still the newest', async () => {
+  const context = await createTestContext();
+  for (let count = 0; count < 5; count++) await takeSnapshot(context, 'merge');
+  context.clock.time -= 400 * DAY;
+
+  const last = await takeSnapshot(context, 'merge');
+
+  expect((await listSnapshots(context))[0]).toEqual(last);
+});
+
+test('snapshots asked for at once are each whole', async () => {
+  const context = await createTestContext({ onDisk: true });
+  await addMember(context, 'Ash');
+
+  const taken = await Promise.all([1, 2, 3].map(() => takeSnapshot(context, 'import')));
+
+  expect(await listSnapshots(context)).toEqual(taken.reverse());
+  await expect(restoreSnapshot(context, taken[2].id)).resolves.toEqual({ missingPhotos: 0 });
+});
+
+test('copies share one spare of a photo, which goes with the last copy that held it', async () => {
+  const context = await createTestContext();
+  const spares = () => filesUnder(`${context.path}-files/backups/photos`);
+  const ash = await addMember(context, 'Ash');
+  const old = await givePhoto(context, ash, 'old');
+  await takeSnapshot(context, 'import');
+  await takeSnapshot(context, 'import');
+  expect(spares()).toHaveLength(1);
+
+  const current = await givePhoto(context, ash, 'new');
+  await removeUnusedPhotos(context, [old]);
+  for (let count = 0; count < 4; count++) await takeSnapshot(context, 'import');
+  expect(spares()).toHaveLength(2);
+  await takeSnapshot(context, 'import');
+
+  expect(spares()).toEqual([current.replace('photos/', '')]);
+  expect(filesUnder(`${context.path}-files/backups`)).toHaveLength(5 * 2 + 1);
 });

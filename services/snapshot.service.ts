@@ -6,22 +6,23 @@ import { inFileTurn } from './file-turns';
 
 export { restoreSnapshot } from './restore.service';
 
-/** Saves everything as it is now. An older copy goes only after the new one has been checked. */
-export function saveCopy(context: Context, reason: SavedCopy['reason']): Promise<SavedCopy> {
+/**
+ * Saves everything as it is now, for a caller whose turn with the files it is.
+ * An older copy goes only after the new one has been checked.
+ */
+export async function saveCopy(context: Context, reason: SavedCopy['reason']): Promise<SavedCopy> {
   const { db, files } = context;
-  return inFileTurn(files, async () => {
-    try {
-      return await addCopy(files, { reason, createdAt: context.now() }, db.withDriver);
-    } finally {
-      // After a failure there is no copy too many, and this only frees what was half made.
-      await pruneCopies(files).catch(() => undefined);
-    }
-  });
+  try {
+    return await addCopy(files, { reason, createdAt: context.now() }, db.withDriver);
+  } finally {
+    // After a failure there is no copy too many, and this only frees what was half made.
+    await pruneCopies(files).catch(() => undefined);
+  }
 }
 
 /** Call it before the `write` that it guards, not inside. If it fails, do not go on. */
 export function takeSnapshot(context: Context, reason: SnapshotReason): Promise<SavedCopy> {
-  return saveCopy(context, reason);
+  return inFileTurn(context.files, () => saveCopy(context, reason));
 }
 
 /** Newest first. */

@@ -21,15 +21,22 @@ export const PERSONAL_TABLES: SQLiteTable[] = [safetyPlan, crisisMessage, remind
 /** Set while the rows are gone and the files may not be, so that the next launch can finish. */
 const UNFINISHED = 'wipe.unfinished';
 
+function recordTables(without: SQLiteTable[] = []): string[] {
+  const left: string[] = [settings, localState, ...without].map((table) => getTableName(table));
+  return tablesLeavesFirst().filter((name) => !left.includes(name));
+}
+
+export async function hasRecords({ rows }: Session): Promise<boolean> {
+  const tests = recordTables().map((name) => `EXISTS (SELECT 1 FROM "${name}")`);
+  return (await rows(`SELECT 1 WHERE ${tests.join(' OR ')}`)).length > 0;
+}
+
 /**
  * Empties every table of the schema but those in `keep`, the settings and the local state.
  * Photos stay until `removeUnusedPhotos` is called after the write.
  */
 export async function clearRecords(session: Session, keep: SQLiteTable[] = []): Promise<void> {
-  const kept: string[] = [settings, localState, ...keep].map((table) => getTableName(table));
-  for (const name of tablesLeavesFirst()) {
-    if (!kept.includes(name)) await session.rows(`DELETE FROM "${name}"`);
-  }
+  for (const name of recordTables(keep)) await session.rows(`DELETE FROM "${name}"`);
 }
 
 async function removeTraces({ db, files }: Context): Promise<void> {

@@ -1,10 +1,16 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, renameSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import Sqlite from 'better-sqlite3';
 
-import type { Connection, Driver, SqlValue, StoredFile } from './driver';
+import {
+  type Connection,
+  type Driver,
+  FILE_SUFFIXES,
+  type SqlValue,
+  type StoredFile,
+} from './driver';
 
 type Statement = Sqlite.Statement<[SqlValue[]], SqlValue[]>;
 
@@ -43,7 +49,9 @@ function connect(sqlite: Sqlite.Database): Connection {
 }
 
 async function locate({ files, path }: StoredFile): Promise<string> {
-  return fileURLToPath(await files.uri(path));
+  const location = fileURLToPath(await files.uri(path));
+  mkdirSync(dirname(location), { recursive: true });
+  return location;
 }
 
 /** The driver for tests, the data command and benchmarks. */
@@ -67,9 +75,16 @@ export function openNodeDriver(path: string): Driver {
     rows: (sql, params) => connection.rows(sql, params),
     close: () => connection.close(),
     async copyTo(target) {
+      await sqlite.backup(await locate(target), IN_ONE_STEP);
+    },
+    async setAside(target) {
       const location = await locate(target);
-      mkdirSync(dirname(location), { recursive: true });
-      await sqlite.backup(location, IN_ONE_STEP);
+      sqlite.close();
+      for (const suffix of FILE_SUFFIXES) {
+        if (existsSync(path + suffix)) renameSync(path + suffix, location + suffix);
+      }
+      sqlite = new Sqlite(path);
+      connection = connect(sqlite);
     },
     async openSide(source) {
       const side = new Sqlite(source ? await locate(source) : ':memory:');

@@ -31,6 +31,8 @@ export interface Driver extends Connection {
   copyTo(target: StoredFile): Promise<void>;
   /** Opens a file, which a write may then change, or with none an empty database in memory. */
   openSide(source?: StoredFile): Promise<SideConnection>;
+  /** Moves the file and its journals away unread, however damaged, and opens a blank one. */
+  setAside(target: StoredFile): Promise<void>;
 }
 
 /** Closes the connection whether or not the work succeeds. */

@@ -6,7 +6,7 @@ import {
 } from 'expo-sqlite';
 
 import type { Connection, Driver, SqlValue } from './driver';
-import { openFile, saveFile } from './expo-sqlite-files';
+import { moveDatabase, openFile, saveFile } from './expo-sqlite-files';
 
 const KEPT_STATEMENTS = 100;
 
@@ -54,9 +54,21 @@ function connect(sqlite: SQLiteDatabase): Connection {
 
 /** The driver for phones and the browser. The file is in the document directory's `SQLite/`. */
 export async function openExpoDriver(name: string): Promise<Driver> {
-  const sqlite = await openDatabaseAsync(name);
+  let sqlite = await openDatabaseAsync(name);
+  let connection = connect(sqlite);
   return {
-    ...connect(sqlite),
+    exec: (sql) => connection.exec(sql),
+    rows: (sql, params) => connection.rows(sql, params),
+    close: () => connection.close(),
+    async setAside(target) {
+      await connection.close();
+      try {
+        await moveDatabase(name, target);
+      } finally {
+        sqlite = await openDatabaseAsync(name);
+        connection = connect(sqlite);
+      }
+    },
     copyTo: (target) => saveFile(sqlite, target),
     async openSide(source) {
       const side = await (source

@@ -9,8 +9,6 @@ import type { Context } from './context';
 /** Where a platform keeps the data: all that can be reached while the database will not open. */
 export interface DataHome extends Omit<Context, 'db'> {
   openDriver(): Promise<Driver>;
-  /** Moves the closed database and its journals to this path of the file store. */
-  moveDatabase(path: string): Promise<void>;
 }
 
 export async function openContextIn(home: DataHome): Promise<Context> {

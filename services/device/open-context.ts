@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
 import { openExpoDriver } from '@/services/database/expo-sqlite';
-import { moveDatabase } from '@/services/database/expo-sqlite-files';
 import { createIdSource } from '@/utils/ids';
 
 import { appFiles } from './app-files';
@@ -21,7 +20,6 @@ export function createAppHome(): DataHome {
     now: () => Date.now(),
     newId: createIdSource(randomUUID()),
     openDriver: () => openExpoDriver(DATABASE_NAME),
-    moveDatabase: (path) => moveDatabase(DATABASE_NAME, { files: appFiles, path }),
   };
 }
 

@@ -1,0 +1,37 @@
+import { addMember, createTestContext } from '@/testing/context';
+import { filesUnder, givePhoto } from '@/testing/stored-data';
+
+import { readLastSettings } from './database/last-settings';
+import { updateSettings } from './settings.service';
+import { keepRememberingSettings, tidyAtLaunch } from './upkeep.service';
+
+test('a launch removes temporary files, picked copies and photos that nobody has', async () => {
+  const context = await createTestContext();
+  const used = await givePhoto(context, await addMember(context, 'Ash'), 'ash');
+  await context.files.write('photos/left-behind.jpg', Buffer.of(1));
+  await context.files.write('tmp/export/porch.json', Buffer.of(1));
+  const clearCaches = jest.spyOn(context.files, 'clearCaches');
+
+  await tidyAtLaunch(context);
+
+  expect(filesUnder(`${context.path}-files`)).toEqual([used]);
+  expect(clearCaches).toHaveBeenCalled();
+});
+
+test('the settings file follows each change', async () => {
+  const context = await createTestContext();
+  const written = new Promise((resolve) => {
+    const { move } = context.files;
+    context.files.move = (from, to) => move(from, to).then(resolve);
+  });
+  const stop = keepRememberingSettings(context);
+
+  await updateSettings(context, { firstLaunchDone: true, biometricLock: true, country: 'BR' });
+  await written;
+  stop();
+
+  expect(await readLastSettings(context.files)).toMatchObject({
+    biometricLock: true,
+    country: 'BR',
+  });
+});
