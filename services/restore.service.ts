@@ -6,6 +6,7 @@ import { addCopy, findCopy, isIntact, pruneCopies, removeDatabaseFile } from './
 import { bringBackPhotos } from './database/copy-photos';
 import { createSession, type Session } from './database/database';
 import { type Driver, emptyJournal, type SideConnection, withConnection } from './database/driver';
+import { forgetFrontUndo } from './database/front-undo';
 import { readLastSettings } from './database/last-settings';
 import { migrate } from './database/migrate';
 import type { Context } from './device/context';
@@ -66,6 +67,7 @@ export async function withStagedCopy(
       await migrate(staged);
       const session = createSession(staged);
       await carryOverSettings({ files, driver }, session);
+      await forgetFrontUndo(session);
       const lost = await bringBackPhotos(files, await readPhotoPaths(session));
       await session.rows(
         'UPDATE members SET photo_uri = NULL WHERE photo_uri IN (SELECT value FROM json_each(?))',

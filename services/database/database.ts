@@ -3,6 +3,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { createQueue } from '@/utils/queue';
 
 import type { Connection, Driver, SqlValue } from './driver';
+import { forgetFrontUndo, outdatesFrontUndo } from './front-undo';
 import { migrate } from './migrate';
 import { TABLE_NAMES, tablesChanged, tablesMentioned } from './table-use';
 
@@ -82,6 +83,10 @@ export async function openDatabase(
     });
   }
 
+  function changedTables(): string[] {
+    return [...statements].flatMap(tablesChanged);
+  }
+
   function announce(tables: string[]): void {
     const changed = new Set(tables);
     if (changed.size > 0) listeners.forEach((listener) => listener(changed));
@@ -92,13 +97,14 @@ export async function openDatabase(
     let result: T;
     try {
       result = await work(session);
+      if (outdatesFrontUndo(changedTables(), statements)) await forgetFrontUndo(session);
       await driver.exec('COMMIT');
     } catch (error) {
       // After some errors, a full disk among them, SQLite has already rolled back.
       await driver.exec('ROLLBACK').catch(() => undefined);
       throw error;
     }
-    announce([...statements].flatMap(tablesChanged));
+    announce(changedTables());
     return result;
   }
 
