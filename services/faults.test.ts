@@ -1,0 +1,173 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { buildSync } from 'esbuild';
+import fc from 'fast-check';
+
+import { scratchFolder } from '@/testing/context';
+import { cloneFolder, countSoundBackups, livedInFolder, stateOf } from '@/testing/faults/folders';
+import { asNextRelease, inApp, JOBS, steadyHome } from '@/testing/faults/jobs';
+import { watchSteps } from '@/testing/faults/steps';
+import { filesUnder, memberNames } from '@/testing/stored-data';
+import { describeError } from '@/utils/app-error';
+
+import { listKeptCopies } from './backup.service';
+import { recoverFromCopy } from './recovery.service';
+import { restoreSnapshot } from './restore.service';
+import { rememberSettings, tidyAtLaunch } from './upkeep.service';
+
+const ROOT = join(__dirname, '..');
+const KILLS_A_JOB = 4;
+const TOLD_OF_FULL_DISK = /out of space/;
+
+/** Runs the job once undisturbed, to learn its steps and the two states that a fault may leave. */
+async function rehearse(job, entries, onStep) {
+  const start = await livedInFolder(entries);
+  const folder = cloneFolder(start);
+  const before = stateOf(folder);
+  const steps = [];
+  await JOBS[job](
+    watchSteps(steadyHome(folder), (...step) => {
+      steps.push(step);
+      onStep?.(folder);
+    }),
+  );
+  const after = stateOf(folder);
+  // A backup changes no record; every other job must, or the test would prove nothing.
+  expect(after === before).toBe(job === 'backup');
+  return { start, steps, before, after };
+}
+
+/** The next launch finds the data whole, clears up, and has lost no backup. */
+async function expectWhole(job, folder, { before, after }) {
+  const state = stateOf(folder);
+  expect([before, after]).toContain(state);
+  const launch = () =>
+    inApp(steadyHome(folder, 'c'), (context) =>
+      rememberSettings(context).then(() => tidyAtLaunch(context)),
+    );
+  await (job === 'migration' && state === after ? asNextRelease(launch) : launch());
+
+  expect(stateOf(folder)).toBe(state);
+  if (job === 'delete all' && state === after) expect(filesUnder(folder)).toEqual(['porch.db']);
+  else expect(await countSoundBackups(folder)).toBeGreaterThanOrEqual(4);
+}
+
+/** Bundled, since starting a process through a TypeScript loader takes five times as long. */
+function buildChild() {
+  const outfile = join(scratchFolder(), 'child.js');
+  const entryPoints = [join(ROOT, 'testing/faults/child.ts')];
+  const tsconfigRaw = { compilerOptions: { paths: { '@/*': ['./*'] }, baseUrl: ROOT } };
+  buildSync({
+    entryPoints,
+    outfile,
+    tsconfigRaw,
+    bundle: true,
+    platform: 'node',
+    external: ['better-sqlite3'],
+  });
+  return outfile;
+}
+
+async function killInStep(script, job, folder, step) {
+  const child = spawn(process.execPath, [script, job, folder, String(step)], {
+    env: { ...process.env, NODE_PATH: join(ROOT, 'node_modules') },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  child.stdout.once('data', () => child.kill('SIGKILL'));
+  const [code, signal] = await once(child, 'exit');
+  // A kill in one of the last steps can come too late.
+  expect([0, 'SIGKILL']).toContain(signal ?? code);
+}
+
+const needsRoom = (name, sql) =>
+  ['write', 'copy', 'copyTo', 'install'].includes(name) || (name === 'exec' && /COMMIT/.test(sql));
+
+describe.each(Object.keys(JOBS))('%s', (job) => {
+  test('cut off between any two steps, leaves the data wholly before or wholly after', async () => {
+    // Files copied while they stand still are what a process that died there would leave.
+    const remains = [];
+    const rehearsal = await rehearse(job, 20, (folder) => remains.push(cloneFolder(folder)));
+
+    for (const folder of remains) await expectWhole(job, folder, rehearsal);
+  });
+
+  test('killed at random points, leaves the data wholly before or wholly after', async () => {
+    const rehearsal = await rehearse(job, 3000);
+    const script = buildChild();
+    const anyStep = fc.noBias(fc.nat(rehearsal.steps.length - 1));
+    // The step that makes the change count is always among them.
+    const decisive = rehearsal.steps.findLastIndex((step) => needsRoom(...step));
+
+    for (const step of [decisive, ...fc.sample(anyStep, { seed: 7, numRuns: KILLS_A_JOB - 1 })]) {
+      const folder = cloneFolder(rehearsal.start);
+      await killInStep(script, job, folder, step);
+      await expectWhole(job, folder, rehearsal);
+    }
+  });
+
+  test('on a disk that fills at any step, is done or says why not', async () => {
+    const rehearsal = await rehearse(job, 20);
+    const writes = rehearsal.steps.filter((step) => needsRoom(...step)).length;
+    expect(writes).toBeGreaterThan(0);
+
+    for (let room = 0; room < writes; room++) {
+      const folder = cloneFolder(rehearsal.start);
+      let left = room;
+      const filling = watchSteps(steadyHome(folder), (...step) => {
+        if (needsRoom(...step) && left-- <= 0) throw new Error('ENOSPC: no space left on device');
+      });
+
+      const told = await JOBS[job](filling).then(() => null, describeError);
+
+      const done = told === null || /records are deleted/.test(told);
+      if (!done) expect(told).toMatch(TOLD_OF_FULL_DISK);
+      expect(stateOf(folder)).toBe(done ? rehearsal.after : rehearsal.before);
+      await expectWhole(job, folder, rehearsal);
+    }
+  });
+});
+
+test('a migration keeps related rows, and its snapshot opens through the same migration', async () => {
+  const folder = await livedInFolder(20);
+  const messages = ({ db }) =>
+    db.read(({ rows }) => rows('SELECT body, topic FROM chat_messages, chat_channels'));
+
+  await asNextRelease(() =>
+    inApp(steadyHome(folder), async (context) => {
+      expect(await messages(context)).toEqual([['Hello', null]]);
+      const { snapshots } = await listKeptCopies(context);
+      expect(snapshots).toMatchObject([{ reason: 'migration' }]);
+
+      await context.db.write(({ rows }) => rows('DELETE FROM chat_channels'));
+      await restoreSnapshot(context, snapshots[0].id);
+      expect(await messages(context)).toEqual([['Hello', null]]);
+    }),
+  );
+});
+
+test('a recovery cut off at any step never loses the damaged file or opens as a new install', async () => {
+  const folder = await livedInFolder(20);
+  const damaged = readFileSync(`${folder}/porch.db`).fill(0, 0, 100);
+  writeFileSync(`${folder}/porch.db`, damaged);
+  const [{ id }] = (await listKeptCopies(steadyHome(folder))).backups;
+  const remains = [];
+  await recoverFromCopy(
+    watchSteps(steadyHome(folder), () => remains.push(cloneFolder(folder))),
+    id,
+  );
+
+  for (const cutOff of remains) {
+    const home = steadyHome(cutOff, 'c');
+    const names = await inApp(home, memberNames).catch(async () => {
+      await recoverFromCopy(home, id);
+      return inApp(home, memberNames);
+    });
+    expect(names).toEqual(['Ash']);
+    expect(
+      filesUnder(cutOff).some((path) => readFileSync(join(cutOff, path)).equals(damaged)),
+    ).toBe(true);
+  }
+});

@@ -1,0 +1,54 @@
+import { backUpNow, listKeptCopies } from '@/services/backup.service';
+import MIGRATIONS from '@/services/database/migrations/bundle.json';
+import { openContextIn } from '@/services/device/data-home';
+import { createNodeHome } from '@/services/device/open-context.node';
+import { restoreSnapshot } from '@/services/restore.service';
+import { deleteAllData } from '@/services/wipe.service';
+import { createIdSource } from '@/utils/ids';
+
+export const NOW = Date.parse('2026-12-01T12:00:00Z');
+
+/** With a still clock and the same ids, a job gives the same result each time that it finishes. */
+export function steadyHome(folder, idStart = 'b') {
+  const home = createNodeHome(`${folder}/porch.db`);
+  return { ...home, now: () => NOW, newId: createIdSource(idStart.repeat(36)) };
+}
+
+export async function inApp(home, work) {
+  const context = await openContextIn(home);
+  try {
+    return await work(context);
+  } finally {
+    await context.db.close();
+  }
+}
+
+/** What a later release might do: rebuild a table that others refer to, and rewrite many rows. */
+const NEXT_MIGRATION = `
+  PRAGMA foreign_keys = OFF;
+  CREATE TABLE new_channels (id text PRIMARY KEY, name text NOT NULL, topic text);
+  INSERT INTO new_channels (id, name) SELECT id, name FROM chat_channels;
+  DROP TABLE chat_channels;
+  ALTER TABLE new_channels RENAME TO chat_channels;
+  UPDATE front_entries SET status = 'migrated';
+  PRAGMA foreign_keys = ON`;
+
+export async function asNextRelease(work) {
+  MIGRATIONS.push(NEXT_MIGRATION);
+  try {
+    return await work();
+  } finally {
+    MIGRATIONS.pop();
+  }
+}
+
+const newestBackup = async (home) => (await listKeptCopies(home)).backups[0].id;
+
+/** Each job opens the data, does one thing that a user can ask for, and closes it. */
+export const JOBS = {
+  backup: (home) => inApp(home, backUpNow),
+  restore: (home) =>
+    inApp(home, async (context) => restoreSnapshot(context, await newestBackup(home))),
+  migration: (home) => asNextRelease(() => inApp(home, async () => undefined)),
+  'delete all': (home) => inApp(home, deleteAllData),
+};
