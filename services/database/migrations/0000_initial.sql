@@ -12,6 +12,7 @@ CREATE TABLE `front_entries` (
 --> statement-breakpoint
 CREATE INDEX `front_entries_by_start` ON `front_entries` (`start_at`);--> statement-breakpoint
 CREATE INDEX `front_entries_by_member` ON `front_entries` (`member_id`,`start_at`,`end_at`);--> statement-breakpoint
+CREATE INDEX `front_entries_long` ON `front_entries` (`end_at`,`start_at`) WHERE end_at - start_at > 86400000;--> statement-breakpoint
 CREATE UNIQUE INDEX `front_entries_open` ON `front_entries` (`member_id`) WHERE end_at IS NULL;--> statement-breakpoint
 CREATE TABLE `import_links` (
 	`source` text NOT NULL,

@@ -1,7 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
+import { DAY } from '@/constants/time';
+
 import { members } from './members';
+
+/** A query must hold these very words for SQLite to use the index of long entries. */
+export const IS_LONG_ENTRY = `end_at - start_at > ${DAY}`;
 
 export const frontEntries = sqliteTable(
   'front_entries',
@@ -19,6 +24,8 @@ export const frontEntries = sqliteTable(
   (table) => [
     index('front_entries_by_start').on(table.startAt),
     index('front_entries_by_member').on(table.memberId, table.startAt, table.endAt),
+    // With this, what ran at an instant is found without reading all that began before it.
+    index('front_entries_long').on(table.endAt, table.startAt).where(sql.raw(IS_LONG_ENTRY)),
     // Finds the current front at once, and refuses a second open entry for one member.
     uniqueIndex('front_entries_open')
       .on(table.memberId)
