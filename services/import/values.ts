@@ -129,9 +129,16 @@ export function fieldText(value: unknown): string | null {
   return isRow(value) ? JSON.stringify(value) : asText(value);
 }
 
+// Translated once a language: a file can have several such lines in each of 100,000 entries.
+let colon: { language: string; text: string } | undefined;
+
 /** A line such as "Mood: calm". Null when there is no value. */
 export function labelled(label: string, value: string | null | undefined): string | null {
-  return value?.trim() ? i18n.t('common.labelAndValue', { label, value }) : null;
+  if (colon?.language !== i18n.language) {
+    const text = i18n.t('common.labelAndValue', { label: '', value: '' });
+    colon = { language: i18n.language, text };
+  }
+  return value?.trim() ? label + colon.text + value : null;
 }
 
 /** A proxy tag as Discord bots show it. Null when both halves are empty. */
