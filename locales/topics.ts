@@ -4,6 +4,7 @@ export { chat } from './chat';
 export { common } from './common';
 export { crisis } from './crisis';
 export { exporting } from './exporting';
+export { formatNotes } from './format-notes';
 export { formats } from './formats';
 export { front } from './front';
 export { grounding } from './grounding';

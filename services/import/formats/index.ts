@@ -1,12 +1,24 @@
 import type { Format } from '../format';
+import { ampersand } from './ampersand';
 import { octocon } from './octocon';
+import { pluralStar } from './plural-star';
 import { pluralKit } from './pluralkit';
+import { pluralPort } from './pluralport';
+import { pluralSpace } from './pluralspace';
+import { prism } from './prism';
+import { sheaf } from './sheaf';
 import { simplyPlural } from './simply-plural';
 import { tupperbox } from './tupperbox';
 
 /** The first match wins: formats that name themselves come before those known by their layout. */
 export const FORMATS: Format[] = [
+  pluralPort,
+  pluralStar,
+  prism,
   // Known by their layout. Tupperbox's and Octocon's files can also pass for PluralKit's.
+  ampersand,
+  sheaf,
+  pluralSpace,
   tupperbox,
   octocon,
   simplyPlural,

@@ -1,0 +1,60 @@
+import { decodeMulti } from '@msgpack/msgpack';
+import { strFromU8 } from 'fflate';
+
+import type { PickedFile } from '@/services/device/picked-file';
+import { AppError } from '@/utils/app-error';
+import type { Pace } from '@/utils/pace';
+
+import { gunzip } from '../../file/inflate';
+import { unreadable } from '../../file/unreadable';
+import { asRow, asText, isRow, type Row } from '../../values';
+import { append } from '../common/lookups';
+
+const HEADER_BYTES = 10;
+
+/** The eighth byte of either header is a version. Records are read by their fields instead. */
+export function containerOf(head: Uint8Array): 'ampar' | 'ampdb' | 'gzip' | null {
+  const start = strFromU8(head.subarray(0, 7), true);
+  if (start === 'AMPAR\0\0') return 'ampar';
+  if (start === 'AMPDB\0\0') return 'ampdb';
+  return start.startsWith('\x1f\x8b') ? 'gzip' : null;
+}
+
+function* recordsIn(bytes: Uint8Array): Generator<unknown> {
+  try {
+    // No list can be longer than the file, and the decoder would set room aside for it.
+    yield* decodeMulti(bytes, { maxArrayLength: bytes.length });
+  } catch (error) {
+    throw unreadable(error instanceof RangeError ? 'cutShort' : 'damaged');
+  }
+}
+
+/** Records stand back to back, each naming its table. */
+async function readRecords(bytes: Uint8Array, pace: Pace): Promise<Row> {
+  const tables = new Map<string, unknown[]>();
+  for (const record of recordsIn(bytes)) {
+    const table = asText(asRow(record).table);
+    if (!table) throw unreadable('damaged');
+    append(tables, table, asRow(record).data);
+    await pace.breathe();
+  }
+  if (tables.size === 0) throw unreadable('cutShort');
+  return Object.fromEntries(tables);
+}
+
+/** Before 0.2.0, the whole database was one value. */
+function readSingleValue(bytes: Uint8Array): Row {
+  const [value] = recordsIn(bytes);
+  const dump = asRow(value);
+  if ('$types' in dump) throw new AppError('formatNotes.refusals.ampersandTooOld');
+  if (!isRow(dump.database)) throw unreadable('unknownApp');
+  return dump.database;
+}
+
+/** Gives the tables by name, as a JSON export holds them under `database`. */
+export async function readTables(file: PickedFile, pace: Pace): Promise<Row> {
+  const container = containerOf(await file.read(0, HEADER_BYTES));
+  if (container === 'gzip') return readSingleValue(await gunzip(file, pace));
+  const bytes = await file.read(HEADER_BYTES, file.sizeBytes);
+  return container === 'ampar' ? readRecords(bytes, pace) : readSingleValue(bytes);
+}

@@ -1,0 +1,30 @@
+import { asId, type Row } from '../../values';
+
+/** Rows by one of their ids. Of two with one id, the first counts. */
+export function indexBy(rows: readonly Row[], key = 'id'): Map<string | null, Row> {
+  const index = new Map<string | null, Row>();
+  for (const row of rows) {
+    const id = asId(row[key]);
+    if (id !== null && !index.has(id)) index.set(id, row);
+  }
+  return index;
+}
+
+export function append<Key, Item>(lists: Map<Key, Item[]>, key: Key, item: Item): void {
+  const list = lists.get(key);
+  if (list) list.push(item);
+  else lists.set(key, [item]);
+}
+
+/** Gives the function that finds the rows that refer to an id, in file order. */
+export function referrersBy(rows: readonly Row[], key: string): (id: unknown) => Row[] {
+  const lists = new Map<string | null, Row[]>();
+  for (const row of rows) append(lists, asId(row[key]), row);
+  lists.delete(null);
+  return (id) => lists.get(asId(id)) ?? [];
+}
+
+/** The ids that the rows hold under a key. */
+export function idsAt(rows: readonly Row[], key: string): string[] {
+  return rows.map((row) => asId(row[key])).filter((id) => id !== null);
+}

@@ -1,0 +1,101 @@
+import { APP } from '@/constants/app';
+
+import { readJsonEntry } from '../../file/json';
+import { unreadable } from '../../file/unreadable';
+import { depthOf, type Zip, type ZipEntry } from '../../file/zip';
+import type { Format, Reading, ZipPlace } from '../../format';
+import { createSourceData, type SourceData } from '../../source-data';
+import { asRow, asRows, asText, asTime, type Row } from '../../values';
+import { readManifest } from '../common/bundle';
+import { indexBy } from '../common/lookups';
+import { Translation } from '../common/translation';
+import { countFilled } from '../rows';
+import { reportExtensions } from './extensions';
+import { readFronts } from './fronts';
+import { readGroups, readMembers } from './profiles';
+import { readTerms } from './terms';
+import { readWriting } from './writing';
+
+/** The format was renamed from OpenPlural without any other change. The newer name counts first. */
+const DOCUMENT_NAMES = ['pluralport.json', 'openplural.json'];
+const VERSION = '0.1';
+
+function matches(json: Row): boolean {
+  return 'pluralport_version' in json || 'openplural_version' in json;
+}
+
+function reportLeft(json: Row, file: Translation): void {
+  const { findings, data } = file;
+  const [systems, members] = [asRows(json.systems), asRows(json.members)];
+  const chat = asRow(json.chat);
+  // Our own export's system is only there because the format demands one.
+  const profiles = data.ids === 'ours' ? [] : systems.slice(0, 1);
+  const pictures =
+    countFilled([...systems, ...members], 'banner_asset_id') +
+    countFilled(systems, 'avatar_asset_id');
+  findings.notBroughtOver('importing.left.systemProfile', profiles.length);
+  findings.notBroughtOver('importing.left.banners', pictures);
+  findings.notBroughtOver('importing.left.emoji', countFilled(asRows(json.groups), 'emoji'));
+  file.leave('importing.left.attachments', chat.attachments);
+  file.leave('importing.left.reactions', chat.reactions);
+  file.leave('importing.left.relationships', asRow(json.relationships).edges);
+  file.leave('importing.left.reminders', json.reminders);
+  file.leave('importing.left.habits', json.habits);
+  file.leave('importing.left.privacy', json.sharing);
+  file.leave('importing.left.other', json.proxy, json.safety);
+  reportExtensions(json, file);
+}
+
+async function read(json: Row, { pace }: Reading, place: ZipPlace | null): Promise<SourceData> {
+  if ((json.pluralport_version ?? json.openplural_version) !== VERSION) {
+    throw unreadable('unknownVersion', { app: 'PluralPort' });
+  }
+  const producer = asRow(json.producer);
+  const data = createSourceData('pluralport', {
+    source: asText(producer.app_id) ?? 'pluralport',
+    producer: asText(producer.app),
+    exportedAt: asTime(json.exported_at),
+    ids: producer.app_id === APP.id ? 'ours' : 'lasting',
+    marksCustomFronts: true,
+  });
+  const file = new Translation(data, pace);
+  const terms = await readTerms(json, file);
+  await readMembers(json, file, terms, place);
+  await readGroups(json, file);
+  await readFronts(json, file, terms);
+  await readWriting(json, file);
+  reportLeft(json, file);
+  return data;
+}
+
+/** The least deeply nested documents, one a folder. A whole PluralSpace account has several. */
+function documentsIn(zip: Zip): ZipEntry[] {
+  const named = DOCUMENT_NAMES.flatMap((name) =>
+    zip.entries.filter(({ baseName }) => baseName === name),
+  );
+  const depth = named.reduce((least, entry) => Math.min(least, depthOf(entry)), Infinity);
+  const byFolder = new Map<string, ZipEntry>();
+  for (const entry of named) {
+    if (depthOf(entry) === depth && !byFolder.has(entry.folder)) byFolder.set(entry.folder, entry);
+  }
+  return [...byFolder.values()];
+}
+
+async function chooseSystem(zip: Zip, documents: ZipEntry[], reading: Reading): Promise<number> {
+  // Each lies in `systems/<slug>/`, and the manifest beside `systems/` may know its name.
+  const folder = documents[0]?.folder.replace(/([^/]+\/){1,2}$/, '') ?? '';
+  const manifest = await readManifest({ zip, folder }, reading.pace);
+  const listed = indexBy(asRows(manifest.systems), 'slug');
+  const slugs = documents.map((entry) => entry.folder.split('/').at(-2) ?? '');
+  return reading.askSystem(slugs.map((slug) => asText(listed.get(slug)?.name) ?? slug));
+}
+
+async function readZip(zip: Zip, reading: Reading): Promise<SourceData | null> {
+  const documents = documentsIn(zip);
+  const entry = documents[documents.length > 1 ? await chooseSystem(zip, documents, reading) : 0];
+  if (!entry) return null;
+  const json = asRow(await readJsonEntry(entry, reading.pace));
+  return matches(json) ? read(json, reading, { zip, folder: entry.folder }) : null;
+}
+
+export const pluralPort: Format = { json: { matches, read }, readZip };

@@ -1,0 +1,101 @@
+import type { ZipPlace } from '../../format';
+import type { SourceField, SourceGroup, SourcePhoto } from '../../source-data';
+import { asColor, asId, asRows, asText, asTexts, asTime, type Row } from '../../values';
+import { bundledPhoto, reportNoPhoto } from '../common/bundle';
+import { fieldReader, type StoredValue } from '../common/fields';
+import { append, idsAt } from '../common/lookups';
+import type { Translation } from '../common/translation';
+import type { FindMember } from './member-names';
+
+/** Values stand both on the member, which is surer, and by name on the definition. */
+function memberFieldReader(
+  json: Row,
+  members: Row[],
+  file: Translation,
+  findMember: FindMember,
+): (member: Row) => SourceField[] {
+  const ownValues = (member: Row): Row[] => asRows(member.custom_field_values);
+  const onMembers = new Set(members.flatMap((member) => idsAt(ownValues(member), 'field_name')));
+  const definitions = file.rows(json.custom_fields);
+
+  const byName = new Map<string | null, StoredValue[]>();
+  for (const field of definitions.filter(({ name }) => !onMembers.has(asText(name) ?? ''))) {
+    for (const row of asRows(field.values)) {
+      const member = findMember(row.member_name);
+      if (member) append(byName, member, [field.name, row.value]);
+      else file.findings.skipped(null, 'formatNotes.skipped.valueOfNobody');
+    }
+  }
+
+  const all = [...definitions, ...[...onMembers].map((name) => ({ name }))];
+  const toFields = fieldReader(all, file.findings, { idKey: 'name' });
+  return (member) =>
+    toFields([
+      ...ownValues(member).map((row): StoredValue => [row.field_name, row.value]),
+      ...(byName.get(asId(member.id)) ?? []),
+    ]);
+}
+
+function readPhoto(member: Row, file: Translation, place: ZipPlace | null): SourcePhoto | null {
+  if (!asText(member.avatar_media_path)) {
+    return asText(member.avatar_path) ? reportNoPhoto(file.findings, member, 'link') : null;
+  }
+  return (
+    bundledPhoto(place, member.avatar_media_path) ??
+    reportNoPhoto(file.findings, member, place ? 'missing' : 'needsZip')
+  );
+}
+
+export async function readMembers(
+  json: Row,
+  members: Row[],
+  file: Translation,
+  findMember: FindMember,
+  place: ZipPlace | null,
+): Promise<void> {
+  const fieldsOf = memberFieldReader(json, members, file, findMember);
+  file.data.members = await file.pace.map(members, (member) => ({
+    id: asId(member.id),
+    ...namesOf(member),
+    pronouns: asText(member.pronouns),
+    description: asText(member.description),
+    color: asColor(member.color),
+    roles: asTexts([member.role].flat()),
+    photo: readPhoto(member, file, place),
+    archived: member.is_archived === true,
+    isCustomFront: member.is_custom_front === true,
+    createdAt: asTime(member.created_at),
+    fields: fieldsOf(member),
+  }));
+}
+
+/** Without a name, the display name is the name. */
+export function namesOf(member: Row): { name: string | null; displayName: string | null } {
+  const [name, displayName] = [asText(member.name), asText(member.display_name)];
+  return name?.trim() ? { name, displayName } : { name: displayName, displayName: null };
+}
+
+export function readGroups(json: Row, members: Row[], file: Translation): void {
+  const groups = file.rows(json.member_groups, 'groups').map((group): SourceGroup => ({
+    id: asId(group.id),
+    name: asText(group.name),
+    description: asText(group.description),
+    color: asColor(group.color),
+    members: idsAt(asRows(group.members), 'id'),
+  }));
+
+  // Members list their groups too, but by name, which two groups can share.
+  const fold = (name: SourceGroup['name']): string => name?.trim().toLowerCase() ?? '';
+  const listed = new Set(groups.map(({ name }) => fold(name))).add('');
+  const unlisted = new Map<string, SourceGroup & { members: string[] }>();
+  for (const member of members) {
+    for (const name of asTexts(member.groups).filter((name) => !listed.has(fold(name)))) {
+      const group = unlisted.get(fold(name)) ?? { id: `name:${fold(name)}`, name, members: [] };
+      group.members.push(...idsAt([member], 'id'));
+      unlisted.set(fold(name), group);
+    }
+  }
+
+  file.data.groups = [...groups, ...unlisted.values()];
+  if (file.data.groups.length > 1) file.findings.notice('formatNotes.notices.pluralSpaceNesting');
+}

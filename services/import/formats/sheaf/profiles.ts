@@ -1,0 +1,86 @@
+import type { ZipPlace } from '../../format';
+import type { SourcePhoto } from '../../source-data';
+import {
+  asColor,
+  asId,
+  asNumber,
+  asText,
+  asTexts,
+  asTime,
+  isRow,
+  type Row,
+  sortedBy,
+} from '../../values';
+import { bundledPhoto, isLink, reportNoPhoto } from '../common/bundle';
+import { fieldReader, type StoredValue } from '../common/fields';
+import { append } from '../common/lookups';
+import type { Translation } from '../common/translation';
+
+/** Sheaf's web app stores a field's value as `{ v: value }`; its phone apps store it bare. */
+export function unwrapValue(value: unknown): unknown {
+  return isRow(value) && 'v' in value ? value.v : value;
+}
+
+function strictColor(value: unknown): string | null {
+  return asText(value)?.startsWith('#') ? asColor(value) : null;
+}
+
+function readPhoto(member: Row, file: Translation, place: ZipPlace | null): SourcePhoto | null {
+  const address = asText(member.avatar_url);
+  if (!address) return null;
+  const key = address.split('?')[0]?.split('/v1/files/').at(-1);
+  if (isLink(key)) return reportNoPhoto(file.findings, member, 'link');
+  return (
+    bundledPhoto(place, `images/${key}`) ??
+    reportNoPhoto(file.findings, member, place ? 'missing' : 'needsZip')
+  );
+}
+
+export async function readProfiles(
+  json: Row,
+  file: Translation,
+  place: ZipPlace | null,
+): Promise<void> {
+  const definitions = sortedBy(file.rows(json.custom_fields), (field) => field.order);
+  const values = new Map<string | null, StoredValue[]>();
+  await file.pace.each(definitions, (field) => {
+    for (const row of file.rows(field.values)) {
+      append(values, asId(row.member_id), [field.id, unwrapValue(row.value)]);
+    }
+  });
+  const tags = new Map<string | null, string[]>();
+  await file.each(json.tags, null, (tag) => {
+    for (const member of asTexts(tag.member_ids)) append(tags, member, asText(tag.name) ?? '');
+  });
+  const toFields = fieldReader(definitions, file.findings);
+
+  file.data.members = await file.pace.map(file.memberRows(json.members), (member) => {
+    const id = asId(member.id);
+    return {
+      id,
+      name: asText(member.name),
+      pronouns: asText(member.pronouns),
+      description: asText(member.description),
+      color: strictColor(member.color),
+      photo: readPhoto(member, file, place),
+      archived: Boolean(member.archived_at),
+      favorite: asNumber(member.quick_switch_pin) !== null,
+      isCustomFront: member.is_custom_front === true,
+      createdAt: asTime(member.created_at),
+      fields: toFields(values.get(id) ?? []),
+      displayName: asText(member.display_name),
+      birthday: asText(member.birthday),
+      tags: tags.get(id),
+    };
+  });
+
+  const groups = sortedBy(file.rows(json.groups, 'groups'), (group) => group.order);
+  file.data.groups = await file.pace.map(groups, (group) => ({
+    id: asId(group.id),
+    name: asText(group.name),
+    description: asText(group.description),
+    color: strictColor(group.color),
+    parent: asId(group.parent_id),
+    members: asTexts(group.member_ids),
+  }));
+}
