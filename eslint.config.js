@@ -67,6 +67,8 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  // A Jest mock's factory can only use `require`.
+  { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
@@ -111,6 +113,10 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[regex.flags=/v/]', message: NOT_IN_HERMES },
+        {
+          selector: 'ImportDeclaration[source.value="date-fns"]',
+          message: 'Metro would bundle all of it. Import date-fns/<function>.',
+        },
         {
           selector:
             'MemberExpression[property.name=/^(map|filter|reduce|some|every|find|flatMap|forEach|take|drop)$/] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',

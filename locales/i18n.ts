@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules, without which 0 would be plural in French and Portuguese.
+import 'intl-pluralrules';
+
 import { createInstance } from 'i18next';
 
 import { DEFAULT_SETTINGS, type Language, type WordingSettings } from '@/types/settings';

@@ -1,0 +1,47 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { TimeRange } from './model';
+
+export type TabRoutes = {
+  Home: undefined;
+  Members: undefined;
+  History: undefined;
+  Together: undefined;
+  More: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  MemberProfile: { memberId: string };
+  MemberEditor: { memberId?: string; isCustomFront?: boolean } | undefined;
+
+  MemberHistory: { memberId: string; range?: TimeRange };
+
+  Groups: undefined;
+
+  SafetyPlan: undefined;
+  Grounding: undefined;
+
+  Reminders: undefined;
+
+  Settings: undefined;
+  About: undefined;
+
+  Import: { firstLaunch?: boolean } | undefined;
+
+  Export: undefined;
+
+  Backups: undefined;
+  DeleteAll: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- this is how useNavigation learns the routes
+    interface RootParamList extends StackRoutes {}
+  }
+}

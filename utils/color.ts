@@ -1,0 +1,38 @@
+import { AppError } from './app-error';
+
+/** Gives a typed colour as `#rrggbb`, refusing what is not one. */
+export function requireColor(text: string): string {
+  const digits = /^#?([0-9a-f]{6})$/.exec(text.trim().toLowerCase())?.[1];
+  if (!digits) throw new AppError('common.errors.badColor');
+  return `#${digits}`;
+}
+
+function luminance(hex: string): number {
+  const channel = (at: number): number => {
+    const value = parseInt(hex.slice(at, at + 2), 16) / 255;
+    return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+  };
+  return 0.2126 * channel(1) + 0.7152 * channel(3) + 0.0722 * channel(5);
+}
+
+/** WCAG contrast of two `#rrggbb` colours, from 1 to 21. */
+export function contrastRatio(a: string, b: string): number {
+  const [one, other] = [luminance(a) + 0.05, luminance(b) + 0.05];
+  return Math.max(one, other) / Math.min(one, other);
+}
+
+/** Black or white, whichever reads better on the colour. Never under 4.5:1. */
+export function inkOn(background: string): string {
+  const [white, black] = ['#ffffff', '#000000'];
+  return contrastRatio(background, white) >= contrastRatio(background, black) ? white : black;
+}
+
+/** The colour at an opacity from 0 to 1. */
+export function withOpacity(hex: string, opacity: number): string {
+  return (
+    hex +
+    Math.round(opacity * 255)
+      .toString(16)
+      .padStart(2, '0')
+  );
+}
