@@ -3,10 +3,13 @@ import { DEFAULT_SETTINGS, type Settings } from '@/types/settings';
 import type { Session } from './database/database';
 import type { Context } from './device/context';
 
-export async function readSettings(session: Session): Promise<Settings> {
+export async function readSettings(
+  session: Session,
+  defaults = DEFAULT_SETTINGS,
+): Promise<Settings> {
   const rows = await session.rows<[string, string]>('SELECT key, value FROM settings');
   const stored = Object.fromEntries(rows.map(([key, value]) => [key, JSON.parse(value)]));
-  return { ...DEFAULT_SETTINGS, ...stored };
+  return { ...defaults, ...stored };
 }
 
 export async function writeSettings(session: Session, changes: Partial<Settings>): Promise<void> {
@@ -18,8 +21,8 @@ export async function writeSettings(session: Session, changes: Partial<Settings>
   }
 }
 
-export function getSettings({ db }: Context): Promise<Settings> {
-  return db.read(readSettings);
+export function getSettings({ db }: Context, defaults?: Settings): Promise<Settings> {
+  return db.read((session) => readSettings(session, defaults));
 }
 
 export function updateSettings({ db }: Context, changes: Partial<Settings>): Promise<void> {

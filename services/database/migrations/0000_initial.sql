@@ -66,6 +66,11 @@ CREATE TABLE `crisis_message` (
 	`updated_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `drafts` (
+	`key` text PRIMARY KEY NOT NULL,
+	`value` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `local_state` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL

@@ -30,8 +30,14 @@ export const settings = sqliteTable('settings', {
   value: text().notNull(),
 });
 
-/** What this install remembers and no export carries, such as unsent text; the value is JSON. */
+/** What this install remembers and no export carries, such as the last weather; the value is JSON. */
 export const localState = sqliteTable('local_state', {
+  key: text().primaryKey(),
+  value: text().notNull(),
+});
+
+/** Text that was typed and not yet sent or saved; the value is JSON. */
+export const drafts = sqliteTable('drafts', {
   key: text().primaryKey(),
   value: text().notNull(),
 });

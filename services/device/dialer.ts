@@ -1,0 +1,23 @@
+import { openURL } from 'expo-linking';
+import { Platform } from 'react-native';
+
+import { callUrl, textUrl } from '@/utils/crisis-contact';
+
+// `canOpenURL` is not asked: it can say no on a phone that would have opened the address.
+function open(url: string): Promise<boolean> {
+  return openURL(url).then(
+    () => true,
+    () => false,
+  );
+}
+
+/** Opens the phone app with the number. False if it could not be opened. */
+export async function startCall(number: string): Promise<boolean> {
+  const url = callUrl(number, Platform.OS);
+  return url !== null && open(url);
+}
+
+/** Opens the message composer, filled in. Only the user can send it. */
+export function composeText(number: string, body: string): Promise<boolean> {
+  return open(textUrl(number, body, Platform.OS));
+}

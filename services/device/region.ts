@@ -1,0 +1,21 @@
+import { getCalendars, getLocales } from 'expo-localization';
+
+import { type Language, LANGUAGES } from '@/types/settings';
+
+/** The first of the phone's languages that we speak. */
+export function deviceLanguage(): Language {
+  for (const { languageCode } of getLocales()) {
+    const spoken = LANGUAGES.find((language) => language.split('-')[0] === languageCode);
+    if (spoken) return spoken;
+  }
+  return 'en';
+}
+
+export function deviceCountry(): string {
+  const region = getLocales().find(({ regionCode }) => /^[A-Z]{2}$/.test(regionCode ?? ''));
+  return region?.regionCode ?? '';
+}
+
+export function deviceUses24HourClock(): boolean | null {
+  return getCalendars()[0].uses24hourClock;
+}

@@ -1,0 +1,28 @@
+import { eq, like } from 'drizzle-orm';
+
+import type { Session } from './database/database';
+import { drafts } from './database/schema';
+import type { Context } from './device/context';
+
+export type Drafts = Record<string, unknown>;
+
+export async function getDrafts({ db }: Context): Promise<Drafts> {
+  const rows = await db.read(({ orm }) => orm.select().from(drafts));
+  return Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)]));
+}
+
+/** An undefined draft is forgotten. */
+export function saveDrafts({ db }: Context, changes: Drafts): Promise<void> {
+  return db.write(async ({ orm }) => {
+    for (const [key, draft] of Object.entries(changes)) {
+      await orm.delete(drafts).where(eq(drafts.key, key));
+      if (draft !== undefined)
+        await orm.insert(drafts).values({ key, value: JSON.stringify(draft) });
+    }
+  });
+}
+
+/** A draft about a record has a key that ends with its id, and goes when the record does. */
+export async function forgetDraftsOf({ orm }: Session, recordId: string): Promise<void> {
+  await orm.delete(drafts).where(like(drafts.key, `%:${recordId}`));
+}
