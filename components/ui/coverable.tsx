@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+type Props = ViewProps & { covered: boolean };
+
+/** Fills its parent. While covered it is out of reach of touch, keyboard and screen reader. */
+export function Coverable({ covered, style, ...props }: Props): ReactElement {
+  // Only the browser knows `inert`, which is what keeps the keyboard out.
+  const reach = { 'aria-hidden': covered, inert: covered };
+  return (
+    <View
+      {...reach}
+      style={[StyleSheet.absoluteFill, covered && styles.covered, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  covered: { pointerEvents: 'none' },
+});

@@ -1,0 +1,25 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { moveFocusTo } from '@/services/device/screen-reader';
+
+import { AppText } from './app-text';
+
+type Props = { title: string; variant?: 'title' | 'heading' };
+
+/** The title of a sheet or dialog, which takes the focus as it opens. */
+export function FocusedHeading({ title, variant = 'heading' }: Props): ReactElement {
+  const heading = useRef<View>(null);
+  useEffect(() => {
+    if (heading.current) moveFocusTo(heading.current);
+  }, []);
+  return (
+    <View ref={heading} accessible role="heading" aria-level={1} style={styles.heading}>
+      <AppText variant={variant}>{title}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,92 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
+
+import { AppText } from './app-text';
+import { Icon, type IconName } from './icon';
+import { IconTile } from './icon-tile';
+import { Stack } from './stack';
+import { Touchable, type TouchableProps } from './touchable';
+
+export type RowProps = Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'aria-expanded' | 'disabled'
+> & {
+  label: string;
+  /** A second, smaller line. */
+  detail?: string | null;
+  /** The current choice, at the end of the row. */
+  value?: string;
+  icon?: IconName;
+  /** In place of an icon: an avatar or a colour dot. */
+  leading?: ReactNode;
+  /** In place of the chevron. A control may go here only if the row has no `onPress`. */
+  trailing?: ReactNode;
+  danger?: boolean;
+  onPress?: () => void;
+};
+
+export function Row({
+  label,
+  detail,
+  value,
+  icon,
+  leading,
+  trailing,
+  danger,
+  onPress,
+  ...state
+}: RowProps): ReactElement {
+  const { isCramped } = useLayout();
+  const shownValue = value ? (
+    <AppText tone="muted" style={!isCramped && styles.value}>
+      {value}
+    </AppText>
+  ) : null;
+  const content = (
+    <>
+      {leading}
+      {icon && !isCramped && <IconTile name={icon} tone={danger ? 'danger' : 'accent'} />}
+      <Stack grow gap="none">
+        <AppText variant="strong" tone={danger ? 'danger' : 'text'}>
+          {label}
+        </AppText>
+        {detail ? (
+          <AppText variant="caption" tone="muted">
+            {detail}
+          </AppText>
+        ) : null}
+        {isCramped && shownValue}
+      </Stack>
+      {!isCramped && shownValue}
+      {trailing ??
+        (onPress && !isCramped && <Icon name="chevron-forward" size={18} tone="muted" />)}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      label={[label, value, detail].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.row}
+      {...state}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm + 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+  },
+  value: { maxWidth: '45%', textAlign: 'right' },
+});

@@ -1,0 +1,100 @@
+import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { SPACE, TOUCH_SIZE } from '@/constants/theme';
+import { useTheme } from '@/hooks/use-theme';
+import { textLength } from '@/utils/text';
+
+import { AppText } from './app-text';
+import { Field, type FieldProps } from './field';
+import { Icon, type IconName } from './icon';
+import { InSheetContext } from './in-sheet';
+import { SheetInput } from './sheet-input';
+import { useFieldBox } from './use-field-box';
+
+// The counter appears once this much of the limit is used.
+const NEAR_LIMIT = 0.8;
+
+export type TextFieldProps = FieldProps &
+  Omit<TextInputProps, 'maxLength' | 'value' | 'onChangeText'> & {
+    value: string;
+    onChangeText: (text: string) => void;
+    /** Shows a counter near the limit. Typing is never cut off: saving says what is too long. */
+    max?: number;
+    /** The least height of a multiline field, in lines. */
+    lines?: number;
+    icon?: IconName;
+    /** An icon button inside the field's right edge. */
+    trailing?: ReactNode;
+    ref?: Ref<TextInput>;
+  };
+
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  max,
+  lines = 4,
+  icon,
+  trailing,
+  style,
+  ...input
+}: TextFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, font, isDark } = useTheme();
+  const box = useFieldBox(Boolean(error));
+  const Input = useContext(InSheetContext)
+    ? (SheetInput as unknown as typeof TextInput)
+    : TextInput;
+  const length = max ? textLength(input.value) : 0;
+  const type = font(16, '400');
+
+  return (
+    <Field label={label} hideLabel={hideLabel} hint={hint} error={error}>
+      <View style={styles.frame}>
+        <Input
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colors.muted}
+          selectionColor={colors.primary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          autoComplete="off"
+          style={[
+            box,
+            type,
+            { color: colors.text },
+            input.multiline && [
+              styles.multiline,
+              { minHeight: lines * (type.lineHeight ?? 0) + 2 * SPACE.md + 4 },
+            ],
+            icon && { paddingLeft: TOUCH_SIZE - SPACE.xs },
+            Boolean(trailing) && { paddingRight: TOUCH_SIZE + SPACE.xs },
+            style,
+          ]}
+          {...input}
+        />
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} tone="muted" />
+          </View>
+        )}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      </View>
+      {max !== undefined && length >= max * NEAR_LIMIT && (
+        <AppText variant="caption" tone={length > max ? 'danger' : 'muted'} style={styles.counter}>
+          {t('common.lengthOfMax', { length, max })}
+        </AppText>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { justifyContent: 'center' },
+  multiline: { paddingTop: SPACE.md, paddingBottom: SPACE.md, textAlignVertical: 'top' },
+  icon: { position: 'absolute', left: SPACE.md, pointerEvents: 'none' },
+  trailing: { position: 'absolute', right: SPACE.xs },
+  counter: { textAlign: 'right' },
+});

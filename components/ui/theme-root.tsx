@@ -1,0 +1,17 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+
+import { ThemeContext, useChosenTheme } from '@/hooks/use-theme';
+import { setWindowColor } from '@/services/device/window';
+
+export function ThemeRoot({ children }: { children: ReactNode }): ReactElement {
+  const theme = useChosenTheme();
+  const windowColor = theme.colors.screen[1];
+  useEffect(() => setWindowColor(windowColor), [windowColor]);
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      {children}
+    </ThemeContext>
+  );
+}

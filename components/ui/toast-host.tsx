@@ -1,0 +1,68 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CONTENT_WIDTH, FLOATING_SHADOW, SPACE } from '@/constants/theme';
+import { SECOND } from '@/constants/time';
+import { useTheme } from '@/hooks/use-theme';
+import { hideToast, useToast } from '@/hooks/use-toast';
+
+import { AppText } from './app-text';
+import { Button } from './button';
+import { Card } from './card';
+import { IconButton } from './icon-button';
+import { Stack } from './stack';
+
+export function ToastHost(): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const toast = useToast((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast || toast.isError) return undefined;
+    const timer = setTimeout(hideToast, (toast.action ? 12 : 4) * SECOND);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, isError, action } = toast;
+  const act = (): void => {
+    hideToast();
+    action?.onPress();
+  };
+  return (
+    <View testID="toast" style={[styles.place, { top: top + SPACE.sm }]}>
+      <Card flush style={[styles.toast, { borderColor: isError ? colors.danger : colors.outline }]}>
+        <Stack wrap grow gap="sm" style={styles.words}>
+          <AppText size={14} tone={isError ? 'danger' : 'text'}>
+            {message}
+          </AppText>
+          {action && <Button small variant="secondary" label={action.label} onPress={act} />}
+        </Stack>
+        <IconButton variant="plain" icon="close" label={t('common.close')} onPress={hideToast} />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    left: SPACE.sm,
+    right: SPACE.sm,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    padding: SPACE.sm,
+    paddingLeft: SPACE.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    boxShadow: FLOATING_SHADOW,
+  },
+  words: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,38 @@
+import type { Context } from '@/services/device/context';
+import { openContext } from '@/services/device/open-context';
+import { claimDatabase } from '@/services/device/tab-lock';
+
+import { refreshReadersOf } from './query-cache';
+import { attempt } from './run-service';
+import { useConnection } from './use-connection';
+import { loadCrisisMessage } from './use-crisis';
+import { loadDrafts } from './use-draft';
+import { loadSettings } from './use-settings';
+
+/** The few tables that are mirrored in memory, each with how to read it again. */
+const MIRRORS = { settings: loadSettings, crisis_message: loadCrisisMessage, drafts: loadDrafts };
+
+function followChanges({ db }: Context): void {
+  db.onChange((tables) => {
+    void refreshReadersOf(tables);
+    for (const [table, load] of Object.entries(MIRRORS)) if (tables.has(table)) void attempt(load);
+  });
+}
+
+/** Opens the database, or tries again after a failure. */
+export async function connect(): Promise<void> {
+  try {
+    const context = await openContext();
+    await Promise.all(Object.values(MIRRORS).map((load) => load(context)));
+    followChanges(context);
+    useConnection.setState({ phase: 'ready', context }, true);
+  } catch (error) {
+    useConnection.setState({ phase: 'failed', error }, true);
+  }
+}
+
+export async function startApp(): Promise<void> {
+  if (useConnection.getState().phase === 'ready') return;
+  await claimDatabase(() => useConnection.setState({ phase: 'otherTab' }, true));
+  await connect();
+}

@@ -1,0 +1,28 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
+import { createContext, useContext, useEffect, useEffectEvent } from 'react';
+
+import { onBackButton } from '@/services/device/back-button';
+
+/** Set by what shows screens outside navigation, as the crisis button does. */
+export const GoBackContext = createContext<(() => void) | null>(null);
+
+/** Whether the screen is one of the tabs, and so has the tab bar under it. */
+export function useIsTab(): boolean {
+  return useContext(NavigationContext)?.getState()?.type === 'tab';
+}
+
+/** How to leave the screen, or null where there is nothing behind it. */
+export function useGoBack(): (() => void) | null {
+  const outsideNavigation = useContext(GoBackContext);
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const isTab = useIsTab();
+  return outsideNavigation ?? (navigation && route && !isTab ? () => navigation.goBack() : null);
+}
+
+/** Takes over Android's back button, and Escape in the browser, while `handler` is not null. */
+export function useBackButton(handler: (() => void) | null): void {
+  const onBack = useEffectEvent(() => handler?.());
+  const isOn = handler !== null;
+  useEffect(() => (isOn ? onBackButton(() => onBack()) : undefined), [isOn]);
+}

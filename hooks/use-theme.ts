@@ -1,0 +1,77 @@
+import { loadAsync } from 'expo-font';
+import { createContext, useContext, useEffect, useState } from 'react';
+import { type TextStyle, useColorScheme, useWindowDimensions, type ViewStyle } from 'react-native';
+
+import { CARD_SHADOW, COLOR_SETS, type ColorSet, DYSLEXIC_FONT } from '@/constants/theme';
+import { ownTextScale } from '@/services/device/text-scale';
+
+import { useSettings } from './use-settings';
+
+export type Theme = {
+  colors: ColorSet;
+  isDark: boolean;
+  highContrast: boolean;
+  borderWidth: number;
+  /** A card's ground, edge and shadow. */
+  surface: ViewStyle;
+  /** How much wider than usual text is, from its size and font. Layouts stack when it is large. */
+  textScale: number;
+  /** The style for text of a size and weight, in the chosen font, growing up to `maxScale`. */
+  font(size: number, weight: '400' | '600' | '700' | '800', maxScale?: number): TextStyle;
+};
+
+export const ThemeContext = createContext<Theme | null>(null);
+
+export function useTheme(): Theme {
+  const theme = useContext(ThemeContext);
+  if (!theme) throw new Error('useTheme needs the theme provider');
+  return theme;
+}
+
+const FONT_FILES = {
+  [DYSLEXIC_FONT.regular]: require('@/assets/fonts/OpenDyslexic-Regular.otf'),
+  [DYSLEXIC_FONT.bold]: require('@/assets/fonts/OpenDyslexic-Bold.otf'),
+};
+// OpenDyslexic is about a third wider than system fonts, and looks larger at the same size.
+const DYSLEXIC = { size: 0.9, width: 1.2, lineHeight: 1.55 };
+const LINE_HEIGHT = 1.35;
+
+function useDyslexicFont(): boolean {
+  const wanted = useSettings((settings) => settings.font === 'dyslexic');
+  const [loaded, setLoaded] = useState(false);
+  useEffect(() => {
+    if (wanted) void loadAsync(FONT_FILES).then(() => setLoaded(true));
+  }, [wanted]);
+  return wanted && loaded;
+}
+
+/** Works the theme out from the settings and the system. Only the provider calls it. */
+export function useChosenTheme(): Theme {
+  const isDark = useColorScheme() === 'dark';
+  const highContrast = useSettings((settings) => settings.highContrast);
+  const dyslexic = useDyslexicFont();
+  const { fontScale } = useWindowDimensions();
+  const [ownScale] = useState(ownTextScale);
+
+  const colors = COLOR_SETS[isDark ? 'dark' : 'light'][highContrast ? 'highContrast' : 'normal'];
+  const borderWidth = highContrast ? 2 : 1;
+  return {
+    colors,
+    isDark,
+    highContrast,
+    borderWidth,
+    surface: {
+      backgroundColor: colors.card,
+      borderColor: colors.border,
+      borderWidth,
+      boxShadow: highContrast ? undefined : CARD_SHADOW,
+    },
+    textScale: fontScale * ownScale * (dyslexic ? DYSLEXIC.width : 1),
+    font(size, weight, maxScale = Infinity) {
+      const fontSize = size * Math.min(ownScale, maxScale) * (dyslexic ? DYSLEXIC.size : 1);
+      if (!dyslexic) return { fontSize, lineHeight: fontSize * LINE_HEIGHT, fontWeight: weight };
+      const fontFamily = weight === '400' ? DYSLEXIC_FONT.regular : DYSLEXIC_FONT.bold;
+      return { fontSize, lineHeight: fontSize * DYSLEXIC.lineHeight, fontFamily };
+    },
+  };
+}

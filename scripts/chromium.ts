@@ -1,0 +1,14 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** The system's own browser: the `CHROMIUM` setting, or the first one found on the PATH. */
+export function findChromium(): string {
+  const folders: string[] = (process.env.PATH ?? '').split(delimiter);
+  const found =
+    process.env.CHROMIUM ??
+    NAMES.flatMap((name) => folders.map((folder) => join(folder, name))).find(existsSync);
+  if (!found) throw new Error('No Chromium on the PATH. Install it, or set CHROMIUM to its path.');
+  return found;
+}
