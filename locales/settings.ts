@@ -1,3 +1,164 @@
 import { defineMessages } from './messages';
 
-export const settings = defineMessages({ en: {}, es: {}, de: {}, fr: {}, 'pt-BR': {} });
+export const settings = defineMessages({
+  en: {
+    title: 'Settings',
+    wordsAndPlace: 'Words and place',
+    language: 'Language',
+    country: 'Country',
+    noCountry: 'Not chosen',
+    countryHint: 'The country only decides which crisis lines you see.',
+    word: {
+      title: 'Your word',
+      question: 'What do you call the people in your system?',
+      custom: 'Another word',
+      singular: 'For one',
+      plural: 'For several',
+    },
+    reading: 'Reading',
+    dyslexicFont: 'Dyslexia-friendly font',
+    highContrast: 'High contrast',
+    readingHint: 'Text size and dark mode follow your device.',
+    data: 'Your data',
+    about: {
+      title: 'About Porch',
+      version: 'Version {{version}}',
+      privacy:
+        'Porch is free. It has no account, server, analytics or AI, and nothing is sent to its developers.',
+      modelWritten:
+        'The translations and the list of crisis lines were prepared by a language model, the lines from public sources. The numbers have not been dialled to check them.',
+      credits: 'Credits',
+      fontCredit:
+        'The dyslexia-friendly font is OpenDyslexic by Abelardo Gonzalez (CC BY 3.0), based on Bitstream Vera. Icons are Ionicons (MIT). Country names are from Unicode CLDR.',
+      fontLicence: 'Font licences',
+    },
+  },
+  es: {
+    title: 'Ajustes',
+    wordsAndPlace: 'Palabras y lugar',
+    language: 'Idioma',
+    country: 'País',
+    noCountry: 'Sin elegir',
+    countryHint: 'El país solo decide qué líneas de crisis ves.',
+    word: {
+      title: 'Tu palabra',
+      question: '¿Cómo llamas a las personas de tu sistema?',
+      custom: 'Otra palabra',
+      singular: 'En singular',
+      plural: 'En plural',
+    },
+    reading: 'Lectura',
+    dyslexicFont: 'Fuente para dislexia',
+    highContrast: 'Alto contraste',
+    readingHint: 'El tamaño del texto y el modo oscuro siguen a tu dispositivo.',
+    data: 'Tus datos',
+    about: {
+      title: 'Acerca de Porch',
+      version: 'Versión {{version}}',
+      privacy:
+        'Porch es gratis. No tiene cuenta, servidor, analítica ni IA, y no envía nada a quienes lo desarrollan.',
+      modelWritten:
+        'Las traducciones y la lista de líneas de crisis las preparó un modelo de lenguaje; las líneas, a partir de fuentes públicas. No se ha llamado a los números para comprobarlos.',
+      credits: 'Créditos',
+      fontCredit:
+        'La fuente para dislexia es OpenDyslexic, de Abelardo Gonzalez (CC BY 3.0), basada en Bitstream Vera. Los iconos son Ionicons (MIT). Los nombres de países vienen de Unicode CLDR.',
+      fontLicence: 'Licencias de la fuente',
+    },
+  },
+  de: {
+    title: 'Einstellungen',
+    wordsAndPlace: 'Sprache und Ort',
+    language: 'Sprache',
+    country: 'Land',
+    noCountry: 'Nicht gewählt',
+    countryHint: 'Das Land bestimmt nur, welche Krisentelefone du siehst.',
+    word: {
+      title: 'Dein Wort',
+      question: 'Wie nennst du die Personen in deinem System?',
+      custom: 'Ein anderes Wort',
+      singular: 'Einzahl',
+      plural: 'Mehrzahl',
+    },
+    reading: 'Lesbarkeit',
+    dyslexicFont: 'Schrift für Legasthenie',
+    highContrast: 'Hoher Kontrast',
+    readingHint: 'Textgröße und Dunkelmodus folgen deinem Gerät.',
+    data: 'Deine Daten',
+    about: {
+      title: 'Über Porch',
+      version: 'Version {{version}}',
+      privacy:
+        'Porch ist kostenlos. Es gibt kein Konto, keinen Server, keine Analyse und keine KI, und nichts geht an das Entwicklungsteam.',
+      modelWritten:
+        'Die Übersetzungen und die Liste der Krisentelefone hat ein Sprachmodell erstellt, die Liste aus öffentlichen Quellen. Die Nummern wurden nicht durch Anrufe geprüft.',
+      credits: 'Danksagung',
+      fontCredit:
+        'Die Schrift für Legasthenie ist OpenDyslexic von Abelardo Gonzalez (CC BY 3.0), auf Grundlage von Bitstream Vera. Die Symbole sind Ionicons (MIT). Die Ländernamen stammen aus Unicode CLDR.',
+      fontLicence: 'Schriftlizenzen',
+    },
+  },
+  fr: {
+    title: 'Réglages',
+    wordsAndPlace: 'Langue et lieu',
+    language: 'Langue',
+    country: 'Pays',
+    noCountry: 'Non choisi',
+    countryHint: 'Le pays sert seulement à choisir les lignes d’écoute affichées.',
+    word: {
+      title: 'Ton mot',
+      question: 'Comment appelles-tu les personnes de ton système ?',
+      custom: 'Un autre mot',
+      singular: 'Au singulier',
+      plural: 'Au pluriel',
+    },
+    reading: 'Lecture',
+    dyslexicFont: 'Police pour dyslexie',
+    highContrast: 'Contraste élevé',
+    readingHint: 'La taille du texte et le mode sombre suivent ton appareil.',
+    data: 'Tes données',
+    about: {
+      title: 'À propos de Porch',
+      version: 'Version {{version}}',
+      privacy:
+        'Porch est gratuit. Il n’a ni compte, ni serveur, ni mesure d’audience, ni IA, et rien n’est envoyé à l’équipe qui le développe.',
+      modelWritten:
+        'Les traductions et la liste des lignes d’écoute ont été préparées par un modèle de langage, la liste à partir de sources publiques. Les numéros n’ont pas été appelés pour vérification.',
+      credits: 'Crédits',
+      fontCredit:
+        'La police pour dyslexie est OpenDyslexic d’Abelardo Gonzalez (CC BY 3.0), fondée sur Bitstream Vera. Les icônes sont des Ionicons (MIT). Les noms de pays viennent d’Unicode CLDR.',
+      fontLicence: 'Licences de la police',
+    },
+  },
+  'pt-BR': {
+    title: 'Configurações',
+    wordsAndPlace: 'Palavras e lugar',
+    language: 'Idioma',
+    country: 'País',
+    noCountry: 'Não escolhido',
+    countryHint: 'O país só define quais linhas de apoio você vê.',
+    word: {
+      title: 'Sua palavra',
+      question: 'Como você chama as pessoas do seu sistema?',
+      custom: 'Outra palavra',
+      singular: 'No singular',
+      plural: 'No plural',
+    },
+    reading: 'Leitura',
+    dyslexicFont: 'Fonte para dislexia',
+    highContrast: 'Alto contraste',
+    readingHint: 'O tamanho do texto e o modo escuro seguem o seu aparelho.',
+    data: 'Seus dados',
+    about: {
+      title: 'Sobre o Porch',
+      version: 'Versão {{version}}',
+      privacy:
+        'O Porch é gratuito. Não tem conta, servidor, análise de uso nem IA, e nada é enviado a quem o desenvolve.',
+      modelWritten:
+        'As traduções e a lista de linhas de apoio foram preparadas por um modelo de linguagem, a lista a partir de fontes públicas. Os números não foram testados por ligação.',
+      credits: 'Créditos',
+      fontCredit:
+        'A fonte para dislexia é a OpenDyslexic, de Abelardo Gonzalez (CC BY 3.0), baseada na Bitstream Vera. Os ícones são Ionicons (MIT). Os nomes de países vêm do Unicode CLDR.',
+      fontLicence: 'Licenças da fonte',
+    },
+  },
+});

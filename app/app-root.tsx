@@ -1,0 +1,42 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { CrisisButton } from '@/components/crisis/crisis-button';
+import { Coverable } from '@/components/ui/coverable';
+import { ThemeRoot } from '@/components/ui/theme-root';
+import { ToastHost } from '@/components/ui/toast-host';
+import { queryClient } from '@/hooks/query-cache';
+import { useCrisis } from '@/hooks/use-crisis';
+import { i18n } from '@/locales/i18n';
+
+import { CrisisOverlay } from './crisis/crisis-overlay';
+import { CrashGuard } from './startup/crash-guard';
+import { Startup } from './startup/startup';
+
+/** From the bottom up: the app, the crisis screen, toasts, and the crisis button over them all. */
+export function AppRoot(): ReactElement {
+  const crisisPage = useCrisis((crisis) => crisis.page);
+  return (
+    <GestureHandlerRootView role="main">
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <I18nextProvider i18n={i18n}>
+          <QueryClientProvider client={queryClient}>
+            <ThemeRoot>
+              <Coverable covered={crisisPage !== null}>
+                <CrashGuard>
+                  <Startup />
+                </CrashGuard>
+              </Coverable>
+              {crisisPage && <CrisisOverlay page={crisisPage} />}
+              <ToastHost />
+              <CrisisButton />
+            </ThemeRoot>
+          </QueryClientProvider>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

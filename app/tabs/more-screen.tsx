@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/ui/row';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+
+export function MoreScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <Screen eyebrow={t('common.appName')} title={t('navigation.more')}>
+      <Section title={t('navigation.forHardMoments')}>
+        <Row
+          icon="shield-checkmark-outline"
+          label={t('crisis.safetyPlan')}
+          onPress={() => navigate('SafetyPlan')}
+        />
+        <Row
+          icon="leaf-outline"
+          label={t('crisis.grounding')}
+          onPress={() => navigate('Grounding')}
+        />
+      </Section>
+      <Section title={t('navigation.thisApp')}>
+        <Row
+          icon="settings-outline"
+          label={t('settings.title')}
+          onPress={() => navigate('Settings')}
+        />
+        <Row
+          icon="information-circle-outline"
+          label={t('settings.about.title')}
+          onPress={() => navigate('About')}
+        />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { TabBar } from '@/components/navigation/tab-bar';
+import type { TabRoutes } from '@/types/navigation';
+
+import { HistoryScreen } from './history-screen';
+import { HomeScreen } from './home-screen';
+import { MembersScreen } from './members-screen';
+import { MoreScreen } from './more-screen';
+import { TogetherScreen } from './together-screen';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function TabsNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Members" component={MembersScreen} />
+      <Tabs.Screen name="History" component={HistoryScreen} />
+      <Tabs.Screen name="Together" component={TogetherScreen} />
+      <Tabs.Screen name="More" component={MoreScreen} />
+    </Tabs.Navigator>
+  );
+}

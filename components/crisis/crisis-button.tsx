@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
+import { CRISIS_BUTTON, FLOATING_SHADOW } from '@/constants/theme';
+import { showCrisisPage, useCrisis } from '@/hooks/use-crisis';
+import { useLayout } from '@/hooks/use-layout';
+import { useTheme } from '@/hooks/use-theme';
+
+function openHelp(): void {
+  Keyboard.dismiss();
+  showCrisisPage('lines');
+}
+
+/** Drawn once, above everything, and always in the same place. */
+export function CrisisButton(): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors, highContrast } = useTheme();
+  const { right } = useSafeAreaInsets();
+  const { crisisButtonBottom } = useLayout();
+  const isOnCrisisScreen = useCrisis((crisis) => crisis.page === 'lines');
+  if (isOnCrisisScreen) return null;
+
+  const look = {
+    right: right + CRISIS_BUTTON.margin,
+    bottom: crisisButtonBottom,
+    backgroundColor: colors.crisis,
+    borderColor: colors.onCrisis,
+    boxShadow: highContrast ? undefined : FLOATING_SHADOW,
+  };
+  return (
+    <Touchable
+      testID="crisis-button"
+      label={t('crisis.button')}
+      onPress={openHelp}
+      style={[styles.button, look]}
+    >
+      <Icon name="call" size={26} color={colors.onCrisis} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    width: CRISIS_BUTTON.size,
+    height: CRISIS_BUTTON.size,
+    borderRadius: CRISIS_BUTTON.size / 2,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

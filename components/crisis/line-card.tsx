@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { Stack } from '@/components/ui/stack';
+import type { CrisisLine } from '@/types/crisis';
+
+import { ContactButtons } from './contact-buttons';
+
+export function LineCard({ line }: { line: CrisisLine }): ReactElement {
+  const { t } = useTranslation();
+  const [from, to] = line.hours.split('-');
+  const facts = [
+    line.phone,
+    line.textNumber &&
+      line.textNumber !== line.phone &&
+      t('crisis.textNumber', { number: line.textNumber }),
+    line.hours === '24/7' && t('crisis.alwaysOpen'),
+    to && t('crisis.hours', { from, to }),
+  ];
+  return (
+    <Card>
+      <Stack gap="none">
+        <AppText variant="heading" role="heading" aria-level={2}>
+          {line.name}
+        </AppText>
+        <AppText tone="muted" selectable>
+          {facts.filter(Boolean).join(' · ')}
+        </AppText>
+      </Stack>
+      <ContactButtons line={line} />
+      {line.textKeyword ? (
+        <AppText variant="caption" tone="muted">
+          {t('crisis.keywordHint', { keyword: line.textKeyword })}
+        </AppText>
+      ) : null}
+    </Card>
+  );
+}

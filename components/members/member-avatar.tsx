@@ -1,0 +1,61 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { usePhotoAddress } from '@/hooks/use-photo-address';
+import { useTheme } from '@/hooks/use-theme';
+import type { MemberSummary } from '@/types/model';
+import { inkOn } from '@/utils/color';
+import { splitCharacters } from '@/utils/text';
+
+type Props = {
+  /** Missing for writing whose author was deleted. */
+  member: Pick<MemberSummary, 'name' | 'color' | 'photoUri'> | null | undefined;
+  size?: number;
+};
+
+function initialOf(name: string): string {
+  const fromFirstLetter = name.replace(/^[^\p{L}\p{N}]+(?=[\p{L}\p{N}])/u, '');
+  return splitCharacters(fromFirstLetter.slice(0, 16))[0]?.toUpperCase() ?? '';
+}
+
+function Photo({ path }: { path: string }): ReactElement {
+  // No disk cache: a copy there would outlive the member.
+  return (
+    <Image
+      source={usePhotoAddress(path)}
+      recyclingKey={path}
+      cachePolicy="memory"
+      accessibilityLabel=""
+      style={styles.photo}
+    />
+  );
+}
+
+/** A photo ringed in the member's colour, or their initial on it. */
+export function MemberAvatar({ member, size = 40 }: Props): ReactElement {
+  const { colors } = useTheme();
+  const color = member?.color ?? colors.inset;
+  return (
+    <View
+      aria-hidden
+      style={[styles.circle, { width: size, height: size, backgroundColor: color }]}
+    >
+      {member?.name ? (
+        <AppText variant="heading" size={size * 0.42} maxScale={1} color={inkOn(color)}>
+          {initialOf(member.name)}
+        </AppText>
+      ) : (
+        <Icon name="person-outline" size={size / 2} color={inkOn(color)} />
+      )}
+      {member?.photoUri ? <Photo path={member.photoUri} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { borderRadius: '50%', alignItems: 'center', justifyContent: 'center' },
+  photo: { position: 'absolute', inset: 2, borderRadius: 999 },
+});

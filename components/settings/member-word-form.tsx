@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ChoiceRow } from '@/components/ui/choice-row';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { Section } from '@/components/ui/section';
+import { MAX_LENGTH } from '@/constants/limits';
+import { changeSettings, useSettings } from '@/hooks/use-settings';
+import { MEMBER_WORDS, type Settings } from '@/types/settings';
+import { requiredText } from '@/utils/form-rules';
+
+const word = requiredText(MAX_LENGTH.memberWord).trim();
+const schema = z.object({ customWordSingular: word, customWordPlural: word });
+const WORD_INPUT = { max: MAX_LENGTH.memberWord, autoCapitalize: 'none' } as const;
+
+type Props = { submitLabel: string; onDone: () => void };
+
+export function MemberWordForm({ submitLabel, onDone }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { memberWord: stored, customWordSingular, customWordPlural } = useSettings();
+  const [memberWord, setMemberWord] = useState(stored);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { customWordSingular, customWordPlural },
+  });
+
+  async function save(custom?: Partial<Settings>): Promise<void> {
+    if (await changeSettings({ memberWord, ...custom })) onDone();
+  }
+
+  return (
+    <>
+      <AppText>{t('settings.word.question')}</AppText>
+      <Section>
+        {MEMBER_WORDS.map((choice) => (
+          <ChoiceRow
+            key={choice}
+            label={
+              choice === 'custom'
+                ? t('settings.word.custom')
+                : t(`common.memberWords.${choice}.plural`)
+            }
+            selected={choice === memberWord}
+            onPress={() => setMemberWord(choice)}
+          />
+        ))}
+      </Section>
+      {memberWord === 'custom' && (
+        <Card>
+          <FormTextField
+            control={control}
+            name="customWordSingular"
+            label={t('settings.word.singular')}
+            {...WORD_INPUT}
+          />
+          <FormTextField
+            control={control}
+            name="customWordPlural"
+            label={t('settings.word.plural')}
+            {...WORD_INPUT}
+          />
+        </Card>
+      )}
+      <Button
+        label={submitLabel}
+        onPress={() =>
+          memberWord === 'custom' ? handleSubmit((custom) => save(custom))() : save()
+        }
+      />
+    </>
+  );
+}

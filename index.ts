@@ -1,0 +1,7 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+
+import { AppRoot } from '@/app/app-root';
+
+registerRootComponent(AppRoot);

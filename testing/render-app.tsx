@@ -1,0 +1,45 @@
+import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { AppRoot } from '@/app/app-root';
+import { queryClient } from '@/hooks/query-cache';
+import { useConnection } from '@/hooks/use-connection';
+import { useCrisis } from '@/hooks/use-crisis';
+import { useSettings } from '@/hooks/use-settings';
+import { useToast } from '@/hooks/use-toast';
+import { openContext } from '@/services/device/open-context';
+import { updateSettings } from '@/services/settings.service';
+
+import { createTestContext } from './context';
+
+// Answers from SQLite arrive between a test's steps, as they do between a user's.
+beforeAll(() => {
+  const report = console.error;
+  jest.spyOn(console, 'error').mockImplementation((...args) => {
+    if (!String(args[0]).includes('not wrapped in act')) report(...args);
+  });
+});
+
+afterEach(() => {
+  cleanup();
+  queryClient.clear();
+  for (const store of [useConnection, useCrisis, useSettings, useToast])
+    store.setState(store.getInitialState(), true);
+});
+
+/** A context past first launch, on the real clock, to fill before rendering. */
+export async function createAppContext(settings = {}, options = {}) {
+  const context = { ...(await createTestContext(options)), now: () => Date.now() };
+  await updateSettings(context, { firstLaunchDone: true, ...settings });
+  return context;
+}
+
+/** Renders the whole app on a context, or on the promise of one. */
+export function renderApp(context) {
+  jest.mocked(openContext).mockImplementation(async () => context);
+  render(<AppRoot />);
+}
+
+/** Waits for the control with this label, as a screen reader names it. */
+export const control = (label) => screen.findByLabelText(label, {}, { timeout: 20_000 });
+export const text = (words) => screen.findByText(words, {}, { timeout: 20_000 });
+export const press = async (label) => fireEvent.press(await control(label));
