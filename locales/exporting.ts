@@ -1,3 +1,210 @@
 import { defineMessages } from './messages';
 
-export const exporting = defineMessages({ en: {}, es: {}, de: {}, fr: {}, 'pt-BR': {} });
+export const exporting = defineMessages({
+  en: {
+    title: 'Export',
+    settingsDetail: 'Save a copy, or take your data to another app',
+    notEncrypted:
+      'Neither file is encrypted. Anyone who gets one can read it, so choose with care where it goes.',
+    preparing: 'Preparing the file',
+    ready: 'The file was made: {{name}}',
+    full: {
+      title: 'Full export',
+      about: 'Everything in Porch, photos included. Import it on a new phone to get it all back.',
+      action: 'Export everything',
+      last: 'Last made: {{when}}',
+      never: 'None made yet',
+    },
+    pluralPort: {
+      title: 'For another app',
+      about: 'PluralPort, also called OpenPlural, is a format that several plural apps share.',
+      holds: 'Holds: {{members}}, photos, groups and front history.',
+      leavesOut:
+        'Leaves out: notes, chat, journal, polls, the safety plan, the crisis message, reminders and settings.',
+      kind: 'Kind of file',
+      zip: 'Zip',
+      json: 'JSON',
+      zipHint: 'The one that most apps take, with photos.',
+      jsonHint: 'For apps that take no zip. Only some will show its photos.',
+      action: 'Export as PluralPort',
+    },
+    inFile: {
+      systemName: 'My system',
+      helps: 'What helps',
+      leftOut: 'Notes, chat, journal, polls and the safety plan are not in this file.',
+      readme:
+        'This is an export from Porch in the PluralPort (OpenPlural) format, version 0.1. Import the whole zip into an app that reads that format.\n\nIt is not encrypted. Anyone who has this file can read it.',
+    },
+    errors: {
+      tooLarge:
+        'This file would be over {{megabytes, number}} MB, more than Porch can read back, so it was not made.',
+    },
+  },
+  es: {
+    title: 'Exportar',
+    settingsDetail: 'Guarda una copia o lleva tus datos a otra app',
+    notEncrypted:
+      'Ninguno de los archivos está cifrado. Cualquiera que lo tenga podrá leerlo, así que elige con cuidado dónde lo guardas.',
+    preparing: 'Preparando el archivo',
+    ready: 'Se creó el archivo: {{name}}',
+    full: {
+      title: 'Exportación completa',
+      about:
+        'Todo lo que hay en Porch, fotos incluidas. Impórtalo en un teléfono nuevo para recuperarlo todo.',
+      action: 'Exportar todo',
+      last: 'Última: {{when}}',
+      never: 'Todavía no hay ninguna',
+    },
+    pluralPort: {
+      title: 'Para otra app',
+      about:
+        'PluralPort, también llamado OpenPlural, es un formato que comparten varias apps plurales.',
+      holds: 'Incluye: {{members}}, fotos, grupos e historial del frente.',
+      leavesOut:
+        'No incluye: notas, chat, diario, encuestas, el plan de seguridad, el mensaje de crisis, recordatorios ni ajustes.',
+      kind: 'Tipo de archivo',
+      zip: 'Zip',
+      json: 'JSON',
+      zipHint: 'El que aceptan más apps, con fotos.',
+      jsonHint: 'Para apps que no aceptan zip. Solo algunas mostrarán las fotos.',
+      action: 'Exportar como PluralPort',
+    },
+    inFile: {
+      systemName: 'Mi sistema',
+      helps: 'Lo que ayuda',
+      leftOut:
+        'Las notas, el chat, el diario, las encuestas y el plan de seguridad no están en este archivo.',
+      readme:
+        'Esta es una exportación de Porch en el formato PluralPort (OpenPlural), versión 0.1. Importa el zip entero en una app que lea ese formato.\n\nNo está cifrada. Cualquiera que tenga este archivo puede leerlo.',
+    },
+    errors: {
+      tooLarge:
+        'Este archivo superaría los {{megabytes, number}} MB, más de lo que Porch puede volver a leer, así que no se creó.',
+    },
+  },
+  de: {
+    title: 'Exportieren',
+    settingsDetail: 'Eine Kopie sichern oder Daten in eine andere App mitnehmen',
+    notEncrypted:
+      'Keine der Dateien ist verschlüsselt. Wer eine bekommt, kann sie lesen. Überlege also gut, wohin sie geht.',
+    preparing: 'Die Datei wird vorbereitet',
+    ready: 'Die Datei wurde erstellt: {{name}}',
+    full: {
+      title: 'Vollständiger Export',
+      about:
+        'Alles in Porch, mit Fotos. Importiere die Datei auf einem neuen Handy, und alles ist wieder da.',
+      action: 'Alles exportieren',
+      last: 'Zuletzt erstellt: {{when}}',
+      never: 'Noch keiner erstellt',
+    },
+    pluralPort: {
+      title: 'Für eine andere App',
+      about: 'PluralPort, auch OpenPlural genannt, ist ein Format, das mehrere Plural-Apps teilen.',
+      holds: 'Enthält: {{members}}, Fotos, Gruppen und Front-Verlauf.',
+      leavesOut:
+        'Enthält nicht: Notizen, Chat, Tagebuch, Umfragen, Sicherheitsplan, Krisennachricht, Erinnerungen und Einstellungen.',
+      kind: 'Dateiart',
+      zip: 'Zip',
+      json: 'JSON',
+      zipHint: 'Die meisten Apps nehmen diese, mit Fotos.',
+      jsonHint: 'Für Apps, die kein Zip nehmen. Nur manche zeigen die Fotos.',
+      action: 'Als PluralPort exportieren',
+    },
+    inFile: {
+      systemName: 'Mein System',
+      helps: 'Was hilft',
+      leftOut:
+        'Notizen, Chat, Tagebuch, Umfragen und der Sicherheitsplan sind nicht in dieser Datei.',
+      readme:
+        'Dies ist ein Export aus Porch im Format PluralPort (OpenPlural), Version 0.1. Importiere das ganze Zip in eine App, die dieses Format liest.\n\nEr ist nicht verschlüsselt. Wer diese Datei hat, kann sie lesen.',
+    },
+    errors: {
+      tooLarge:
+        'Diese Datei wäre größer als {{megabytes, number}} MB. So viel kann Porch nicht wieder einlesen, darum wurde sie nicht erstellt.',
+    },
+  },
+  fr: {
+    title: 'Exporter',
+    settingsDetail: 'Garder une copie ou emporter tes données dans une autre app',
+    notEncrypted:
+      'Aucun de ces fichiers n’est chiffré. Toute personne qui en obtient un peut le lire, alors choisis bien où il va.',
+    preparing: 'Préparation du fichier',
+    ready: 'Le fichier a été créé : {{name}}',
+    full: {
+      title: 'Export complet',
+      about:
+        'Tout ce qui est dans Porch, photos comprises. Importe-le sur un nouveau téléphone pour tout retrouver.',
+      action: 'Tout exporter',
+      last: 'Dernier export : {{when}}',
+      never: 'Aucun pour l’instant',
+    },
+    pluralPort: {
+      title: 'Pour une autre app',
+      about:
+        'PluralPort, aussi appelé OpenPlural, est un format commun à plusieurs apps plurielles.',
+      holds: 'Contient : {{members}}, photos, groupes et historique du front.',
+      leavesOut:
+        'Ne contient pas : notes, chat, journal, sondages, plan de sécurité, message de crise, rappels et réglages.',
+      kind: 'Type de fichier',
+      zip: 'Zip',
+      json: 'JSON',
+      zipHint: 'Celui que la plupart des apps acceptent, avec les photos.',
+      jsonHint: 'Pour les apps qui refusent le zip. Seules certaines afficheront les photos.',
+      action: 'Exporter en PluralPort',
+    },
+    inFile: {
+      systemName: 'Mon système',
+      helps: 'Ce qui aide',
+      leftOut:
+        'Les notes, le chat, le journal, les sondages et le plan de sécurité ne sont pas dans ce fichier.',
+      readme:
+        'Ceci est un export de Porch au format PluralPort (OpenPlural), version 0.1. Importe le zip entier dans une app qui lit ce format.\n\nIl n’est pas chiffré. Toute personne qui a ce fichier peut le lire.',
+    },
+    errors: {
+      tooLarge:
+        'Ce fichier dépasserait {{megabytes, number}} Mo, plus que ce que Porch peut relire. Il n’a donc pas été créé.',
+    },
+  },
+  'pt-BR': {
+    title: 'Exportar',
+    settingsDetail: 'Salve uma cópia ou leve seus dados para outro app',
+    notEncrypted:
+      'Nenhum dos arquivos é criptografado. Quem tiver um deles poderá ler tudo, então escolha com cuidado onde guardar.',
+    preparing: 'Preparando o arquivo',
+    ready: 'O arquivo foi criado: {{name}}',
+    full: {
+      title: 'Exportação completa',
+      about:
+        'Tudo o que está no Porch, com as fotos. Importe em um celular novo para ter tudo de volta.',
+      action: 'Exportar tudo',
+      last: 'Última: {{when}}',
+      never: 'Nenhuma ainda',
+    },
+    pluralPort: {
+      title: 'Para outro app',
+      about:
+        'PluralPort, também chamado de OpenPlural, é um formato que vários apps plurais compartilham.',
+      holds: 'Inclui: {{members}}, fotos, grupos e histórico de front.',
+      leavesOut:
+        'Não inclui: notas, chat, diário, enquetes, o plano de segurança, a mensagem de crise, lembretes e configurações.',
+      kind: 'Tipo de arquivo',
+      zip: 'Zip',
+      json: 'JSON',
+      zipHint: 'O que a maioria dos apps aceita, com fotos.',
+      jsonHint: 'Para apps que não aceitam zip. Só alguns mostrarão as fotos.',
+      action: 'Exportar como PluralPort',
+    },
+    inFile: {
+      systemName: 'Meu sistema',
+      helps: 'O que ajuda',
+      leftOut:
+        'As notas, o chat, o diário, as enquetes e o plano de segurança não estão neste arquivo.',
+      readme:
+        'Esta é uma exportação do Porch no formato PluralPort (OpenPlural), versão 0.1. Importe o zip inteiro em um app que leia esse formato.\n\nEla não é criptografada. Quem tiver este arquivo pode lê-lo.',
+    },
+    errors: {
+      tooLarge:
+        'Este arquivo passaria de {{megabytes, number}} MB, mais do que o Porch consegue ler de volta, por isso não foi criado.',
+    },
+  },
+});
