@@ -8,6 +8,8 @@ import type { StackRoutes } from '@/types/navigation';
 
 import type { FirstMove } from './first-launch/first-launch';
 import { AboutScreen } from './settings/about-screen';
+import { BackupsScreen } from './settings/backups-screen';
+import { DeleteAllScreen } from './settings/delete-all-screen';
 import { SettingsScreen } from './settings/settings-screen';
 import { TabsNavigator } from './tabs/tabs-navigator';
 
@@ -30,6 +32,9 @@ export function Navigator({ firstMove }: { firstMove: FirstMove }): ReactElement
 
           <Routes.Screen name="Settings" component={SettingsScreen} />
           <Routes.Screen name="About" component={AboutScreen} />
+
+          <Routes.Screen name="Backups" component={BackupsScreen} />
+          <Routes.Screen name="DeleteAll" component={DeleteAllScreen} />
         </Routes.Navigator>
       </OverlayHost>
     </NavigationContainer>

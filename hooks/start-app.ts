@@ -1,5 +1,6 @@
+import { readLastSettings } from '@/services/database/last-settings';
 import type { Context } from '@/services/device/context';
-import { openContext } from '@/services/device/open-context';
+import { createAppHome, openContext } from '@/services/device/open-context';
 import { claimDatabase } from '@/services/device/tab-lock';
 
 import { refreshReadersOf } from './query-cache';
@@ -7,7 +8,7 @@ import { attempt } from './run-service';
 import { useConnection } from './use-connection';
 import { loadCrisisMessage } from './use-crisis';
 import { loadDrafts } from './use-draft';
-import { loadSettings } from './use-settings';
+import { loadSettings, useSettings } from './use-settings';
 
 /** The few tables that are mirrored in memory, each with how to read it again. */
 const MIRRORS = { settings: loadSettings, crisis_message: loadCrisisMessage, drafts: loadDrafts };
@@ -19,6 +20,11 @@ function followChanges({ db }: Context): void {
   });
 }
 
+/** Without the database, the lock, the language and the crisis lines are still the user's own. */
+async function showLastSettings(): Promise<void> {
+  useSettings.setState((await readLastSettings(createAppHome().files)) ?? {});
+}
+
 /** Opens the database, or tries again after a failure. */
 export async function connect(): Promise<void> {
   try {
@@ -27,12 +33,16 @@ export async function connect(): Promise<void> {
     followChanges(context);
     useConnection.setState({ phase: 'ready', context }, true);
   } catch (error) {
+    await showLastSettings();
     useConnection.setState({ phase: 'failed', error }, true);
   }
 }
 
 export async function startApp(): Promise<void> {
   if (useConnection.getState().phase === 'ready') return;
-  await claimDatabase(() => useConnection.setState({ phase: 'otherTab' }, true));
+  await claimDatabase(() => {
+    useConnection.setState({ phase: 'otherTab' }, true);
+    void showLastSettings();
+  });
   await connect();
 }

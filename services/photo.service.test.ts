@@ -2,7 +2,7 @@ import { addMember, createTestContext } from '@/testing/context';
 import { givePhoto } from '@/testing/stored-data';
 
 import { shrunkSize } from './device/file-store';
-import { writeLocalState } from './local-state.service';
+import { saveDrafts } from './draft.service';
 import { removeUnusedPhotos, storePhoto } from './photo.service';
 
 const stored = async ({ files }) => (await files.names('photos')).map((name) => `photos/${name}`);
@@ -42,14 +42,12 @@ test('a photo goes with its last use, whether by a member or by an unsent draft'
   const context = await createTestContext();
   const path = await givePhoto(context, await addMember(context, 'Ash'), 'ash');
   await removeUnusedPhotos(context, [path]);
-  await context.db.write(async (session) => {
-    await writeLocalState(session, 'draft', { photoUri: path });
-    await session.rows('DELETE FROM members');
-  });
+  await saveDrafts(context, { member: { photoUri: path } });
+  await context.db.write(({ rows }) => rows('DELETE FROM members'));
 
   await removeUnusedPhotos(context);
   expect(await stored(context)).toEqual([path]);
-  await context.db.write((session) => writeLocalState(session, 'draft', null));
+  await saveDrafts(context, { member: undefined });
   await removeUnusedPhotos(context);
   expect(await stored(context)).toEqual([]);
 });

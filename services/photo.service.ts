@@ -48,7 +48,7 @@ export async function sweepPhotos({ db, files }: Context): Promise<void> {
     async (session) =>
       [
         new Set(await readPhotoPaths(session)),
-        await session.rows<[string]>('SELECT value FROM local_state WHERE instr(value, ?)', [
+        await session.rows<[string]>('SELECT value FROM drafts WHERE instr(value, ?)', [
           `${FOLDERS.photos}/`,
         ]),
       ] as const,

@@ -12,7 +12,8 @@ const opened = [];
 const folders = [];
 afterEach(async () => {
   for (const context of opened.splice(0)) await context.db.close();
-  for (const folder of folders.splice(0)) rmSync(folder, { recursive: true, force: true });
+  for (const folder of folders.splice(0))
+    rmSync(folder, { recursive: true, force: true, maxRetries: 3 });
 });
 
 /** A new folder that is removed after the test. */

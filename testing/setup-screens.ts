@@ -16,4 +16,8 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ uses24hourClock: true }],
 }));
 // The screens get real SQLite from `renderApp`.
-jest.mock('@/services/device/open-context', () => ({ openContext: jest.fn() }));
+jest.mock('@/services/device/open-context', () => ({
+  openContext: jest.fn(),
+  closeContext: jest.fn(),
+  createAppHome: jest.fn(() => ({ files: require('@/services/device/app-files').appFiles })),
+}));

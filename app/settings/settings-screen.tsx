@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BackupsRow } from '@/components/backups/backups-row';
+import { DeleteAllRow } from '@/components/backups/delete-all-row';
 import { ReadingSection } from '@/components/settings/reading-section';
 import { WordsSection } from '@/components/settings/words-section';
 import { Screen } from '@/components/ui/screen';
@@ -12,7 +14,10 @@ export function SettingsScreen(): ReactElement {
     <Screen title={t('settings.title')}>
       <WordsSection />
       <ReadingSection />
-      <Section title={t('settings.data')}>{null}</Section>
+      <Section title={t('settings.data')}>
+        <BackupsRow />
+        <DeleteAllRow />
+      </Section>
     </Screen>
   );
 }

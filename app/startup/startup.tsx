@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/screen';
 import { startApp } from '@/hooks/start-app';
 import { useConnection } from '@/hooks/use-connection';
 import { useSettings } from '@/hooks/use-settings';
+import { useUpkeep } from '@/hooks/use-upkeep';
 
 import { OpenFailedScreen } from './open-failed-screen';
 
@@ -18,6 +19,7 @@ export function Startup(): ReactElement {
   const connection = useConnection();
   const firstLaunchDone = useSettings((settings) => settings.firstLaunchDone);
   const [firstMove, setFirstMove] = useState<FirstMove>(null);
+  useUpkeep();
 
   useEffect(() => {
     void startApp();

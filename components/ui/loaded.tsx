@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import type { Data } from '@/hooks/use-data';
 import { useTheme } from '@/hooks/use-theme';
-import { AppError, describeError } from '@/utils/app-error';
+import { AppError, describeError, isDamage } from '@/utils/app-error';
 
 import { Notice } from './notice';
 
@@ -17,7 +17,7 @@ export function Loaded<T>({ query, children }: Props<T>): ReactNode {
   const { colors } = useTheme();
   if (query.error) {
     const message =
-      query.error instanceof AppError
+      query.error instanceof AppError || isDamage(query.error)
         ? describeError(query.error)
         : t('common.errors.couldNotLoad');
     return (

@@ -2,6 +2,7 @@ import { backUpNow, listKeptCopies } from '@/services/backup.service';
 import MIGRATIONS from '@/services/database/migrations/bundle.json';
 import { openContextIn } from '@/services/device/data-home';
 import { createNodeHome } from '@/services/device/open-context.node';
+import { switchFront } from '@/services/front.service';
 import { restoreSnapshot } from '@/services/restore.service';
 import { deleteAllData } from '@/services/wipe.service';
 import { createIdSource } from '@/utils/ids';
@@ -46,6 +47,7 @@ const newestBackup = async (home) => (await listKeptCopies(home)).backups[0].id;
 
 /** Each job opens the data, does one thing that a user can ask for, and closes it. */
 export const JOBS = {
+  switch: (home) => inApp(home, (context) => switchFront(context, 'bo')),
   backup: (home) => inApp(home, backUpNow),
   restore: (home) =>
     inApp(home, async (context) => restoreSnapshot(context, await newestBackup(home))),

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { Row } from '@/components/ui/row';
+import { Section } from '@/components/ui/section';
+import { useFormat } from '@/hooks/use-format';
+import { useTheme } from '@/hooks/use-theme';
+import type { SavedCopy } from '@/types/backup';
+
+import { describeSize } from './describe-size';
+import type { Restorer } from './use-restorer';
+
+type Props = {
+  title: string;
+  hint?: string;
+  copies: SavedCopy[];
+  restorer: Restorer;
+  disabled?: boolean;
+};
+
+/** Backups or snapshots, each a row that restores it. With none, nothing is drawn. */
+export function CopySection({
+  copies,
+  restorer,
+  disabled,
+  ...section
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { colors } = useTheme();
+  if (copies.length === 0) return null;
+
+  return (
+    <Section {...section}>
+      {copies.map((copy) => (
+        <Row
+          key={copy.id}
+          icon={copy.reason === 'backup' ? 'archive-outline' : 'time-outline'}
+          label={format.dateTime(copy.createdAt)}
+          detail={`${t(`backups.reasons.${copy.reason}`)} · ${describeSize(copy.sizeBytes, format)}`}
+          trailing={
+            restorer.restoringId === copy.id ? (
+              <ActivityIndicator aria-label={t('backups.restore.working')} color={colors.accent} />
+            ) : undefined
+          }
+          disabled={disabled || restorer.restoringId !== null}
+          onPress={() => restorer.offer(copy)}
+        />
+      ))}
+    </Section>
+  );
+}
