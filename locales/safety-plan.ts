@@ -1,3 +1,139 @@
 import { defineMessages } from './messages';
 
-export const safetyPlan = defineMessages({ en: {}, es: {}, de: {}, fr: {}, 'pt-BR': {} });
+export const safetyPlan = defineMessages({
+  en: {
+    intro:
+      'One plan for all of you, to lean on in a hard moment. In immediate danger, call your local emergency number.',
+    addTo: 'Add to {{section}}',
+    editItem: 'Edit: {{text}}',
+    deleteTitle: 'Delete this from the plan?',
+    warningSigns: {
+      title: 'Warning signs',
+      prompt: 'What tells you that things are getting hard?',
+    },
+    copingSteps: {
+      title: 'Coping steps',
+      prompt: 'What can you do on your own that helps, even a little?',
+    },
+    peopleAndPlaces: {
+      title: 'People and places',
+      prompt: 'Who can you reach, and where can you go?',
+    },
+    reasons: {
+      title: 'Reasons',
+      prompt: 'What is worth holding on for? Small things count.',
+    },
+    safeEnvironment: {
+      title: 'Making the environment safe',
+      prompt: 'What can you put away or change to be safer?',
+    },
+  },
+  es: {
+    intro:
+      'Un plan para todo el sistema, en el que apoyarse en un momento difícil. Si hay peligro inmediato, llama al número de emergencias local.',
+    addTo: 'Añadir a {{section}}',
+    editItem: 'Editar: {{text}}',
+    deleteTitle: '¿Eliminar esto del plan?',
+    warningSigns: {
+      title: 'Señales de alerta',
+      prompt: '¿Qué te indica que las cosas se están poniendo difíciles?',
+    },
+    copingSteps: {
+      title: 'Pasos que ayudan',
+      prompt: '¿Qué puedes hacer por tu cuenta que ayude, aunque sea un poco?',
+    },
+    peopleAndPlaces: {
+      title: 'Personas y lugares',
+      prompt: '¿A quién puedes acudir y adónde puedes ir?',
+    },
+    reasons: {
+      title: 'Razones',
+      prompt: '¿Por qué vale la pena seguir? Las cosas pequeñas cuentan.',
+    },
+    safeEnvironment: {
+      title: 'Hacer seguro el entorno',
+      prompt: '¿Qué puedes guardar o cambiar para estar más a salvo?',
+    },
+  },
+  de: {
+    intro:
+      'Ein Plan für euch alle, als Halt in schweren Momenten. Ruf bei akuter Gefahr den örtlichen Notruf an.',
+    addTo: 'Hinzufügen zu {{section}}',
+    editItem: 'Bearbeiten: {{text}}',
+    deleteTitle: 'Das aus dem Plan löschen?',
+    warningSigns: {
+      title: 'Warnzeichen',
+      prompt: 'Woran merkst du, dass es schwer wird?',
+    },
+    copingSteps: {
+      title: 'Was hilft',
+      prompt: 'Was kannst du selbst tun, das hilft, auch nur ein wenig?',
+    },
+    peopleAndPlaces: {
+      title: 'Menschen und Orte',
+      prompt: 'Wen kannst du erreichen, und wohin kannst du gehen?',
+    },
+    reasons: {
+      title: 'Gründe',
+      prompt: 'Wofür lohnt es sich weiterzumachen? Kleine Dinge zählen.',
+    },
+    safeEnvironment: {
+      title: 'Die Umgebung sicher machen',
+      prompt: 'Was kannst du wegräumen oder ändern, um sicherer zu sein?',
+    },
+  },
+  fr: {
+    intro:
+      'Un plan pour tout le système, sur lequel s’appuyer dans un moment difficile. En cas de danger immédiat, appelle le numéro d’urgence local.',
+    addTo: 'Ajouter à {{section}}',
+    editItem: 'Modifier : {{text}}',
+    deleteTitle: 'Supprimer ceci du plan ?',
+    warningSigns: {
+      title: 'Signes d’alerte',
+      prompt: 'Qu’est-ce qui t’indique que ça devient difficile ?',
+    },
+    copingSteps: {
+      title: 'Gestes qui aident',
+      prompt: 'Que peux-tu faire par toi-même qui aide, même un peu ?',
+    },
+    peopleAndPlaces: {
+      title: 'Personnes et lieux',
+      prompt: 'Qui peux-tu joindre, et où peux-tu aller ?',
+    },
+    reasons: {
+      title: 'Raisons',
+      prompt: 'Qu’est-ce qui vaut la peine de tenir ? Les petites choses comptent.',
+    },
+    safeEnvironment: {
+      title: 'Sécuriser l’environnement',
+      prompt: 'Que peux-tu ranger ou changer pour être plus en sécurité ?',
+    },
+  },
+  'pt-BR': {
+    intro:
+      'Um plano para todo o sistema, para se apoiar em um momento difícil. Em perigo imediato, ligue para o número de emergência local.',
+    addTo: 'Adicionar a {{section}}',
+    editItem: 'Editar: {{text}}',
+    deleteTitle: 'Excluir isto do plano?',
+    warningSigns: {
+      title: 'Sinais de alerta',
+      prompt: 'O que mostra que as coisas estão ficando difíceis?',
+    },
+    copingSteps: {
+      title: 'Passos que ajudam',
+      prompt: 'O que você pode fazer por conta própria que ajuda, mesmo que pouco?',
+    },
+    peopleAndPlaces: {
+      title: 'Pessoas e lugares',
+      prompt: 'Com quem você pode falar e para onde pode ir?',
+    },
+    reasons: {
+      title: 'Motivos',
+      prompt: 'Pelo que vale a pena continuar? Coisas pequenas contam.',
+    },
+    safeEnvironment: {
+      title: 'Deixar o ambiente seguro',
+      prompt: 'O que você pode guardar ou mudar para ter mais segurança?',
+    },
+  },
+});

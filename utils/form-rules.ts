@@ -4,17 +4,21 @@ import { AppError, describeError } from './app-error';
 import { requireColor } from './color';
 import { checkLength, requireText } from './length-rules';
 
-/** Lets a form use a service's own rule: the rule's refusal becomes the message at the field. */
+/**
+ * Lets a form use a service's own rule: the rule's refusal becomes the message at the field.
+ * A rule about several fields names the one that shows it in `path`.
+ */
 export function withRule<Schema extends z.ZodType>(
   schema: Schema,
   rule: (value: z.output<Schema>) => unknown,
+  path: string[] = [],
 ): Schema {
   return schema.superRefine((value, context) => {
     try {
       rule(value);
     } catch (error) {
       if (!(error instanceof AppError)) throw error;
-      context.addIssue({ code: 'custom', message: describeError(error) });
+      context.addIssue({ code: 'custom', message: describeError(error), path });
     }
   });
 }

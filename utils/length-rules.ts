@@ -2,11 +2,16 @@ import { AppError } from './app-error';
 import { textLength } from './text';
 
 /**
- * Refuses text past its limit. Imported text can be longer than ours and must stay editable,
- * so text that was `before` may keep its length.
+ * Imported text can be longer than ours and must stay editable, so text that was `before` may
+ * keep its length.
  */
+export function allowedLength(max: number, before = ''): number {
+  return Math.max(max, textLength(before));
+}
+
+/** Refuses text past its limit. */
 export function checkLength(text: string, max: number, before = ''): void {
-  const allowed = Math.max(max, textLength(before));
+  const allowed = allowedLength(max, before);
   if (textLength(text) > allowed) throw new AppError('common.errors.tooLong', { max: allowed });
 }
 
