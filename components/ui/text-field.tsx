@@ -8,6 +8,7 @@ import { textLength } from '@/utils/text';
 
 import { AppText } from './app-text';
 import { Field, type FieldProps } from './field';
+import { GROWS_WITH_TEXT } from './grows-with-text';
 import { Icon, type IconName } from './icon';
 import { InSheetContext } from './in-sheet';
 import { SheetInput } from './sheet-input';
@@ -24,6 +25,8 @@ export type TextFieldProps = FieldProps &
     max?: number;
     /** The least height of a multiline field, in lines. */
     lines?: number;
+    /** The height at which it stops growing and scrolls instead. */
+    maxLines?: number;
     icon?: IconName;
     /** An icon button inside the field's right edge. */
     trailing?: ReactNode;
@@ -37,6 +40,7 @@ export function TextField({
   error,
   max,
   lines = 4,
+  maxLines,
   icon,
   trailing,
   style,
@@ -50,6 +54,7 @@ export function TextField({
     : TextInput;
   const length = max ? textLength(input.value) : 0;
   const type = font(16, '400');
+  const heightOf = (count: number): number => count * (type.lineHeight ?? 0) + 2 * SPACE.md + 4;
 
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint} error={error}>
@@ -67,7 +72,8 @@ export function TextField({
             { color: colors.text },
             input.multiline && [
               styles.multiline,
-              { minHeight: lines * (type.lineHeight ?? 0) + 2 * SPACE.md + 4 },
+              GROWS_WITH_TEXT,
+              { minHeight: heightOf(lines), maxHeight: maxLines && heightOf(maxLines) },
             ],
             icon && { paddingLeft: TOUCH_SIZE - SPACE.xs },
             Boolean(trailing) && { paddingRight: TOUCH_SIZE + SPACE.xs },
