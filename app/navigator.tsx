@@ -6,7 +6,22 @@ import { OverlayHost } from '@/components/ui/overlay-host';
 import { useTheme } from '@/hooks/use-theme';
 import type { StackRoutes } from '@/types/navigation';
 
+import { ChannelScreen } from './chat/channel-screen';
+import { ChannelsScreen } from './chat/channels-screen';
 import type { FirstMove } from './first-launch/first-launch';
+import { GroundingScreen } from './grounding/grounding-screen';
+import { GroupEditorScreen } from './groups/group-editor-screen';
+import { GroupScreen } from './groups/group-screen';
+import { GroupsScreen } from './groups/groups-screen';
+import { JournalEditorScreen } from './journal/journal-editor-screen';
+import { JournalEntryScreen } from './journal/journal-entry-screen';
+import { JournalScreen } from './journal/journal-screen';
+import { NoteEditorScreen } from './notes/note-editor-screen';
+import { NotesScreen } from './notes/notes-screen';
+import { PollEditorScreen } from './polls/poll-editor-screen';
+import { PollScreen } from './polls/poll-screen';
+import { PollsScreen } from './polls/polls-screen';
+import { SafetyPlanScreen } from './safety-plan/safety-plan-screen';
 import { AboutScreen } from './settings/about-screen';
 import { BackupsScreen } from './settings/backups-screen';
 import { DeleteAllScreen } from './settings/delete-all-screen';
@@ -35,6 +50,21 @@ export function Navigator({ firstMove }: { firstMove: FirstMove }): ReactElement
 
           <Routes.Screen name="Backups" component={BackupsScreen} />
           <Routes.Screen name="DeleteAll" component={DeleteAllScreen} />
+          <Routes.Screen name="Groups" component={GroupsScreen} />
+          <Routes.Screen name="Group" component={GroupScreen} />
+          <Routes.Screen name="GroupEditor" component={GroupEditorScreen} />
+          <Routes.Screen name="Notes" component={NotesScreen} />
+          <Routes.Screen name="NoteEditor" component={NoteEditorScreen} />
+          <Routes.Screen name="Channels" component={ChannelsScreen} />
+          <Routes.Screen name="Channel" component={ChannelScreen} />
+          <Routes.Screen name="Journal" component={JournalScreen} />
+          <Routes.Screen name="JournalEntry" component={JournalEntryScreen} />
+          <Routes.Screen name="JournalEditor" component={JournalEditorScreen} />
+          <Routes.Screen name="Polls" component={PollsScreen} />
+          <Routes.Screen name="Poll" component={PollScreen} />
+          <Routes.Screen name="PollEditor" component={PollEditorScreen} />
+          <Routes.Screen name="SafetyPlan" component={SafetyPlanScreen} />
+          <Routes.Screen name="Grounding" component={GroundingScreen} />
         </Routes.Navigator>
       </OverlayHost>
     </NavigationContainer>

@@ -20,6 +20,19 @@ export type StackRoutes = {
   MemberHistory: { memberId: string; range?: TimeRange };
 
   Groups: undefined;
+  Group: { groupId: string };
+  GroupEditor: { groupId?: string; parentId?: string } | undefined;
+
+  Notes: { unreadFor: string } | undefined;
+  NoteEditor: { noteId: string } | undefined;
+  Channels: undefined;
+  Channel: { channelId: string };
+  Journal: undefined;
+  JournalEntry: { entryId: string };
+  JournalEditor: { entryId: string } | undefined;
+  Polls: undefined;
+  Poll: { pollId: string };
+  PollEditor: { pollId: string } | undefined;
 
   SafetyPlan: undefined;
   Grounding: undefined;

@@ -5,19 +5,26 @@ import { GoBackContext, useBackButton } from '@/hooks/use-back';
 import { type CrisisPage, showCrisisPage } from '@/hooks/use-crisis';
 import { useIsLocked } from '@/hooks/use-lock';
 
+import { GroundingScreen } from '../grounding/grounding-screen';
+import { SafetyPlanScreen } from '../safety-plan/safety-plan-screen';
 import { CrisisScreen } from './crisis-screen';
+
+const PAGES = { lines: CrisisScreen, grounding: GroundingScreen, safetyPlan: SafetyPlanScreen };
 
 /** Outside navigation, so that it opens over first launch, the lock and error screens alike. */
 export function CrisisOverlay({ page }: { page: CrisisPage }): ReactElement {
   const isLocked = useIsLocked();
-  const goBack = (): void => showCrisisPage(page === 'lines' ? null : 'lines');
+  // The lock can fall while the safety plan is open.
+  const shown = isLocked && page === 'safetyPlan' ? 'lines' : page;
+  const Page = PAGES[shown];
+  const goBack = (): void => showCrisisPage(shown === 'lines' ? null : 'lines');
   useBackButton(goBack);
 
   // The key closes any sheet when the page changes or the lock falls.
   return (
     <GoBackContext value={goBack}>
       <OverlayHost key={`${page}${isLocked}`}>
-        <CrisisScreen />
+        <Page />
       </OverlayHost>
     </GoBackContext>
   );

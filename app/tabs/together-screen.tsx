@@ -1,9 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnreadNotesCard } from '@/components/notes/unread-notes-card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+
+const PLACES = [
+  { route: 'Notes', topic: 'notes', icon: 'mail-outline' },
+  { route: 'Channels', topic: 'chat', icon: 'chatbubbles-outline' },
+  { route: 'Journal', topic: 'journal', icon: 'book-outline' },
+  { route: 'Polls', topic: 'polls', icon: 'podium-outline' },
+] as const;
 
 export function TogetherScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('navigation.together')}>{null}</Screen>;
+  const { navigate } = useNavigation();
+  return (
+    <Screen eyebrow={t('common.appName')} title={t('navigation.together')}>
+      <UnreadNotesCard />
+      <Section>
+        {PLACES.map(({ route, topic, icon }) => (
+          <Row
+            key={route}
+            leading={<IconTile name={icon} size={44} />}
+            label={t(`${topic}.title`)}
+            detail={t(`${topic}.summary`)}
+            onPress={() => navigate(route)}
+          />
+        ))}
+      </Section>
+    </Screen>
+  );
 }

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Conversation } from '@/components/chat/conversation';
+import { TextSheet } from '@/components/together/text-sheet';
+import { WithRecord } from '@/components/together/with-record';
+import { IconButton } from '@/components/ui/icon-button';
+import { ScreenFrame } from '@/components/ui/screen-frame';
+import { MAX_LENGTH } from '@/constants/limits';
+import { run } from '@/hooks/run-service';
+import { useOpenOverlay } from '@/hooks/use-overlay';
+import { deleteChannel, getChannel, saveChannel } from '@/services/chat.service';
+import type { ScreenProps } from '@/types/navigation';
+import { allowedLength } from '@/utils/length-rules';
+
+export function ChannelScreen({ navigation, route }: ScreenProps<'Channel'>): ReactElement {
+  const { t } = useTranslation();
+  const open = useOpenOverlay();
+  const { channelId } = route.params;
+
+  const edit = (name: string): void =>
+    open(
+      <TextSheet
+        title={t('chat.editChannel')}
+        label={t('chat.channelName')}
+        draftKey={`channel:${channelId}`}
+        stored={name}
+        max={allowedLength(MAX_LENGTH.name, name)}
+        save={(text) => run(saveChannel, channelId, text)}
+        deletion={{
+          label: t('chat.deleteChannel'),
+          title: t('chat.deleteChannelTitle'),
+          remove: () => run(deleteChannel, channelId),
+          onDeleted: navigation.goBack,
+        }}
+      />,
+    );
+
+  return (
+    <WithRecord title={t('chat.title')} load={getChannel} id={channelId}>
+      {({ name }) => (
+        <ScreenFrame
+          eyebrow={t('chat.title')}
+          title={name}
+          actions={
+            <IconButton
+              icon="create-outline"
+              label={t('chat.editChannel')}
+              onPress={() => edit(name)}
+            />
+          }
+        >
+          <Conversation channelId={channelId} />
+        </ScreenFrame>
+      )}
+    </WithRecord>
+  );
+}

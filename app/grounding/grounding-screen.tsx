@@ -1,0 +1,52 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type Exercise, EXERCISE_ICONS } from '@/components/grounding/exercises';
+import { PacedBreathing } from '@/components/grounding/paced-breathing';
+import { SteppedExercise } from '@/components/grounding/stepped-exercise';
+import { AppText } from '@/components/ui/app-text';
+import { Row } from '@/components/ui/row';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+
+const EXERCISES = Object.keys(EXERCISE_ICONS) as Exercise[];
+
+/** Uses neither navigation nor the database: it also shows over the lock and over errors. */
+export function GroundingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [exercise, setExercise] = useState<Exercise | null>(null);
+  const leave = (): void => setExercise(null);
+
+  if (exercise) {
+    return (
+      <Screen
+        key={exercise}
+        eyebrow={t('crisis.grounding')}
+        title={t(`grounding.${exercise}.title`)}
+        onBack={leave}
+      >
+        {exercise === 'breathing' ? (
+          <PacedBreathing />
+        ) : (
+          <SteppedExercise exercise={exercise} onDone={leave} />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('crisis.grounding')}>
+      <AppText tone="muted">{t('grounding.intro')}</AppText>
+      <Section>
+        {EXERCISES.map((name) => (
+          <Row
+            key={name}
+            icon={EXERCISE_ICONS[name]}
+            label={t(`grounding.${name}.title`)}
+            detail={t(`grounding.${name}.summary`)}
+            onPress={() => setExercise(name)}
+          />
+        ))}
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Byline } from '@/components/together/byline';
+import { useConfirmDelete } from '@/components/together/use-confirm-delete';
+import { WithRecord } from '@/components/together/with-record';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen } from '@/components/ui/screen';
+import { run } from '@/hooks/run-service';
+import { useFormat } from '@/hooks/use-format';
+import { deleteJournalEntry, getJournalEntry } from '@/services/journal.service';
+import type { ScreenProps } from '@/types/navigation';
+
+export function JournalEntryScreen({
+  navigation,
+  route,
+}: ScreenProps<'JournalEntry'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const confirmDelete = useConfirmDelete();
+  const { entryId } = route.params;
+  const askToDelete = (): Promise<void> =>
+    confirmDelete({
+      title: t('journal.deleteTitle'),
+      remove: () => run(deleteJournalEntry, entryId),
+      onDeleted: navigation.goBack,
+    });
+
+  return (
+    <WithRecord title={t('journal.title')} load={getJournalEntry} id={entryId}>
+      {({ title, body, memberId, createdAt }) => (
+        <Screen
+          title={t('journal.title')}
+          actions={
+            <>
+              <IconButton
+                icon="create-outline"
+                label={t('journal.edit')}
+                onPress={() => navigation.navigate('JournalEditor', { entryId })}
+              />
+              <IconButton icon="trash-outline" label={t('journal.delete')} onPress={askToDelete} />
+            </>
+          }
+        >
+          <Card>
+            <Byline memberId={memberId} detail={format.dateTime(createdAt)} />
+            {title ? (
+              <AppText selectable variant="heading" role="heading" aria-level={2}>
+                {title}
+              </AppText>
+            ) : null}
+            {body ? <AppText selectable>{body}</AppText> : null}
+          </Card>
+        </Screen>
+      )}
+    </WithRecord>
+  );
+}

@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MemberPicker } from '@/components/members/member-picker';
+import { NoteCard } from '@/components/notes/note-card';
+import { NoteFilters } from '@/components/notes/note-filters';
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { List } from '@/components/ui/list';
+import { ScreenFrame } from '@/components/ui/screen-frame';
+import { run } from '@/hooks/run-service';
+import { useActingMember } from '@/hooks/use-acting-member';
+import { usePagedData } from '@/hooks/use-data';
+import { useOpenOverlay } from '@/hooks/use-overlay';
+import { listNotes, setNoteRead } from '@/services/note.service';
+import type { ScreenProps } from '@/types/navigation';
+
+export function NotesScreen({ navigation, route }: ScreenProps<'Notes'>): ReactElement {
+  const { t } = useTranslation();
+  const open = useOpenOverlay();
+  const unreadFor = route.params?.unreadFor;
+  const [readerId, setReaderId] = useActingMember({ initialId: unreadFor });
+  const [unreadOnly, setUnreadOnly] = useState(unreadFor !== undefined);
+  const query = usePagedData(listNotes, { readerId, unreadOnly });
+  const write = (): void => navigation.navigate('NoteEditor');
+
+  function setRead(noteId: string, isRead: boolean): void {
+    const markFor = (memberId: string | null): void => {
+      setReaderId(memberId);
+      if (memberId) void run(setNoteRead, noteId, memberId, isRead);
+    };
+    if (readerId) markFor(readerId);
+    else open(<MemberPicker title={t('notes.whoIsReading')} onPick={markFor} />);
+  }
+
+  const filters = (
+    <NoteFilters
+      readerId={readerId}
+      unreadOnly={unreadOnly}
+      onReader={setReaderId}
+      onUnreadOnly={setUnreadOnly}
+    />
+  );
+  return (
+    <ScreenFrame
+      title={t('notes.title')}
+      actions={<IconButton icon="add" label={t('notes.new')} onPress={write} />}
+    >
+      <List
+        query={query}
+        data={query.data}
+        keyExtractor={({ id }) => id}
+        header={query.data?.length ? filters : null}
+        renderItem={({ item }) => (
+          <NoteCard
+            note={item}
+            readerId={readerId}
+            onSetRead={(isRead) => setRead(item.id, isRead)}
+          />
+        )}
+        empty={
+          unreadOnly ? (
+            <EmptyState
+              icon="checkmark-done-outline"
+              message={t('notes.nothingUnread')}
+              action={{ label: t('notes.showAll'), onPress: () => setUnreadOnly(false) }}
+            />
+          ) : (
+            <EmptyState
+              icon="mail-outline"
+              message={t('notes.empty')}
+              action={{ label: t('notes.first'), onPress: write }}
+            />
+          )
+        }
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Ballot } from '@/components/polls/ballot';
+import { useConfirmDelete } from '@/components/together/use-confirm-delete';
+import { WithRecord } from '@/components/together/with-record';
+import { IconButton } from '@/components/ui/icon-button';
+import { ScreenFrame } from '@/components/ui/screen-frame';
+import { run } from '@/hooks/run-service';
+import { deletePoll, getPoll } from '@/services/poll.service';
+import type { ScreenProps } from '@/types/navigation';
+
+export function PollScreen({ navigation, route }: ScreenProps<'Poll'>): ReactElement {
+  const { t } = useTranslation();
+  const confirmDelete = useConfirmDelete();
+  const { pollId } = route.params;
+  const askToDelete = (): Promise<void> =>
+    confirmDelete({
+      title: t('polls.deleteTitle'),
+      remove: () => run(deletePoll, pollId),
+      onDeleted: navigation.goBack,
+    });
+
+  return (
+    <WithRecord title={t('polls.one')} load={getPoll} id={pollId}>
+      {(poll) => (
+        <ScreenFrame
+          title={t('polls.one')}
+          actions={
+            <>
+              <IconButton
+                icon="create-outline"
+                label={t('polls.edit')}
+                onPress={() => navigation.navigate('PollEditor', { pollId })}
+              />
+              <IconButton icon="trash-outline" label={t('polls.delete')} onPress={askToDelete} />
+            </>
+          }
+        >
+          <Ballot poll={poll} />
+        </ScreenFrame>
+      )}
+    </WithRecord>
+  );
+}

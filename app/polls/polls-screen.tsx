@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { List } from '@/components/ui/list';
+import { Row } from '@/components/ui/row';
+import { ScreenFrame } from '@/components/ui/screen-frame';
+import { usePagedData } from '@/hooks/use-data';
+import { useFormat } from '@/hooks/use-format';
+import { listPolls, type PollSummary } from '@/services/poll.service';
+import type { ScreenProps } from '@/types/navigation';
+
+export function PollsScreen({ navigation }: ScreenProps<'Polls'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const query = usePagedData(listPolls, null);
+  const create = (): void => navigation.navigate('PollEditor');
+  const describe = ({ closed, voteCount: count, createdAt }: PollSummary): string =>
+    [
+      t(closed ? 'polls.isClosed' : 'polls.isOpen'),
+      count > 0 ? t('polls.voteCount', { count }) : t('polls.noVotes'),
+      format.date(createdAt),
+    ].join(' · ');
+
+  return (
+    <ScreenFrame
+      title={t('polls.title')}
+      actions={<IconButton icon="add" label={t('polls.new')} onPress={create} />}
+    >
+      <List
+        query={query}
+        data={query.data}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <Card flush>
+            <Row
+              icon={item.closed ? 'lock-closed-outline' : 'podium-outline'}
+              label={item.question}
+              detail={describe(item)}
+              onPress={() => navigation.navigate('Poll', { pollId: item.id })}
+            />
+          </Card>
+        )}
+        empty={
+          <EmptyState
+            icon="podium-outline"
+            message={t('polls.empty')}
+            action={{ label: t('polls.first'), onPress: create }}
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,97 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ActingChip } from '@/components/together/acting-chip';
+import { IconButton } from '@/components/ui/icon-button';
+import { Stack } from '@/components/ui/stack';
+import { TextField } from '@/components/ui/text-field';
+import { MAX_LENGTH } from '@/constants/limits';
+import { CRISIS_BUTTON, RADIUS, SPACE } from '@/constants/theme';
+import { attempt } from '@/hooks/run-service';
+import { useActingMember } from '@/hooks/use-acting-member';
+import { readDraft, useDraftText } from '@/hooks/use-draft';
+import { useLayout } from '@/hooks/use-layout';
+import { useTheme } from '@/hooks/use-theme';
+import { postMessage } from '@/services/chat.service';
+
+const MOST_LINES = 4;
+
+/** Sits under the conversation. Its right edge is left to Send, with the crisis button above. */
+export function Composer({ channelId }: { channelId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { surface } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const { isCramped } = useLayout();
+  const [memberId, setMemberId] = useActingMember();
+  const draftKey = `chat:${channelId}`;
+  const [text, setText] = useDraftText(draftKey);
+  const [error, setError] = useState<string>();
+  const isSending = useRef(false);
+
+  async function send(): Promise<void> {
+    if (isSending.current) return;
+    isSending.current = true;
+    const outcome = await attempt(postMessage, channelId, { memberId, body: text });
+    isSending.current = false;
+    if (!outcome.ok) return setError(outcome.message);
+    // What was typed while it was being stored begins the next message.
+    const typed = readDraft<string>(draftKey) ?? '';
+    setText(typed.startsWith(text) ? typed.slice(text.length) : typed);
+  }
+
+  function change(next: string): void {
+    setError(undefined);
+    setText(next);
+  }
+
+  return (
+    <Stack row gap="sm" style={[surface, styles.panel, { paddingBottom: bottom + SPACE.md }]}>
+      <Stack grow gap="sm">
+        <Stack row>
+          <ActingChip
+            label={t('chat.postingAs')}
+            noneLabel={t('members.nobody')}
+            memberId={memberId}
+            onChange={setMemberId}
+          />
+        </Stack>
+        <TextField
+          multiline
+          hideLabel
+          lines={1}
+          maxLines={isCramped ? 2 : MOST_LINES}
+          label={t('chat.message')}
+          placeholder={t('chat.message')}
+          value={text}
+          onChangeText={change}
+          max={MAX_LENGTH.chatMessage}
+          error={error}
+        />
+      </Stack>
+      <View style={styles.send}>
+        <IconButton
+          variant="primary"
+          icon="arrow-up"
+          label={t('chat.send')}
+          disabled={!text.trim()}
+          onPress={send}
+        />
+      </View>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    alignItems: 'flex-end',
+    paddingTop: SPACE.lg,
+    paddingLeft: SPACE.lg,
+    paddingRight: CRISIS_BUTTON.margin,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+    borderBottomWidth: 0,
+  },
+  send: { width: CRISIS_BUTTON.size, height: 50 },
+});

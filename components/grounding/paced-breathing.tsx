@@ -1,0 +1,57 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { SPACE } from '@/constants/theme';
+import { SECOND } from '@/constants/time';
+import { announce } from '@/services/device/screen-reader';
+import { breathAt } from '@/utils/breathing';
+
+import { BreathingCircle } from './breathing-circle';
+
+export function PacedBreathing(): ReactElement {
+  const { t } = useTranslation();
+  const [elapsed, setElapsed] = useState<number | null>(null);
+  const isRunning = elapsed !== null;
+  const breath = isRunning ? breathAt(elapsed) : null;
+  const cue = t(`grounding.breathing.${breath?.phase ?? 'ready'}`);
+
+  useEffect(() => {
+    if (!isRunning) return undefined;
+    const timer = setInterval(
+      () => setElapsed((seconds) => (seconds === null ? null : seconds + 1)),
+      SECOND,
+    );
+    return () => clearInterval(timer);
+  }, [isRunning]);
+
+  useEffect(() => {
+    if (isRunning) announce(cue);
+  }, [isRunning, cue]);
+
+  return (
+    <>
+      <Card style={styles.card}>
+        <AppText variant="title" centered>
+          {cue}
+        </AppText>
+        <BreathingCircle breath={breath} />
+        <Button
+          variant={isRunning ? 'secondary' : 'primary'}
+          label={t(isRunning ? 'grounding.breathing.stop' : 'grounding.breathing.start')}
+          onPress={() => setElapsed(isRunning ? null : 0)}
+        />
+      </Card>
+      <AppText tone="muted" centered>
+        {t('grounding.breathing.hint')}
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACE.xxl, gap: SPACE.xl },
+});

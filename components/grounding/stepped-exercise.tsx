@@ -1,0 +1,82 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { SPACE } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import { useNow } from '@/hooks/use-now';
+import { announce } from '@/services/device/screen-reader';
+
+import { EXERCISE_STEPS } from './exercises';
+
+type Props = { exercise: keyof typeof EXERCISE_STEPS; onDone: () => void };
+
+/** One thing on the screen at a time, and nothing moves on by itself. */
+export function SteppedExercise({ exercise, onDone }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const [index, setIndex] = useState(0);
+  const steps = EXERCISE_STEPS[exercise];
+  const step = steps[index];
+
+  const today = {
+    date: format.parts(now, { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' }),
+    time: format.time(now),
+  };
+  const wordsAt = (place: number): { lead: string; text: string } => {
+    const words = steps[place]?.words ?? 'closing';
+    return { lead: t(`grounding.${words}.lead`, today), text: t(`grounding.${words}.text`, today) };
+  };
+  const { lead, text } = wordsAt(index);
+
+  function goTo(place: number): void {
+    setIndex(place);
+    const next = wordsAt(place);
+    announce(`${next.lead}. ${next.text}`);
+  }
+
+  return (
+    <>
+      <Card style={styles.card}>
+        <IconTile name={step?.icon ?? 'leaf-outline'} size={72} />
+        {step && (
+          <AppText variant="eyebrow" tone="muted" centered>
+            {t('grounding.stepOf', { step: index + 1, total: steps.length })}
+          </AppText>
+        )}
+        <AppText variant="title" role="heading" aria-level={2} centered>
+          {lead}
+        </AppText>
+        <AppText size={18} centered>
+          {text}
+        </AppText>
+      </Card>
+      <Button
+        label={t(step ? 'grounding.next' : 'common.done')}
+        onPress={step ? () => goTo(index + 1) : onDone}
+      />
+      {index > 0 && (
+        <Button
+          variant="quiet"
+          label={t(step ? 'grounding.previous' : 'grounding.again')}
+          onPress={() => goTo(step ? index - 1 : 0)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Tall enough for every step at ordinary text size, so that Next stays under the thumb.
+  card: {
+    minHeight: 380,
+    paddingVertical: SPACE.xl,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

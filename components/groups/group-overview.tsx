@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { ColorDot } from '@/components/ui/color-dot';
+import { Row } from '@/components/ui/row';
+import { Section } from '@/components/ui/section';
+import { useData } from '@/hooks/use-data';
+import { listGroups } from '@/services/group.service';
+import type { ScreenProps } from '@/types/navigation';
+import type { PlacedGroup } from '@/utils/group-tree';
+
+/** What stands above a group's members: its description and its subgroups. */
+export function GroupOverview({ group }: { group: PlacedGroup }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<ScreenProps<'Group'>['navigation']>();
+  const subgroups = useData(listGroups).data?.filter(({ parentId }) => parentId === group.id);
+  return (
+    <>
+      {group.description ? (
+        <Card>
+          <AppText selectable>{group.description}</AppText>
+        </Card>
+      ) : null}
+      <Section title={t('groups.subgroups')}>
+        {subgroups?.map(({ id, name, color, memberIds }) => (
+          <Row
+            key={id}
+            label={name}
+            detail={t('members.count', { count: memberIds.length })}
+            leading={<ColorDot color={color} />}
+            onPress={() => navigation.push('Group', { groupId: id })}
+          />
+        ))}
+        <Row
+          icon="add"
+          label={t('groups.addSubgroup')}
+          onPress={() => navigation.navigate('GroupEditor', { parentId: group.id })}
+        />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { Byline } from '@/components/together/byline';
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import { Stack } from '@/components/ui/stack';
+import { Touchable } from '@/components/ui/touchable';
+import { useFormat } from '@/hooks/use-format';
+import { useMemberNames } from '@/hooks/use-member-names';
+import type { JournalSummary } from '@/services/journal.service';
+
+type Props = { entry: JournalSummary; onPress: () => void };
+
+export function JournalCard({ entry, onPress }: Props): ReactElement {
+  const { title, excerpt, memberId } = entry;
+  const date = useFormat().dateTime(entry.createdAt);
+  const name = useMemberNames().nameOf(memberId);
+  return (
+    <Touchable label={[title || excerpt, name, date].join(', ')} onPress={onPress}>
+      <Card>
+        <Byline memberId={memberId} detail={date} />
+        <Stack gap="xs">
+          {title ? (
+            <AppText variant="heading" numberOfLines={3}>
+              {title}
+            </AppText>
+          ) : null}
+          {excerpt ? <AppText numberOfLines={3}>{excerpt.replace(/\s+/g, ' ')}</AppText> : null}
+        </Stack>
+      </Card>
+    </Touchable>
+  );
+}

@@ -1,0 +1,57 @@
+import { type ReactElement, useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { AuthorField, authorRule } from '@/components/together/author-field';
+import { EditorFrame } from '@/components/together/editor-frame';
+import { DateTimeField } from '@/components/ui/date-time-field';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { run } from '@/hooks/run-service';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { checkJournalText, saveJournalEntry } from '@/services/journal.service';
+import type { JournalEntry } from '@/types/model';
+import { withRule } from '@/utils/form-rules';
+
+const schema = withRule(
+  z.object({ title: z.string(), body: z.string(), memberId: authorRule, createdAt: z.number() }),
+  checkJournalText,
+  ['body'],
+);
+
+export function JournalForm({ entry }: { entry: JournalEntry | null }): ReactElement {
+  const { t } = useTranslation();
+  const [openedAt] = useState(Date.now);
+  const draft = useDraftForm({
+    draftKey: `journal:${entry?.id ?? 'new'}`,
+    schema,
+    stored: {
+      title: entry?.title ?? '',
+      body: entry?.body ?? '',
+      memberId: entry?.memberId,
+      createdAt: entry?.createdAt ?? openedAt,
+    },
+  });
+  const { control } = draft.form;
+
+  return (
+    <EditorFrame
+      title={t(entry ? 'journal.edit' : 'journal.new')}
+      draft={draft}
+      save={({ memberId = null, ...values }) =>
+        run(saveJournalEntry, entry?.id ?? null, { ...values, memberId })
+      }
+    >
+      <FormTextField control={control} name="title" label={t('journal.entryTitle')} />
+      <FormTextField control={control} name="body" label={t('journal.body')} multiline lines={8} />
+      <AuthorField control={control} name="memberId" />
+      <Controller
+        control={control}
+        name="createdAt"
+        render={({ field }) => (
+          <DateTimeField label={t('journal.date')} value={field.value} onChange={field.onChange} />
+        )}
+      />
+    </EditorFrame>
+  );
+}

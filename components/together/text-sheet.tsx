@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/button';
+import { DraftNotice } from '@/components/ui/draft-notice';
+import { FormTextField } from '@/components/ui/form-text-field';
+import { Sheet } from '@/components/ui/sheet';
+import type { TextFieldProps } from '@/components/ui/text-field';
+import type { Outcome } from '@/hooks/run-service';
+import { useDraftForm } from '@/hooks/use-draft-form';
+import { useCloseOverlay } from '@/hooks/use-overlay';
+import { requiredText } from '@/utils/form-rules';
+
+import { useConfirmDelete } from './use-confirm-delete';
+
+type Props = Pick<TextFieldProps, 'label' | 'max' | 'multiline'> & {
+  title: string;
+  draftKey: string;
+  stored?: string;
+  save: (text: string) => Promise<Outcome<unknown>>;
+  deletion?: {
+    label: string;
+    title: string;
+    remove: () => Promise<Outcome<void>>;
+    onDeleted?: () => void;
+  };
+};
+
+/** A sheet that writes, changes or deletes one piece of text. */
+export function TextSheet({
+  title,
+  draftKey,
+  stored = '',
+  save,
+  deletion,
+  ...field
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const close = useCloseOverlay();
+  const confirmDelete = useConfirmDelete();
+  const schema = z.object({ text: requiredText(field.max, stored) });
+  const draft = useDraftForm({ draftKey, schema, stored: { text: stored } });
+
+  async function submit(): Promise<void> {
+    if ((await draft.submit(({ text }) => save(text)))?.ok) close();
+  }
+
+  function leaveDeleted(): void {
+    draft.discard();
+    close();
+    deletion?.onDeleted?.();
+  }
+
+  return (
+    <Sheet title={title}>
+      <DraftNotice draft={draft} />
+      <FormTextField
+        {...field}
+        control={draft.form.control}
+        name="text"
+        lines={3}
+        onSubmitEditing={field.multiline ? undefined : submit}
+      />
+      <Button label={t('common.save')} onPress={submit} />
+      {deletion && (
+        <Button
+          variant="danger"
+          label={deletion.label}
+          onPress={() =>
+            confirmDelete({
+              title: deletion.title,
+              remove: deletion.remove,
+              onDeleted: leaveDeleted,
+            })
+          }
+        />
+      )}
+    </Sheet>
+  );
+}

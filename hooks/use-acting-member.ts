@@ -1,0 +1,25 @@
+import { useState } from 'react';
+
+import { getCurrentFront } from '@/services/front.service';
+import type { MemberSummary } from '@/types/model';
+
+import { useData } from './use-data';
+
+/** The first member who is fronting, or else a custom front. */
+export function useFronter(): MemberSummary | undefined {
+  const fronters = useData(getCurrentFront).data?.map(({ member }) => member);
+  return fronters?.find((member) => !member.isCustomFront) ?? fronters?.[0];
+}
+
+type Options = { initialId?: string; membersOnly?: boolean };
+
+/** Who is posting, reading or voting: the fronter, until someone is chosen. */
+export function useActingMember({ initialId, membersOnly }: Options = {}): [
+  string | null,
+  (memberId: string | null) => void,
+] {
+  const [chosenId, setChosenId] = useState<string | null | undefined>(initialId);
+  const fronter = useFronter();
+  const usualId = !fronter || (membersOnly && fronter.isCustomFront) ? null : fronter.id;
+  return [chosenId === undefined ? usualId : chosenId, setChosenId];
+}
