@@ -60,6 +60,7 @@ export const importing = defineMessages({
       voteOfNobody: 'Votes by someone who is not in the file',
       voteForNothing: 'Votes for an option that was removed',
       extraVote: 'Further votes by the same person in one poll',
+      photoOfMatched: 'Photos of profiles that are already here and stay as they are',
     },
     repaired: {
       unnamed: 'Empty names that became “Unnamed”',
@@ -72,6 +73,7 @@ export const importing = defineMessages({
       openEnded: 'Running fronts of the file that come over as ended',
       noDate: 'Writing with no date, given the date of the file',
       lostRecipient: 'Notes to someone who is not in the file, now to everyone',
+      futureEnd: 'Front entries that ended in the future, cut back to the file’s time',
     },
     left: {
       systemProfile: 'The system’s own profile',
@@ -94,6 +96,8 @@ export const importing = defineMessages({
     notices: {
       privateWriting:
         'Writing that was locked or private in the other app will be open to everyone in your system.',
+      matchedStandIn:
+        'Someone in this file is here as a profile with no name of its own, which stays as it is. To bring their own profile over, add them as new.',
     },
     errors: {
       cancelled: 'Cancelled. Nothing was changed.',
@@ -103,7 +107,6 @@ export const importing = defineMessages({
         'Something changed here since the preview, so nothing was imported. Please check the preview again.',
       frontUnanswered: 'Choose which front to keep first.',
       nothingToReplaceWith: 'This file holds nothing to put in place of what is here.',
-      damagedExport: 'This Porch export is damaged or was edited (at “{{place}}”).',
       exportTooLarge:
         'This export would be over 200 MB, more than Porch can read back, so it was not made. Try it without photos.',
     },
@@ -167,6 +170,7 @@ export const importing = defineMessages({
       voteOfNobody: 'Votos de alguien que no está en el archivo',
       voteForNothing: 'Votos por una opción eliminada',
       extraVote: 'Votos adicionales de la misma persona en una encuesta',
+      photoOfMatched: 'Fotos de perfiles que ya están aquí y no cambian',
     },
     repaired: {
       unnamed: 'Nombres vacíos que pasan a ser «Sin nombre»',
@@ -180,6 +184,8 @@ export const importing = defineMessages({
       openEnded: 'Frentes en curso del archivo que llegan como terminados',
       noDate: 'Textos sin fecha, que reciben la del archivo',
       lostRecipient: 'Notas para alguien que no está en el archivo, ahora para todo el sistema',
+      futureEnd:
+        'Registros de frente que terminaban en el futuro, recortados a la fecha del archivo',
     },
     left: {
       systemProfile: 'El perfil del sistema',
@@ -202,6 +208,8 @@ export const importing = defineMessages({
     notices: {
       privateWriting:
         'Lo que estaba bloqueado o era privado en la otra app quedará a la vista de todo tu sistema.',
+      matchedStandIn:
+        'Alguien de este archivo está aquí como un perfil sin nombre propio, que no cambia. Para traer su perfil, añádelo como nuevo.',
     },
     errors: {
       cancelled: 'Cancelado. No se cambió nada.',
@@ -211,7 +219,6 @@ export const importing = defineMessages({
         'Algo cambió aquí desde la vista previa, así que no se importó nada. Revisa de nuevo la vista previa.',
       frontUnanswered: 'Elige primero qué frente conservar.',
       nothingToReplaceWith: 'Este archivo no contiene nada con lo que reemplazar lo que hay aquí.',
-      damagedExport: 'Esta exportación de Porch está dañada o se editó (en «{{place}}»).',
       exportTooLarge:
         'Esta exportación superaría los 200 MB, más de lo que Porch puede volver a leer, así que no se creó. Prueba sin fotos.',
     },
@@ -275,6 +282,7 @@ export const importing = defineMessages({
       voteOfNobody: 'Stimmen von jemandem, der nicht in der Datei steht',
       voteForNothing: 'Stimmen für eine entfernte Option',
       extraVote: 'Weitere Stimmen derselben Person in einer Umfrage',
+      photoOfMatched: 'Fotos von Profilen, die schon hier sind und unverändert bleiben',
     },
     repaired: {
       unnamed: 'Leere Namen, die zu „Ohne Namen“ wurden',
@@ -287,6 +295,7 @@ export const importing = defineMessages({
       openEnded: 'Laufende Fronts der Datei, die beendet übernommen werden',
       noDate: 'Texte ohne Datum, die das Datum der Datei erhalten',
       lostRecipient: 'Notizen an jemanden, der nicht in der Datei steht, jetzt an alle',
+      futureEnd: 'Front-Einträge mit Ende in der Zukunft, auf den Zeitpunkt der Datei gekürzt',
     },
     left: {
       systemProfile: 'Das Profil des Systems',
@@ -309,6 +318,8 @@ export const importing = defineMessages({
     notices: {
       privateWriting:
         'Was in der anderen App gesperrt oder privat war, können hier alle in deinem System lesen.',
+      matchedStandIn:
+        'Jemand aus dieser Datei ist hier als Profil ohne eigenen Namen, das unverändert bleibt. Um das richtige Profil zu übernehmen, füge es als neu hinzu.',
     },
     errors: {
       cancelled: 'Abgebrochen. Es wurde nichts geändert.',
@@ -318,7 +329,6 @@ export const importing = defineMessages({
         'Seit der Vorschau hat sich hier etwas geändert, daher wurde nichts importiert. Bitte prüfe die Vorschau noch einmal.',
       frontUnanswered: 'Wähle zuerst, welche Front bleiben soll.',
       nothingToReplaceWith: 'Diese Datei enthält nichts, was das Vorhandene ersetzen könnte.',
-      damagedExport: 'Dieser Porch-Export ist beschädigt oder wurde bearbeitet (bei „{{place}}“).',
       exportTooLarge:
         'Dieser Export wäre größer als 200 MB und damit mehr, als Porch wieder einlesen kann. Er wurde nicht erstellt. Versuche es ohne Fotos.',
     },
@@ -382,6 +392,7 @@ export const importing = defineMessages({
       voteOfNobody: 'Votes d’une personne absente du fichier',
       voteForNothing: 'Votes pour une option supprimée',
       extraVote: 'Votes supplémentaires d’une même personne dans un sondage',
+      photoOfMatched: 'Photos de profils déjà présents, qui restent inchangés',
     },
     repaired: {
       unnamed: 'Noms vides devenus « Sans nom »',
@@ -394,6 +405,7 @@ export const importing = defineMessages({
       openEnded: 'Fronts en cours du fichier importés comme terminés',
       noDate: 'Textes sans date, datés comme le fichier',
       lostRecipient: 'Notes pour une personne absente du fichier, désormais pour tout le monde',
+      futureEnd: 'Entrées de front finissant dans le futur, ramenées à la date du fichier',
     },
     left: {
       systemProfile: 'Le profil du système',
@@ -416,6 +428,8 @@ export const importing = defineMessages({
     notices: {
       privateWriting:
         'Ce qui était verrouillé ou privé dans l’autre app sera lisible par tout ton système.',
+      matchedStandIn:
+        'Une personne de ce fichier est ici sous un profil sans nom, qui reste inchangé. Pour importer son vrai profil, ajoute-le comme nouveau.',
     },
     errors: {
       cancelled: 'Annulé. Rien n’a été modifié.',
@@ -425,7 +439,6 @@ export const importing = defineMessages({
         'Quelque chose a changé ici depuis l’aperçu, donc rien n’a été importé. Vérifie à nouveau l’aperçu.',
       frontUnanswered: 'Choisis d’abord quel front garder.',
       nothingToReplaceWith: 'Ce fichier ne contient rien pour remplacer ce qui est ici.',
-      damagedExport: 'Cet export Porch est abîmé ou a été modifié (à « {{place}} »).',
       exportTooLarge:
         'Cet export dépasserait 200 Mo, plus que ce que Porch peut relire. Il n’a pas été créé. Essaie sans les photos.',
     },
@@ -489,6 +502,7 @@ export const importing = defineMessages({
       voteOfNobody: 'Votos de alguém que não está no arquivo',
       voteForNothing: 'Votos em uma opção removida',
       extraVote: 'Votos adicionais da mesma pessoa em uma enquete',
+      photoOfMatched: 'Fotos de perfis que já estão aqui e ficam como estão',
     },
     repaired: {
       unnamed: 'Nomes vazios que viraram “Sem nome”',
@@ -501,6 +515,7 @@ export const importing = defineMessages({
       openEnded: 'Fronts em andamento do arquivo que chegam encerrados',
       noDate: 'Textos sem data, que recebem a data do arquivo',
       lostRecipient: 'Notas para alguém que não está no arquivo, agora para todo mundo',
+      futureEnd: 'Registros de front que terminavam no futuro, cortados na data do arquivo',
     },
     left: {
       systemProfile: 'O perfil do sistema',
@@ -523,6 +538,8 @@ export const importing = defineMessages({
     notices: {
       privateWriting:
         'O que estava bloqueado ou era privado no outro app ficará visível para todo o seu sistema.',
+      matchedStandIn:
+        'Alguém deste arquivo está aqui como um perfil sem nome próprio, que fica como está. Para trazer o perfil dessa pessoa, adicione-o como novo.',
     },
     errors: {
       cancelled: 'Cancelado. Nada foi alterado.',
@@ -532,7 +549,6 @@ export const importing = defineMessages({
         'Algo mudou aqui desde a prévia, então nada foi importado. Confira a prévia de novo.',
       frontUnanswered: 'Escolha primeiro qual front manter.',
       nothingToReplaceWith: 'Este arquivo não contém nada para substituir o que está aqui.',
-      damagedExport: 'Esta exportação do Porch está danificada ou foi editada (em “{{place}}”).',
       exportTooLarge:
         'Esta exportação passaria de 200 MB, mais do que o Porch consegue ler de volta, então não foi criada. Tente sem as fotos.',
     },

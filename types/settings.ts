@@ -33,3 +33,13 @@ export type WordingSettings = Pick<
   Settings,
   'language' | 'memberWord' | 'customWordSingular' | 'customWordPlural'
 >;
+
+/** What an export carries: everything but the lock and what has happened on this device. */
+export const portableSettingsSchema = settingsSchema.omit({
+  biometricLock: true,
+  showNamesWhileLocked: true,
+  firstLaunchDone: true,
+  lastBackupAt: true,
+  lastExportAt: true,
+});
+export type PortableSettings = z.infer<typeof portableSettingsSchema>;

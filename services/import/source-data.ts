@@ -8,6 +8,7 @@
  * Records refer to each other by the file's own ids. Optional fields may be absent or null.
  */
 import type { Instant } from '@/types/model';
+import type { Pace } from '@/utils/pace';
 
 import { Findings } from './findings';
 
@@ -35,7 +36,7 @@ export type SourcePhoto = {
   /** As declared, or estimated. It decides whether the photo is too large to read. */
   sizeBytes: number;
   /** May throw, or give bytes that are no picture: the photo is then skipped and reported. */
-  read(): Uint8Array | Promise<Uint8Array>;
+  read(pace: Pace): Uint8Array | Promise<Uint8Array>;
 };
 
 /** Blank values are left out later. */

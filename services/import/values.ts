@@ -169,16 +169,20 @@ export function sortedBy<T>(rows: readonly T[], position: (row: T) => unknown): 
   return [...rows].sort((a, b) => place(a) - place(b));
 }
 
-/** A photo from a base64 data URI or bare base64. Null for anything else, such as a link. */
-export function asInlinePhoto(value: unknown): SourcePhoto | null {
-  if (typeof value !== 'string') return null;
-  const start = /^data:[^,]{0,200};base64,/i.exec(value)?.[0].length ?? 0;
-  if (!/^[A-Za-z0-9+/=\s]{16,}$/.test(value.slice(start, start + 200))) return null;
+/** A photo from base64, with or without padding and line breaks. */
+export function base64Photo(text: string): SourcePhoto {
   return {
-    sizeBytes: Math.floor((value.length - start) * 0.75),
+    sizeBytes: Math.floor(text.length * 0.75),
     read() {
-      const digits = value.slice(start).replace(/[\s=]/g, '');
+      const digits = text.replace(/[\s=]/g, '');
       return base64.decode(digits.padEnd(Math.ceil(digits.length / 4) * 4, '='));
     },
   };
+}
+
+/** A photo from a base64 data URI or bare base64. Null for anything else, such as a link. */
+export function asInlinePhoto(value: unknown): SourcePhoto | null {
+  if (typeof value !== 'string') return null;
+  const text = value.slice(/^data:[^,]{0,200};base64,/i.exec(value)?.[0].length ?? 0);
+  return /^[A-Za-z0-9+/=\s]{16,}$/.test(text.slice(0, 200)) ? base64Photo(text) : null;
 }

@@ -1,0 +1,64 @@
+import { sortByTime } from '@/utils/sort-by-time';
+
+import type { SourceJournalEntry } from '../source-data';
+import { addToNotes, type Draft, type Drafts } from './drafts';
+import type { Job } from './job';
+import { longText } from './text';
+
+/** Adds comments to entries' notes, the same words only once to each. */
+function commentAdder(): (entries: Draft[], text: string) => void {
+  const said = new Map<Draft, Set<string | null>>();
+  return (entries, text) => {
+    for (const entry of entries) {
+      const texts = said.get(entry) ?? new Set([entry.notes]);
+      said.set(entry, texts);
+      if (!texts.has(text)) addToNotes(entry, text);
+      texts.add(text);
+    }
+  };
+}
+
+const byTime = ({ time }: { time?: number | null }): number => time ?? 0;
+
+/**
+ * Puts the file's comments on `entries`, which are in order of start. Gives back, as journal
+ * entries, those that are to be kept although nobody was fronting.
+ */
+export async function addComments(
+  { data, findings, pace }: Job,
+  drafts: Drafts,
+  entries: Draft[],
+): Promise<SourceJournalEntry[]> {
+  const add = commentAdder();
+  const report = (): void => findings.skipped(null, 'importing.skipped.commentOfNothing');
+
+  await pace.each(await sortByTime(data.comments, byTime, pace), (comment) => {
+    const text = longText(comment.text);
+    if (text === null) return;
+    const ofRow = drafts.ofRow.get(comment.row) ?? [];
+    const kept = ofRow.filter(({ startAt, endAt }) => startAt !== endAt);
+    if (kept.length > 0) add(kept, text);
+    else report();
+  });
+
+  const journal: SourceJournalEntry[] = [];
+  let running: Draft[] = [];
+  let next = 0;
+  await pace.each(await sortByTime(data.timedComments, byTime, pace), (comment) => {
+    const text = longText(comment.text);
+    if (text === null) return;
+    const time = byTime(comment);
+    while (next < entries.length && entries[next]!.startAt <= time) running.push(entries[next++]!);
+    running = running.filter(({ endAt }) => endAt === null || endAt > time);
+
+    if (running.length > 0) {
+      add(comment.reach === 'all-running' ? running : running.slice(0, 1), text);
+    } else if (comment.otherwise === 'journal') {
+      const id = comment.id && `comment:${comment.id}`;
+      journal.push({ id, member: comment.author, body: text, createdAt: comment.time });
+    } else {
+      report();
+    }
+  });
+  return journal;
+}

@@ -1,0 +1,30 @@
+import type { IncomingEntry } from '../incoming';
+import type { SourceData } from '../source-data';
+
+/** An entry on its way. `isPrimary` is null until overlap decides it. */
+export type Draft = Omit<IncomingEntry, 'isPrimary'> & { isPrimary: boolean | null };
+
+/** Collects entries, and remembers which came from the rows that comments name. */
+export class Drafts {
+  readonly all: Draft[] = [];
+  readonly ofRow = new Map<string | null, Draft[]>();
+
+  constructor({ comments }: SourceData) {
+    for (const { row } of comments) if (row !== null) this.ofRow.set(row, []);
+  }
+
+  add(draft: Draft, row: string | null | undefined): void {
+    this.all.push(draft);
+    if (row) this.ofRow.get(row)?.push(draft);
+  }
+}
+
+/** The key of an entry with no lasting id. Never its end, which a later export may have filled in. */
+export function entryKey(memberKey: string | null, start: number | null): string {
+  return `${start}:${memberKey}`;
+}
+
+/** Adds a paragraph to the entry's notes. */
+export function addToNotes(draft: Draft, text: string | null): void {
+  if (text !== null) draft.notes = draft.notes === null ? text : `${draft.notes}\n\n${text}`;
+}

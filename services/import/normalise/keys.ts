@@ -1,0 +1,54 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+
+import type { Findings, RecordType } from '../findings';
+import type { SourceData } from '../source-data';
+
+const HASH_BYTES = 12;
+
+/** A key made of content. It is a hash, so that deleted words do not live on in a link. */
+export function contentKey(...parts: (string | number | null | undefined)[]): string {
+  return bytesToHex(sha256(utf8ToBytes(JSON.stringify(parts))).subarray(0, HASH_BYTES));
+}
+
+/** The key that an id gives, or null where the file's ids do not last. */
+export function idKey({ ids, systemId }: SourceData, id: string | null | undefined): string | null {
+  if (!id || ids === 'file-only') return null;
+  return systemId === null ? id : `${systemId}/${id}`;
+}
+
+/** Gives each record of one list a key that no other in it has. */
+export class KeyMaker<T extends { id?: string | null }> {
+  private readonly firstWith = new Map<string, T>();
+  private readonly repeats = new Map<string, number>();
+
+  constructor(
+    private readonly data: SourceData,
+    private readonly type: RecordType,
+    private readonly findings: Findings,
+    /** What stays put in a record that has no lasting id. */
+    private readonly keyFromContent: (record: T) => string,
+  ) {}
+
+  /** Null for a row that the file holds twice, id and all: it is reported, and is to be skipped. */
+  keyFor(record: T): string | null {
+    const base = idKey(this.data, record.id) ?? this.keyFromContent(record);
+    const first = this.firstWith.get(base);
+    if (first && record.id && JSON.stringify(first) === JSON.stringify(record)) {
+      this.findings.skipped(this.type, 'importing.skipped.repeated');
+      return null;
+    }
+    const key = first ? this.numbered(base) : base;
+    this.firstWith.set(key, record);
+    return key;
+  }
+
+  /** Namesakes, and different rows under one id, are told apart by their place in the file. */
+  private numbered(base: string): string {
+    let place = this.repeats.get(base) ?? 1;
+    do place++;
+    while (this.firstWith.has(`${base}#${place}`));
+    this.repeats.set(base, place);
+    return `${base}#${place}`;
+  }
+}

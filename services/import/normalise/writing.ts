@@ -1,0 +1,116 @@
+import { i18n } from '@/locales/i18n';
+import type { Instant } from '@/types/model';
+
+import type { RecordType } from '../findings';
+import type { IncomingJournalEntry, IncomingNote, IncomingRecords } from '../incoming';
+import { comparable } from '../names';
+import type { SourceChannel, SourceJournalEntry, SourceMessage, SourceNote } from '../source-data';
+import type { Job } from './job';
+import { contentKey, KeyMaker } from './keys';
+import type { Roster } from './roster';
+import { longText, shortText } from './text';
+
+/** The record's own date, or the file's where it has none. */
+export function dated(job: Job, type: RecordType, time: Instant | null | undefined): Instant {
+  if (typeof time === 'number') return time;
+  job.findings.repaired(type, 'importing.repaired.noDate');
+  return job.fileTime;
+}
+
+export async function normaliseNotes(job: Job, roster: Roster): Promise<IncomingNote[]> {
+  const { data, findings, pace } = job;
+  const keys = new KeyMaker<SourceNote>(data, 'notes', findings, (note) =>
+    contentKey(roster.keyAt(roster.find(note.author)), note.createdAt, note.body),
+  );
+  const notes: IncomingNote[] = [];
+  await pace.each(data.notes, (note) => {
+    const body = longText(note.body);
+    if (body === null) return findings.skipped('notes', 'importing.skipped.noText');
+    const key = keys.keyFor(note);
+    if (key === null) return;
+    const author = roster.find(note.author);
+    const to = roster.find(note.to);
+    if (note.to && to === null) findings.repaired('notes', 'importing.repaired.lostRecipient');
+    const readers = (note.readBy ?? []).map((id) => roster.findPresent(id));
+    notes.push({
+      key,
+      author,
+      to,
+      body,
+      pinned: Boolean(note.pinned),
+      readBy: readers.filter((reader) => reader !== null),
+      createdAt: dated(job, 'notes', note.createdAt),
+    });
+  });
+  return notes;
+}
+
+export async function normaliseJournal(
+  job: Job,
+  roster: Roster,
+  entries: SourceJournalEntry[],
+): Promise<IncomingJournalEntry[]> {
+  const { data, findings, pace } = job;
+  const keys = new KeyMaker<SourceJournalEntry>(data, 'journalEntries', findings, (entry) =>
+    contentKey(roster.keyAt(roster.find(entry.member)), entry.createdAt, entry.title, entry.body),
+  );
+  const journal: IncomingJournalEntry[] = [];
+  await pace.each(entries, (entry) => {
+    const key = keys.keyFor(entry);
+    if (key === null) return;
+    const createdAt = dated(job, 'journalEntries', entry.createdAt ?? entry.updatedAt);
+    journal.push({
+      key,
+      author: roster.find(entry.member),
+      title: shortText(entry.title) ?? '',
+      body: longText(entry.body) ?? '',
+      createdAt,
+      updatedAt: entry.updatedAt ?? createdAt,
+    });
+  });
+  return journal;
+}
+
+type Chat = Pick<IncomingRecords, 'chatChannels' | 'chatMessages'>;
+
+export async function normaliseChat(job: Job, roster: Roster): Promise<Chat> {
+  const { data, findings, pace } = job;
+  const { chatChannels, chatMessages }: Chat = { chatChannels: [], chatMessages: [] };
+  const places = new Map<string | null, number>();
+
+  const channelKeys = new KeyMaker<SourceChannel>(data, 'chatChannels', findings, ({ name }) =>
+    contentKey(comparable(name ?? '')),
+  );
+  await pace.each(data.channels, (channel) => {
+    const key = channelKeys.keyFor(channel);
+    if (key === null) return;
+    const name = shortText(channel.name);
+    if (name === null) findings.repaired('chatChannels', 'importing.repaired.unnamed');
+    if (!places.has(channel.id)) places.set(channel.id, chatChannels.length);
+    chatChannels.push({ key, name: name ?? i18n.t('importing.names.unnamed') });
+  });
+
+  const keys = new KeyMaker<SourceMessage>(data, 'chatMessages', findings, (message) =>
+    contentKey(roster.keyAt(roster.findNamed(message.member)), message.createdAt, message.body),
+  );
+  await pace.each(data.messages, (message) => {
+    const channel = places.get(message.channel);
+    if (channel === undefined)
+      return findings.skipped('chatMessages', 'importing.skipped.noChannel');
+    const body = longText(message.body);
+    if (body === null) return findings.skipped('chatMessages', 'importing.skipped.noText');
+    const author = roster.findNamed(message.member);
+    const key = keys.keyFor(message);
+    if (key === null) return;
+    const createdAt = dated(job, 'chatMessages', message.createdAt);
+    chatMessages.push({
+      key,
+      channel,
+      author,
+      body,
+      createdAt,
+      editedAt: message.editedAt ?? null,
+    });
+  });
+  return { chatChannels, chatMessages };
+}
