@@ -1,0 +1,56 @@
+import type { Pace } from '@/utils/pace';
+
+import type { Session } from './database';
+import type { SqlValue } from './driver';
+
+// Each statement is a round trip in the browser and blocks the thread in Node, so long lists go
+// in chunks: large enough to be few, small enough that the screen gets its turn between them.
+const ROWS_PER_CHUNK = 2000;
+
+/** Booleans arrive in SQLite as 0 and 1. */
+export type BulkRow = (SqlValue | boolean)[];
+
+/** Hands each chunk of `items` to `send` as a JSON array, leaving out those that give null. */
+export async function inJsonChunks<T>(
+  items: readonly T[],
+  toValue: (item: T, index: number) => unknown,
+  send: (json: string, itemsDone: number) => Promise<unknown>,
+  pace: Pace,
+): Promise<void> {
+  for (let index = 0; index < items.length;) {
+    const values: unknown[] = [];
+    for (; index < items.length && values.length < ROWS_PER_CHUNK; index++) {
+      const value = toValue(items[index] as T, index);
+      if (value !== null) values.push(value);
+    }
+    if (values.length > 0) await send(JSON.stringify(values), index);
+    await pace.breathe();
+  }
+}
+
+/** A statement that inserts the rows of its one parameter, a JSON array of `BulkRow`. */
+export function insertFromJson(table: string, columns: string, verb = 'INSERT'): string {
+  const values = columns.split(',').map((_, index) => `value->>${index}`);
+  return `${verb} INTO "${table}" (${columns}) SELECT ${values.join(', ')} FROM json_each(?)`;
+}
+
+export type Scan = { table: string; columns: string; where?: string; params?: SqlValue[] };
+
+/** Reads a table page by page, in the order in which its rows were added. */
+export async function scanTable<Row extends SqlValue[]>(
+  session: Session,
+  { table, columns, where = '1', params = [] }: Scan,
+  onPage: (rows: Row[]) => void,
+  pace: Pace,
+): Promise<void> {
+  // Without NOT INDEXED, SQLite may pick an index for `where` and sort it all again for each page.
+  const sql = `SELECT ${columns}, rowid FROM "${table}" NOT INDEXED
+    WHERE rowid > ? AND (${where}) ORDER BY rowid LIMIT ${ROWS_PER_CHUNK}`;
+  for (let after: SqlValue = 0; ;) {
+    const rows: Row[] = await session.rows<Row>(sql, [after, ...params]);
+    if (rows.length > 0) onPage(rows);
+    await pace.breathe();
+    if (rows.length < ROWS_PER_CHUNK) return;
+    after = rows.at(-1)?.at(-1) ?? null;
+  }
+}
