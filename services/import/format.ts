@@ -21,19 +21,19 @@ export interface ZipPlace {
 }
 
 /** How one app's files are recognised, always by their content, and turned into the neutral shape. */
-export interface Format {
+export interface Format<Result = SourceData> {
   /** A document on its own, or one found anywhere in a zip. */
   json?: {
     matches(json: Row): boolean;
-    read(json: Row, reading: Reading, place: ZipPlace | null): Promise<SourceData>;
+    read(json: Row, reading: Reading, place: ZipPlace | null): Promise<Result>;
   };
   /** A zip that needs more than one of its documents handed to `json`. Null if it is another's. */
-  readZip?(zip: Zip, reading: Reading): Promise<SourceData | null>;
+  readZip?(zip: Zip, reading: Reading): Promise<Result | null>;
   /** The same, but asked last, of a zip in which no format found a document. */
-  readZipWithoutData?(zip: Zip, reading: Reading): Promise<SourceData | null>;
+  readZipWithoutData?(zip: Zip, reading: Reading): Promise<Result | null>;
   binary?: {
     /** `head` is the first 64 bytes, or all of a shorter file. */
     matches(head: Uint8Array): boolean;
-    read(file: PickedFile, reading: Reading): Promise<SourceData>;
+    read(file: PickedFile, reading: Reading): Promise<Result>;
   };
 }

@@ -9,7 +9,7 @@ import { checkSize, unreadable } from './file/unreadable';
 import { depthOf, openZip, type Zip, type ZipEntry } from './file/zip';
 import type { Format, Reading, ZipPlace } from './format';
 import { FORMATS } from './formats';
-import type { SourceData } from './source-data';
+import type { ReadFile } from './incoming';
 import { isRow } from './values';
 
 const HEAD_BYTES = 64;
@@ -20,7 +20,7 @@ function readDocument(
   json: unknown,
   reading: Reading,
   place: ZipPlace | null,
-): Promise<SourceData> | undefined {
+): Promise<ReadFile> | undefined {
   if (!isRow(json)) return undefined;
   const format = FORMATS.find((candidate) => candidate.json?.matches(json));
   return format?.json?.read(json, reading, place);
@@ -34,8 +34,8 @@ function documentsIn({ entries }: Zip): ZipEntry[] {
 }
 
 async function firstRead(
-  read: (format: Format) => Promise<SourceData | null> | undefined,
-): Promise<SourceData | null> {
+  read: (format: Format<ReadFile>) => Promise<ReadFile | null> | undefined,
+): Promise<ReadFile | null> {
   for (const format of FORMATS) {
     const data = await read(format);
     if (data) return data;
@@ -43,7 +43,7 @@ async function firstRead(
   return null;
 }
 
-async function readZip(zip: Zip, reading: Reading): Promise<SourceData> {
+async function readZip(zip: Zip, reading: Reading): Promise<ReadFile> {
   const claimed = await firstRead((format) => format.readZip?.(zip, reading));
   if (claimed) return claimed;
 
@@ -79,7 +79,7 @@ export function unattended(passphrase?: string, pace = new Pace()): Reading {
 }
 
 /** Finds a file's format from its content and reads it. Every refusal is an `AppError`. */
-export async function readFile(file: PickedFile, reading: Reading): Promise<SourceData> {
+export async function readFile(file: PickedFile, reading: Reading): Promise<ReadFile> {
   if (file.sizeBytes === 0) throw unreadable('empty');
   const head = await file.read(0, HEAD_BYTES);
 

@@ -1,17 +1,20 @@
 import type { Format } from '../format';
+import type { ReadFile } from '../incoming';
 import { ampersand } from './ampersand';
 import { octocon } from './octocon';
 import { pluralStar } from './plural-star';
 import { pluralKit } from './pluralkit';
 import { pluralPort } from './pluralport';
 import { pluralSpace } from './pluralspace';
+import { porch } from './porch';
 import { prism } from './prism';
 import { sheaf } from './sheaf';
 import { simplyPlural } from './simply-plural';
 import { tupperbox } from './tupperbox';
 
 /** The first match wins: formats that name themselves come before those known by their layout. */
-export const FORMATS: Format[] = [
+export const FORMATS: Format<ReadFile>[] = [
+  porch,
   pluralPort,
   pluralStar,
   prism,

@@ -1,0 +1,89 @@
+/** Runs the app's own services from Node on a SQLite file. See docs/data-command.md. */
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { parseArgs } from 'node:util';
+
+import { i18n } from '@/locales/i18n';
+import type { Context } from '@/services/device/context';
+import { openNodeContext } from '@/services/device/open-context.node';
+import { fileFromPath } from '@/services/device/picked-file.node';
+import { exportFull } from '@/services/export/full-export';
+import { planImport, prepareImport, runImport } from '@/services/import/import.service';
+import { readFile, unattended } from '@/services/import/read-file';
+import { AppError, describeError } from '@/utils/app-error';
+
+const OPTIONS = {
+  db: { type: 'string' },
+  mode: { type: 'string', default: 'add' },
+  passphrase: { type: 'string' },
+  as: { type: 'string', default: 'full' },
+  from: { type: 'string' },
+  to: { type: 'string' },
+} as const;
+
+type Call = Partial<Record<keyof typeof OPTIONS | 'file', string>>;
+/** Pieces of JSON, or a value to print as JSON. */
+type Output = AsyncIterable<Uint8Array> | object;
+type Verb = (context: Context, call: Call) => Output | Promise<Output>;
+
+function oneOf<T>(name: string, given: string | undefined, known: Record<string, T>): T {
+  if (given !== undefined && Object.hasOwn(known, given)) return known[given] as T;
+  throw new Error(`${name} must be one of: ${Object.keys(known).join(', ')}`);
+}
+
+function required(name: string, given: string | undefined): string {
+  if (!given) throw new Error(`${name} is missing`);
+  return given;
+}
+
+async function importFile(context: Context, call: Call): Promise<Output> {
+  const mode = oneOf('--mode', call.mode, { add: 'add', replace: 'replace' } as const);
+  const file = await fileFromPath(required('FILE', call.file));
+  const incoming = await readFile(file, unattended(call.passphrase)).then(
+    (read) => prepareImport(context, read),
+    (error: unknown) => {
+      if (!(error instanceof AppError)) throw error;
+      throw new Error(`${i18n.t('formats.unreadable')}. ${describeError(error)}`);
+    },
+  );
+  const plan = await planImport(context, incoming, { mode, front: 'keep-here' });
+  const { format, added, alreadyHere, findings } = await runImport(context, plan);
+  const worded = findings.map(({ reason, ...finding }) => ({
+    ...finding,
+    reason: i18n.t(reason, { count: finding.count }),
+  }));
+  return { format, added, alreadyHere, findings: worded };
+}
+
+const EXPORTS: Record<string, Verb> = {
+  full: (context) => exportFull(context),
+};
+
+const VERBS: Record<string, Verb> = {
+  import: importFile,
+  export: (context, call) => oneOf('--as', call.as, EXPORTS)(context, call),
+};
+
+async function main(): Promise<void> {
+  const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
+  const verb = oneOf('The verb', positionals[0], VERBS);
+  const context = await openNodeContext(required('--db', values.db));
+  try {
+    const output = await verb(context, { ...values, file: positionals[1] });
+    const pieces = Symbol.asyncIterator in output ? output : [`${JSON.stringify(output)}\n`];
+    await pipeline(Readable.from(pieces), process.stdout);
+  } finally {
+    await context.db.close();
+  }
+}
+
+/** The app's own words, or those of a mistake in the call. Drizzle's could quote what was written. */
+function messageOf(error: unknown): string {
+  const isPlain = error instanceof Error && !(error instanceof AppError) && !error.cause;
+  return isPlain ? error.message : describeError(error);
+}
+
+main().catch((error: unknown) => {
+  console.error(messageOf(error));
+  process.exitCode = 1;
+});

@@ -1,0 +1,108 @@
+import { base64 } from '@scure/base';
+
+import { EXPORT_FORMAT } from '@/constants/export-format';
+import { MAX_BYTES } from '@/constants/file-limits';
+import type { Session } from '@/services/database/database';
+import { crisisMessage, safetyPlan } from '@/services/database/schema';
+import type { Context } from '@/services/device/context';
+import { FOLDERS } from '@/services/device/file-store';
+import { readSettings } from '@/services/settings.service';
+import { portableSettingsSchema } from '@/types/settings';
+import { AppError } from '@/utils/app-error';
+import { Pace, type TaskOptions } from '@/utils/pace';
+
+import { type Exported, isoTime, LISTS, readImportLinks } from './full-export-lists';
+
+export type FullExportOptions = TaskOptions & {
+  /** The way out for a system whose photos would make the file too large to be read back. */
+  withoutPhotos?: boolean;
+};
+
+/** The records, in the form in which they wait to be written. */
+type Content = { members: Exported[]; rest: Uint8Array[] };
+
+/** The share of the progress bar that reading the records takes. */
+const READING = 0.5;
+const encoder = new TextEncoder();
+
+async function readPersonalParts(session: Session): Promise<Exported> {
+  const [plan] = await session.orm.select().from(safetyPlan);
+  const [message] = await session.orm.select().from(crisisMessage);
+  return {
+    safetyPlan: plan ? { sections: plan.sections, updatedAt: isoTime(plan.updatedAt) } : null,
+    crisisMessage: message ? { body: message.body, updatedAt: isoTime(message.updatedAt) } : null,
+    settings: portableSettingsSchema.parse(await readSettings(session)),
+  };
+}
+
+/** Reads every record in one turn with the database, so that the file shows one moment. */
+async function readContent(session: Session, pace: Pace): Promise<Content> {
+  const content: Content = { members: [], rest: [] };
+  let sizeBytes = 0;
+  const add = (text: string): void => {
+    const bytes = encoder.encode(text);
+    checkSize((sizeBytes += bytes.length));
+    content.rest.push(bytes);
+  };
+
+  const { members, ...others } = LISTS;
+  await members(session, (page) => content.members.push(...page), pace);
+  const lists = Object.entries({ ...others, importLinks: readImportLinks });
+  for (const [index, [name, readList]] of lists.entries()) {
+    let pages = 0;
+    add(`],\n"${name}":[`);
+    const addPage = (page: Exported[]): void =>
+      add((pages++ ? ',' : '') + JSON.stringify(page).slice(1, -1));
+    await readList(session, addPage, pace);
+    pace.progress((READING * (index + 1)) / lists.length);
+  }
+  add(`],\n${JSON.stringify(await readPersonalParts(session)).slice(1)}\n`);
+  return content;
+}
+
+function checkSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_BYTES.json) throw new AppError('importing.errors.exportTooLarge');
+}
+
+/**
+ * The full export as UTF-8 JSON in pieces, with only one photo in memory at a time. One that would
+ * be too large to be read back is refused before its first piece.
+ */
+export async function* exportFull(
+  { db, files, now }: Context,
+  options: FullExportOptions = {},
+): AsyncGenerator<Uint8Array> {
+  const pace = new Pace(options);
+  const { members, rest } = await db.read((session) => readContent(session, pace));
+  const stored = options.withoutPhotos ? [] : await files.list(FOLDERS.photos);
+  const photoSizes = new Map(
+    stored.map((file) => [`${FOLDERS.photos}/${file.name}`, file.sizeBytes]),
+  );
+
+  const header = JSON.stringify({ ...EXPORT_FORMAT, exportedAt: isoTime(now()) });
+  const opening = encoder.encode(`${header.slice(0, -1)},\n"members":[`);
+  let sizeBytes = rest.reduce((sum, piece) => sum + piece.length, opening.length);
+  const profiles = await pace.map(members, ({ photoUri, ...member }, index) => {
+    const path = String(photoUri);
+    // A photo whose file is lost must not keep everything else from being exported.
+    const photoBytes = photoSizes.get(path);
+    const fields = JSON.stringify(member).slice(0, -1);
+    const start = encoder.encode(`${index ? ',\n' : ''}${fields},"photoBase64":`);
+    sizeBytes += start.length + 'null}'.length + Math.ceil((photoBytes ?? 0) / 3) * 4;
+    return { start, path: photoBytes ? path : null };
+  });
+  checkSize(sizeBytes);
+
+  yield opening;
+  for (const [index, { start, path }] of profiles.entries()) {
+    yield start;
+    yield encoder.encode(path ? `"${base64.encode(await files.read(path))}"}` : 'null}');
+    pace.progress(READING + ((1 - READING) * index) / profiles.length);
+    await pace.breathe();
+  }
+  for (const piece of rest) {
+    yield piece;
+    await pace.breathe();
+  }
+  pace.progress(1);
+}
