@@ -1,3 +1,87 @@
 import { defineMessages } from './messages';
 
-export const lock = defineMessages({ en: {}, es: {}, de: {}, fr: {}, 'pt-BR': {} });
+export const lock = defineMessages({
+  en: {
+    title: 'Locked',
+    unlock: 'Unlock',
+    how: 'Use your face, fingerprint or passcode.',
+    helpStaysOpen: 'The button below works without unlocking.',
+    prompt: 'Unlock Porch',
+    failed: 'That didn’t unlock it. You can try again.',
+    section: 'Lock',
+    toggle: 'Biometric lock',
+    toggleDetail:
+      'Asks for your face, fingerprint or passcode on opening, and after a minute away.',
+    hint: 'Anyone who can unlock this phone can unlock Porch. Crisis lines stay open while it is locked.',
+    needsPasscode:
+      'This phone has no passcode, so Porch can’t lock. Set one in the phone’s settings.',
+    staysOff: 'The lock stays off until one unlock has worked.',
+    systemPrompt: 'Porch uses Face ID to unlock, if you turn its lock on.',
+  },
+  es: {
+    title: 'Bloqueado',
+    unlock: 'Desbloquear',
+    how: 'Usa tu cara, tu huella o tu código.',
+    helpStaysOpen: 'El botón de abajo funciona sin desbloquear.',
+    prompt: 'Desbloquear Porch',
+    failed: 'No se ha desbloqueado. Puedes intentarlo de nuevo.',
+    section: 'Bloqueo',
+    toggle: 'Bloqueo biométrico',
+    toggleDetail: 'Pide tu cara, tu huella o tu código al abrir y tras un minuto fuera.',
+    hint: 'Quien pueda desbloquear este teléfono puede desbloquear Porch. Las líneas de crisis siguen disponibles con el bloqueo.',
+    needsPasscode:
+      'Este teléfono no tiene código, así que Porch no puede bloquearse. Pon uno en los ajustes del teléfono.',
+    staysOff: 'El bloqueo sigue desactivado hasta que un desbloqueo funcione.',
+    systemPrompt: 'Porch usa Face ID para desbloquearse, si activas su bloqueo.',
+  },
+  de: {
+    title: 'Gesperrt',
+    unlock: 'Entsperren',
+    how: 'Nutze dein Gesicht, deinen Fingerabdruck oder deinen Code.',
+    helpStaysOpen: 'Die Taste unten funktioniert auch ohne Entsperren.',
+    prompt: 'Porch entsperren',
+    failed: 'Das Entsperren hat nicht geklappt. Du kannst es noch einmal versuchen.',
+    section: 'Sperre',
+    toggle: 'Biometrische Sperre',
+    toggleDetail:
+      'Fragt beim Öffnen und nach einer Minute Abwesenheit nach Gesicht, Fingerabdruck oder Code.',
+    hint: 'Wer dieses Handy entsperren kann, kann auch Porch entsperren. Die Krisennummern bleiben trotz Sperre erreichbar.',
+    needsPasscode:
+      'Dieses Handy hat keinen Code, deshalb kann Porch sich nicht sperren. Lege in den Einstellungen des Handys einen fest.',
+    staysOff: 'Die Sperre bleibt aus, bis das Entsperren einmal geklappt hat.',
+    systemPrompt: 'Porch nutzt Face ID zum Entsperren, wenn du die Sperre einschaltest.',
+  },
+  fr: {
+    title: 'Verrouillé',
+    unlock: 'Déverrouiller',
+    how: 'Utilise ton visage, ton empreinte ou ton code.',
+    helpStaysOpen: 'Le bouton en bas fonctionne sans déverrouiller.',
+    prompt: 'Déverrouiller Porch',
+    failed: 'Le déverrouillage n’a pas marché. Tu peux réessayer.',
+    section: 'Verrouillage',
+    toggle: 'Verrouillage biométrique',
+    toggleDetail:
+      'Demande ton visage, ton empreinte ou ton code à l’ouverture et après une minute d’absence.',
+    hint: 'Toute personne qui peut déverrouiller ce téléphone peut déverrouiller Porch. Les lignes d’écoute restent accessibles.',
+    needsPasscode:
+      'Ce téléphone n’a pas de code, donc Porch ne peut pas se verrouiller. Choisis-en un dans les réglages du téléphone.',
+    staysOff: 'Le verrouillage reste désactivé tant qu’un déverrouillage n’a pas réussi.',
+    systemPrompt: 'Porch utilise Face ID pour se déverrouiller, si tu actives son verrouillage.',
+  },
+  'pt-BR': {
+    title: 'Bloqueado',
+    unlock: 'Desbloquear',
+    how: 'Use seu rosto, sua digital ou seu código.',
+    helpStaysOpen: 'O botão abaixo funciona sem desbloquear.',
+    prompt: 'Desbloquear o Porch',
+    failed: 'Não foi possível desbloquear. Você pode tentar de novo.',
+    section: 'Bloqueio',
+    toggle: 'Bloqueio biométrico',
+    toggleDetail: 'Pede seu rosto, sua digital ou seu código ao abrir e depois de um minuto fora.',
+    hint: 'Quem consegue desbloquear este celular consegue desbloquear o Porch. As linhas de crise continuam disponíveis com o bloqueio.',
+    needsPasscode:
+      'Este celular não tem código, então o Porch não pode ser bloqueado. Defina um nas configurações do celular.',
+    staysOff: 'O bloqueio continua desativado até um desbloqueio dar certo.',
+    systemPrompt: 'O Porch usa o Face ID para desbloquear, se você ativar o bloqueio.',
+  },
+});

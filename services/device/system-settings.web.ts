@@ -1,0 +1,3 @@
+// A page cannot open the browser's settings.
+export const openSystemSettings = null;
+export const openAlarmSettings = null;

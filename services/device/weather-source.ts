@@ -1,0 +1,47 @@
+import NetInfo from '@react-native-community/netinfo';
+import { getLocales } from 'expo-localization';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  getLastKnownPositionAsync,
+  hasServicesEnabledAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+
+import { HOUR } from '@/constants/time';
+import type { Conditions, Place } from '@/types/weather';
+
+import { askOpenMeteo } from './open-meteo';
+import { type Guarded, type PermissionState, toPermissionState } from './permission';
+
+/** The permission is that of the coarse location. */
+export interface WeatherSource extends Guarded {
+  isOnline(): Promise<boolean>;
+  locate(): Promise<Place>;
+  conditionsAt(place: Place): Promise<Conditions>;
+  prefersFahrenheit(): boolean;
+}
+
+// Left to itself, NetInfo asks a server of Google's every minute whether it can be reached.
+NetInfo.configure({ reachabilityShouldRun: () => false, shouldFetchWiFiSSID: false });
+
+/** Location that is switched off for the whole phone counts as denied. */
+async function stateOf(answer: { status: string }): Promise<PermissionState> {
+  const state = toPermissionState(answer);
+  return state === 'granted' && !(await hasServicesEnabledAsync()) ? 'denied' : state;
+}
+
+export const weatherSource: WeatherSource = {
+  permissionState: async () => stateOf(await getForegroundPermissionsAsync()),
+  requestPermission: async () => stateOf(await requestForegroundPermissionsAsync()),
+  isOnline: async () => (await NetInfo.fetch()).isConnected !== false,
+  async locate() {
+    const { coords } =
+      (await getLastKnownPositionAsync({ maxAge: HOUR })) ??
+      (await getCurrentPositionAsync({ accuracy: Accuracy.Low, mayShowUserSettingsDialog: false }));
+    return { latitude: coords.latitude, longitude: coords.longitude };
+  },
+  conditionsAt: (place) => askOpenMeteo('https://api.open-meteo.com', place),
+  prefersFahrenheit: () => getLocales()[0].temperatureUnit === 'fahrenheit',
+};
