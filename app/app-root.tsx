@@ -5,20 +5,24 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { CrisisButton } from '@/components/crisis/crisis-button';
+import { AwayCurtain } from '@/components/lock/away-curtain';
+import { LockGate } from '@/components/lock/lock-gate';
 import { Coverable } from '@/components/ui/coverable';
 import { ThemeRoot } from '@/components/ui/theme-root';
 import { ToastHost } from '@/components/ui/toast-host';
 import { queryClient } from '@/hooks/query-cache';
 import { useCrisis } from '@/hooks/use-crisis';
+import { useIsLocked } from '@/hooks/use-lock';
 import { i18n } from '@/locales/i18n';
 
 import { CrisisOverlay } from './crisis/crisis-overlay';
 import { CrashGuard } from './startup/crash-guard';
 import { Startup } from './startup/startup';
 
-/** From the bottom up: the app, the crisis screen, toasts, and the crisis button over them all. */
+/** From the bottom up: the app, its lock, the crisis screen, toasts, and the crisis button. */
 export function AppRoot(): ReactElement {
   const crisisPage = useCrisis((crisis) => crisis.page);
+  const isLocked = useIsLocked();
   return (
     <GestureHandlerRootView role="main">
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -26,12 +30,15 @@ export function AppRoot(): ReactElement {
           <QueryClientProvider client={queryClient}>
             <ThemeRoot>
               <Coverable covered={crisisPage !== null}>
-                <CrashGuard>
-                  <Startup />
-                </CrashGuard>
+                <LockGate>
+                  <CrashGuard>
+                    <Startup />
+                  </CrashGuard>
+                </LockGate>
               </Coverable>
               {crisisPage && <CrisisOverlay page={crisisPage} />}
-              <ToastHost />
+              {!isLocked && <ToastHost />}
+              <AwayCurtain />
               <CrisisButton />
             </ThemeRoot>
           </QueryClientProvider>

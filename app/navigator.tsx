@@ -22,6 +22,7 @@ import { PollEditorScreen } from './polls/poll-editor-screen';
 import { PollScreen } from './polls/poll-screen';
 import { PollsScreen } from './polls/polls-screen';
 import { SafetyPlanScreen } from './safety-plan/safety-plan-screen';
+import { RemindersScreen } from './reminders/reminders-screen';
 import { AboutScreen } from './settings/about-screen';
 import { BackupsScreen } from './settings/backups-screen';
 import { DeleteAllScreen } from './settings/delete-all-screen';
@@ -44,6 +45,8 @@ export function Navigator({ firstMove }: { firstMove: FirstMove }): ReactElement
       <OverlayHost>
         <Routes.Navigator screenOptions={{ headerShown: false }}>
           <Routes.Screen name="Tabs" component={TabsNavigator} />
+
+          <Routes.Screen name="Reminders" component={RemindersScreen} />
 
           <Routes.Screen name="Settings" component={SettingsScreen} />
           <Routes.Screen name="About" component={AboutScreen} />

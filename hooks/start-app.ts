@@ -3,6 +3,7 @@ import type { Context } from '@/services/device/context';
 import { createAppHome, openContext } from '@/services/device/open-context';
 import { claimDatabase } from '@/services/device/tab-lock';
 
+import { followOnDevice } from './follow-on-device';
 import { refreshReadersOf } from './query-cache';
 import { attempt } from './run-service';
 import { useConnection } from './use-connection';
@@ -32,6 +33,7 @@ export async function connect(): Promise<void> {
     await Promise.all(Object.values(MIRRORS).map((load) => load(context)));
     followChanges(context);
     useConnection.setState({ phase: 'ready', context }, true);
+    followOnDevice(context);
   } catch (error) {
     await showLastSettings();
     useConnection.setState({ phase: 'failed', error }, true);

@@ -19,6 +19,11 @@ function formatterFor(language: Language): Formatter {
   return formatter;
 }
 
+/** For text that is made outside any screen. */
+export function currentFormat(): Formatter {
+  return formatterFor(useSettings.getState().language);
+}
+
 export function useFormat(): Formatter {
   return formatterFor(useSettings((settings) => settings.language));
 }

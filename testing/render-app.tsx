@@ -1,15 +1,19 @@
 import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { AppRoot } from '@/app/app-root';
+import { useDeviceTrouble } from '@/hooks/follow-on-device';
 import { queryClient } from '@/hooks/query-cache';
+import { useCalendarRefusal } from '@/hooks/use-calendar';
 import { useConnection } from '@/hooks/use-connection';
 import { useCrisis } from '@/hooks/use-crisis';
+import { useLock } from '@/hooks/use-lock';
 import { useSettings } from '@/hooks/use-settings';
 import { useToast } from '@/hooks/use-toast';
 import { openContext } from '@/services/device/open-context';
 import { updateSettings } from '@/services/settings.service';
 
 import { createTestContext } from './context';
+import { resetPhone } from './phone';
 
 // Answers from SQLite arrive between a test's steps, as they do between a user's.
 beforeAll(() => {
@@ -22,7 +26,9 @@ beforeAll(() => {
 afterEach(() => {
   cleanup();
   queryClient.clear();
-  for (const store of [useConnection, useCrisis, useSettings, useToast])
+  resetPhone();
+  const deviceStores = [useLock, useDeviceTrouble, useCalendarRefusal];
+  for (const store of [useConnection, useCrisis, useSettings, useToast, ...deviceStores])
     store.setState(store.getInitialState(), true);
 });
 

@@ -21,3 +21,11 @@ jest.mock('@/services/device/open-context', () => ({
   closeContext: jest.fn(),
   createAppHome: jest.fn(() => ({ files: require('@/services/device/app-files').appFiles })),
 }));
+
+// No screen test can reach a real facility, the network among them.
+jest.mock('@/services/device/device-lock', () => require('./phone').phone);
+jest.mock('@/services/device/reminder-scheduler', () => require('./phone').phone);
+jest.mock('@/services/device/front-display', () => require('./phone').phone);
+jest.mock('@/services/device/weather-source', () => require('./phone').phone);
+jest.mock('@/services/device/calendar-reader', () => require('./phone').phone);
+require('./phone');

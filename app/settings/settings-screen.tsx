@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { BackupsRow } from '@/components/backups/backups-row';
 import { DeleteAllRow } from '@/components/backups/delete-all-row';
+import { HomeCardsSection } from '@/components/settings/home-cards-section';
+import { LockSection } from '@/components/settings/lock-section';
 import { ReadingSection } from '@/components/settings/reading-section';
+import { WidgetSection } from '@/components/settings/widget-section';
 import { WordsSection } from '@/components/settings/words-section';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
@@ -14,6 +17,9 @@ export function SettingsScreen(): ReactElement {
     <Screen title={t('settings.title')}>
       <WordsSection />
       <ReadingSection />
+      <LockSection />
+      <WidgetSection />
+      <HomeCardsSection />
       <Section title={t('settings.data')}>
         <BackupsRow />
         <DeleteAllRow />

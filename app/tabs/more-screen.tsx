@@ -25,6 +25,11 @@ export function MoreScreen(): ReactElement {
       </Section>
       <Section title={t('navigation.thisApp')}>
         <Row
+          icon="notifications-outline"
+          label={t('reminders.title')}
+          onPress={() => navigate('Reminders')}
+        />
+        <Row
           icon="settings-outline"
           label={t('settings.title')}
           onPress={() => navigate('Settings')}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PickerSheet } from '@/components/ui/picker-sheet';
+import { Row } from '@/components/ui/row';
+import { useCalendars } from '@/hooks/use-calendar';
+import { useOpenOverlay } from '@/hooks/use-overlay';
+import { changeSettings, useSettings } from '@/hooks/use-settings';
+import { shownCalendarIds } from '@/services/calendar.service';
+
+export function CalendarChoiceRow(): ReactElement {
+  const { t } = useTranslation();
+  const open = useOpenOverlay();
+  const calendars = useCalendars();
+  const chosenIds = useSettings((settings) => settings.calendarIds);
+  const shownIds = shownCalendarIds(calendars, chosenIds);
+  const total = calendars.length;
+
+  const choose = (): void =>
+    open(
+      <PickerSheet
+        multiple
+        title={t('calendar.which')}
+        emptyMessage={t('calendar.noCalendars')}
+        options={calendars.map(({ id, title, account }) => ({
+          value: id,
+          label: title,
+          detail: account === title ? null : account,
+        }))}
+        values={shownIds}
+        // "All" is stored as no choice, so that it takes in calendars that are added later.
+        onChange={(ids) => changeSettings({ calendarIds: ids.length === total ? [] : ids })}
+      />,
+    );
+
+  const chosen = shownIds.length;
+  return (
+    <Row
+      icon="list-outline"
+      label={t('calendar.which')}
+      value={chosen === total ? t('calendar.all') : t('calendar.chosen', { chosen, total })}
+      onPress={choose}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { Stack } from '@/components/ui/stack';
+import { SPACE } from '@/constants/theme';
+import { useBackButton } from '@/hooks/use-back';
+import { useCrisis } from '@/hooks/use-crisis';
+import { promptOnce, unlock, useLock } from '@/hooks/use-lock';
+import { leaveApp, onPresenceChange } from '@/services/device/presence';
+
+export function LockScreen(): ReactElement {
+  const { t } = useTranslation();
+  const outcome = useLock((lock) => lock.outcome);
+  const isUnderCrisisScreen = useCrisis((crisis) => crisis.page !== null);
+  // Otherwise Back would close the sheets and screens that wait behind the lock.
+  useBackButton(isUnderCrisisScreen ? null : leaveApp);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    promptOnce();
+    return onPresenceChange(promptOnce);
+  }, []);
+
+  return (
+    <Screen eyebrow={t('common.appName')} title={t('lock.title')}>
+      <Card>
+        <Stack style={styles.words}>
+          <IconTile name="lock-closed-outline" size={72} />
+          <AppText tone="muted" centered>
+            {t('lock.how')}
+          </AppText>
+        </Stack>
+        {outcome === 'failed' && <Notice isError message={t('lock.failed')} />}
+        <Button label={t('lock.unlock')} icon="finger-print-outline" onPress={unlock} />
+      </Card>
+      <Notice icon="call-outline" message={t('lock.helpStaysOpen')} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { alignItems: 'center', paddingVertical: SPACE.xl },
+});

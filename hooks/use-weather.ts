@@ -1,0 +1,41 @@
+import { MINUTE } from '@/constants/time';
+import type { PermissionState } from '@/services/device/permission';
+import { weatherSource } from '@/services/device/weather-source';
+import { getStoredWeather, refreshWeather, setWeatherEnabled } from '@/services/weather.service';
+import type { WeatherReading } from '@/types/weather';
+
+import { attempt, run } from './run-service';
+import { useData } from './use-data';
+import { useDeviceQuery } from './use-device-query';
+import { askPermission, usePermission } from './use-permission';
+
+/** How often to see whether the stored value has grown old, or the network has come back. */
+const LOOK_EVERY = 5 * MINUTE;
+
+type Weather = {
+  location: PermissionState | undefined;
+  reading: WeatherReading | null;
+  unit: 'celsius' | 'fahrenheit';
+};
+
+async function refresh(location: PermissionState | undefined): Promise<null> {
+  if (location === 'granted') await attempt(refreshWeather, weatherSource);
+  return null;
+}
+
+/** The stored weather, which is kept fresh for as long as its screen shows. */
+export function useWeather(): Weather {
+  const location = usePermission('location');
+  useDeviceQuery(refresh, [location], LOOK_EVERY);
+  return {
+    location,
+    reading: useData(getStoredWeather).data ?? null,
+    unit: weatherSource.prefersFahrenheit() ? 'fahrenheit' : 'celsius',
+  };
+}
+
+/** If location is then denied, the weather stays on and idle. */
+export async function turnWeather(on: boolean): Promise<void> {
+  const { ok } = await run(setWeatherEnabled, on);
+  if (ok && on) await askPermission('location');
+}
