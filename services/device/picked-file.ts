@@ -5,6 +5,13 @@ export interface PickedFile {
   read(start: number, end: number): Promise<Uint8Array>;
 }
 
+/** What the system's file picker gives. */
+export interface ChosenFile extends PickedFile {
+  name: string;
+  /** Removes the app's copy, which may hold another app's tokens. Never touches the original. */
+  discard(): void;
+}
+
 export function fileFromBytes(bytes: Uint8Array): PickedFile {
   return { sizeBytes: bytes.length, read: async (start, end) => bytes.subarray(start, end) };
 }
