@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { IconName } from '@/components/ui/icon';
+import { Row } from '@/components/ui/row';
+import { Section } from '@/components/ui/section';
+import { useOpenOverlay } from '@/hooks/use-overlay';
+import { type Finding, RECORD_TYPES, type RecordType } from '@/services/import/findings';
+import type { Counts } from '@/services/import/preview';
+
+import { FindingsSheet } from './findings-sheet';
+
+const ICONS: Record<RecordType, IconName> = {
+  members: 'people-outline',
+  customFronts: 'moon-outline',
+  photos: 'image-outline',
+  groups: 'folder-outline',
+  frontEntries: 'time-outline',
+  notes: 'mail-outline',
+  chatChannels: 'chatbubbles-outline',
+  chatMessages: 'chatbubble-outline',
+  journalEntries: 'book-outline',
+  polls: 'bar-chart-outline',
+  reminders: 'alarm-outline',
+};
+const ASIDES = ['alreadyHere', 'skipped', 'notBroughtOver'] as const;
+
+type Props = {
+  /** Whether `new` is still to be added, or has been. */
+  tense: 'new' | 'added';
+  counts: Record<RecordType, Partial<Counts>>;
+  findings: Finding[];
+};
+
+/** A row for each type of record that the file has. One with reasons opens them. */
+export function CountsSection({ tense, counts, findings }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const open = useOpenOverlay();
+  const types = RECORD_TYPES.filter((type) => Object.values(counts[type]).some(Boolean));
+  if (types.length === 0) return null;
+
+  function row(type: RecordType): ReactElement {
+    const label = t(`importing.types.${type}`);
+    const reasons = findings.filter((finding) => finding.type === type);
+    const asides = ASIDES.flatMap((aside) => {
+      const count = counts[type][aside];
+      return count ? [t(`importFlow.counts.${aside}`, { count })] : [];
+    });
+    const count = counts[type].new;
+    const showReasons = (): void => open(<FindingsSheet title={label} findings={reasons} />);
+    return (
+      <Row
+        key={type}
+        icon={ICONS[type]}
+        label={label}
+        detail={asides.join(' · ')}
+        value={count ? t(`importFlow.counts.${tense}`, { count }) : undefined}
+        onPress={reasons.length > 0 ? showReasons : undefined}
+      />
+    );
+  }
+
+  return <Section title={t(`importFlow.countsTitle.${tense}`)}>{types.map(row)}</Section>;
+}

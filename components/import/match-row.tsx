@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MemberAvatar } from '@/components/members/member-avatar';
+import { MemberPicker } from '@/components/members/member-picker';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/row';
+import { Stack } from '@/components/ui/stack';
+import { SPACE } from '@/constants/theme';
+import type { ImportFlow } from '@/hooks/import-flow';
+import { useLayout } from '@/hooks/use-layout';
+import { useMembers } from '@/hooks/use-members';
+import { useOpenOverlay } from '@/hooks/use-overlay';
+import type { MemberOutcome } from '@/services/import/preview';
+
+type Props = {
+  flow: ImportFlow;
+  member: MemberOutcome;
+  /** What was chosen for them, which shows before the plan has caught up. */
+  chosen: string | null | undefined;
+};
+
+const withPronouns = (member: { name: string; pronouns: string | null }): string =>
+  member.pronouns ? `${member.name} (${member.pronouns})` : member.name;
+
+/** One member of the file and who they are here. A tap points them at someone else. */
+export function MatchRow({ flow, member, chosen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const open = useOpenOverlay();
+  const { isCramped } = useLayout();
+  const { byId } = useMembers();
+  const target = chosen === undefined ? member.target : chosen === null ? null : byId.get(chosen);
+  const name = withPronouns(member);
+  const pointAt = (id: string | null): void => flow.pointMember(member.index, id);
+
+  const isByLink = member.matchedBy === 'link' && chosen === undefined;
+  const newWords = member.hasNamesake ? 'importFlow.match.namesake' : 'importFlow.match.new';
+  const sameWords = isByLink ? 'importFlow.match.importedBefore' : 'importFlow.match.same';
+  const canUndo = Boolean(target) && !isByLink;
+  const pick = (): void =>
+    open(
+      <MemberPicker
+        title={t('importFlow.match.whoIs', { name })}
+        noneLabel={t('importFlow.match.addAsNew')}
+        value={target?.id ?? null}
+        onPick={pointAt}
+      />,
+    );
+
+  return (
+    <Stack row={!isCramped} gap="none">
+      <Stack grow={!isCramped}>
+        <Row
+          label={name}
+          detail={target ? t(sameWords, { name: withPronouns(target) }) : t(newWords)}
+          leading={<MemberAvatar member={{ ...member, photoUri: null }} size={36} />}
+          trailing={canUndo ? false : undefined}
+          onPress={pick}
+        />
+      </Stack>
+      {canUndo && (
+        <View style={isCramped ? styles.below : styles.beside}>
+          <Button
+            small
+            variant="secondary"
+            label={t('importFlow.match.undo')}
+            spokenLabel={t('importFlow.match.undoFor', { name })}
+            onPress={() => pointAt(null)}
+          />
+        </View>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  beside: { paddingRight: SPACE.lg },
+  below: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { ChoiceRow } from '@/components/ui/choice-row';
+import { Section } from '@/components/ui/section';
+import { Stack } from '@/components/ui/stack';
+import { SPACE } from '@/constants/theme';
+
+type Props<Value> = {
+  title: string;
+  /** What to know before answering, a line each. */
+  facts?: string[];
+  answers: { value: Value; label: string; detail?: string }[];
+  value: Value | null;
+  onAnswer: (value: Value) => void;
+};
+
+export function Question<Value>(props: Props<Value>): ReactElement {
+  const { title, facts, answers, value, onAnswer } = props;
+  return (
+    <Stack role="radiogroup" aria-label={title}>
+      <Section title={title}>
+        {facts && (
+          <Stack gap="xs" style={styles.facts}>
+            {facts.map((fact, index) => (
+              <AppText key={index} size={14}>
+                {fact}
+              </AppText>
+            ))}
+          </Stack>
+        )}
+        {answers.map((answer) => (
+          <ChoiceRow
+            key={answer.label}
+            label={answer.label}
+            detail={answer.detail}
+            selected={answer.value === value}
+            onPress={() => onAnswer(answer.value)}
+          />
+        ))}
+      </Section>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { padding: SPACE.lg },
+});

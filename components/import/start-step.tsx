@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Stack } from '@/components/ui/stack';
+
+import { AddPhotos } from './add-photos';
+import { KnownApps } from './known-apps';
+import { StepCard } from './step-card';
+
+const PROMISES = [
+  ['eye-outline', 'importFlow.start.promisePreview'],
+  ['lock-closed-outline', 'importFlow.start.promisePrivate'],
+  ['arrow-undo-outline', 'importFlow.start.promiseUndo'],
+] as const;
+
+export function StartStep({ onPickFile }: { onPickFile: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <StepCard
+        icon="download-outline"
+        title={t('importFlow.start.heading')}
+        message={t('importFlow.start.lead')}
+      >
+        <Button
+          icon="folder-open-outline"
+          label={t('importFlow.start.choose')}
+          onPress={onPickFile}
+        />
+        <Stack>
+          {PROMISES.map(([icon, words]) => (
+            <Stack key={icon} row>
+              <Icon name={icon} />
+              <AppText size={14}>{t(words)}</AppText>
+            </Stack>
+          ))}
+        </Stack>
+      </StepCard>
+      <AddPhotos onPickFile={onPickFile} />
+      <KnownApps />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Card } from '@/components/ui/card';
+import type { IconName } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Stack } from '@/components/ui/stack';
+import { SPACE } from '@/constants/theme';
+import { announce } from '@/services/device/screen-reader';
+
+type Props = {
+  /** An icon, or a picture in its place. */
+  icon: IconName | ReactElement;
+  title: string;
+  message?: string;
+  children?: ReactNode;
+};
+
+/** Opens each step of an import: where things stand, and then what to do. */
+export function StepCard({ icon, title, message, children }: Props): ReactElement {
+  useEffect(() => announce(title), [title]);
+  return (
+    <Card style={styles.card}>
+      <Stack gap="sm" style={styles.words}>
+        {typeof icon === 'string' ? <IconTile name={icon} size={56} /> : icon}
+        <AppText variant="heading" size={20} role="heading" aria-level={2} centered>
+          {title}
+        </AppText>
+        {message ? (
+          <AppText tone="muted" centered>
+            {message}
+          </AppText>
+        ) : null}
+      </Stack>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACE.xl, gap: SPACE.lg },
+  words: { alignItems: 'center' },
+});

@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Stack } from '@/components/ui/stack';
+import { useDialog } from '@/components/ui/use-dialog';
+import type { ImportResult } from '@/services/import/preview';
+import { byRecordType } from '@/services/import/tally';
+
+import { AddPhotos } from './add-photos';
+import { CountsSection } from './counts-section';
+import { FindingsSection } from './findings-section';
+import { StepCard } from './step-card';
+
+type Props = {
+  result: ImportResult;
+  onPickFile: () => void;
+  onUndo: () => Promise<void>;
+  onDone: () => void;
+};
+
+export function Summary({ result, onPickFile, onUndo, onDone }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { confirm } = useDialog();
+  const [isUndoing, setIsUndoing] = useState(false);
+  const { added, alreadyHere, findings } = result;
+  const changed = result.snapshotId !== null;
+  const counts = byRecordType((type) => ({ new: added[type], alreadyHere: alreadyHere[type] }));
+  const offersPhotos = result.format === 'simply-plural' && added.photos + alreadyHere.photos === 0;
+
+  async function undo(): Promise<void> {
+    const losesMore = result.recordedSince();
+    const agreed = await confirm({
+      title: t('importFlow.undo.title'),
+      message: t(losesMore ? 'importFlow.undo.recordedSince' : 'importFlow.undo.message'),
+      confirmLabel: t(losesMore ? 'importFlow.undo.anyway' : 'common.undo'),
+      danger: losesMore,
+    });
+    if (!agreed) return;
+    setIsUndoing(true);
+    await onUndo();
+    setIsUndoing(false);
+  }
+
+  return (
+    <>
+      <StepCard
+        icon="checkmark-circle-outline"
+        title={t(changed ? 'importFlow.done.title' : 'importFlow.done.nothingTitle')}
+        message={t(changed ? 'importFlow.done.message' : 'importFlow.done.nothingMessage')}
+      >
+        <Stack gap="xs">
+          <Button label={t('common.done')} disabled={isUndoing} onPress={onDone} />
+          {changed && (
+            <Button
+              variant="quiet"
+              label={t('importFlow.undo.start')}
+              busy={isUndoing}
+              onPress={undo}
+            />
+          )}
+        </Stack>
+      </StepCard>
+      {offersPhotos && !isUndoing && <AddPhotos onPickFile={onPickFile} />}
+      <CountsSection tense="added" counts={counts} findings={findings} />
+      <FindingsSection findings={findings} />
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/ui/row';
+import { Section } from '@/components/ui/section';
+
+import { StepCard } from './step-card';
+
+type Props = { names: string[]; onAnswer: (index: number) => void };
+
+export function SystemStep({ names, onAnswer }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <StepCard
+        icon="git-branch-outline"
+        title={t('importFlow.system.heading')}
+        message={t('importFlow.system.lead')}
+      />
+      <Section>
+        {names.map((name, index) => (
+          <Row key={index} icon="people-outline" label={name} onPress={() => onAnswer(index)} />
+        ))}
+      </Section>
+    </>
+  );
+}

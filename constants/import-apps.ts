@@ -1,0 +1,14 @@
+/** The apps whose files Porch reads, by format, as they spell their names. Best known first. */
+export const APP_NAMES = {
+  'simply-plural': 'Simply Plural',
+  pluralkit: 'PluralKit',
+  octocon: 'Octocon',
+  'plural-star': 'Plural Star',
+  ampersand: 'Ampersand',
+  pluralspace: 'PluralSpace',
+  sheaf: 'Sheaf',
+  prism: 'Prism',
+  tupperbox: 'Tupperbox',
+  pluralport: 'PluralPort',
+  porch: 'Porch',
+} as const;

@@ -1,0 +1,15 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { ImportFlow, type ImportStep } from './import-flow';
+
+/** A flow that lasts as long as the screen. Leaving stops its work and removes its file. */
+export function useImportFlow(isFirstLaunch: boolean): ImportFlow {
+  const [flow] = useState(() => new ImportFlow(isFirstLaunch));
+  useEffect(() => () => flow.close(), [flow]);
+  return flow;
+}
+
+export function useImportStep(flow: ImportFlow): ImportStep {
+  return useStore(flow.store);
+}
