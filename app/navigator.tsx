@@ -13,6 +13,7 @@ import { GroundingScreen } from './grounding/grounding-screen';
 import { GroupEditorScreen } from './groups/group-editor-screen';
 import { GroupScreen } from './groups/group-screen';
 import { GroupsScreen } from './groups/groups-screen';
+import { ImportScreen } from './import/import-screen';
 import { JournalEditorScreen } from './journal/journal-editor-screen';
 import { JournalEntryScreen } from './journal/journal-entry-screen';
 import { JournalScreen } from './journal/journal-screen';
@@ -51,6 +52,7 @@ export function Navigator({ firstMove }: { firstMove: FirstMove }): ReactElement
           <Routes.Screen name="Settings" component={SettingsScreen} />
           <Routes.Screen name="About" component={AboutScreen} />
 
+          <Routes.Screen name="Import" component={ImportScreen} />
           <Routes.Screen name="Backups" component={BackupsScreen} />
           <Routes.Screen name="DeleteAll" component={DeleteAllScreen} />
           <Routes.Screen name="Groups" component={GroupsScreen} />

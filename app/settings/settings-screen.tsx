@@ -5,6 +5,7 @@ import { BackupsRow } from '@/components/backups/backups-row';
 import { DeleteAllRow } from '@/components/backups/delete-all-row';
 import { HomeCardsSection } from '@/components/settings/home-cards-section';
 import { LockSection } from '@/components/settings/lock-section';
+import { ImportRow } from '@/components/import/import-row';
 import { ReadingSection } from '@/components/settings/reading-section';
 import { WidgetSection } from '@/components/settings/widget-section';
 import { WordsSection } from '@/components/settings/words-section';
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
       <WidgetSection />
       <HomeCardsSection />
       <Section title={t('settings.data')}>
+        <ImportRow />
         <BackupsRow />
         <DeleteAllRow />
       </Section>
