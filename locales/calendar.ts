@@ -19,8 +19,6 @@ export const calendar = defineMessages({
       running: 'Now, until {{time}}',
     },
     denied: 'Calendar was turned off because the phone doesn’t let Porch read your calendars.',
-    systemPrompt:
-      'Porch reads your calendars to show your next events. It never changes or sends them.',
   },
   es: {
     title: 'Calendario',
@@ -40,8 +38,6 @@ export const calendar = defineMessages({
       running: 'Ahora, hasta: {{time}}',
     },
     denied: 'El calendario se desactivó porque el teléfono no deja que Porch lea tus calendarios.',
-    systemPrompt:
-      'Porch lee tus calendarios para mostrar tus próximos eventos. Nunca los cambia ni los envía.',
   },
   de: {
     title: 'Kalender',
@@ -63,8 +59,6 @@ export const calendar = defineMessages({
     },
     denied:
       'Der Kalender wurde ausgeschaltet, weil das Handy Porch deine Kalender nicht lesen lässt.',
-    systemPrompt:
-      'Porch liest deine Kalender, um deine nächsten Termine zu zeigen. Es ändert oder sendet sie nie.',
   },
   fr: {
     title: 'Calendrier',
@@ -86,8 +80,6 @@ export const calendar = defineMessages({
     },
     denied:
       'Le calendrier a été désactivé, car le téléphone n’autorise pas Porch à lire tes calendriers.',
-    systemPrompt:
-      'Porch lit tes calendriers pour afficher tes prochains événements. Il ne les modifie et ne les envoie jamais.',
   },
   'pt-BR': {
     title: 'Agenda',
@@ -107,7 +99,5 @@ export const calendar = defineMessages({
       running: 'Agora, até {{time}}',
     },
     denied: 'A agenda foi desativada porque o celular não deixa o Porch ler suas agendas.',
-    systemPrompt:
-      'O Porch lê suas agendas para mostrar seus próximos eventos. Ele nunca os altera nem envia.',
   },
 });

@@ -16,7 +16,6 @@ export const lock = defineMessages({
     needsPasscode:
       'This phone has no passcode, so Porch can’t lock. Set one in the phone’s settings.',
     staysOff: 'The lock stays off until one unlock has worked.',
-    systemPrompt: 'Porch uses Face ID to unlock, if you turn its lock on.',
   },
   es: {
     title: 'Bloqueado',
@@ -32,7 +31,6 @@ export const lock = defineMessages({
     needsPasscode:
       'Este teléfono no tiene código, así que Porch no puede bloquearse. Pon uno en los ajustes del teléfono.',
     staysOff: 'El bloqueo sigue desactivado hasta que un desbloqueo funcione.',
-    systemPrompt: 'Porch usa Face ID para desbloquearse, si activas su bloqueo.',
   },
   de: {
     title: 'Gesperrt',
@@ -49,7 +47,6 @@ export const lock = defineMessages({
     needsPasscode:
       'Dieses Handy hat keinen Code, deshalb kann Porch sich nicht sperren. Lege in den Einstellungen des Handys einen fest.',
     staysOff: 'Die Sperre bleibt aus, bis das Entsperren einmal geklappt hat.',
-    systemPrompt: 'Porch nutzt Face ID zum Entsperren, wenn du die Sperre einschaltest.',
   },
   fr: {
     title: 'Verrouillé',
@@ -66,7 +63,6 @@ export const lock = defineMessages({
     needsPasscode:
       'Ce téléphone n’a pas de code, donc Porch ne peut pas se verrouiller. Choisis-en un dans les réglages du téléphone.',
     staysOff: 'Le verrouillage reste désactivé tant qu’un déverrouillage n’a pas réussi.',
-    systemPrompt: 'Porch utilise Face ID pour se déverrouiller, si tu actives son verrouillage.',
   },
   'pt-BR': {
     title: 'Bloqueado',
@@ -82,6 +78,5 @@ export const lock = defineMessages({
     needsPasscode:
       'Este celular não tem código, então o Porch não pode ser bloqueado. Defina um nas configurações do celular.',
     staysOff: 'O bloqueio continua desativado até um desbloqueio dar certo.',
-    systemPrompt: 'O Porch usa o Face ID para desbloquear, se você ativar o bloqueio.',
   },
 });

@@ -30,7 +30,6 @@ export const reminders = defineMessages({
       tooMany:
         'A phone holds at most {{max, number}} reminder times. One for every day counts once; any other counts once for each of its days. Turn one off to make room.',
     },
-    openPhoneSettings: 'Open phone settings',
   },
   es: {
     title: 'Recordatorios',
@@ -62,7 +61,6 @@ export const reminders = defineMessages({
       tooMany:
         'Un teléfono admite como máximo {{max, number}} avisos. Uno diario cuenta una vez; los demás, una vez por cada día. Desactiva alguno para hacer sitio.',
     },
-    openPhoneSettings: 'Abrir ajustes del teléfono',
   },
   de: {
     title: 'Erinnerungen',
@@ -93,7 +91,6 @@ export const reminders = defineMessages({
       tooMany:
         'Ein Handy merkt sich höchstens {{max, number}} Erinnerungszeiten. Eine tägliche zählt einmal, jede andere einmal pro Tag. Schalte eine aus, um Platz zu schaffen.',
     },
-    openPhoneSettings: 'Handy-Einstellungen öffnen',
   },
   fr: {
     title: 'Rappels',
@@ -124,7 +121,6 @@ export const reminders = defineMessages({
       tooMany:
         'Un téléphone garde au plus {{max, number}} heures de rappel. Un rappel quotidien compte une fois ; les autres, une fois par jour choisi. Désactives-en un pour faire de la place.',
     },
-    openPhoneSettings: 'Ouvrir les réglages du téléphone',
   },
   'pt-BR': {
     title: 'Lembretes',
@@ -155,6 +151,5 @@ export const reminders = defineMessages({
       tooMany:
         'Um celular guarda no máximo {{max, number}} horários de lembrete. Um diário conta uma vez; os outros, uma vez por dia escolhido. Desative algum para abrir espaço.',
     },
-    openPhoneSettings: 'Abrir configurações do celular',
   },
 });

@@ -18,6 +18,7 @@ export { members } from './members';
 export { navigation } from './navigation';
 export { notes } from './notes';
 export { onboarding } from './onboarding';
+export { phone } from './phone';
 export { polls } from './polls';
 export { reminders } from './reminders';
 export { safetyPlan } from './safety-plan';

@@ -23,7 +23,6 @@ export const weather = defineMessages({
       snow: 'Snow',
       thunderstorm: 'Thunderstorm',
     },
-    systemPrompt: 'Porch sends your rough location to Open-Meteo to show the weather.',
     needsLocation: 'Location is off for Porch, so the weather stays idle and nothing is sent.',
     nothingSent: 'Nothing is sent.',
   },
@@ -49,7 +48,6 @@ export const weather = defineMessages({
       snow: 'Nieve',
       thunderstorm: 'Tormenta',
     },
-    systemPrompt: 'Porch envía tu ubicación aproximada a Open-Meteo para mostrar el tiempo.',
     needsLocation:
       'La ubicación está desactivada para Porch, así que el tiempo queda en pausa y no se envía nada.',
     nothingSent: 'No se envía nada.',
@@ -76,7 +74,6 @@ export const weather = defineMessages({
       snow: 'Schnee',
       thunderstorm: 'Gewitter',
     },
-    systemPrompt: 'Porch sendet deinen ungefähren Standort an Open-Meteo, um das Wetter zu zeigen.',
     needsLocation:
       'Der Standort ist für Porch aus. Das Wetter ruht deshalb, und es wird nichts gesendet.',
     nothingSent: 'Es wird nichts gesendet.',
@@ -103,7 +100,6 @@ export const weather = defineMessages({
       snow: 'Neige',
       thunderstorm: 'Orage',
     },
-    systemPrompt: 'Porch envoie ta position approximative à Open-Meteo pour afficher la météo.',
     needsLocation:
       'La localisation est désactivée pour Porch : la météo reste en pause et rien n’est envoyé.',
     nothingSent: 'Rien n’est envoyé.',
@@ -130,7 +126,6 @@ export const weather = defineMessages({
       snow: 'Neve',
       thunderstorm: 'Tempestade',
     },
-    systemPrompt: 'O Porch envia sua localização aproximada ao Open-Meteo para mostrar o tempo.',
     needsLocation:
       'A localização está desativada para o Porch, então o tempo fica em pausa e nada é enviado.',
     nothingSent: 'Nada é enviado.',

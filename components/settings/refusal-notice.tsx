@@ -14,7 +14,7 @@ type Props = {
 export function RefusalNotice({ message, ask }: Props): ReactElement {
   const { t } = useTranslation();
   const toSettings = openSystemSettings && {
-    label: t('reminders.openPhoneSettings'),
+    label: t('phone.openSettings'),
     onPress: openSystemSettings,
   };
   return <Notice message={message} action={ask || toSettings || undefined} />;

@@ -1,0 +1,23 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { CodeGenerator } from 'expo/config-plugins';
+
+export function readNative(name: string): string {
+  return readFileSync(join(__dirname, 'native', name), 'utf8');
+}
+
+/**
+ * Puts code above a line of a generated file, once however often prebuild runs. It throws if the
+ * line is gone, so a new Expo template cannot drop a protection unnoticed.
+ */
+export function insertAbove(source: string, anchor: RegExp, tag: string, code: string): string {
+  return CodeGenerator.mergeContents({
+    src: source,
+    newSrc: code,
+    tag,
+    anchor,
+    offset: 0,
+    comment: '//',
+  }).contents;
+}
