@@ -1,7 +1,10 @@
+import { DAY } from '@/constants/time';
 import type { ShownEntry } from '@/types/front';
+import type { Instant } from '@/types/model';
 
 import type { Session } from './database/database';
 import type { SqlValue } from './database/driver';
+import { IS_LONG_ENTRY } from './database/schema';
 
 type Text = string | null;
 type EntryColumns = [string, string, number, number | null, number, Text, Text];
@@ -43,6 +46,23 @@ export async function readShownEntries(
 ): Promise<ShownEntry[]> {
   const sql = `${SELECT_SHOWN} ${clauses}`;
   return (await session.rows<[...EntryColumns, ...MemberColumns]>(sql, params)).map(toShownEntry);
+}
+
+/**
+ * The entries that began before an instant and had not ended by it. Each is short and recent,
+ * long, or open, and each kind has an index, so the cost does not grow with the history.
+ */
+export function readEntriesAcross(session: Session, at: Instant): Promise<ShownEntry[]> {
+  return readShownEntries(
+    session,
+    `WHERE e.rowid IN (
+       SELECT rowid FROM front_entries WHERE start_at >= ? AND start_at < ? AND end_at > ?
+       UNION ALL SELECT rowid FROM front_entries INDEXED BY front_entries_long
+         WHERE ${IS_LONG_ENTRY} AND end_at > ? AND start_at < ?
+       UNION ALL SELECT rowid FROM front_entries INDEXED BY front_entries_open
+         WHERE end_at IS NULL AND start_at < ?)`,
+    [at - DAY, at, at, at, at, at],
+  );
 }
 
 /** Primary first, then in the order that they came. */

@@ -5,7 +5,7 @@ import { AppError } from '@/utils/app-error';
 
 import type { Session } from './database/database';
 import { readFrontUndo, saveFrontUndo } from './database/front-undo';
-import { frontEntries } from './database/schema';
+import { frontEntries, IS_LONG_ENTRY } from './database/schema';
 import type { Context } from './device/context';
 import { byRoleThenStart, readShownEntries } from './front-rows';
 
@@ -17,6 +17,7 @@ import { byRoleThenStart, readShownEntries } from './front-rows';
 export const CLOCK_SLACK = 2 * HOUR;
 /** A second tap this soon on the only fronter is a slip, and must not use up the first's undo. */
 export const DOUBLE_TAP = 2 * SECOND;
+const RECENT_ENTRIES = 100;
 
 type OpenEntry = [id: string, memberId: string, startAt: Instant, isPrimary: number];
 
@@ -34,9 +35,11 @@ async function changeInstant(
 ): Promise<Instant> {
   const limit = now + CLOCK_SLACK;
   const [latest] = await session.rows<[Instant | null]>(
-    `SELECT max(coalesce(end_at, start_at)) FROM front_entries
-     WHERE start_at BETWEEN ? AND ? AND coalesce(end_at, start_at) <= ?`,
-    [now - DAY, limit, limit],
+    `SELECT max(at) FROM (
+       SELECT coalesce(end_at, start_at) AS at FROM front_entries WHERE start_at BETWEEN ? AND ?
+       UNION ALL SELECT end_at FROM front_entries WHERE ${IS_LONG_ENTRY} AND end_at > ?)
+     WHERE at <= ?`,
+    [now - DAY, limit, now, limit],
   );
   const earliestEnds = ending.map(([, , startAt]) => (startAt <= limit ? startAt + 1 : now));
   return Math.max(now, latest?.[0] ?? now, ...earliestEnds);
@@ -137,6 +140,19 @@ export async function readCurrentFront(session: Session): Promise<ShownEntry[]> 
 /** The open entries, primary first. Imported history can have no primary, or several. */
 export function getCurrentFront({ db }: Context): Promise<ShownEntry[]> {
   return db.read(readCurrentFront);
+}
+
+/** Who fronted lately, latest first, each once. It looks only at the newest entries. */
+export async function listRecentFronterIds({ db }: Context): Promise<string[]> {
+  const rows = await db.read((session) =>
+    session.rows<[string]>(
+      `SELECT member_id
+       FROM (SELECT member_id, start_at FROM front_entries ORDER BY start_at DESC LIMIT ?)
+       GROUP BY member_id ORDER BY max(start_at) DESC`,
+      [RECENT_ENTRIES],
+    ),
+  );
+  return rows.map(([memberId]) => memberId);
 }
 
 /** The change that can still be undone, if any. It outlasts a restart. */

@@ -1,0 +1,35 @@
+import type { ShownEntry } from '@/types/front';
+import type { Instant, TimeRange } from '@/types/model';
+
+import { reachOf } from './history-days';
+
+/** A rectangle of a day's strip. Its sides are fractions of the strip's width and height. */
+export type StripBlock = { color: string; left: number; width: number; top: number; height: number };
+
+/**
+ * Cuts the day at each start and end. Whoever fronted in a piece shares its height, the primary
+ * on top; where nobody did, there is no block.
+ */
+export function layOutStrip(entries: ShownEntry[], day: TimeRange, now: Instant): StripBlock[] {
+  const spans = entries
+    .map((entry) => ({
+      entry,
+      from: Math.max(entry.startAt, day.from),
+      to: Math.min(reachOf(entry, now), day.to),
+    }))
+    .sort((a, b) => Number(b.entry.isPrimary) - Number(a.entry.isPrimary) || a.from - b.from);
+  const cuts = [...new Set(spans.flatMap(({ from, to }) => [from, to]))].sort((a, b) => a - b);
+  const length = day.to - day.from;
+
+  return cuts.slice(1).flatMap((to, index) => {
+    const from = cuts[index] as Instant;
+    const present = spans.filter((span) => span.from <= from && span.to >= to);
+    return present.map(({ entry }, lane) => ({
+      color: entry.member.color,
+      left: (from - day.from) / length,
+      width: (to - from) / length,
+      top: lane / present.length,
+      height: 1 / present.length,
+    }));
+  });
+}
