@@ -13,6 +13,7 @@ import { GroundingScreen } from './grounding/grounding-screen';
 import { GroupEditorScreen } from './groups/group-editor-screen';
 import { GroupScreen } from './groups/group-screen';
 import { GroupsScreen } from './groups/groups-screen';
+import { MemberHistoryScreen } from './history/member-history-screen';
 import { ImportScreen } from './import/import-screen';
 import { JournalEditorScreen } from './journal/journal-editor-screen';
 import { JournalEntryScreen } from './journal/journal-entry-screen';
@@ -47,6 +48,7 @@ export function Navigator({ firstMove }: { firstMove: FirstMove }): ReactElement
         <Routes.Navigator screenOptions={{ headerShown: false }}>
           <Routes.Screen name="Tabs" component={TabsNavigator} />
 
+          <Routes.Screen name="MemberHistory" component={MemberHistoryScreen} />
           <Routes.Screen name="Reminders" component={RemindersScreen} />
 
           <Routes.Screen name="Settings" component={SettingsScreen} />

@@ -27,7 +27,7 @@ export type DraftForm<Values extends FieldValues> = {
 };
 
 /** Only changed fields are kept, so a draft never undoes what was stored in another meanwhile. */
-function changedFields<Values extends FieldValues>(
+export function changedFields<Values extends FieldValues>(
   values: Values,
   stored: Values,
 ): Partial<Values> | undefined {

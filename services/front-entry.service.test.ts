@@ -4,13 +4,26 @@ import { createSystem, storedEntries, storedSpans, storeEntry } from '@/testing/
 import { setTimeZone } from '@/testing/time-zone';
 import { describeError } from '@/utils/app-error';
 
-import { addEntry, deleteEntry, editEntry, findDisplaced, findNeighbourMoves, getEntry } from './front-entry.service';
+import {
+  addEntry,
+  deleteEntry,
+  editEntry,
+  findDisplaced,
+  findNeighbourMoves,
+  getEntry,
+} from './front-entry.service';
 import { undoFrontChange } from './front.service';
 
 /** An hour of the day on which it is now 12:00. */
 const h = (hour) => at('2026-12-01T00:00:00Z') + hour * HOUR;
 const fields = (memberId, startAt, endAt, more = {}) => ({
-  memberId, startAt, endAt, isPrimary: true, status: null, notes: null, ...more,
+  memberId,
+  startAt,
+  endAt,
+  isPrimary: true,
+  status: null,
+  notes: null,
+  ...more,
 });
 
 /** Ash 6 to 8, Bo 8 to 10, and Ash again since 10. */
@@ -25,8 +38,15 @@ async function morning() {
 describe('editing', () => {
   test('changes what was asked, trims text, and leaves the rest', async () => {
     const { context, middle } = await morning();
-    await editEntry(context, middle, { memberId: 'Cy', isPrimary: false, status: ' calm ', notes: ' ' });
-    expect(await getEntry(context, middle)).toMatchObject(fields('Cy', h(8), h(10), { isPrimary: false, status: 'calm' }));
+    await editEntry(context, middle, {
+      memberId: 'Cy',
+      isPrimary: false,
+      status: ' calm ',
+      notes: ' ',
+    });
+    expect(await getEntry(context, middle)).toMatchObject(
+      fields('Cy', h(8), h(10), { isPrimary: false, status: 'calm' }),
+    );
   });
 
   test.each([
@@ -52,7 +72,9 @@ describe('editing', () => {
     setTimeZone('UTC');
     const { context, open } = await morning();
     const error = await editEntry(context, open, { startAt: h(7) }).catch((thrown) => thrown);
-    expect(describeError(error)).toMatch(/^Ash already has an entry from Dec 1, 2026, 6:00\sAM to Dec 1, 2026, 8:00\sAM/);
+    expect(describeError(error)).toMatch(
+      /^Ash already has an entry from Dec 1, 2026, 6:00\sAM to Dec 1, 2026, 8:00\sAM/,
+    );
   });
 
   test('imported overlaps and primaries stay editable, but cannot both be open', async () => {
@@ -96,7 +118,11 @@ describe('touching neighbours', () => {
   test('follow both edges when asked, and stay when not', async () => {
     const { context, middle } = await morning();
     await editEntry(context, middle, { startAt: h(7), endAt: h(11) }, together);
-    expect(await storedSpans(context)).toEqual([['Ash', h(6), h(7)], ['Bo', h(7), h(11)], ['Ash', h(11), null]]);
+    expect(await storedSpans(context)).toEqual([
+      ['Ash', h(6), h(7)],
+      ['Bo', h(7), h(11)],
+      ['Ash', h(11), null],
+    ]);
     await editEntry(context, middle, { startAt: h(9) });
     expect((await storedSpans(context))[0]).toEqual(['Ash', h(6), h(7)]);
   });
@@ -123,14 +149,19 @@ describe('touching neighbours', () => {
     const id = await storeEntry(context, 'Ash', h(8));
     await expect(editEntry(context, id, { startAt: h(7) })).rejects.toThrow('overlapsEnded');
     await editEntry(context, id, { startAt: h(7) }, together);
-    expect(await storedSpans(context)).toEqual([['Ash', h(6), h(7)], ['Ash', h(7), null]]);
+    expect(await storedSpans(context)).toEqual([
+      ['Ash', h(6), h(7)],
+      ['Ash', h(7), null],
+    ]);
   });
 
   test('that would overlap themselves stop the whole edit', async () => {
     const { context, middle } = await morning();
     await storeEntry(context, 'Ash', h(8.5), h(8.75), { isPrimary: false });
     const before = await storedEntries(context);
-    await expect(editEntry(context, middle, { startAt: h(9) }, together)).rejects.toThrow('overlapsEnded');
+    await expect(editEntry(context, middle, { startAt: h(9) }, together)).rejects.toThrow(
+      'overlapsEnded',
+    );
     expect(await storedEntries(context)).toEqual(before);
   });
 });
@@ -160,7 +191,10 @@ describe('a forgotten entry', () => {
     const { context } = await morning();
     await addEntry(context, fields('Cy', h(7), h(11)), makeRoom);
     expect(await storedSpans(context)).toEqual([
-      ['Ash', h(6), h(7)], ['Cy', h(7), h(11)], ['Bo', h(8), h(10)], ['Ash', h(11), null],
+      ['Ash', h(6), h(7)],
+      ['Cy', h(7), h(11)],
+      ['Bo', h(8), h(10)],
+      ['Ash', h(11), null],
     ]);
   });
 
@@ -168,11 +202,16 @@ describe('a forgotten entry', () => {
     const { context } = await morning();
     await expect(addEntry(context, fields('Cy', h(11), null))).rejects.toThrow('secondPrimary');
     await addEntry(context, fields('Cy', h(11), null), makeRoom);
-    expect((await storedSpans(context)).slice(2)).toEqual([['Ash', h(10), h(11)], ['Cy', h(11), null]]);
+    expect((await storedSpans(context)).slice(2)).toEqual([
+      ['Ash', h(10), h(11)],
+      ['Cy', h(11), null],
+    ]);
   });
 
   test('displaces nobody as a co-front', async () => {
     const { context } = await morning();
-    expect(await findDisplaced(context, fields('Cy', h(7), h(9), { isPrimary: false }))).toEqual([]);
+    expect(await findDisplaced(context, fields('Cy', h(7), h(9), { isPrimary: false }))).toEqual(
+      [],
+    );
   });
 });

@@ -38,7 +38,11 @@ export function findNeighbourMoves(
 ): Promise<NeighbourMove[]> {
   return db.read(async (session) => {
     const before = await requireEntry(session, id);
-    return readNeighbourMoves(session, before, checkAlone({ ...before, ...changes }, now(), before));
+    return readNeighbourMoves(
+      session,
+      before,
+      checkAlone({ ...before, ...changes }, now(), before),
+    );
   });
 }
 
@@ -84,7 +88,9 @@ async function cutAround(
   if (startsEarlier) await storeChanges(session, other.id, { endAt: startAt });
   if (endAt === null || (other.endAt ?? Infinity) <= endAt) return;
   await (startsEarlier
-    ? session.orm.insert(frontEntries).values({ ...other, id: newId(), startAt: endAt, notes: null })
+    ? session.orm
+        .insert(frontEntries)
+        .values({ ...other, id: newId(), startAt: endAt, notes: null })
     : storeChanges(session, other.id, { startAt: endAt }));
 }
 
@@ -112,7 +118,14 @@ export function deleteEntry({ db, now, newId }: Context, id: string): Promise<Fr
     const deleted = await requireEntry(session, id);
     await session.orm.delete(frontEntries).where(eq(frontEntries.id, id));
     const { memberId } = deleted;
-    const change: FrontChange = { id: newId(), kind: 'deleted', memberId, at: now(), endedIds: [], deleted };
+    const change: FrontChange = {
+      id: newId(),
+      kind: 'deleted',
+      memberId,
+      at: now(),
+      endedIds: [],
+      deleted,
+    };
     await saveFrontUndo(session, change);
     return change;
   });

@@ -5,7 +5,15 @@ import { createSystem, storedEntries } from '@/testing/front';
 import { AppError } from '@/utils/app-error';
 
 import { addEntry, deleteEntry, editEntry } from './front-entry.service';
-import { CLOCK_SLACK, DOUBLE_TAP, endAllFronts, getUndoableChange, switchFront, toggleCoFront, undoFrontChange } from './front.service';
+import {
+  CLOCK_SLACK,
+  DOUBLE_TAP,
+  endAllFronts,
+  getUndoableChange,
+  switchFront,
+  toggleCoFront,
+  undoFrontChange,
+} from './front.service';
 
 const member = fc.constantFrom('Ash', 'Bo', 'Cy');
 const halfHours = fc.integer({ min: -1, max: 12 }).map((count) => count * 30 * MINUTE + 7);
@@ -25,7 +33,16 @@ const moves = (...clockSteps) =>
         weight: 3,
         arbitrary: step('edit', {
           pick: fc.nat(),
-          changes: fc.record({ memberId: member, start: halfHours, end, isPrimary: fc.boolean(), status: fc.constant('calm') }, { requiredKeys: [] }),
+          changes: fc.record(
+            {
+              memberId: member,
+              start: halfHours,
+              end,
+              isPrimary: fc.boolean(),
+              status: fc.constant('calm'),
+            },
+            { requiredKeys: [] },
+          ),
         }),
       },
     ),
@@ -33,9 +50,14 @@ const moves = (...clockSteps) =>
   );
 
 const isOpen = (entry) => entry.endAt === null;
-const clash = (a, b) => a.memberId === b.memberId && a.startAt < (b.endAt ?? Infinity) && b.startAt < (a.endAt ?? Infinity);
-const pairs = (entries) => entries.flatMap((a, index) => entries.slice(0, index).map((b) => [a, b]));
-const withoutIds = (entries) => entries.map(({ id: _, ...rest }) => JSON.stringify(rest, Object.keys(rest).sort())).sort();
+const clash = (a, b) =>
+  a.memberId === b.memberId &&
+  a.startAt < (b.endAt ?? Infinity) &&
+  b.startAt < (a.endAt ?? Infinity);
+const pairs = (entries) =>
+  entries.flatMap((a, index) => entries.slice(0, index).map((b) => [a, b]));
+const withoutIds = (entries) =>
+  entries.map(({ id: _, ...rest }) => JSON.stringify(rest, Object.keys(rest).sort())).sort();
 const blank = { status: null, notes: null };
 
 /** The rules of a switch, on a plain list. Null when nothing changes. */
@@ -49,7 +71,9 @@ function afterChange(entries, now, ends, opens) {
     ...ending.filter((entry) => entry.startAt <= limit).map((entry) => entry.startAt + 1),
   );
   return [
-    ...entries.map((entry) => (ending.includes(entry) ? { ...entry, endAt: Math.max(at, entry.startAt + 1) } : entry)),
+    ...entries.map((entry) =>
+      ending.includes(entry) ? { ...entry, endAt: Math.max(at, entry.startAt + 1) } : entry,
+    ),
     ...(opens ? [{ ...opens, ...blank, startAt: at, endAt: null }] : []),
   ];
 }
@@ -62,7 +86,11 @@ function afterEdit(entries, now, before, entry) {
     (entry.startAt !== before?.startAt && entry.startAt > now) ||
     (entry.endAt !== before?.endAt && entry.endAt > now) ||
     (!isOpen(entry) && entry.endAt <= entry.startAt) ||
-    others.some((other) => clash(entry, other) && (!before || !clash(before, other) || (isOpen(entry) && isOpen(other)))) ||
+    others.some(
+      (other) =>
+        clash(entry, other) &&
+        (!before || !clash(before, other) || (isOpen(entry) && isOpen(other))),
+    ) ||
     (isLead(entry) && !isLead(before) && others.some(isLead));
   return refused ? null : [...others, entry];
 }
@@ -83,12 +111,22 @@ function plan(context, entries, move) {
   switch (move.kind) {
     case 'tap': {
       const [only] = open;
-      const isSlip = open.length === 1 && only.memberId === memberId && only.isPrimary && Math.abs(now - only.startAt) < DOUBLE_TAP;
-      return [isSlip ? null : afterChange(entries, now, () => true, { memberId, isPrimary: true }), () => switchFront(context, memberId)];
+      const isSlip =
+        open.length === 1 &&
+        only.memberId === memberId &&
+        only.isPrimary &&
+        Math.abs(now - only.startAt) < DOUBLE_TAP;
+      return [
+        isSlip ? null : afterChange(entries, now, () => true, { memberId, isPrimary: true }),
+        () => switchFront(context, memberId),
+      ];
     }
     case 'hold': {
       const isOwn = (entry) => entry.memberId === memberId;
-      return [afterChange(entries, now, isOwn, !open.some(isOwn) && { memberId, isPrimary: false }), () => toggleCoFront(context, memberId)];
+      return [
+        afterChange(entries, now, isOwn, !open.some(isOwn) && { memberId, isPrimary: false }),
+        () => toggleCoFront(context, memberId),
+      ];
     }
     case 'endAll':
       return [afterChange(entries, now, () => true, null), () => endAllFronts(context)];
@@ -97,11 +135,21 @@ function plan(context, entries, move) {
       return [afterEdit(entries, now, undefined, entry), () => addEntry(context, entry)];
     }
     case 'delete':
-      return picked && [entries.filter((entry) => entry !== picked), () => deleteEntry(context, picked.id)];
+      return (
+        picked && [
+          entries.filter((entry) => entry !== picked),
+          () => deleteEntry(context, picked.id),
+        ]
+      );
     default: {
       const { start: _, end: __, ...rest } = move.changes;
       const changes = { ...rest, ...timesOf(move.changes, now) };
-      return picked && [afterEdit(entries, now, picked, { ...picked, ...changes }), () => editEntry(context, picked.id, changes)];
+      return (
+        picked && [
+          afterEdit(entries, now, picked, { ...picked, ...changes }),
+          () => editEntry(context, picked.id, changes),
+        ]
+      );
     }
   }
 }
@@ -142,16 +190,21 @@ async function playAgainstModel(script, checkMore) {
 }
 
 test('taps, long presses, edits and undos follow the model, and nobody overlaps themselves', async () => {
-  const noOverlaps = (entries) => expect(pairs(entries).filter(([a, b]) => clash(a, b))).toEqual([]);
+  const noOverlaps = (entries) =>
+    expect(pairs(entries).filter(([a, b]) => clash(a, b))).toEqual([]);
   await fc.assert(
-    fc.asyncProperty(moves(1, 20, 10 * MINUTE, HOUR, 2 * DAY, -MINUTE), (script) => playAgainstModel(script, noOverlaps)),
+    fc.asyncProperty(moves(1, 20, 10 * MINUTE, HOUR, 2 * DAY, -MINUTE), (script) =>
+      playAgainstModel(script, noOverlaps),
+    ),
     { seed: 1, numRuns: 80 },
   );
 });
 
 test('they follow it also when the clock jumps by hours and years', async () => {
   await fc.assert(
-    fc.asyncProperty(moves(20, HOUR, -HOUR, -5 * HOUR, 400 * DAY, -400 * DAY), (script) => playAgainstModel(script, undefined)),
+    fc.asyncProperty(moves(20, HOUR, -HOUR, -5 * HOUR, 400 * DAY, -400 * DAY), (script) =>
+      playAgainstModel(script, undefined),
+    ),
     { seed: 2, numRuns: 80 },
   );
 });

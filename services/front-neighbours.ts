@@ -15,7 +15,11 @@ function nearestTo(at: Instant, edge: NeighbourMove['edge'], entries: ShownEntry
   return entries.filter((entry) => distance(entry) === least);
 }
 
-async function movesAtStart(session: Session, was: FrontEntry, to: Instant): Promise<NeighbourMove[]> {
+async function movesAtStart(
+  session: Session,
+  was: FrontEntry,
+  to: Instant,
+): Promise<NeighbourMove[]> {
   const around = [
     ...(await readEntriesAcross(session, was.startAt - TOUCHING)),
     ...(await readStartingIn(session, was.startAt - TOUCHING, was.startAt)),

@@ -7,8 +7,15 @@ import { members } from './database/schema';
 import { openNodeContext } from './device/open-context.node';
 import { editEntry } from './front-entry.service';
 import {
-  endAllFronts, endFront, endOpenEntry, getCurrentFront, getUndoableChange, listRecentFronterIds,
-  switchFront, toggleCoFront, undoFrontChange,
+  endAllFronts,
+  endFront,
+  endOpenEntry,
+  getCurrentFront,
+  getUndoableChange,
+  listRecentFronterIds,
+  switchFront,
+  toggleCoFront,
+  undoFrontChange,
 } from './front.service';
 import { getHistoryPage } from './history.service';
 import { restoreSnapshot } from './restore.service';
@@ -33,19 +40,29 @@ describe('switching', () => {
     const context = await createSystem();
     await switchFront(context, 'Ash');
     await toggleCoFront(context, 'Bo');
-    expect(await roles(context)).toEqual([['Ash', true], ['Bo', false]]);
+    expect(await roles(context)).toEqual([
+      ['Ash', true],
+      ['Bo', false],
+    ]);
 
     context.clock.time += MINUTE;
     await toggleCoFront(context, 'Bo');
     expect(await roles(context)).toEqual([['Ash', true]]);
-    expect((await storedEntries(context))[1]).toMatchObject({ memberId: 'Bo', endAt: context.now() });
+    expect((await storedEntries(context))[1]).toMatchObject({
+      memberId: 'Bo',
+      endAt: context.now(),
+    });
   });
 
   test('taps in one millisecond are all kept, in order, and leave one open entry', async () => {
     const context = await createSystem();
     const t = context.now();
     await Promise.all(['Ash', 'Bo', 'Cy'].map((id) => switchFront(context, id)));
-    expect(await storedSpans(context)).toEqual([['Ash', t, t + 1], ['Bo', t + 1, t + 2], ['Cy', t + 2, null]]);
+    expect(await storedSpans(context)).toEqual([
+      ['Ash', t, t + 1],
+      ['Bo', t + 1, t + 2],
+      ['Cy', t + 2, null],
+    ]);
   });
 
   test('a change that waits behind other work keeps the time of its tap', async () => {
@@ -66,7 +83,10 @@ describe('switching', () => {
 
     context.clock.time = t + HOUR;
     await switchFront(context, 'Ash');
-    expect(await storedSpans(context)).toEqual([['Ash', t, t + HOUR], ['Ash', t + HOUR, null]]);
+    expect(await storedSpans(context)).toEqual([
+      ['Ash', t, t + HOUR],
+      ['Ash', t + HOUR, null],
+    ]);
   });
 
   test('tapping a co-fronter leaves them alone in front, as primary', async () => {
@@ -92,7 +112,10 @@ describe('switching', () => {
     const context = await createSystem();
     await storeEntry(context, 'Bo', context.now() - HOUR);
     await storeEntry(context, 'Ash', context.now() - DAY);
-    expect(await roles(context)).toEqual([['Ash', true], ['Bo', true]]);
+    expect(await roles(context)).toEqual([
+      ['Ash', true],
+      ['Bo', true],
+    ]);
     await switchFront(context, 'Cy');
     expect(await roles(context)).toEqual([['Cy', true]]);
   });
@@ -137,17 +160,26 @@ describe('a clock set back', () => {
     await switchFront(context, 'Ash');
     context.clock.time -= HOUR;
     await switchFront(context, 'Bo');
-    expect(await storedSpans(context)).toEqual([['Ash', t, t + 1], ['Bo', t + 1, null]]);
+    expect(await storedSpans(context)).toEqual([
+      ['Ash', t, t + 1],
+      ['Bo', t + 1, null],
+    ]);
   });
 
-  test.each([HOUR, 3 * DAY])('behind the end of an entry %d ms long: no overlap', async (length) => {
-    const context = await createSystem();
-    const t = context.now();
-    await storeEntry(context, 'Ash', t - length, t);
-    context.clock.time -= 10 * MINUTE;
-    await switchFront(context, 'Ash');
-    expect(await storedSpans(context)).toEqual([['Ash', t - length, t], ['Ash', t, null]]);
-  });
+  test.each([HOUR, 3 * DAY])(
+    'behind the end of an entry %d ms long: no overlap',
+    async (length) => {
+      const context = await createSystem();
+      const t = context.now();
+      await storeEntry(context, 'Ash', t - length, t);
+      context.clock.time -= 10 * MINUTE;
+      await switchFront(context, 'Ash');
+      expect(await storedSpans(context)).toEqual([
+        ['Ash', t - length, t],
+        ['Ash', t, null],
+      ]);
+    },
+  );
 
   test('a tap made while the clock was a year ahead does not hold later ones there', async () => {
     const context = await createSystem();
@@ -155,7 +187,10 @@ describe('a clock set back', () => {
     const wrong = t + 365 * DAY;
     await storeEntry(context, 'Ash', wrong);
     await switchFront(context, 'Bo');
-    expect(await storedSpans(context)).toEqual([['Bo', t, null], ['Ash', wrong, wrong + 1]]);
+    expect(await storedSpans(context)).toEqual([
+      ['Bo', t, null],
+      ['Ash', wrong, wrong + 1],
+    ]);
   });
 
   test('ending one member inside a larger change still leaves a length', async () => {
@@ -164,7 +199,10 @@ describe('a clock set back', () => {
     await switchFront(context, 'Ash');
     await toggleCoFront(context, 'Bo');
     await context.db.write((session) => endOpenEntry(session, 'Bo', t - DAY));
-    expect(await storedSpans(context)).toEqual([['Ash', t, null], ['Bo', t, t + 1]]);
+    expect(await storedSpans(context)).toEqual([
+      ['Ash', t, null],
+      ['Bo', t, t + 1],
+    ]);
   });
 });
 
@@ -208,7 +246,9 @@ describe('undo', () => {
       'an edit': ({ context, oldId }) => editEntry(context, oldId, { status: 'calm' }),
       'an import': ({ context }) => storeEntry(context, 'Ash', 1, 2),
       'a merge': ({ context }) =>
-        context.db.write(({ rows }) => rows(`UPDATE front_entries SET member_id = 'Ash' WHERE member_id = 'Cy'`)),
+        context.db.write(({ rows }) =>
+          rows(`UPDATE front_entries SET member_id = 'Ash' WHERE member_id = 'Cy'`),
+        ),
       'deleting a member': ({ context }) =>
         context.db.write(({ orm }) => orm.delete(members).where(eq(members.id, 'Cy'))),
       'a restore': async ({ context }) =>

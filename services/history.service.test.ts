@@ -24,19 +24,29 @@ async function allDays(context, filter = {}) {
 }
 const names = (entries) => entries.map((entry) => entry.memberId);
 const outline = async (context, filter = {}) =>
-  (await allDays(context, filter)).map((day) => [(day.to - day.from) / HOUR, ...names(day.entries)]);
+  (await allDays(context, filter)).map((day) => [
+    (day.to - day.from) / HOUR,
+    ...names(day.entries),
+  ]);
 
 test('an overnight entry shows on both days, and one that ends at midnight on one', async () => {
   const context = await createSystem();
   await storeEntry(context, 'Ash', '2026-11-28T22:00Z', '2026-11-29T02:00Z');
   await storeEntry(context, 'Bo', '2026-11-29T20:00Z', '2026-11-30T00:00Z');
-  expect(await outline(context)).toEqual([[24, 'Bo', 'Ash'], [24, 'Ash']]);
+  expect(await outline(context)).toEqual([
+    [24, 'Bo', 'Ash'],
+    [24, 'Ash'],
+  ]);
 });
 
 test('a front left open for a year is its last day, its first, and one stretch between', async () => {
   const context = await createSystem();
   await storeEntry(context, 'Ash', context.now() - 365 * DAY);
-  expect(await outline(context)).toEqual([[24, 'Ash'], [364 * 24, 'Ash'], [24, 'Ash']]);
+  expect(await outline(context)).toEqual([
+    [24, 'Ash'],
+    [364 * 24, 'Ash'],
+    [24, 'Ash'],
+  ]);
 });
 
 test('a page is whole days, with what began long before it', async () => {
@@ -61,7 +71,11 @@ test.each([
   setTimeZone(zone);
   const context = await createSystem();
   await storeEntry(context, 'Ash', at(noon) - DAY, at(noon) + DAY);
-  expect(await outline(context)).toEqual([[24, 'Ash'], [hours, 'Ash'], [24, 'Ash']]);
+  expect(await outline(context)).toEqual([
+    [24, 'Ash'],
+    [hours, 'Ash'],
+    [24, 'Ash'],
+  ]);
 });
 
 test('after a change of time zone the same entries fall on that zone’s days', async () => {
@@ -69,7 +83,10 @@ test('after a change of time zone the same entries fall on that zone’s days', 
   await storeEntry(context, 'Ash', '2026-11-28T14:00Z', '2026-11-28T16:00Z');
   expect(await allDays(context)).toHaveLength(1);
   setTimeZone('Asia/Tokyo');
-  expect((await allDays(context)).map((day) => day.from)).toEqual([at('2026-11-28T15:00Z'), at('2026-11-27T15:00Z')]);
+  expect((await allDays(context)).map((day) => day.from)).toEqual([
+    at('2026-11-28T15:00Z'),
+    at('2026-11-27T15:00Z'),
+  ]);
 });
 
 test('a group includes its subgroups, and an empty one finds nothing', async () => {
@@ -81,9 +98,15 @@ test('a group includes its subgroups, and an empty one finds nothing', async () 
       { id: 'sub', name: 'Sub', order: 0, parentId: 'top' },
       { id: 'empty', name: 'Empty', order: 1 },
     ]);
-    await orm.insert(groupMembers).values([{ groupId: 'top', memberId: 'Ash' }, { groupId: 'sub', memberId: 'Cy' }]);
+    await orm.insert(groupMembers).values([
+      { groupId: 'top', memberId: 'Ash' },
+      { groupId: 'sub', memberId: 'Cy' },
+    ]);
   });
-  expect(names((await allDays(context, { groupId: 'top' }))[0].entries).sort()).toEqual(['Ash', 'Cy']);
+  expect(names((await allDays(context, { groupId: 'top' }))[0].entries).sort()).toEqual([
+    'Ash',
+    'Cy',
+  ]);
   expect(await allDays(context, { groupId: 'empty' })).toEqual([]);
 });
 
@@ -127,7 +150,10 @@ test('no query of a page reads through the entries or the members', async () => 
   await getHistoryPage(context, {}, null);
   await getHistoryPage(context, { memberId: 'Ash' }, null);
   for (const sql of [...statements]) {
-    const params = sql.split('?').slice(1).map(() => 1);
+    const params = sql
+      .split('?')
+      .slice(1)
+      .map(() => 1);
     const plan = await context.db.read(({ rows }) => rows(`EXPLAIN QUERY PLAN ${sql}`, params));
     const scans = plan.map((step) => step[3]).filter((step) => /^SCAN (?!json_each)/.test(step));
     expect(scans.filter((step) => !step.endsWith('front_entries_open'))).toEqual([]);
@@ -138,39 +164,65 @@ test('the pages together hold what a direct count of each day finds', async () =
   const entry = fc.record({
     memberId: fc.constantFrom('Ash', 'Bo', 'Cy'),
     hoursAgo: fc.integer({ min: 1, max: 60 * 24 }),
-    hours: fc.oneof({ weight: 9, arbitrary: fc.integer({ min: 1, max: 26 }) }, fc.integer({ min: 1, max: 900 })),
+    hours: fc.oneof(
+      { weight: 9, arbitrary: fc.integer({ min: 1, max: 26 }) },
+      fc.integer({ min: 1, max: 900 }),
+    ),
     status: fc.constantFrom(null, 'Café', 'cafe', 'thé'),
   });
   const filter = fc.record(
-    { memberId: fc.constant('Ash'), search: fc.constant('cafe'), from: fc.constant(at('2026-10-20T12:00Z')), to: fc.constant(at('2026-11-20T12:00Z')) },
+    {
+      memberId: fc.constant('Ash'),
+      search: fc.constant('cafe'),
+      from: fc.constant(at('2026-10-20T12:00Z')),
+      to: fc.constant(at('2026-11-20T12:00Z')),
+    },
     { requiredKeys: [] },
   );
   const zone = fc.constantFrom('UTC', 'Europe/Berlin', 'America/New_York', 'Asia/Kathmandu');
 
   await fc.assert(
-    fc.asyncProperty(fc.array(entry, { maxLength: 250, size: 'max' }), filter, zone, async (entries, picked, name) => {
-      setTimeZone(name);
-      const context = await createSystem();
-      const now = context.now();
-      await storeEntry(context, 'Ash', now - 50 * DAY, null, { status: 'cafe' });
-      for (const { memberId, hoursAgo, hours, status } of entries) {
-        const start = now - hoursAgo * HOUR;
-        await storeEntry(context, memberId, start, Math.min(now, start + hours * HOUR), { status });
-      }
-      const { memberId, search } = picked;
-      const wanted = { memberId, search, ...(picked.from && { from: dayAround(picked.from).from }), ...(picked.to && { to: dayAround(picked.to).to }) };
-      const days = await allDays(context, wanted);
-      const matching = (await storedEntries(context)).filter(
-        (one) => (!memberId || one.memberId === memberId) && (!search || foldText(one.status ?? '') === search),
-      );
+    fc.asyncProperty(
+      fc.array(entry, { maxLength: 250, size: 'max' }),
+      filter,
+      zone,
+      async (entries, picked, name) => {
+        setTimeZone(name);
+        const context = await createSystem();
+        const now = context.now();
+        await storeEntry(context, 'Ash', now - 50 * DAY, null, { status: 'cafe' });
+        for (const { memberId, hoursAgo, hours, status } of entries) {
+          const start = now - hoursAgo * HOUR;
+          await storeEntry(context, memberId, start, Math.min(now, start + hours * HOUR), {
+            status,
+          });
+        }
+        const { memberId, search } = picked;
+        const wanted = {
+          memberId,
+          search,
+          ...(picked.from && { from: dayAround(picked.from).from }),
+          ...(picked.to && { to: dayAround(picked.to).to }),
+        };
+        const days = await allDays(context, wanted);
+        const matching = (await storedEntries(context)).filter(
+          (one) =>
+            (!memberId || one.memberId === memberId) &&
+            (!search || foldText(one.status ?? '') === search),
+        );
 
-      for (let day = dayAround(now - 62 * DAY); day.from <= now; day = dayAround(day.to)) {
-        const isWanted = day.from >= (wanted.from ?? 0) && day.to <= (wanted.to ?? Infinity);
-        const direct = matching.filter((one) => isWanted && one.startAt < day.to && (one.endAt ?? now) > day.from);
-        const paged = days.filter(({ from, to }) => from <= day.from && day.to <= to).flatMap((one) => one.entries);
-        expect(paged.map((one) => one.id).sort()).toEqual(direct.map((one) => one.id).sort());
-      }
-    }),
+        for (let day = dayAround(now - 62 * DAY); day.from <= now; day = dayAround(day.to)) {
+          const isWanted = day.from >= (wanted.from ?? 0) && day.to <= (wanted.to ?? Infinity);
+          const direct = matching.filter(
+            (one) => isWanted && one.startAt < day.to && (one.endAt ?? now) > day.from,
+          );
+          const paged = days
+            .filter(({ from, to }) => from <= day.from && day.to <= to)
+            .flatMap((one) => one.entries);
+          expect(paged.map((one) => one.id).sort()).toEqual(direct.map((one) => one.id).sort());
+        }
+      },
+    ),
     { seed: 3, numRuns: 40 },
   );
 });

@@ -78,7 +78,7 @@ export function getHistoryPage(
     const match = await buildMatch(session, filter);
     let entries: ShownEntry[] = [];
     let from = to;
-    for (let count = PAGE_ENTRIES; from > earliest && entries.length < PAGE_ENTRIES; ) {
+    for (let count = PAGE_ENTRIES; from > earliest && entries.length < PAGE_ENTRIES;) {
       const found = await readLatestDays(session, match, { from: earliest, to: from }, count);
       from = found.from;
       entries = entries.concat(found.entries);

@@ -34,5 +34,9 @@ export function storedEntries(context) {
 
 /** Every entry as `[member, start, end]`. */
 export async function storedSpans(context) {
-  return (await storedEntries(context)).map((entry) => [entry.memberId, entry.startAt, entry.endAt]);
+  return (await storedEntries(context)).map((entry) => [
+    entry.memberId,
+    entry.startAt,
+    entry.endAt,
+  ]);
 }

@@ -4,7 +4,13 @@ import type { Instant, TimeRange } from '@/types/model';
 import { reachOf } from './history-days';
 
 /** A rectangle of a day's strip. Its sides are fractions of the strip's width and height. */
-export type StripBlock = { color: string; left: number; width: number; top: number; height: number };
+export type StripBlock = {
+  color: string;
+  left: number;
+  width: number;
+  top: number;
+  height: number;
+};
 
 /**
  * Cuts the day at each start and end. Whoever fronted in a piece shares its height, the primary

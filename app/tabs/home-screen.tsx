@@ -1,9 +1,49 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Screen } from '@/components/ui/screen';
+import { CardShelf } from '@/components/home/card-shelf';
+import { FrontPanel } from '@/components/home/front-panel';
+import { FrontRoles } from '@/components/home/front-roles';
+import { isLargeSystem } from '@/components/home/grid-rows';
+import { HomeCards } from '@/components/home/home-cards';
+import { MemberGrid } from '@/components/home/member-grid';
+import { ScreenFrame } from '@/components/ui/screen-frame';
+import { SPACE } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import { useMembers } from '@/hooks/use-members';
+import { useNow } from '@/hooks/use-now';
+import { useTheme } from '@/hooks/use-theme';
+
+/** Under this height, counted in ordinary-sized text, a pinned panel leaves too few tiles. */
+const ROOM_TO_PIN = 600;
+
+function useTodayLabel(): string {
+  return useFormat().parts(useNow(), { weekday: 'long', month: 'long', day: 'numeric' });
+}
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
-  return <Screen title={t('navigation.home')}>{null}</Screen>;
+  const { data: members = [] } = useMembers();
+  const isPinned = useWindowDimensions().height / useTheme().textScale >= ROOM_TO_PIN;
+  const isLarge = isLargeSystem(members);
+  const panel = members.length > 0 && <FrontPanel />;
+
+  return (
+    <ScreenFrame eyebrow={useTodayLabel()} title={t('navigation.home')}>
+      {isPinned && panel && <View style={styles.pinned}>{panel}</View>}
+      <FrontRoles>
+        <MemberGrid header={!isPinned && panel} footer={!isLarge && <HomeCards />} />
+      </FrontRoles>
+      {isLarge && (
+        <CardShelf>
+          <HomeCards />
+        </CardShelf>
+      )}
+    </ScreenFrame>
+  );
 }
+
+const styles = StyleSheet.create({
+  pinned: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+});

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Loaded } from '@/components/ui/loaded';
+import { Notice } from '@/components/ui/notice';
+import { Sheet } from '@/components/ui/sheet';
+import { useData } from '@/hooks/use-data';
+import { getEntry } from '@/services/front-entry.service';
+
+import { EntryEditor } from './entry-editor';
+
+/** A stored entry, running or ended, opened from its chip or from History. */
+export function EntrySheet({ entryId }: { entryId: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useData(getEntry, entryId);
+  return (
+    <Sheet title={query.data?.member.name ?? t('front.entry.title')}>
+      <Loaded query={query}>
+        {(entry) =>
+          entry ? <EntryEditor entry={entry} /> : <Notice message={t('common.errors.notFound')} />
+        }
+      </Loaded>
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from '@/components/ui/form-text-field';
+import { MAX_LENGTH } from '@/constants/limits';
+
+import type { EntryValues } from './entry-schema';
+
+export function EntryWords({ control }: { control: Control<EntryValues> }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="status"
+        label={t('front.entry.status')}
+        max={MAX_LENGTH.status}
+      />
+      <FormTextField
+        control={control}
+        name="notes"
+        label={t('front.entry.notes')}
+        multiline
+        lines={2}
+      />
+    </>
+  );
+}

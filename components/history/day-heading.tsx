@@ -1,0 +1,39 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/app-text';
+import { Stack } from '@/components/ui/stack';
+import { SPACE } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import type { HistoryDay } from '@/types/front';
+import type { Instant } from '@/types/model';
+
+import { DayStrip } from './day-strip';
+
+export function DayHeading({ day, now }: { day: HistoryDay; now: Instant }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const count = differenceInCalendarDays(day.to, day.from);
+  return (
+    <Stack gap="sm" style={styles.heading}>
+      <AppText variant="heading" role="heading" aria-level={2}>
+        {count === 1
+          ? format.day(day.from, now)
+          : t('history.span', { from: format.date(day.from), to: format.date(day.to - 1) })}
+      </AppText>
+      {count === 1 ? (
+        <DayStrip day={day} now={now} />
+      ) : (
+        <AppText variant="caption" tone="muted">
+          {t('history.unchanged', { count })}
+        </AppText>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.lg, paddingBottom: SPACE.xs },
+});

@@ -1,0 +1,95 @@
+import { isSameYear } from 'date-fns/isSameYear';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { EntrySheet } from '@/components/front/entry-sheet';
+import { ROLE_ICONS, roleOf } from '@/components/front/role';
+import { MemberAvatar } from '@/components/members/member-avatar';
+import { AppText } from '@/components/ui/app-text';
+import { Badge } from '@/components/ui/badge';
+import { Stack } from '@/components/ui/stack';
+import { Touchable } from '@/components/ui/touchable';
+import { SPACE } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
+import { useMembers } from '@/hooks/use-members';
+import { useOpenOverlay } from '@/hooks/use-overlay';
+import type { ShownEntry } from '@/types/front';
+import type { Instant, TimeRange } from '@/types/model';
+import { reachOf } from '@/utils/history-days';
+import { cutText } from '@/utils/text';
+
+/** More of the notes than two lines can show; the sheet has them whole. */
+const NOTES_PREVIEW = 200;
+
+type Props = {
+  entry: ShownEntry;
+  /** A time outside this day is written with its date. */ day: TimeRange;
+  now: Instant;
+};
+
+export function EntryRow({ entry, day, now }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const open = useOpenOverlay();
+  const { isCramped } = useLayout();
+  const name = useMembers().byId.get(entry.memberId)?.label ?? entry.member.name;
+
+  function when(at: Instant): string {
+    if (at >= day.from && at < day.to) return format.time(at);
+    if (!isSameYear(at, day.from)) return format.dateTime(at);
+    return `${format.parts(at, { month: 'short', day: 'numeric' })}, ${format.time(at)}`;
+  }
+  const span = t('history.span', {
+    from: when(entry.startAt),
+    to: entry.endAt === null ? t('history.now') : when(entry.endAt),
+  });
+  const length = format.duration(reachOf(entry, now) - entry.startAt);
+  const role = t(`front.role.${roleOf(entry)}`);
+  const notes = entry.notes && cutText(entry.notes, NOTES_PREVIEW);
+
+  return (
+    <Touchable
+      label={[name, role, span, length, entry.status, notes].filter(Boolean).join(', ')}
+      accessibilityHint={t('front.chipHint')}
+      onPress={() => open(<EntrySheet entryId={entry.id} />)}
+      style={styles.row}
+    >
+      <MemberAvatar member={entry.member} size={isCramped ? 24 : 38} />
+      <Stack grow gap="none">
+        <Stack wrap gap="sm" style={styles.line}>
+          <AppText variant="strong" numberOfLines={2}>
+            {name}
+          </AppText>
+          {!entry.isPrimary && <Badge icon={ROLE_ICONS.coFront} label={role} />}
+        </Stack>
+        <Stack wrap gap="sm" style={[styles.line, styles.apart]}>
+          <AppText variant="caption" tone="muted">
+            {span}
+          </AppText>
+          <AppText variant="label" size={13} tone="muted">
+            {length}
+          </AppText>
+        </Stack>
+        {entry.status ? <AppText size={14}>{entry.status}</AppText> : null}
+        {notes ? (
+          <AppText variant="caption" tone="muted" numberOfLines={2}>
+            {notes}
+          </AppText>
+        ) : null}
+      </Stack>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    flexDirection: 'row',
+    gap: SPACE.md,
+  },
+  line: { rowGap: 0 },
+  apart: { justifyContent: 'space-between' },
+});

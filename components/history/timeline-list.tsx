@@ -1,0 +1,94 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { List } from '@/components/ui/list';
+import { Loaded } from '@/components/ui/loaded';
+import { Notice } from '@/components/ui/notice';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import { useNow } from '@/hooks/use-now';
+import { useTheme } from '@/hooks/use-theme';
+import { useTimeline } from '@/hooks/use-timeline';
+import type { HistoryDay, HistoryFilter, ShownEntry } from '@/types/front';
+import type { Instant } from '@/types/model';
+import { dayAround } from '@/utils/history-days';
+
+import { DayHeading } from './day-heading';
+import { EntryRow } from './entry-row';
+
+/** A day's heading, or one of its entries. Each is its own item, since a day can have hundreds. */
+type Line = { day: HistoryDay; entry?: ShownEntry };
+
+function toLines(day: HistoryDay): Line[] {
+  return [{ day }, ...day.entries.map((entry) => ({ day, entry }))];
+}
+
+/** One slice of the card that a day's lines make together. */
+function TimelineLine({ day, entry, now }: Line & { now: Instant }): ReactElement {
+  const { colors, borderWidth } = useTheme();
+  const box = {
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderLeftWidth: borderWidth,
+    borderRightWidth: borderWidth,
+  };
+  if (!entry) {
+    return (
+      <View style={[box, styles.first, { borderTopWidth: borderWidth }]}>
+        <DayHeading day={day} now={now} />
+      </View>
+    );
+  }
+  const isLast = entry.id === day.entries.at(-1)?.id;
+  return (
+    <View style={[box, isLast && [styles.last, { borderBottomWidth: borderWidth }]]}>
+      <EntryRow entry={entry} day={dayAround(day.to - 1)} now={now} />
+    </View>
+  );
+}
+
+type Props = { filter: HistoryFilter; header: ReactNode; empty: ReactNode };
+
+export function TimelineList({ filter, header, empty }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const query = useTimeline(filter, now);
+  const reached = query.isOutdated ? undefined : query.data?.[0]?.to;
+  const missedJump =
+    filter.from === undefined && filter.to && reached && reached < filter.to ? filter.to - 1 : null;
+  return (
+    <List
+      query={query}
+      data={query.data?.flatMap(toLines)}
+      keyExtractor={({ day, entry }) => `${day.to} ${entry?.id}`}
+      getItemType={({ entry }) => (entry ? 'entry' : 'day')}
+      renderItem={({ item }) => <TimelineLine {...item} now={now} />}
+      ItemSeparatorComponent={null}
+      keyboardDismissMode="on-drag"
+      header={
+        <>
+          {header}
+          {missedJump !== null && (
+            <Notice message={t('history.jump.nothingThatDay', { date: format.date(missedJump) })} />
+          )}
+        </>
+      }
+      empty={empty}
+      ListFooterComponent={
+        query.error && query.data?.length ? <Loaded query={query}>{() => null}</Loaded> : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: {
+    marginBottom: SPACE.md,
+    paddingBottom: SPACE.sm,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+});

@@ -1,0 +1,110 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NewEntrySheet } from '@/components/front/new-entry-sheet';
+import { GroupFilterChip } from '@/components/groups/group-filter-chip';
+import { Chip } from '@/components/ui/chip';
+import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
+import { SearchField } from '@/components/ui/search-field';
+import { Stack } from '@/components/ui/stack';
+import { useFormat } from '@/hooks/use-format';
+import { useMembers } from '@/hooks/use-members';
+import { useOpenOverlay } from '@/hooks/use-overlay';
+import { useSettled } from '@/hooks/use-settled';
+import type { Instant } from '@/types/model';
+import { dayAround } from '@/utils/history-days';
+
+import { FrontAtSheet } from './front-at-sheet';
+import { JumpSheet } from './jump-sheet';
+import { MemberFilterChip } from './member-filter-chip';
+import { TimelineList } from './timeline-list';
+
+/** One member or one group: choosing either lets go of the other. */
+type Whose = { memberId?: string | null; groupId?: string | null };
+
+/** The whole system's history, with the ways to find something in it. */
+export function Timeline(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const open = useOpenOverlay();
+  const [typed, setTyped] = useState('');
+  const [whose, setWhose] = useState<Whose>({});
+  const [lastDay, setLastDay] = useState<Instant>();
+  const member = useMembers().byId.get(whose.memberId ?? '');
+  const groupId = whose.groupId ?? undefined;
+  const search = useSettled(typed.trim());
+  const until = lastDay !== undefined && t('history.jump.until', { date: format.date(lastDay) });
+  const isFiltered = Boolean(search || member || groupId || until);
+
+  function jump(day: Instant): void {
+    setLastDay(dayAround(day).to > Date.now() ? undefined : day);
+  }
+
+  function showAll(): void {
+    setTyped('');
+    setWhose({});
+    setLastDay(undefined);
+  }
+
+  return (
+    <TimelineList
+      filter={{
+        memberId: member?.id,
+        groupId,
+        search,
+        to: lastDay === undefined ? undefined : dayAround(lastDay).to,
+      }}
+      header={
+        <Stack gap="sm">
+          <Stack row gap="sm">
+            <Stack grow>
+              <SearchField label={t('history.search')} value={typed} onChange={setTyped} />
+            </Stack>
+            <IconButton
+              icon="calendar-outline"
+              label={t('history.jump.title')}
+              onPress={() => open(<JumpSheet initial={lastDay} onJump={jump} />)}
+            />
+          </Stack>
+          <Stack wrap gap="sm">
+            <MemberFilterChip member={member} onChange={(memberId) => setWhose({ memberId })} />
+            <GroupFilterChip
+              groupId={groupId ?? null}
+              onChange={(id) => setWhose({ groupId: id })}
+            />
+            <Chip
+              icon="time-outline"
+              label={t('history.at.title')}
+              onPress={() => open(<FrontAtSheet onJump={jump} />)}
+            />
+            {until && (
+              <Chip
+                selected
+                label={until}
+                spokenLabel={t('common.removeNamed', { name: until })}
+                trailingIcon="close"
+                onPress={() => setLastDay(undefined)}
+              />
+            )}
+          </Stack>
+        </Stack>
+      }
+      empty={
+        isFiltered ? (
+          <EmptyState
+            icon="search-outline"
+            message={t('history.noMatches')}
+            action={{ label: t('history.clearFilters'), onPress: showAll }}
+          />
+        ) : (
+          <EmptyState
+            icon="time-outline"
+            message={t('history.empty')}
+            action={{ label: t('front.entry.add'), onPress: () => open(<NewEntrySheet />) }}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { EntrySheet } from '@/components/front/entry-sheet';
+import { ROLE_ICONS, roleOf } from '@/components/front/role';
+import { MemberAvatar } from '@/components/members/member-avatar';
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { Stack } from '@/components/ui/stack';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
+import { useMembers } from '@/hooks/use-members';
+import { useOpenOverlay } from '@/hooks/use-overlay';
+import { useTheme } from '@/hooks/use-theme';
+import type { ShownEntry } from '@/types/front';
+import type { Instant } from '@/types/model';
+import { inkOn, withOpacity } from '@/utils/color';
+import { reachOf } from '@/utils/history-days';
+
+type Props = { entry: ShownEntry; now: Instant; width: number; withAvatar: boolean };
+
+/** A primary's chip is filled with their colour, and a co-front's is outlined in it. */
+export function FrontChip({ entry, now, width, withAvatar }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors, highContrast } = useTheme();
+  const { isCramped } = useLayout();
+  const format = useFormat();
+  const open = useOpenOverlay();
+  const { color } = entry.member;
+  const name = useMembers().byId.get(entry.memberId)?.label ?? entry.member.name;
+  const role = t(`front.role.${roleOf(entry)}`);
+  const length = format.duration(reachOf(entry, now) - entry.startAt);
+  // Not every colour can carry text at the 7:1 that high contrast promises.
+  const isFilled = entry.isPrimary && !highContrast;
+  const ink = isFilled ? inkOn(color) : colors.text;
+  const tint = highContrast ? colors.card : withOpacity(color, 0.14);
+  const box = { width, borderColor: color, backgroundColor: isFilled ? color : tint };
+  const line = { color: ink, numberOfLines: 1 };
+
+  return (
+    <Touchable
+      label={t('front.chip', {
+        details: [name, role, length, entry.status].filter(Boolean).join(', '),
+      })}
+      accessibilityHint={t('front.chipHint')}
+      onPress={() => open(<EntrySheet entryId={entry.id} />)}
+      style={[styles.chip, box]}
+    >
+      {withAvatar && (
+        <Stack style={[styles.ring, { borderColor: isFilled ? withOpacity(ink, 0.35) : color }]}>
+          <MemberAvatar member={entry.member} size={46} />
+        </Stack>
+      )}
+      <Stack grow gap="none">
+        <Stack row gap="xs">
+          <Icon name={ROLE_ICONS[roleOf(entry)]} size={14} color={ink} />
+          <AppText variant="heading" {...line}>
+            {name}
+          </AppText>
+        </Stack>
+        <AppText variant="label" size={13} {...line}>
+          {isCramped ? role : `${role} · ${length}`}
+        </AppText>
+        {isCramped && (
+          <AppText variant="label" size={13} {...line}>
+            {length}
+          </AppText>
+        )}
+        <AppText variant="caption" {...line}>
+          {entry.status ?? t('front.addStatus')}
+        </AppText>
+      </Stack>
+      {withAvatar && <Icon name="create-outline" color={ink} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    paddingHorizontal: SPACE.sm + 2,
+    borderWidth: 2,
+    borderRadius: RADIUS.iconButton,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+  },
+  ring: { borderWidth: 2, borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GroupPicker } from '@/components/groups/group-picker';
+import { Chip } from '@/components/ui/chip';
+import { IconButton } from '@/components/ui/icon-button';
+import { SearchField } from '@/components/ui/search-field';
+import { Stack } from '@/components/ui/stack';
+import { useOpenOverlay } from '@/hooks/use-overlay';
+import type { PlacedGroup } from '@/utils/group-tree';
+
+export type GridFilter = { search: string; groupId: string | null };
+
+type Props = { groups: PlacedGroup[]; filter: GridFilter; onChange: (filter: GridFilter) => void };
+
+export function GridFilters({ groups, filter, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const open = useOpenOverlay();
+  const chosen = groups.find(({ id }) => id === filter.groupId);
+  const pickGroup = (): void =>
+    open(
+      <GroupPicker
+        title={t('groups.one')}
+        noneLabel={t('groups.all')}
+        value={filter.groupId}
+        onPick={(groupId) => onChange({ ...filter, groupId })}
+      />,
+    );
+
+  return (
+    <Stack gap="sm">
+      <Stack row gap="sm">
+        <Stack grow>
+          <SearchField
+            label={t('members.search')}
+            value={filter.search}
+            onChange={(search) => onChange({ ...filter, search })}
+          />
+        </Stack>
+        {groups.length > 0 && (
+          <IconButton icon="folder-outline" label={t('front.filterByGroup')} onPress={pickGroup} />
+        )}
+      </Stack>
+      {chosen && (
+        <Stack wrap>
+          <Chip
+            selected
+            label={chosen.name}
+            spokenLabel={t('common.removeNamed', { name: chosen.name })}
+            trailingIcon="close"
+            onPress={() => onChange({ ...filter, groupId: null })}
+          />
+        </Stack>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,119 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { type Role, ROLE_ICONS } from '@/components/front/role';
+import { MemberAvatar } from '@/components/members/member-avatar';
+import { AppText } from '@/components/ui/app-text';
+import { Icon } from '@/components/ui/icon';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { holdMember, tapMember } from '@/hooks/front-actions';
+import { useLayout } from '@/hooks/use-layout';
+import { useTheme } from '@/hooks/use-theme';
+import type { ListedMember } from '@/services/member-list.service';
+import { inkOn, withOpacity } from '@/utils/color';
+
+import { useFrontRole } from './front-roles';
+
+const HOLD_MS = 400;
+const RECENT_WIDTH = 76;
+
+type Props = { member: ListedMember; /** The small tile of the recent row. */ isRecent?: boolean };
+
+/** Tap to switch, hold to co-front. Fronting is drawn over the tile and never changes its size. */
+export function MemberTile(props: Props): ReactElement {
+  return <Tile {...props} role={useFrontRole(props.member.id)} />;
+}
+
+function Tile({ member, isRecent, role }: Props & { role: Role | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const { surface, textScale, highContrast } = useTheme();
+  const isWide = useLayout().isCramped && !isRecent;
+  const { color, name, label, pronouns } = member;
+  const details = role ? `${label}, ${t(`front.role.${role}`)}` : label;
+  const hold = (): void => void holdMember(member);
+
+  return (
+    <Touchable
+      label={isRecent ? t('front.recentTile', { details }) : details}
+      accessibilityHint={t('front.tileHint')}
+      accessibilityActions={[
+        { name: 'coFront', label: t(role ? 'front.endOne' : 'front.addCoFront') },
+      ]}
+      onAccessibilityAction={hold}
+      onPress={() => tapMember(member)}
+      onLongPress={hold}
+      delayLongPress={HOLD_MS}
+      style={[
+        styles.tile,
+        surface,
+        isWide && styles.wide,
+        isRecent ? { width: RECENT_WIDTH * textScale } : styles.cell,
+      ]}
+    >
+      {role && (
+        <View
+          style={[
+            styles.fronting,
+            { borderColor: color },
+            !highContrast && { backgroundColor: withOpacity(color, 0.14) },
+          ]}
+        />
+      )}
+      <MemberAvatar member={member} size={isRecent || isWide ? 36 : 48} />
+      <View style={[styles.words, isWide && styles.beside]}>
+        <AppText
+          variant="label"
+          size={isRecent ? 12 : 14}
+          centered={!isWide}
+          numberOfLines={isRecent ? 1 : 2}
+        >
+          {name}
+        </AppText>
+        {label !== name && (
+          <AppText variant="caption" size={12} tone="muted" centered={!isWide} numberOfLines={1}>
+            {pronouns}
+          </AppText>
+        )}
+      </View>
+      {member.favorite && !isRecent && (
+        <View style={styles.favorite}>
+          <Icon name="star" size={12} />
+        </View>
+      )}
+      {role && (
+        <View style={[styles.mark, { backgroundColor: color }]}>
+          <Icon name={ROLE_ICONS[role]} size={13} color={inkOn(color)} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const CORNER = RADIUS.card - 2;
+
+const styles = StyleSheet.create({
+  tile: {
+    paddingHorizontal: SPACE.xs + 2,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.sm + 2,
+    borderRadius: CORNER,
+    alignItems: 'center',
+    gap: SPACE.xs + 2,
+  },
+  cell: { flex: 1 },
+  wide: { paddingLeft: SPACE.lg, paddingRight: SPACE.xxl, flexDirection: 'row', gap: SPACE.md },
+  words: { maxWidth: '100%' },
+  beside: { flex: 1 },
+  fronting: { position: 'absolute', inset: -1, borderWidth: 2.5, borderRadius: CORNER },
+  favorite: { position: 'absolute', top: SPACE.sm, left: SPACE.sm },
+  mark: {
+    position: 'absolute',
+    top: -1,
+    right: -1,
+    padding: SPACE.xs + 2,
+    borderTopRightRadius: CORNER,
+    borderBottomLeftRadius: RADIUS.control,
+  },
+});
