@@ -11,6 +11,7 @@ import { asRow, asText, isRow, type Row } from '../../values';
 import { append } from '../common/lookups';
 
 const HEADER_BYTES = 10;
+const RECORDS_PER_BREATH = 200;
 
 /** The eighth byte of either header is a version. Records are read by their fields instead. */
 export function containerOf(head: Uint8Array): 'ampar' | 'ampdb' | 'gzip' | null {
@@ -32,11 +33,12 @@ function* recordsIn(bytes: Uint8Array): Generator<unknown> {
 /** Records stand back to back, each naming its table. */
 async function readRecords(bytes: Uint8Array, pace: Pace): Promise<Row> {
   const tables = new Map<string, unknown[]>();
+  let count = 0;
   for (const record of recordsIn(bytes)) {
     const table = asText(asRow(record).table);
     if (!table) throw unreadable('damaged');
     append(tables, table, asRow(record).data);
-    await pace.breathe();
+    if (++count % RECORDS_PER_BREATH === 0) await pace.breathe();
   }
   if (tables.size === 0) throw unreadable('cutShort');
   return Object.fromEntries(tables);

@@ -1,7 +1,6 @@
-import { i18n } from '@/locales/i18n';
-
 import type { SourceField } from '../../source-data';
 import { asId, asRow, asText, fieldText, isRow, type Row, sortedBy } from '../../values';
+import { monthName } from '../common/dates';
 import { readColor } from './color';
 import type { Dump } from './dump';
 
@@ -19,9 +18,7 @@ function dateText(value: string, type: unknown): string | null {
     case TYPE.date:
       return `${year}-${month}-${day}`;
     case TYPE.month:
-      return new Intl.DateTimeFormat(i18n.language, { month: 'long', timeZone: 'UTC' }).format(
-        Date.UTC(2000, Number(month) - 1),
-      );
+      return monthName(Number(month));
     case TYPE.year:
       return year;
     case TYPE.monthYear:
