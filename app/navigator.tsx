@@ -28,6 +28,7 @@ import { SafetyPlanScreen } from './safety-plan/safety-plan-screen';
 import { AboutScreen } from './settings/about-screen';
 import { BackupsScreen } from './settings/backups-screen';
 import { DeleteAllScreen } from './settings/delete-all-screen';
+import { ExportScreen } from './settings/export-screen';
 import { SettingsScreen } from './settings/settings-screen';
 import { TabsNavigator } from './tabs/tabs-navigator';
 
@@ -55,6 +56,7 @@ export function Navigator({ firstMove }: { firstMove: FirstMove }): ReactElement
           <Routes.Screen name="About" component={AboutScreen} />
 
           <Routes.Screen name="Import" component={ImportScreen} />
+          <Routes.Screen name="Export" component={ExportScreen} />
           <Routes.Screen name="Backups" component={BackupsScreen} />
           <Routes.Screen name="DeleteAll" component={DeleteAllScreen} />
           <Routes.Screen name="Groups" component={GroupsScreen} />

@@ -3,7 +3,6 @@ import { defineMessages } from './messages';
 export const exporting = defineMessages({
   en: {
     title: 'Export',
-    settingsDetail: 'Save a copy, or take your data to another app',
     notEncrypted:
       'Neither file is encrypted. Anyone who gets one can read it, so choose with care where it goes.',
     preparing: 'Preparing the file',
@@ -12,8 +11,7 @@ export const exporting = defineMessages({
       title: 'Full export',
       about: 'Everything in Porch, photos included. Import it on a new phone to get it all back.',
       action: 'Export everything',
-      last: 'Last made: {{when}}',
-      never: 'None made yet',
+      withoutPhotos: 'Export without photos',
     },
     pluralPort: {
       title: 'For another app',
@@ -42,7 +40,6 @@ export const exporting = defineMessages({
   },
   es: {
     title: 'Exportar',
-    settingsDetail: 'Guarda una copia o lleva tus datos a otra app',
     notEncrypted:
       'Ninguno de los archivos está cifrado. Cualquiera que lo tenga podrá leerlo, así que elige con cuidado dónde lo guardas.',
     preparing: 'Preparando el archivo',
@@ -52,8 +49,7 @@ export const exporting = defineMessages({
       about:
         'Todo lo que hay en Porch, fotos incluidas. Impórtalo en un teléfono nuevo para recuperarlo todo.',
       action: 'Exportar todo',
-      last: 'Última: {{when}}',
-      never: 'Todavía no hay ninguna',
+      withoutPhotos: 'Exportar sin fotos',
     },
     pluralPort: {
       title: 'Para otra app',
@@ -84,7 +80,6 @@ export const exporting = defineMessages({
   },
   de: {
     title: 'Exportieren',
-    settingsDetail: 'Eine Kopie sichern oder Daten in eine andere App mitnehmen',
     notEncrypted:
       'Keine der Dateien ist verschlüsselt. Wer eine bekommt, kann sie lesen. Überlege also gut, wohin sie geht.',
     preparing: 'Die Datei wird vorbereitet',
@@ -94,8 +89,7 @@ export const exporting = defineMessages({
       about:
         'Alles in Porch, mit Fotos. Importiere die Datei auf einem neuen Handy, und alles ist wieder da.',
       action: 'Alles exportieren',
-      last: 'Zuletzt erstellt: {{when}}',
-      never: 'Noch keiner erstellt',
+      withoutPhotos: 'Ohne Fotos exportieren',
     },
     pluralPort: {
       title: 'Für eine andere App',
@@ -125,7 +119,6 @@ export const exporting = defineMessages({
   },
   fr: {
     title: 'Exporter',
-    settingsDetail: 'Garder une copie ou emporter tes données dans une autre app',
     notEncrypted:
       'Aucun de ces fichiers n’est chiffré. Toute personne qui en obtient un peut le lire, alors choisis bien où il va.',
     preparing: 'Préparation du fichier',
@@ -135,8 +128,7 @@ export const exporting = defineMessages({
       about:
         'Tout ce qui est dans Porch, photos comprises. Importe-le sur un nouveau téléphone pour tout retrouver.',
       action: 'Tout exporter',
-      last: 'Dernier export : {{when}}',
-      never: 'Aucun pour l’instant',
+      withoutPhotos: 'Exporter sans les photos',
     },
     pluralPort: {
       title: 'Pour une autre app',
@@ -167,7 +159,6 @@ export const exporting = defineMessages({
   },
   'pt-BR': {
     title: 'Exportar',
-    settingsDetail: 'Salve uma cópia ou leve seus dados para outro app',
     notEncrypted:
       'Nenhum dos arquivos é criptografado. Quem tiver um deles poderá ler tudo, então escolha com cuidado onde guardar.',
     preparing: 'Preparando o arquivo',
@@ -177,8 +168,7 @@ export const exporting = defineMessages({
       about:
         'Tudo o que está no Porch, com as fotos. Importe em um celular novo para ter tudo de volta.',
       action: 'Exportar tudo',
-      last: 'Última: {{when}}',
-      never: 'Nenhuma ainda',
+      withoutPhotos: 'Exportar sem fotos',
     },
     pluralPort: {
       title: 'Para outro app',

@@ -8,6 +8,7 @@ import type { Context } from '@/services/device/context';
 import { openNodeContext } from '@/services/device/open-context.node';
 import { fileFromPath } from '@/services/device/picked-file.node';
 import { exportFull } from '@/services/export/full-export';
+import { pluralPortJson } from '@/services/export/pluralport';
 import { planImport, prepareImport, runImport } from '@/services/import/import.service';
 import { readFile, unattended } from '@/services/import/read-file';
 import { AppError, describeError } from '@/utils/app-error';
@@ -57,6 +58,7 @@ async function importFile(context: Context, call: Call): Promise<Output> {
 
 const EXPORTS: Record<string, Verb> = {
   full: (context) => exportFull(context),
+  pluralport: (context) => pluralPortJson(context),
 };
 
 const VERBS: Record<string, Verb> = {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackupsRow } from '@/components/backups/backups-row';
 import { DeleteAllRow } from '@/components/backups/delete-all-row';
+import { ExportRow } from '@/components/backups/export-row';
 import { HomeCardsSection } from '@/components/settings/home-cards-section';
 import { LockSection } from '@/components/settings/lock-section';
 import { ImportRow } from '@/components/import/import-row';
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactElement {
       <HomeCardsSection />
       <Section title={t('settings.data')}>
         <ImportRow />
+        <ExportRow />
         <BackupsRow />
         <DeleteAllRow />
       </Section>

@@ -3,8 +3,9 @@ import { i18n } from '@/locales/i18n';
 import type { Member } from '@/types/model';
 import type { Pace } from '@/utils/pace';
 
+import { isoTime } from '../full-export-lists';
 import type { Contents } from './contents';
-import { assetId, isoTime, periodRecord, profileRecords } from './records';
+import { assetId, periodRecord, profileRecords } from './records';
 
 const VERSION = '0.1';
 const RECORDS_PER_PIECE = 500;

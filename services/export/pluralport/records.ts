@@ -1,15 +1,15 @@
 import { APP } from '@/constants/app';
 import { i18n } from '@/locales/i18n';
-import type { Instant, Member } from '@/types/model';
+import type { Member } from '@/types/model';
 import type { Pace } from '@/utils/pace';
 
+import { isoTime } from '../full-export-lists';
 import type { Contents, EntryRow } from './contents';
 import { derivedId } from './derived-id';
 
 /** Several apps that read this format are online services with public profiles. */
 const PRIVATE = { visibility: 'private' };
 
-export const isoTime = (instant: Instant): string => new Date(instant).toISOString();
 export const assetId = (member: Member): string => derivedId('asset', member.id);
 
 function memberRecord(member: Member, order: number, systemId: string): object {
@@ -37,7 +37,7 @@ export function periodRecord(entry: EntryRow, systemId: string): object {
     id,
     system_id: systemId,
     started_at: isoTime(startAt),
-    ended_at: endAt === null ? null : isoTime(endAt),
+    ended_at: isoTime(endAt),
     status,
     note,
     source_kind: 'interval',

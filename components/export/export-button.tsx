@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/app-text';
+import { Button, type ButtonVariant } from '@/components/ui/button';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Stack } from '@/components/ui/stack';
+import type { Exporter } from '@/hooks/use-export';
+import type { ExportKind } from '@/services/export/share-export';
+
+type Props = { exporter: Exporter; kind: ExportKind; label: string; variant?: ButtonVariant };
+
+/** Starts an export, and shows its progress in its own place. */
+export function ExportButton({ exporter, kind, label, variant }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { running, start, cancel } = exporter;
+  if (running?.kind !== kind) {
+    return (
+      <Button
+        label={label}
+        variant={variant}
+        icon="share-outline"
+        disabled={running !== null}
+        onPress={() => start(kind)}
+      />
+    );
+  }
+  return (
+    <Stack gap="sm">
+      <AppText variant="label">{t('exporting.preparing')}</AppText>
+      <ProgressBar label={t('exporting.preparing')} fraction={running.fraction} />
+      <Button variant="secondary" label={t('common.cancel')} onPress={cancel} />
+    </Stack>
+  );
+}
