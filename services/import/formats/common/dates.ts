@@ -1,4 +1,7 @@
-import { isSameDay, isValid, lightFormat, parseISO } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
+import { isValid } from 'date-fns/isValid';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 
 import { i18n } from '@/locales/i18n';
 import type { Instant } from '@/types/model';
