@@ -10,7 +10,7 @@ import {
 } from '@/services/device/presence';
 import { wasAwayTooLong } from '@/services/lock.service';
 
-import { showCrisisPage, useCrisis } from './use-crisis';
+import { useCrisis } from './use-crisis';
 import { changeSettings, useSettings } from './use-settings';
 
 type Lock = {
@@ -47,8 +47,6 @@ onPresenceChange((isHere) => {
   if (!isHere) return useLock.setState({ leftAt: leftAt ?? readClocks() });
 
   const expires = isTrusted && leftAt !== null && wasAwayTooLong(leftAt, readClocks());
-  const locks = expires && useSettings.getState().biometricLock;
-  if (locks && useCrisis.getState().page === 'safetyPlan') showCrisisPage('lines');
   useLock.setState({ leftAt: null, ...(expires && UNTRUSTED) });
 });
 

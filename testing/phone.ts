@@ -31,6 +31,18 @@ export function setAppState(state) {
   for (const listener of [...stateListeners]) listener(state);
 }
 
+// The app reads both clocks through these, so a test can let minutes pass at once.
+const skipped = { wall: 0, steady: 0 };
+const real = { wall: Date.now, steady: performance.now.bind(performance) };
+Date.now = () => real.wall() + skipped.wall;
+performance.now = () => real.steady() + skipped.steady;
+
+/** Time passes. A `wall` of its own is a clock that was set meanwhile. */
+export function passTime(steady, wall = steady) {
+  skipped.steady += steady;
+  skipped.wall += wall;
+}
+
 const backHandlers = new Set();
 BackHandler.exitApp = jest.fn();
 BackHandler.addEventListener = (_event, handler) => {
@@ -46,5 +58,6 @@ export function pressBack() {
 export function resetPhone() {
   for (const [name, fresh] of Object.entries(createPhone())) Object.assign(phone[name], fresh);
   BackHandler.exitApp.mockClear();
+  skipped.wall = 0;
   setAppState('active');
 }
