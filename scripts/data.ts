@@ -3,6 +3,8 @@ import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { parseArgs } from 'node:util';
 
+import { parseISO } from 'date-fns/parseISO';
+
 import { i18n } from '@/locales/i18n';
 import type { Context } from '@/services/device/context';
 import { openNodeContext } from '@/services/device/open-context.node';
@@ -11,6 +13,8 @@ import { exportFull } from '@/services/export/full-export';
 import { pluralPortJson } from '@/services/export/pluralport';
 import { planImport, prepareImport, runImport } from '@/services/import/import.service';
 import { readFile, unattended } from '@/services/import/read-file';
+import { listMembers } from '@/services/member-list.service';
+import { getFrontTotals } from '@/services/stats.service';
 import { AppError, describeError } from '@/utils/app-error';
 
 const OPTIONS = {
@@ -56,6 +60,25 @@ async function importFile(context: Context, call: Call): Promise<Output> {
   return { format, added, alreadyHere, findings: worded };
 }
 
+function instant(name: string, given: string | undefined): number {
+  const time = parseISO(required(name, given)).getTime();
+  if (Number.isNaN(time)) throw new Error(`${name} must be an ISO time`);
+  return time;
+}
+
+async function stats(context: Context, call: Call): Promise<Output> {
+  const range = { from: instant('--from', call.from), to: instant('--to', call.to) };
+  if (range.to < range.from) throw new Error('--to must not come before --from');
+  const { switches, trackedMs, members } = await getFrontTotals(context, range);
+  const names = new Map((await listMembers(context)).map(({ id, name }) => [id, name]));
+  const named = members.map(({ memberId: id, ...figures }) => ({
+    id,
+    name: names.get(id),
+    ...figures,
+  }));
+  return { switches, trackedMs, members: named };
+}
+
 const EXPORTS: Record<string, Verb> = {
   full: (context) => exportFull(context),
   pluralport: (context) => pluralPortJson(context),
@@ -63,6 +86,7 @@ const EXPORTS: Record<string, Verb> = {
 
 const VERBS: Record<string, Verb> = {
   import: importFile,
+  stats,
   export: (context, call) => oneOf('--as', call.as, EXPORTS)(context, call),
 };
 

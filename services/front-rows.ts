@@ -52,17 +52,20 @@ export async function readShownEntries(
  * The entries that began before an instant and had not ended by it. Each is short and recent,
  * long, or open, and each kind has an index, so the cost does not grow with the history.
  */
+export function rowidsAcross(at: Instant): { sql: string; params: SqlValue[] } {
+  return {
+    sql: `SELECT rowid FROM front_entries WHERE start_at >= ? AND start_at < ? AND end_at > ?
+      UNION ALL SELECT rowid FROM front_entries INDEXED BY front_entries_long
+        WHERE ${IS_LONG_ENTRY} AND end_at > ? AND start_at < ?
+      UNION ALL SELECT rowid FROM front_entries INDEXED BY front_entries_open
+        WHERE end_at IS NULL AND start_at < ?`,
+    params: [at - DAY, at, at, at, at, at],
+  };
+}
+
 export function readEntriesAcross(session: Session, at: Instant): Promise<ShownEntry[]> {
-  return readShownEntries(
-    session,
-    `WHERE e.rowid IN (
-       SELECT rowid FROM front_entries WHERE start_at >= ? AND start_at < ? AND end_at > ?
-       UNION ALL SELECT rowid FROM front_entries INDEXED BY front_entries_long
-         WHERE ${IS_LONG_ENTRY} AND end_at > ? AND start_at < ?
-       UNION ALL SELECT rowid FROM front_entries INDEXED BY front_entries_open
-         WHERE end_at IS NULL AND start_at < ?)`,
-    [at - DAY, at, at, at, at, at],
-  );
+  const { sql, params } = rowidsAcross(at);
+  return readShownEntries(session, `WHERE e.rowid IN (${sql})`, params);
 }
 
 /** Primary first, then in the order that they came. */
