@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Loaded } from '@/components/ui/loaded';
+import { Row } from '@/components/ui/row';
+import { Section } from '@/components/ui/section';
+import { useFormat } from '@/hooks/use-format';
+import { useMemberFrontSummary } from '@/hooks/use-stats';
+import type { MemberFrontSummary as Summary } from '@/types/stats';
+
+/** For a profile: when the member last fronted and their total time. */
+export function MemberFrontSummary({ memberId }: { memberId: string }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const query = useMemberFrontSummary(memberId);
+  const { data } = query;
+  if (query.error) return <Loaded query={query}>{() => null}</Loaded>;
+
+  function lastFronted({ isFronting, lastFrontedAt }: Summary): string {
+    if (isFronting) return t('stats.profile.now');
+    return lastFrontedAt === null ? t('stats.profile.never') : format.dateTime(lastFrontedAt);
+  }
+
+  // The rows stand at once and their values follow, so that the profile does not jump.
+  return (
+    <Section title={t('stats.profile.title')}>
+      <Row icon="time-outline" label={t('stats.profile.last')} value={data && lastFronted(data)} />
+      <Row
+        icon="hourglass-outline"
+        label={t('stats.profile.total')}
+        value={data && format.duration(data.totalMs)}
+      />
+    </Section>
+  );
+}

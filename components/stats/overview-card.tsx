@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/ui/app-text';
+import { Stack } from '@/components/ui/stack';
+import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
+import type { FrontTotals } from '@/types/stats';
+
+import { ChartCard } from './chart-card';
+import { ShareRing } from './share-ring';
+import { useStatsWords } from './use-stats-words';
+
+const WIDTH_FOR_TWO_COLUMNS = 350;
+
+type Props = { totals: FrontTotals; isOneGroup: boolean };
+
+export function OverviewCard({ totals, isOneGroup }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { days } = useStatsWords();
+  const isWide = useLayout().textWidth >= WIDTH_FOR_TWO_COLUMNS;
+  const figures = [
+    { label: t('stats.tracked'), value: format.duration(totals.trackedMs) },
+    { label: t('stats.untracked'), value: format.duration(totals.untrackedMs) },
+    { label: t('stats.switches'), value: format.number(totals.switches) },
+  ];
+
+  return (
+    <ChartCard title={days(totals.range)} hint={isOneGroup ? t('stats.groupOnly') : undefined}>
+      <Stack row={isWide} gap="xl">
+        <ShareRing members={totals.members} />
+        <Stack grow={isWide} wrap={!isWide} gap={isWide ? 'md' : 'lg'}>
+          {figures.map((figure) => (
+            <Stack
+              key={figure.label}
+              gap="none"
+              accessible
+              role="group"
+              aria-label={t('common.labelAndValue', figure)}
+            >
+              <AppText variant="caption" tone="muted">
+                {figure.label}
+              </AppText>
+              <AppText variant="heading" size={20}>
+                {figure.value}
+              </AppText>
+            </Stack>
+          ))}
+        </Stack>
+      </Stack>
+    </ChartCard>
+  );
+}
