@@ -1,11 +1,11 @@
 import { AppError, isDiskFull } from '@/utils/app-error';
 
-import type { Session } from './database/database';
+import { readPhotosInUse } from './database/photo-use';
 import type { Context } from './device/context';
 import { type FileStore, FOLDERS } from './device/file-store';
 import { inFileTurn } from './file-turns';
 
-/** Photos stored since launch that no member has yet been seen with: their write may be to come. */
+/** Photos stored since launch and not yet seen in use: their write may be to come. */
 const awaitingUse = new WeakMap<FileStore, Set<string>>();
 
 function awaitingUseIn(files: FileStore): Set<string> {
@@ -35,30 +35,15 @@ export async function storePhoto(context: Context, bytes: Uint8Array): Promise<s
   return storeShrunkPhoto(context, small);
 }
 
-export async function readPhotoPaths({ rows }: Session): Promise<string[]> {
-  const found = await rows<[string]>('SELECT photo_uri FROM members WHERE photo_uri IS NOT NULL');
-  return found.map(([path]) => path);
-}
-
 /** `removeUnusedPhotos` for a caller whose turn with the files it already is. */
 export async function sweepPhotos({ db, files }: Context): Promise<void> {
   const stored = (await files.names(FOLDERS.photos)).map((name) => `${FOLDERS.photos}/${name}`);
   if (stored.length === 0) return;
-  const [used, drafts] = await db.read(
-    async (session) =>
-      [
-        new Set(await readPhotoPaths(session)),
-        await session.rows<[string]>('SELECT value FROM drafts WHERE instr(value, ?)', [
-          `${FOLDERS.photos}/`,
-        ]),
-      ] as const,
-  );
+  const used = new Set(await db.read(readPhotosInUse));
   const awaiting = awaitingUseIn(files);
   for (const path of stored) {
     if (used.has(path)) awaiting.delete(path);
-    else if (!awaiting.has(path) && !drafts.some(([draft]) => draft.includes(path))) {
-      await files.remove(path);
-    }
+    else if (!awaiting.has(path)) await files.remove(path);
   }
 }
 

@@ -9,10 +9,11 @@ import { type Driver, emptyJournal, type SideConnection, withConnection } from '
 import { forgetFrontUndo } from './database/front-undo';
 import { readLastSettings } from './database/last-settings';
 import { migrate } from './database/migrate';
+import { readPhotosInUse } from './database/photo-use';
 import type { Context } from './device/context';
 import { type FileStore, FOLDERS } from './device/file-store';
 import { inFileTurn } from './file-turns';
-import { readPhotoPaths, sweepPhotos } from './photo.service';
+import { sweepPhotos } from './photo.service';
 import { readSettings, writeSettings } from './settings.service';
 
 export interface RestoreResult {
@@ -68,13 +69,14 @@ export async function withStagedCopy(
       const session = createSession(staged);
       await carryOverSettings({ files, driver }, session);
       await forgetFrontUndo(session);
-      const lost = await bringBackPhotos(files, await readPhotoPaths(session));
-      await session.rows(
-        'UPDATE members SET photo_uri = NULL WHERE photo_uri IN (SELECT value FROM json_each(?))',
+      const lost = await bringBackPhotos(files, await readPhotosInUse(staged));
+      const bereft = await session.rows(
+        `UPDATE members SET photo_uri = NULL
+         WHERE photo_uri IN (SELECT value FROM json_each(?)) RETURNING id`,
         [JSON.stringify(lost)],
       );
       await install(staged);
-      return { missingPhotos: lost.length };
+      return { missingPhotos: bereft.length };
     });
   } finally {
     await removeDatabaseFile(files, STAGING_PATH).catch(() => undefined);

@@ -3,7 +3,8 @@ import { addMember, createTestContext } from '@/testing/context';
 import { filesUnder, givePhoto, memberNames } from '@/testing/stored-data';
 
 import { backUpNow, listKeptCopies } from './backup.service';
-import { removeUnusedPhotos } from './photo.service';
+import { saveDrafts } from './draft.service';
+import { removeUnusedPhotos, storePhoto } from './photo.service';
 import { listSnapshots, restoreSnapshot, takeSnapshot } from './snapshot.service';
 
 test.each([true, false])('a snapshot brings back what was there (on disk: %s)', async (onDisk) => {
@@ -52,6 +53,24 @@ test('snapshots asked for at once are each whole', async () => {
 
   expect(await listSnapshots(context)).toEqual(taken.reverse());
   await expect(restoreSnapshot(context, taken[2].id)).resolves.toEqual({ missingPhotos: 0 });
+});
+
+test('a copy holds the photos of members and unsaved forms, not those of an import to come', async () => {
+  const context = await createTestContext();
+  const inForm = await storePhoto(context, Buffer.from('in a form'));
+  await saveDrafts(context, { member: { photoUri: inForm, name: 'photos/../../porch.db' } });
+  const ofMember = await givePhoto(context, await addMember(context, 'Ash'), 'ash');
+  await storePhoto(context, Buffer.from('to come'));
+
+  const { id } = await takeSnapshot(context, 'import');
+  await context.files.remove('photos');
+
+  expect(await restoreSnapshot(context, id)).toEqual({ missingPhotos: 0 });
+  expect(filesUnder(`${context.path}-files/photos`).map((name) => `photos/${name}`)).toEqual([
+    inForm,
+    ofMember,
+  ]);
+  expect(filesUnder(`${context.path}-files/backups/photos`)).toHaveLength(2);
 });
 
 test('copies share one spare of a photo, which goes with the last copy that held it', async () => {

@@ -4,9 +4,10 @@ import { AppError } from '@/utils/app-error';
 
 import { keepPhotos, prunePhotos } from './copy-photos';
 import { type Connection, type Driver, FILE_SUFFIXES, withConnection } from './driver';
+import { readPhotosInUse } from './photo-use';
 
-// Backups and snapshots as files. Nothing here knows the schema or needs the database to open.
-// docs/backups.md describes the layout.
+// Backups and snapshots as files. They can be listed and checked while the database will not
+// open. docs/backups.md describes the layout.
 
 const KEPT_BACKUPS = 4;
 const KEPT_SNAPSHOTS = 5;
@@ -69,12 +70,16 @@ export async function addCopy(
       await lent.copyTo(unfinished);
       return lent;
     });
-    await withConnection(driver.openSide(unfinished), check);
+    const photos = await withConnection(driver.openSide(unfinished), async (copy) => {
+      await check(copy);
+      // Before a migration the tables are an older release's, so every photo is kept unasked.
+      return label.reason === 'migration' ? undefined : readPhotosInUse(copy);
+    });
 
     const serial = serialOf((await listCopies(files))[0]) + 1;
     const digits = await checksum(files, UNFINISHED_PATH);
     const id = [serial, Math.max(0, label.createdAt), label.reason, digits].join('_');
-    await keepPhotos(files, id);
+    await keepPhotos(files, id, photos);
     await files.move(UNFINISHED_PATH, `${FOLDERS.backups}/${id}.db`);
     return await findCopy(files, id);
   } catch (error) {

@@ -5,6 +5,7 @@ const SPARES = `${FOLDERS.backups}/photos`;
 const LIST_SUFFIX = '.photos.json';
 const FILES_AT_ONCE = 16;
 
+const nameOf = (path: string): string => path.slice(FOLDERS.photos.length + 1);
 const listPath = (id: string): string => `${FOLDERS.backups}/${id}${LIST_SUFFIX}`;
 
 async function sizesIn(files: FileStore, folder: string): Promise<Map<string, number>> {
@@ -31,15 +32,15 @@ async function copyMissing(
   return names.filter((name) => source.has(name) || target.has(name));
 }
 
-/** Makes sure that there is a spare of every photo, and notes that this copy needs them. */
-export async function keepPhotos(files: FileStore, id: string): Promise<void> {
-  const names = await copyMissing(files, FOLDERS.photos, SPARES, await files.names(FOLDERS.photos));
+/** Makes sure that there is a spare of these photos, or of all, and notes that this copy needs them. */
+export async function keepPhotos(files: FileStore, id: string, paths?: string[]): Promise<void> {
+  const wanted = paths?.map(nameOf) ?? (await files.names(FOLDERS.photos));
+  const names = await copyMissing(files, FOLDERS.photos, SPARES, wanted);
   await files.write(listPath(id), new TextEncoder().encode(JSON.stringify(names)));
 }
 
 /** Puts these photos back from their spares. Gives the paths of any that are in neither place. */
 export async function bringBackPhotos(files: FileStore, paths: string[]): Promise<string[]> {
-  const nameOf = (path: string): string => path.slice(FOLDERS.photos.length + 1);
   const present = new Set(await copyMissing(files, SPARES, FOLDERS.photos, paths.map(nameOf)));
   return paths.filter((path) => !present.has(nameOf(path)));
 }
