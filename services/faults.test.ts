@@ -171,3 +171,26 @@ test('a recovery cut off at any step never loses the damaged file or opens as a 
     ).toBe(true);
   }
 });
+
+test.each(['switch', 'import', 'replace'])(
+  '%s says so when SQLite itself runs out of room',
+  async (job) => {
+    const folder = await livedInFolder(20);
+    const before = stateOf(folder);
+    const home = steadyHome(folder);
+    async function openDriver() {
+      const driver = await home.openDriver();
+      // The file may not grow, and each new entry needs more room than its pages have free.
+      await driver.exec(`CREATE TEMP TRIGGER bulky AFTER INSERT ON front_entries BEGIN
+                         UPDATE front_entries SET notes = zeroblob(1e6) WHERE id = NEW.id;
+                       END;
+                       PRAGMA max_page_count = 1`);
+      return driver;
+    }
+
+    expect(await JOBS[job]({ ...home, openDriver }).catch(describeError)).toMatch(
+      TOLD_OF_FULL_DISK,
+    );
+    expect(stateOf(folder)).toBe(before);
+  },
+);

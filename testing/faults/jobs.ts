@@ -2,7 +2,10 @@ import { backUpNow, listKeptCopies } from '@/services/backup.service';
 import MIGRATIONS from '@/services/database/migrations/bundle.json';
 import { openContextIn } from '@/services/device/data-home';
 import { createNodeHome } from '@/services/device/open-context.node';
+import { fileFromBytes } from '@/services/device/picked-file';
 import { switchFront } from '@/services/front.service';
+import { planImport, prepareImport, runImport } from '@/services/import/import.service';
+import { readFile, unattended } from '@/services/import/read-file';
 import { restoreSnapshot } from '@/services/restore.service';
 import { deleteAllData } from '@/services/wipe.service';
 import { createIdSource } from '@/utils/ids';
@@ -45,9 +48,26 @@ export async function asNextRelease(work) {
 
 const newestBackup = async (home) => (await listKeptCopies(home)).backups[0].id;
 
+/** Another app's export: five members who take turns for three weeks. */
+function otherAppsFile() {
+  const members = [...'vwxyz'].map((letter) => ({ id: letter.repeat(5), name: letter }));
+  const switches = Array.from({ length: 500 }, (_, hour) => ({
+    timestamp: new Date(Date.UTC(2025, 0, 1, hour)).toISOString(),
+    members: [members[hour % members.length].id],
+  }));
+  return fileFromBytes(Buffer.from(JSON.stringify({ id: 'abcde', members, switches })));
+}
+
+async function importFile(context, mode) {
+  const incoming = await prepareImport(context, await readFile(otherAppsFile(), unattended()));
+  await runImport(context, await planImport(context, incoming, { mode, front: 'keep-here' }));
+}
+
 /** Each job opens the data, does one thing that a user can ask for, and closes it. */
 export const JOBS = {
   switch: (home) => inApp(home, (context) => switchFront(context, 'bo')),
+  import: (home) => inApp(home, (context) => importFile(context, 'add')),
+  replace: (home) => inApp(home, (context) => importFile(context, 'replace')),
   backup: (home) => inApp(home, backUpNow),
   restore: (home) =>
     inApp(home, async (context) => restoreSnapshot(context, await newestBackup(home))),
