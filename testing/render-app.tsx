@@ -48,4 +48,5 @@ export function renderApp(context) {
 /** Waits for the control with this label, as a screen reader names it. */
 export const control = (label) => screen.findByLabelText(label, {}, { timeout: 20_000 });
 export const text = (words) => screen.findByText(words, {}, { timeout: 20_000 });
-export const press = async (label) => fireEvent.press(await control(label));
+/** Does not wait for the handler, which may itself be waiting for the answer to a dialog. */
+export const press = async (label) => void fireEvent.press(await control(label));
