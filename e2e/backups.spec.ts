@@ -1,0 +1,187 @@
+import {
+  button,
+  createMembers,
+  expect,
+  field,
+  goBack,
+  heading,
+  launch,
+  openSettings,
+  openTab,
+  shown,
+  test,
+} from './support/app';
+
+const FIRST_BACKUP = /Backup · /;
+
+async function openBackups(page) {
+  await openSettings(page);
+  await button(page, /^Backups/).click();
+}
+
+async function backUpAndGoBack(page) {
+  await openBackups(page);
+  await button(page, 'Back up now').click();
+  await expect(shown(page, 'Backup saved.')).toBeVisible();
+  await button(page, 'Close').click();
+  await goBack(page);
+  await goBack(page);
+}
+
+async function restore(page, row) {
+  await button(page, row).first().click();
+  await button(page, 'Restore').click();
+  await expect(shown(page, 'Restored.')).toBeVisible();
+  await button(page, 'Close').click();
+}
+
+async function expectMembers(page, present, absent = []) {
+  await openTab(page, 'Members');
+  for (const name of present) await expect(button(page, new RegExp(`^${name}`))).toBeVisible();
+  for (const name of absent) await expect(button(page, new RegExp(`^${name}`))).toBeHidden();
+}
+
+/** Goes to a plain file of the same origin, so that the app lets go of its storage. */
+async function closeApp(page) {
+  await page.goto('/favicon.ico');
+  await page.evaluate(() => navigator.locks.request('porch-database', () => undefined));
+}
+
+/** Every file in the origin's storage, SQLite's pool included, with its bytes as text. */
+function readStorage(page) {
+  return page.evaluate(async () => {
+    const found = {};
+    async function walk(folder, prefix) {
+      for await (const [name, entry] of folder.entries()) {
+        if (entry.kind === 'directory') await walk(entry, `${prefix}${name}/`);
+        else found[prefix + name] = await (await entry.getFile()).text();
+      }
+    }
+    await walk(await navigator.storage.getDirectory(), '');
+    return found;
+  });
+}
+
+/** Overwrites the start of the database, which follows the 4096 bytes that the pool puts first. */
+async function damageDatabase(page) {
+  await closeApp(page);
+  const [path] = Object.entries(await readStorage(page)).find(([, text]) =>
+    text.startsWith('/porch.db\0'),
+  );
+  const overwrite = async ([folderName, name]) => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(folderName);
+    const stream = await (
+      await folder.getFileHandle(name)
+    ).createWritable({ keepExistingData: true });
+    await stream.write({ type: 'write', position: 4096, data: 'DAMAGE'.repeat(20) });
+    await stream.close();
+  };
+  // SQLite's worker can outlive its page by a moment.
+  await expect(() => page.evaluate(overwrite, path.split('/'))).toPass();
+  await page.goto('/');
+}
+
+test('a restore brings back the backup, outlasts a reload, and can be taken back', async ({
+  page,
+}) => {
+  await launch(page);
+  await createMembers(page, 'Ash');
+  await backUpAndGoBack(page);
+  await createMembers(page, 'Bo');
+
+  await openBackups(page);
+  await restore(page, FIRST_BACKUP);
+  await expect(button(page, /Before a restore/)).toBeVisible();
+  await page.reload();
+  await expectMembers(page, ['Ash'], ['Bo']);
+
+  await openBackups(page);
+  await restore(page, /Before a restore/);
+  await goBack(page);
+  await goBack(page);
+  await expectMembers(page, ['Ash', 'Bo']);
+});
+
+test('a launch a week after the last backup makes the next', async ({ page }) => {
+  await launch(page);
+  await createMembers(page, 'Ash');
+  await backUpAndGoBack(page);
+
+  await page.clock.setFixedTime(new Date('2099-03-01T17:00:00Z'));
+  await page.reload();
+  await openBackups(page);
+
+  await expect(button(page, /^Mar 1, 2099.*Backup · /)).toBeVisible();
+});
+
+test('acceptance 12: typing DELETE returns to first launch and leaves nothing stored', async ({
+  page,
+}) => {
+  await launch(page);
+  await createMembers(page, 'Secretname');
+  await backUpAndGoBack(page);
+
+  await openSettings(page);
+  await button(page, 'Delete all data').click();
+  await expect(button(page, 'Delete everything')).toBeDisabled();
+  await field(page, 'Type DELETE to confirm').fill('DELETE');
+  await button(page, 'Delete everything').click();
+
+  await expect(heading(page, 'Welcome to Porch')).toBeVisible();
+  await expect(shown(page, 'All data was deleted.')).toBeVisible();
+  await closeApp(page);
+  const storage = await readStorage(page);
+  expect(Object.keys(storage).filter((path) => path.startsWith('porch/'))).toEqual([]);
+  expect(Object.values(storage).some((text) => text.includes('Secretname'))).toBe(false);
+  await launch(page);
+  await expect(button(page, 'Create your first member')).toBeVisible();
+});
+
+test('a damaged database is kept aside, and a backup brings the app back', async ({ page }) => {
+  await launch(page);
+  await createMembers(page, 'Ash');
+  await backUpAndGoBack(page);
+
+  await damageDatabase(page);
+  await expect(shown(page, /The file that holds your data is damaged/)).toBeVisible();
+  await expect(button(page, 'I need to talk to someone')).toBeVisible();
+  await button(page, 'Try again').click();
+  await expect(shown(page, 'It still won’t open.')).toBeVisible();
+  await restore(page, FIRST_BACKUP);
+
+  await expectMembers(page, ['Ash']);
+  await closeApp(page);
+  const aside = Object.entries(await readStorage(page)).filter(([path]) =>
+    path.startsWith('porch/damaged/'),
+  );
+  expect(aside.map(([, text]) => text.slice(0, 6))).toEqual(['DAMAGE']);
+});
+
+test('with no backup, starting again leads to first launch', async ({ page }) => {
+  await launch(page);
+  await openSettings(page);
+
+  await damageDatabase(page);
+  await expect(shown(page, 'There is no backup on this device.')).toBeVisible();
+  await button(page, /^Start again/).click();
+  await button(page, 'Start again').click();
+
+  await expect(heading(page, 'Welcome to Porch')).toBeVisible();
+});
+
+test('a second tab waits, with the crisis button, and takes over when the first closes', async ({
+  page,
+  context,
+}) => {
+  await launch(page);
+  await createMembers(page, 'Ash');
+
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(heading(second, 'Open in another tab')).toBeVisible();
+  await expect(button(second, 'I need to talk to someone')).toBeVisible();
+  await createMembers(page, 'Bo');
+  await page.close();
+
+  await expectMembers(second, ['Ash', 'Bo']);
+});
