@@ -58,16 +58,14 @@ async function addPeople({ orm }: Session, photoUri: string): Promise<void> {
 }
 
 async function addWriting({ orm }: Session): Promise<void> {
-  await orm
-    .insert(schema.notes)
-    .values({
-      id: 'note',
-      authorId: 'zoe',
-      toMemberId: 'ash',
-      body: 'Water the fern',
-      pinned: true,
-      createdAt: ago(4),
-    });
+  await orm.insert(schema.notes).values({
+    id: 'note',
+    authorId: 'zoe',
+    toMemberId: 'ash',
+    body: 'Water the fern',
+    pinned: true,
+    createdAt: ago(4),
+  });
   await orm.insert(schema.noteReads).values({ noteId: 'note', memberId: 'ash' });
   await orm.insert(schema.chatChannels).values({ id: 'general', name: 'General' });
   await orm.insert(schema.chatMessages).values([
@@ -81,16 +79,14 @@ async function addWriting({ orm }: Session): Promise<void> {
     },
     { id: 'unsigned', channelId: 'general', body: 'Who wrote this?', createdAt: ago(3) },
   ]);
-  await orm
-    .insert(schema.journalEntries)
-    .values({
-      id: 'day',
-      memberId: 'ash',
-      title: 'New year',
-      body: 'Quiet.',
-      createdAt: ago(2),
-      updatedAt: ago(1),
-    });
+  await orm.insert(schema.journalEntries).values({
+    id: 'day',
+    memberId: 'ash',
+    title: 'New year',
+    body: 'Quiet.',
+    createdAt: ago(2),
+    updatedAt: ago(1),
+  });
   await orm
     .insert(schema.polls)
     .values({ id: 'dinner', question: 'Dinner?', closed: true, createdAt: ago(5) });
