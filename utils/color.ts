@@ -1,10 +1,15 @@
 import { AppError } from './app-error';
 
-/** Gives a typed colour as `#rrggbb`, refusing what is not one. */
-export function requireColor(text: string): string {
+/** A typed colour as `#rrggbb`, or null while it is not one. */
+export function typedColor(text: string): string | null {
   const digits = /^#?([0-9a-f]{6})$/.exec(text.trim().toLowerCase())?.[1];
-  if (!digits) throw new AppError('common.errors.badColor');
-  return `#${digits}`;
+  return digits ? `#${digits}` : null;
+}
+
+export function requireColor(text: string): string {
+  const color = typedColor(text);
+  if (!color) throw new AppError('common.errors.badColor');
+  return color;
 }
 
 function luminance(hex: string): number {
