@@ -28,7 +28,11 @@ export type Picking<Value> =
   /** One choice, which closes the sheet. */
   | { multiple?: false; value?: Value; onPick: (value: Value) => void }
   /** Any number of choices, each reported as it is made. */
-  | { multiple: true; values: Value[]; onChange: (values: Value[]) => void };
+  | {
+      multiple: true;
+      values: NonNullable<Value>[];
+      onChange: (values: NonNullable<Value>[]) => void;
+    };
 
 type Props<Value> = {
   title: string;
@@ -45,15 +49,15 @@ export function PickerSheet<Value extends string | null>(props: Props<Value>): R
   const [chosen, setChosen] = useState(props.multiple ? props.values : []);
 
   function pick(value: Value): void {
-    if (props.multiple) {
+    if (!props.multiple) {
+      close();
+      props.onPick(value);
+    } else if (value !== null) {
       const next = chosen.includes(value)
         ? chosen.filter((other) => other !== value)
         : [...chosen, value];
       setChosen(next);
       props.onChange(next);
-    } else {
-      close();
-      props.onPick(value);
     }
   }
 
@@ -61,7 +65,7 @@ export function PickerSheet<Value extends string | null>(props: Props<Value>): R
     <ChoiceRow
       {...option}
       multiple={props.multiple}
-      selected={props.multiple ? chosen.includes(value) : value === props.value}
+      selected={props.multiple ? chosen.some((one) => one === value) : value === props.value}
       onPress={() => pick(value)}
     />
   );
