@@ -25,6 +25,8 @@ import { PollScreen } from './polls/poll-screen';
 import { PollsScreen } from './polls/polls-screen';
 import { RemindersScreen } from './reminders/reminders-screen';
 import { SafetyPlanScreen } from './safety-plan/safety-plan-screen';
+import { MemberEditorScreen } from './members/member-editor-screen';
+import { MemberProfileScreen } from './members/member-profile-screen';
 import { AboutScreen } from './settings/about-screen';
 import { BackupsScreen } from './settings/backups-screen';
 import { DeleteAllScreen } from './settings/delete-all-screen';
@@ -51,6 +53,8 @@ export function Navigator({ firstMove }: { firstMove: FirstMove }): ReactElement
 
           <Routes.Screen name="MemberHistory" component={MemberHistoryScreen} />
           <Routes.Screen name="Reminders" component={RemindersScreen} />
+          <Routes.Screen name="MemberProfile" component={MemberProfileScreen} />
+          <Routes.Screen name="MemberEditor" component={MemberEditorScreen} />
 
           <Routes.Screen name="Settings" component={SettingsScreen} />
           <Routes.Screen name="About" component={AboutScreen} />

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MemberForm } from '@/components/members/member-form';
+import { Button } from '@/components/ui/button';
+import { DraftNotice } from '@/components/ui/draft-notice';
+import { Loaded } from '@/components/ui/loaded';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { paletteColor } from '@/constants/palette';
+import { useData } from '@/hooks/use-data';
+import { type MemberFormStart, useMemberForm } from '@/hooks/use-member-form';
+import { useMembers } from '@/hooks/use-members';
+import { getMemberProfile } from '@/services/member.service';
+import type { ScreenProps } from '@/types/navigation';
+
+function Editor({ title, start }: { title: string; start: MemberFormStart }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const draft = useMemberForm(start);
+  const save = async (): Promise<void> => {
+    if (await draft.save()) navigation.goBack();
+  };
+  return (
+    <Screen title={title} actions={<Button small label={t('common.save')} onPress={save} />}>
+      <DraftNotice draft={draft} />
+      <MemberForm form={draft.form} />
+    </Screen>
+  );
+}
+
+export function MemberEditorScreen({ route }: ScreenProps<'MemberEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const { memberId = '', isCustomFront = false } = route.params ?? {};
+  const profile = useData(getMemberProfile, memberId);
+  const everyone = useMembers().data;
+  const title = t(memberId ? 'members.editProfile' : 'members.newProfile');
+  const start = memberId
+    ? profile.data
+    : everyone && { color: paletteColor(everyone.length), isCustomFront };
+
+  if (start) return <Editor title={title} start={start} />;
+  return (
+    <Screen title={title}>
+      <Loaded query={profile}>
+        {() => memberId !== '' && <Notice message={t('common.errors.notFound')} />}
+      </Loaded>
+    </Screen>
+  );
+}

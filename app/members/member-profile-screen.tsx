@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ProfileActions } from '@/components/members/profile-actions';
+import { ProfileCard } from '@/components/members/profile-card';
+import { ProfileDetails } from '@/components/members/profile-details';
+import { IconButton } from '@/components/ui/icon-button';
+import { Loaded } from '@/components/ui/loaded';
+import { Notice } from '@/components/ui/notice';
+import { Row } from '@/components/ui/row';
+import { Screen } from '@/components/ui/screen';
+import { Section } from '@/components/ui/section';
+import { useData } from '@/hooks/use-data';
+import { getMemberProfile } from '@/services/member.service';
+import type { ScreenProps } from '@/types/navigation';
+
+export function MemberProfileScreen({
+  route,
+  navigation,
+}: ScreenProps<'MemberProfile'>): ReactElement {
+  const { t } = useTranslation();
+  const { memberId } = route.params;
+  const profile = useData(getMemberProfile, memberId);
+  return (
+    <Screen
+      title={t('members.profile')}
+      actions={
+        profile.data && (
+          <IconButton
+            icon="create-outline"
+            label={t('members.editProfile')}
+            onPress={() => navigation.navigate('MemberEditor', { memberId })}
+          />
+        )
+      }
+    >
+      <Loaded query={profile}>
+        {(member) =>
+          member ? (
+            <>
+              <ProfileCard member={member} />
+              <ProfileDetails member={member} />
+              <Section>
+                <Row
+                  icon="time-outline"
+                  label={t('members.history')}
+                  onPress={() => navigation.navigate('MemberHistory', { memberId })}
+                />
+              </Section>
+              <ProfileActions member={member} />
+            </>
+          ) : (
+            <Notice message={t('common.errors.notFound')} />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
