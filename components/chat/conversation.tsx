@@ -2,11 +2,12 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns/isSameDay';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { type NativeScrollEvent, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
-import { SPACE } from '@/constants/theme';
+import { Stack } from '@/components/ui/stack';
+import { SPACE, TOUCH_SIZE } from '@/constants/theme';
 import { MINUTE } from '@/constants/time';
 import { usePagedData } from '@/hooks/use-data';
 import { useNow } from '@/hooks/use-now';
@@ -32,30 +33,42 @@ export function Conversation({ channelId }: { channelId: string }): ReactElement
     list.current?.scrollToEnd({ animated: false });
   }, [newestId]);
 
+  const isAtEnd = useRef(true);
+  function notePlace({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    isAtEnd.current = contentSize.height - contentOffset.y - layoutMeasurement.height < TOUCH_SIZE;
+  }
+  // The keyboard and a growing composer take room from the list's bottom edge.
+  function keepNewestInView(): void {
+    if (isAtEnd.current) list.current?.scrollToEnd({ animated: false });
+  }
+
   return (
     <>
-      <List
-        // The place to start from is fixed when the list is first drawn.
-        key={String(messages.length > 0)}
-        ref={list}
-        query={query}
-        data={messages}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <MessageBubble
-            message={item}
-            now={now}
-            startsDay={!isSameDay(item.createdAt, messages[index - 1]?.createdAt ?? NaN)}
-          />
-        )}
-        empty={<EmptyState icon="chatbubbles-outline" message={t('chat.sayHello')} />}
-        maintainVisibleContentPosition={ANCHORED_TO_BOTTOM}
-        onStartReached={query.loadMore}
-        onStartReachedThreshold={1}
-        onEndReached={null}
-        keyboardDismissMode="interactive"
-        contentContainerStyle={styles.content}
-      />
+      <Stack grow onLayout={keepNewestInView}>
+        <List
+          // The place to start from is fixed when the list is first drawn.
+          key={String(messages.length > 0)}
+          ref={list}
+          query={query}
+          data={messages}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item, index }) => (
+            <MessageBubble
+              message={item}
+              now={now}
+              startsDay={!isSameDay(item.createdAt, messages[index - 1]?.createdAt ?? NaN)}
+            />
+          )}
+          empty={<EmptyState icon="chatbubbles-outline" message={t('chat.sayHello')} />}
+          maintainVisibleContentPosition={ANCHORED_TO_BOTTOM}
+          onStartReached={query.loadMore}
+          onStartReachedThreshold={1}
+          onEndReached={null}
+          onScroll={({ nativeEvent }) => notePlace(nativeEvent)}
+          keyboardDismissMode="interactive"
+          contentContainerStyle={styles.content}
+        />
+      </Stack>
       <Composer channelId={channelId} />
     </>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MemberAvatar } from '@/components/members/member-avatar';
 import { AppText } from '@/components/ui/app-text';
@@ -54,14 +54,14 @@ export function MessageBubble({ message, startsDay, now }: Props): ReactElement 
           onPress={() => open(<MessageEditor message={message} />)}
           style={[styles.bubble, surface]}
         >
-          <Stack wrap gap="none" style={styles.heading}>
+          <View style={styles.heading}>
             <AppText variant="label" tone="accent">
               {name}
             </AppText>
             <AppText variant="caption" tone="muted">
               {when}
             </AppText>
-          </Stack>
+          </View>
           <AppText>{message.body}</AppText>
         </Touchable>
       </Stack>
@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     borderTopLeftRadius: SPACE.xs,
   },
-  heading: { columnGap: SPACE.sm },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
 });

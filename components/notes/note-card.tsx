@@ -36,7 +36,7 @@ export function NoteCard({ note, readerId, onSetRead }: Props): ReactElement {
             toMemberId ? t('notes.toName', { name: nameOf(toMemberId) }) : t('notes.toEveryone')
           }
         />
-        {pinned && <Badge icon="pin" label={t('notes.pinned')} />}
+        {pinned && <Badge icon="bookmark" label={t('notes.pinned')} />}
         {note.isUnread && <Badge icon="mail-unread" label={t('notes.unread')} />}
       </Stack>
       <AppText selectable>{note.body}</AppText>
@@ -55,7 +55,7 @@ export function NoteCard({ note, readerId, onSetRead }: Props): ReactElement {
         <Stack row gap="none">
           <IconButton
             variant="plain"
-            icon={pinned ? 'pin' : 'pin-outline'}
+            icon={pinned ? 'bookmark' : 'bookmark-outline'}
             label={t(pinned ? 'notes.unpin' : 'notes.pin')}
             onPress={() => run(setNotePinned, id, !pinned)}
           />

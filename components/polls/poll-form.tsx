@@ -64,6 +64,8 @@ export function PollForm({ poll }: { poll: Poll | null }): ReactElement {
             control={control}
             name={`options.${index}.label`}
             label={name}
+            multiline
+            lines={1}
             trailing={
               fields.length > min && (
                 <IconButton

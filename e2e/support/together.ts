@@ -1,0 +1,39 @@
+import { button, control, createMembers, expect, launch, openTab } from './app';
+
+export const dialog = (page, title) => control(page, 'dialog', title);
+
+/** A new install with these members, the first of them fronting. */
+export async function launchWith(page, ...names) {
+  await launch(page);
+  await createMembers(page, ...names);
+  await switchTo(page, names[0]);
+}
+
+export async function switchTo(page, name) {
+  await openTab(page, 'Home');
+  await button(page, name).click();
+}
+
+export async function openTogether(page, place) {
+  await openTab(page, 'Together');
+  await button(page, new RegExp(`^${place},`)).click();
+}
+
+/** Presses a control that opens a picker, and picks. */
+export async function pick(page, opener, choice) {
+  await button(page, opener).click();
+  await control(page, 'radio', choice).click();
+}
+
+/** Presses a control that deletes, and agrees when it asks. */
+export async function deleteWith(page, label) {
+  await button(page, label).click();
+  await dialog(page, /\?$/).getByRole('button', { name: 'Delete' }).click();
+}
+
+/** Closes and opens the app, once what was typed has had its moment to be stored. */
+export async function restart(page) {
+  await page.waitForTimeout(1500);
+  await page.reload();
+  await expect(control(page, 'tab', 'Home')).toBeVisible({ timeout: 120_000 });
+}
