@@ -2,8 +2,7 @@ import { defineMessages } from './messages';
 
 export const safetyPlan = defineMessages({
   en: {
-    intro:
-      'One plan for all of you, to lean on in a hard moment. In immediate danger, call your local emergency number.',
+    intro: 'Yours together, for hard moments.',
     addTo: 'Add to {{section}}',
     editItem: 'Edit: {{text}}',
     deleteTitle: 'Delete this from the plan?',
@@ -27,10 +26,10 @@ export const safetyPlan = defineMessages({
       title: 'Making the environment safe',
       prompt: 'What can you put away or change to be safer?',
     },
+    emergency: 'In immediate danger, call your local emergency number.',
   },
   es: {
-    intro:
-      'Un plan para todo el sistema, en el que apoyarse en un momento difícil. Si hay peligro inmediato, llama al número de emergencias local.',
+    intro: 'De todo el sistema, para momentos difíciles.',
     addTo: 'Añadir a {{section}}',
     editItem: 'Editar: {{text}}',
     deleteTitle: '¿Eliminar esto del plan?',
@@ -54,10 +53,10 @@ export const safetyPlan = defineMessages({
       title: 'Hacer seguro el entorno',
       prompt: '¿Qué puedes guardar o cambiar para estar más a salvo?',
     },
+    emergency: 'Si hay peligro inmediato, llama al número de emergencias local.',
   },
   de: {
-    intro:
-      'Ein Plan für euch alle, als Halt in schweren Momenten. Ruf bei akuter Gefahr den örtlichen Notruf an.',
+    intro: 'Für euch alle, in schweren Momenten.',
     addTo: 'Hinzufügen zu {{section}}',
     editItem: 'Bearbeiten: {{text}}',
     deleteTitle: 'Das aus dem Plan löschen?',
@@ -81,10 +80,10 @@ export const safetyPlan = defineMessages({
       title: 'Die Umgebung sicher machen',
       prompt: 'Was kannst du wegräumen oder ändern, um sicherer zu sein?',
     },
+    emergency: 'Ruf bei akuter Gefahr den örtlichen Notruf an.',
   },
   fr: {
-    intro:
-      'Un plan pour tout le système, sur lequel s’appuyer dans un moment difficile. En cas de danger immédiat, appelle le numéro d’urgence local.',
+    intro: 'À vous, pour les moments difficiles.',
     addTo: 'Ajouter à {{section}}',
     editItem: 'Modifier : {{text}}',
     deleteTitle: 'Supprimer ceci du plan ?',
@@ -108,10 +107,10 @@ export const safetyPlan = defineMessages({
       title: 'Sécuriser l’environnement',
       prompt: 'Que peux-tu ranger ou changer pour être plus en sécurité ?',
     },
+    emergency: 'En cas de danger immédiat, appelle le numéro d’urgence local.',
   },
   'pt-BR': {
-    intro:
-      'Um plano para todo o sistema, para se apoiar em um momento difícil. Em perigo imediato, ligue para o número de emergência local.',
+    intro: 'De vocês, para momentos difíceis.',
     addTo: 'Adicionar a {{section}}',
     editItem: 'Editar: {{text}}',
     deleteTitle: 'Excluir isto do plano?',
@@ -135,5 +134,6 @@ export const safetyPlan = defineMessages({
       title: 'Deixar o ambiente seguro',
       prompt: 'O que você pode guardar ou mudar para ter mais segurança?',
     },
+    emergency: 'Em perigo imediato, ligue para o número de emergência local.',
   },
 });

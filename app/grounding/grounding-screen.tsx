@@ -7,6 +7,7 @@ import { SteppedExercise } from '@/components/grounding/stepped-exercise';
 import { AppText } from '@/components/ui/app-text';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
+import { ScreenFrame } from '@/components/ui/screen-frame';
 import { Section } from '@/components/ui/section';
 
 const EXERCISES = Object.keys(EXERCISE_ICONS) as Exercise[];
@@ -19,8 +20,7 @@ export function GroundingScreen(): ReactElement {
 
   if (exercise) {
     return (
-      <Screen
-        key={exercise}
+      <ScreenFrame
         eyebrow={t('crisis.grounding')}
         title={t(`grounding.${exercise}.title`)}
         onBack={leave}
@@ -30,7 +30,7 @@ export function GroundingScreen(): ReactElement {
         ) : (
           <SteppedExercise exercise={exercise} onDone={leave} />
         )}
-      </Screen>
+      </ScreenFrame>
     );
   }
   return (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SafetySection } from '@/components/safety-plan/safety-section';
 import { AppText } from '@/components/ui/app-text';
 import { Loaded } from '@/components/ui/loaded';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { useData } from '@/hooks/use-data';
 import { getSafetySections } from '@/services/safety-plan.service';
@@ -20,6 +21,7 @@ export function SafetyPlanScreen(): ReactElement {
           sections.map(({ key, items }) => <SafetySection key={key} section={key} items={items} />)
         }
       </Loaded>
+      <Notice message={t('safetyPlan.emergency')} />
     </Screen>
   );
 }

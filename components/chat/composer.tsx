@@ -52,6 +52,7 @@ export function Composer({ channelId }: { channelId: string }): ReactElement {
         <Stack row>
           <ActingChip
             label={t('chat.postingAs')}
+            nameOnly={isCramped}
             noneLabel={t('members.nobody')}
             memberId={memberId}
             onChange={setMemberId}

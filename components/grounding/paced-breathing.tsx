@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { ScrollContent } from '@/components/ui/scroll-content';
 import { SPACE } from '@/constants/theme';
 import { SECOND } from '@/constants/time';
 import { announce } from '@/services/device/screen-reader';
@@ -33,7 +34,7 @@ export function PacedBreathing(): ReactElement {
   }, [isRunning, cue]);
 
   return (
-    <>
+    <ScrollContent>
       <Card style={styles.card}>
         <AppText variant="title" centered>
           {cue}
@@ -48,7 +49,7 @@ export function PacedBreathing(): ReactElement {
       <AppText tone="muted" centered>
         {t('grounding.breathing.hint')}
       </AppText>
-    </>
+    </ScrollContent>
   );
 }
 

@@ -1,13 +1,15 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { type ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
+import { ScrollContent } from '@/components/ui/scroll-content';
 import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
 import { useNow } from '@/hooks/use-now';
 import { announce } from '@/services/device/screen-reader';
 
@@ -19,7 +21,9 @@ type Props = { exercise: keyof typeof EXERCISE_STEPS; onDone: () => void };
 export function SteppedExercise({ exercise, onDone }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isCramped } = useLayout();
   const now = useNow();
+  const page = useRef<ScrollView>(null);
   const [index, setIndex] = useState(0);
   const steps = EXERCISE_STEPS[exercise];
   const step = steps[index];
@@ -36,12 +40,13 @@ export function SteppedExercise({ exercise, onDone }: Props): ReactElement {
 
   function goTo(place: number): void {
     setIndex(place);
+    page.current?.scrollTo({ y: 0, animated: false });
     const next = wordsAt(place);
     announce(`${next.lead}. ${next.text}`);
   }
 
   return (
-    <>
+    <ScrollContent ref={page}>
       <Card style={styles.card}>
         <IconTile name={step?.icon ?? 'leaf-outline'} size={72} />
         {step && (
@@ -52,7 +57,7 @@ export function SteppedExercise({ exercise, onDone }: Props): ReactElement {
         <AppText variant="title" role="heading" aria-level={2} centered>
           {lead}
         </AppText>
-        <AppText size={18} centered>
+        <AppText size={isCramped ? undefined : 18} centered>
           {text}
         </AppText>
       </Card>
@@ -67,7 +72,7 @@ export function SteppedExercise({ exercise, onDone }: Props): ReactElement {
           onPress={() => goTo(step ? index - 1 : 0)}
         />
       )}
-    </>
+    </ScrollContent>
   );
 }
 
