@@ -12,10 +12,13 @@ import { listGroups } from '@/services/group.service';
 import type { ScreenProps } from '@/types/navigation';
 import type { PlacedGroup } from '@/utils/group-tree';
 
+import { useGroupSize } from './use-group-size';
+
 /** What stands above a group's members: its description and its subgroups. */
 export function GroupOverview({ group }: { group: PlacedGroup }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'Group'>['navigation']>();
+  const sizeOf = useGroupSize();
   const subgroups = useData(listGroups).data?.filter(({ parentId }) => parentId === group.id);
   return (
     <>
@@ -29,7 +32,7 @@ export function GroupOverview({ group }: { group: PlacedGroup }): ReactElement {
           <Row
             key={id}
             label={name}
-            detail={t('members.count', { count: memberIds.length })}
+            detail={sizeOf(memberIds)}
             leading={<ColorDot color={color} />}
             onPress={() => navigation.push('Group', { groupId: id })}
           />

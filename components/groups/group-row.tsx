@@ -8,6 +8,8 @@ import { SPACE } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import type { PlacedGroup } from '@/utils/group-tree';
 
+import { useGroupSize } from './use-group-size';
+
 // Deeper groups stop moving right, so that their names keep room; the row says what they are in.
 const DEEPEST_INDENT = 4;
 
@@ -17,7 +19,7 @@ export function GroupRow({ group, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const { isCramped } = useLayout();
   const parent = group.path.at(-2);
-  const size = t('members.count', { count: group.memberIds.length });
+  const size = useGroupSize()(group.memberIds);
   const indent = Math.min(group.depth, DEEPEST_INDENT) * (isCramped ? SPACE.sm : SPACE.xl);
   return (
     <Card flush style={{ marginLeft: indent }}>

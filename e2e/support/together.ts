@@ -11,7 +11,8 @@ export async function launchWith(page, ...names) {
 
 export async function switchTo(page, name) {
   await openTab(page, 'Home');
-  await button(page, name).click();
+  await button(page, name).first().click();
+  await expect(button(page, new RegExp(`^${name}, `)).first()).toBeVisible();
 }
 
 export async function openTogether(page, place) {
