@@ -1,5 +1,7 @@
 import { button, expect, heading, launch, openTab, shown, test } from './support/app';
 
+// The same words are also in a live region for screen readers, outside the app's root.
+const cue = (page, words) => page.locator('#root').getByText(words, { exact: true });
 const circleWidth = async (page) =>
   (await page.getByTestId('breathing-circle').boundingBox()).width;
 
@@ -10,7 +12,7 @@ async function startBreathing(page) {
   await button(page, /^Paced breathing/).click();
   const resting = await circleWidth(page);
   await button(page, 'Start').click();
-  await expect(shown(page, 'Hold')).toBeVisible();
+  await expect(cue(page, 'Hold')).toBeVisible();
   return resting;
 }
 
@@ -37,7 +39,7 @@ test('5-4-3-2-1 runs offline from the crisis screen, and Back goes one step', as
 test('the circle grows with the breath', async ({ page }) => {
   const resting = await startBreathing(page);
   expect(await circleWidth(page)).toBeGreaterThan(1.5 * resting);
-  await expect(shown(page, 'Breathe out')).toBeVisible();
+  await expect(cue(page, 'Breathe out')).toBeVisible();
   await button(page, 'Stop').click();
   await expect.poll(() => circleWidth(page)).toBeCloseTo(resting);
 });

@@ -1,4 +1,4 @@
-import { button, expect, goBack, launch, openTab, shown, test } from './support/app';
+import { button, expect, goBack, heading, launch, openTab, shown, test } from './support/app';
 import { openTogether } from './support/together';
 
 test('imported groups, notes, chat, journal and polls show in their screens', async ({ page }) => {
@@ -7,7 +7,7 @@ test('imported groups, notes, chat, journal and polls show in their screens', as
   await button(page, 'Choose a file').click();
   await (await chooser).setFiles('fixtures/imports/simply-plural/export-2026.json');
   await button(page, 'Import').click();
-  await expect(shown(page, 'Import complete')).toBeVisible();
+  await expect(heading(page, 'Import complete')).toBeVisible();
   await page.reload();
 
   await openTogether(page, 'Notes');
