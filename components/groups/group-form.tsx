@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { Controller, useController } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { EditorFrame } from '@/components/together/editor-frame';
-import { ColorField } from '@/components/ui/color-field';
+import { FormColorField } from '@/components/ui/form-color-field';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { SelectField } from '@/components/ui/select-field';
 import { MAX_LENGTH } from '@/constants/limits';
@@ -73,18 +73,7 @@ export function GroupForm({ group, parentId }: Props): ReactElement {
         multiline
         lines={2}
       />
-      <Controller
-        control={control}
-        name="color"
-        render={({ field, fieldState }) => (
-          <ColorField
-            ref={field.ref}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <FormColorField control={control} name="color" />
     </EditorFrame>
   );
 }

@@ -25,12 +25,7 @@ export function GroupMembers({ group, header }: Props): ReactElement {
   const query = useMembers();
   const inGroup = new Set(group.memberIds);
   const label = t('groups.chooseMembers');
-  const store = (ids: (string | null)[]): void =>
-    void run(
-      setGroupMembers,
-      group.id,
-      ids.filter((id) => id !== null),
-    );
+  const store = (ids: string[]): void => void run(setGroupMembers, group.id, ids);
   const choose = (): void =>
     open(<MemberPicker multiple title={label} values={group.memberIds} onChange={store} />);
 

@@ -3,7 +3,7 @@ import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/card';
-import { ColorField } from '@/components/ui/color-field';
+import { FormColorField } from '@/components/ui/form-color-field';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Section } from '@/components/ui/section';
 import { ToggleRow } from '@/components/ui/toggle-row';
@@ -59,18 +59,7 @@ export function MemberForm({ form }: { form: UseFormReturn<MemberFormValues> }):
         />
       </Card>
       <Card>
-        <Controller
-          control={control}
-          name="color"
-          render={({ field, fieldState }) => (
-            <ColorField
-              ref={field.ref}
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
+        <FormColorField control={control} name="color" />
       </Card>
       <Card>
         <FormTextField
