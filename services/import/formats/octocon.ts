@@ -3,6 +3,7 @@ import type { Format, Reading } from '../format';
 import {
   createSourceData,
   type SourceData,
+  type SourceField,
   type SourceInterval,
   type SourceMember,
   type SourcePoll,
@@ -16,42 +17,37 @@ import {
   asText,
   asTexts,
   asTime,
+  fieldText,
   isRow,
   pollQuestion,
   type Row,
 } from '../values';
+import { endOrOpen } from './common/dates';
+import { fieldReader } from './common/fields';
 import { isPluralKitShaped, readPluralKitShape } from './pluralkit';
 import { countFilled, readRows } from './rows';
 import { yesNoBallot } from './yes-no-poll';
 
-type Definition = { key: string; place: number; locked: boolean };
-type Definitions = Map<string | null, Definition>;
-
-function readDefinitions(user: Row): Definitions {
-  return new Map(
-    asRows(user.fields).map((field, place) => [
-      asId(field.id),
-      { key: asText(field.name) ?? '', place, locked: field.locked === true },
-    ]),
-  );
+/** Gives the function that reads an alter's custom fields, which the account defines. */
+function createFieldReader(user: Row, findings: Findings): (alter: Row) => SourceField[] {
+  const readFields = fieldReader(asRows(user.fields), findings, {
+    toText(value, definition) {
+      const text = fieldText(value);
+      if (text && definition.locked === true) findings.notice('importing.notices.privateWriting');
+      return text;
+    },
+  });
+  return (alter) => readFields(asRows(alter.fields).map(({ id, value }) => [id, value]));
 }
 
-function toMember(alter: Row, definitions: Definitions, findings: Findings): SourceMember {
-  const fields = asRows(alter.fields).flatMap((field) => {
-    const value = asText(typeof field.value === 'boolean' ? String(field.value) : field.value);
-    const definition = definitions.get(asId(field.id));
-    if (!value?.trim()) return [];
-    if (!definition) findings.skipped(null, 'importing.skipped.deletedField');
-    if (definition?.locked) findings.notice('importing.notices.privateWriting');
-    return definition ? [{ ...definition, value }] : [];
-  });
+function toMember(alter: Row, fields: SourceField[]): SourceMember {
   return {
     id: asId(alter.id),
     name: asText(alter.name),
     pronouns: asText(alter.pronouns),
     description: asText(alter.description),
     color: asColor(alter.color),
-    fields: fields.sort((a, b) => a.place - b.place).map(({ key, value }) => ({ key, value })),
+    fields,
     displayName: asText(alter.proxy_name),
     proxyTags: asTexts(alter.discord_proxies)
       .map((tag) => tag.trim())
@@ -64,7 +60,7 @@ function toInterval(front: Row): SourceInterval {
     id: asId(front.id),
     member: asId(front.alter_id),
     start: asTime(front.time_start),
-    end: (front.time_end ?? null) === null ? 'open' : asTime(front.time_end),
+    end: endOrOpen(front.time_end),
     status: asText(front.comment),
   };
 }
@@ -101,9 +97,9 @@ async function readFull(json: Row, { pace }: Reading): Promise<SourceData> {
   const data = createSourceData('octocon', { systemId, ids: systemId ? 'lasting' : 'file-only' });
   const { findings } = data;
   const alters = readRows(json.alters, findings, 'members');
-  const definitions = readDefinitions(user);
+  const readFields = createFieldReader(user, findings);
 
-  data.members = await pace.map(alters, (alter) => toMember(alter, definitions, findings));
+  data.members = await pace.map(alters, (alter) => toMember(alter, readFields(alter)));
   data.groups = readRows(json.tags, findings, 'groups').map((tag) => ({
     id: asId(tag.id),
     name: asText(tag.name),

@@ -1,40 +1,29 @@
 import type { SourceField } from '../../source-data';
 import { asId, asRow, asText, fieldText, isRow, type Row, sortedBy } from '../../values';
-import { monthName } from '../common/dates';
+import { cutStamp, type DatePrecision } from '../common/dates';
 import { readColor } from './color';
 import type { Dump } from './dump';
 
-const TYPE = { color: 1, date: 2, month: 3, year: 4, monthYear: 5, timestamp: 6, monthDay: 7 };
-const DATE_TIME =
-  /^(\d{4})-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])(?:[T ](\d\d:\d\d)[\d:.]*(?:Z|[+-][\d:]+)?)?$/;
+const COLOR_TYPE = 1;
+/** Every date type holds a whole date and time, whatever part of it the app showed. */
+const DATE_TYPES = new Map<unknown, DatePrecision>([
+  [2, 'date'],
+  [3, 'month'],
+  [4, 'year'],
+  [5, 'monthYear'],
+  [6, 'timestamp'],
+  [7, 'monthDay'],
+]);
 
 type Definition = { name: string; type: unknown; place: number };
 
-/** Every date type holds a whole date and time. Its digits are cut as written, in no time zone. */
-function dateText(value: string, type: unknown): string | null {
-  const [, year, month, day, time = '00:00'] = DATE_TIME.exec(value.trim()) ?? [];
-  if (!year) return null;
-  switch (type) {
-    case TYPE.date:
-      return `${year}-${month}-${day}`;
-    case TYPE.month:
-      return monthName(Number(month));
-    case TYPE.year:
-      return year;
-    case TYPE.monthYear:
-      // The stock "Birthday" field had this type, and some picked a day in it.
-      return day === '01' ? `${year}-${month}` : `${year}-${month}-${day}`;
-    case TYPE.timestamp:
-      return `${year}-${month}-${day} ${time}`;
-    case TYPE.monthDay:
-      return `${month}-${day}`;
-    default:
-      return null;
-  }
-}
-
 function valueText(value: string, type: unknown): string {
-  return (type === TYPE.color ? readColor(value) : dateText(value, type)) ?? value;
+  if (type === COLOR_TYPE) return readColor(value) ?? value;
+  const precision = DATE_TYPES.get(type);
+  if (!precision) return value;
+  // The stock "Birthday" field was a month and year, and some picked a day in it.
+  const hasDay = precision === 'monthYear' && value.slice(8, 10) !== '01';
+  return cutStamp(value, hasDay ? 'date' : precision);
 }
 
 /** `order` is a rank that only sorts right by code unit. */

@@ -12,8 +12,7 @@ type Photos = NonNullable<SourceData['photoStep']>;
 export function photosIn(zip: Zip): Photos {
   return zip.entries.flatMap((entry) => {
     const member = PHOTO_NAME.exec(entry.baseName)?.[1];
-    const photo = { sizeBytes: entry.sizeBytes, read: () => entry.read() };
-    return member ? [{ member, photo }] : [];
+    return member ? [{ member, photo: entry }] : [];
   });
 }
 
