@@ -41,6 +41,9 @@ export type ImportStep =
   | PreviewStep
   | { name: 'done'; result: ImportResult };
 
+/** The bar starts a little way in, since parsing JSON reports no progress. */
+const READING = { name: 'reading', fraction: 0.1 } as const;
+
 /** One visit to the import screen: which step it is at, and the file and work behind that step. */
 export class ImportFlow {
   readonly store: StoreApi<ImportStep> = createStore<ImportStep>(() => ({ name: 'start' }));
@@ -57,7 +60,7 @@ export class ImportFlow {
     this.close();
     const file = (this.file = picked.value);
     const { signal } = this.work;
-    this.show({ name: 'reading', fraction: 0 });
+    this.show(READING);
 
     let isUnreadable = true;
     try {
@@ -168,7 +171,7 @@ export class ImportFlow {
       signal.addEventListener('abort', () => reject(new Cancelled()));
       this.show(
         question((given) => {
-          this.show({ name: 'reading', fraction: 0 });
+          this.show(READING);
           resolve(given);
         }),
       );
@@ -178,7 +181,7 @@ export class ImportFlow {
   private async read(file: ChosenFile, signal: AbortSignal): Promise<Incoming> {
     let lastTry: string | null = null;
     const reading: Reading = {
-      pace: new Pace(this.stage(signal, 0.05, 0.6)),
+      pace: new Pace(this.stage(signal, READING.fraction, 0.6)),
       askPassphrase: async () =>
         (lastTry = await this.ask<string>(signal, (answer) => ({
           name: 'passphrase',

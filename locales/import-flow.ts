@@ -112,7 +112,7 @@ export const importFlow = defineMessages({
       staying: 'Your settings, safety plan, crisis message and reminders stay.',
       ownExport:
         'Your settings, safety plan and crisis message become those in the file. The lock stays as it is.',
-      snapshot: 'A snapshot is taken first, so you can undo this.',
+      snapshot: 'A copy of everything is saved first, so you can undo this.',
     },
     match: {
       title: 'Who is who',
@@ -155,9 +155,11 @@ export const importFlow = defineMessages({
       message:
         'Everything goes back to how it was just before. You can import the file again any time.',
       recordedSince:
-        'Something was recorded after this import, and undoing takes that back too. A snapshot of how things are now is kept under Backups.',
+        'Something was recorded after this import, and undoing takes that back too. A copy of how things are now is kept under Backups.',
       anyway: 'Undo anyway',
       done: 'The import was undone.',
+      later:
+        'Want to look around first? The copy from before this import stays under Settings, Backups.',
     },
   },
   es: {
@@ -272,7 +274,7 @@ export const importFlow = defineMessages({
         'Tus ajustes, el plan de seguridad, el mensaje de crisis y los recordatorios se conservan.',
       ownExport:
         'Tus ajustes, el plan de seguridad y el mensaje de crisis pasan a ser los del archivo. El bloqueo no cambia.',
-      snapshot: 'Antes se guarda una instantánea, así que podrás deshacerlo.',
+      snapshot: 'Antes se guarda una copia de todo, así que podrás deshacerlo.',
     },
     match: {
       title: 'Quién es quién',
@@ -315,9 +317,11 @@ export const importFlow = defineMessages({
       message:
         'Todo vuelve a como estaba justo antes. Puedes importar el archivo de nuevo cuando quieras.',
       recordedSince:
-        'Se registró algo después de esta importación, y al deshacerla también se quitará. En Copias de seguridad quedará una instantánea de cómo está todo ahora.',
+        'Se registró algo después de esta importación, y al deshacerla también se quitará. En Copias de seguridad quedará una copia de cómo está todo ahora.',
       anyway: 'Deshacer de todos modos',
       done: 'Se deshizo la importación.',
+      later:
+        '¿Quieres echar un vistazo primero? La copia de antes de esta importación queda en Ajustes, Copias de seguridad.',
     },
   },
   de: {
@@ -432,7 +436,8 @@ export const importFlow = defineMessages({
       staying: 'Einstellungen, Sicherheitsplan, Krisennachricht und Erinnerungen bleiben.',
       ownExport:
         'Einstellungen, Sicherheitsplan und Krisennachricht werden die aus der Datei. Die Sperre bleibt, wie sie ist.',
-      snapshot: 'Vorher wird ein Schnappschuss gespeichert, du kannst es also rückgängig machen.',
+      snapshot:
+        'Vorher wird eine Kopie von allem gespeichert, du kannst es also rückgängig machen.',
     },
     match: {
       title: 'Wer ist wer',
@@ -475,9 +480,11 @@ export const importFlow = defineMessages({
       message:
         'Alles wird wieder so wie direkt davor. Du kannst die Datei jederzeit erneut importieren.',
       recordedSince:
-        'Nach diesem Import wurde etwas eingetragen, und das wird mit zurückgenommen. Ein Schnappschuss des jetzigen Stands bleibt unter Sicherungen.',
+        'Nach diesem Import wurde etwas eingetragen, und das wird mit zurückgenommen. Eine Kopie des jetzigen Stands bleibt unter Sicherungen.',
       anyway: 'Trotzdem rückgängig machen',
       done: 'Der Import wurde rückgängig gemacht.',
+      later:
+        'Erst umsehen? Die Kopie von vor diesem Import bleibt unter Einstellungen, Sicherungen.',
     },
   },
   fr: {
@@ -592,7 +599,7 @@ export const importFlow = defineMessages({
       staying: 'Tes réglages, le plan de sécurité, le message de crise et les rappels restent.',
       ownExport:
         'Tes réglages, le plan de sécurité et le message de crise deviennent ceux du fichier. Le verrouillage ne change pas.',
-      snapshot: 'Un instantané est pris avant, tu pourras donc annuler.',
+      snapshot: 'Une copie de tout est enregistrée avant, tu pourras donc annuler.',
     },
     match: {
       title: 'Qui est qui',
@@ -634,9 +641,11 @@ export const importFlow = defineMessages({
       title: 'Annuler cet import ?',
       message: 'Tout redevient comme juste avant. Tu peux réimporter le fichier quand tu veux.',
       recordedSince:
-        'Quelque chose a été enregistré après cet import, et l’annulation le retire aussi. Un instantané de l’état actuel est gardé dans Sauvegardes.',
+        'Quelque chose a été enregistré après cet import, et l’annulation le retire aussi. Une copie de l’état actuel est gardée dans Sauvegardes.',
       anyway: 'Annuler quand même',
       done: 'L’import a été annulé.',
+      later:
+        'Envie de regarder d’abord ? La copie d’avant cet import reste dans Réglages, Sauvegardes.',
     },
   },
   'pt-BR': {
@@ -752,7 +761,7 @@ export const importFlow = defineMessages({
         'Suas configurações, o plano de segurança, a mensagem de crise e os lembretes ficam.',
       ownExport:
         'Suas configurações, o plano de segurança e a mensagem de crise passam a ser os do arquivo. O bloqueio não muda.',
-      snapshot: 'Antes é salvo um instantâneo, então você pode desfazer.',
+      snapshot: 'Antes é salva uma cópia de tudo, então você pode desfazer.',
     },
     match: {
       title: 'Quem é quem',
@@ -795,9 +804,11 @@ export const importFlow = defineMessages({
       message:
         'Tudo volta a ser como era logo antes. Você pode importar o arquivo de novo quando quiser.',
       recordedSince:
-        'Algo foi registrado depois desta importação, e desfazer também remove isso. Um instantâneo de como está agora fica em Backups.',
+        'Algo foi registrado depois desta importação, e desfazer também remove isso. Uma cópia de como está agora fica em Backups.',
       anyway: 'Desfazer mesmo assim',
       done: 'A importação foi desfeita.',
+      later:
+        'Quer dar uma olhada primeiro? A cópia de antes desta importação fica em Configurações, Backups.',
     },
   },
 });

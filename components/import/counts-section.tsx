@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
@@ -55,6 +56,7 @@ export function CountsSection({ tense, counts, findings }: Props): ReactElement 
         label={label}
         detail={asides.join(' · ')}
         value={count ? t(`importFlow.counts.${tense}`, { count }) : undefined}
+        trailing={reasons.length > 0 ? undefined : <View style={styles.noChevron} />}
         onPress={reasons.length > 0 ? showReasons : undefined}
       />
     );
@@ -62,3 +64,8 @@ export function CountsSection({ tense, counts, findings }: Props): ReactElement 
 
   return <Section title={t(`importFlow.countsTitle.${tense}`)}>{types.map(row)}</Section>;
 }
+
+const styles = StyleSheet.create({
+  // As wide as a chevron, so that the figures stand in one column.
+  noChevron: { width: 18 },
+});

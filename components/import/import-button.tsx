@@ -25,7 +25,7 @@ export function ImportButton({ flow, step: { plan, choices, error } }: Props): R
     const going = RECORD_TYPES.flatMap((type) => {
       const count = willRemove?.[type];
       const label = t(`importing.types.${type}`);
-      return count ? [t('common.labelAndValue', { label, value: number(count) })] : [];
+      return count ? [`• ${t('common.labelAndValue', { label, value: number(count) })}`] : [];
     });
     const paragraphs = [
       ...(going.length > 0 ? [[t('importFlow.replace.going'), ...going].join('\n')] : []),

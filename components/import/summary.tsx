@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/ui/app-text';
 import { Button } from '@/components/ui/button';
 import { Stack } from '@/components/ui/stack';
 import { useDialog } from '@/components/ui/use-dialog';
@@ -58,6 +59,11 @@ export function Summary({ result, onPickFile, onUndo, onDone }: Props): ReactEle
               busy={isUndoing}
               onPress={undo}
             />
+          )}
+          {changed && (
+            <AppText variant="caption" tone="muted" centered>
+              {t('importFlow.undo.later')}
+            </AppText>
           )}
         </Stack>
       </StepCard>

@@ -13,7 +13,7 @@ export function SystemStep({ names, onAnswer }: Props): ReactElement {
   return (
     <>
       <StepCard
-        icon="git-branch-outline"
+        icon="albums-outline"
         title={t('importFlow.system.heading')}
         message={t('importFlow.system.lead')}
       />
