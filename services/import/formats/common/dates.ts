@@ -27,7 +27,7 @@ export function monthName(month: number): string {
   return months.format.format(Date.UTC(2000, month - 1));
 }
 
-const STAMP = /^(\d{4})-(0[1-9]|1[0-2])-(\d\d)(?:[T ](\d\d:\d\d)|$)/;
+const STAMP = /^(\d{4})-(0[1-9]|1[0-2])-(\d\d)(?:[T ](\d\d:\d\d)[\d:.]*(?:Z|[+-][\d:]+)?)?$/;
 
 /** Cuts a written date and time down, in no time zone. Other text stays as it is. */
 export function cutStamp(stamp: string, precision: DatePrecision): string {
