@@ -1,5 +1,3 @@
-import { base64 } from '@scure/base';
-
 import { EXPORT_FORMAT } from '@/constants/export-format';
 import { MAX_BYTES } from '@/constants/file-limits';
 import type { Session } from '@/services/database/database';
@@ -9,6 +7,7 @@ import { FOLDERS } from '@/services/device/file-store';
 import { readSettings } from '@/services/settings.service';
 import { portableSettingsSchema } from '@/types/settings';
 import { AppError } from '@/utils/app-error';
+import { toBase64 } from '@/utils/base64';
 import { Pace, type TaskOptions } from '@/utils/pace';
 
 import { type Exported, isoTime, LISTS, readImportLinks } from './full-export-lists';
@@ -96,7 +95,7 @@ export async function* exportFull(
   yield opening;
   for (const [index, { start, path }] of profiles.entries()) {
     yield start;
-    yield encoder.encode(path ? `"${base64.encode(await files.read(path))}"}` : 'null}');
+    yield encoder.encode(path ? `"${toBase64(await files.read(path))}"}` : 'null}');
     pace.progress(READING + ((1 - READING) * index) / profiles.length);
     await pace.breathe();
   }

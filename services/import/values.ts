@@ -1,8 +1,8 @@
 /** Reads values of unknown shape. Nothing here throws: what does not fit is null or empty. */
-import { base64 } from '@scure/base';
-
 import { i18n } from '@/locales/i18n';
 import type { Instant } from '@/types/model';
+import { fromBase64 } from '@/utils/base64';
+import { Pace } from '@/utils/pace';
 
 import type { SourcePhoto } from './source-data';
 
@@ -173,10 +173,7 @@ export function sortedBy<T>(rows: readonly T[], position: (row: T) => unknown): 
 export function base64Photo(text: string): SourcePhoto {
   return {
     sizeBytes: Math.floor(text.length * 0.75),
-    read() {
-      const digits = text.replace(/[\s=]/g, '');
-      return base64.decode(digits.padEnd(Math.ceil(digits.length / 4) * 4, '='));
-    },
+    read: (pace = new Pace()) => fromBase64(text, pace),
   };
 }
 

@@ -1,10 +1,10 @@
-import { base64 } from '@scure/base';
 import { strToU8 } from 'fflate';
 
 import { MAX_BYTES, MEGABYTE } from '@/constants/file-limits';
 import { i18n } from '@/locales/i18n';
 import type { Context } from '@/services/device/context';
 import { AppError } from '@/utils/app-error';
+import { toBase64 } from '@/utils/base64';
 import { Pace, type TaskOptions } from '@/utils/pace';
 
 import { type Contents, readContents } from './contents';
@@ -50,7 +50,7 @@ export async function* pluralPortJson(context: Context, options?: TaskOptions): 
   const step = stepCounter(contents, pace);
   const inline = async ({ photoUri }: MemberWithPhoto): Promise<object> => {
     step();
-    return { data_base64: base64.encode(await context.files.read(photoUri)) };
+    return { data_base64: toBase64(await context.files.read(photoUri)) };
   };
   yield* withinLimit(encoded(documentText(contents, inline, pace, step)), MAX_BYTES.json, pace);
 }
