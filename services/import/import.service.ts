@@ -51,7 +51,9 @@ export async function prepareImport(
   file: ReadFile,
   task?: TaskOptions,
 ): Promise<Incoming> {
-  return 'own' in file ? file : normalise(file, context.now(), new Pace(task));
+  const now = context.now();
+  if ('own' in file) return { ...file, fileTime: Math.min(file.fileTime, now) };
+  return normalise(file, now, new Pace(task));
 }
 
 /** Works out what importing would do, and writes nothing. */
@@ -130,15 +132,17 @@ export async function runImport(
   });
 
   const replaces = choices.mode === 'replace';
+  const changesRecords =
+    replaces || records + decisions.front.endsHere.size + preview.alsoBrings.length > 0;
+  const pace = new Pace(stage(photoShare, 1));
+  pace.checkCancelled();
+  // Before any photo is stored, or the snapshot would keep those of an import that then fails.
+  const snapshot =
+    changesRecords || added.photos > 0 ? await takeSnapshot(context, 'import') : null;
+
   const photos: StoredPhotos = new Map();
-  let snapshotId: string | null = null;
   try {
     await storePhotos(context, plan, photos, stage(0, photoShare));
-    const pace = new Pace(stage(photoShare, 1));
-    pace.checkCancelled();
-    const changes =
-      records + photos.size + decisions.front.endsHere.size + preview.alsoBrings.length;
-    if (replaces || changes > 0) snapshotId = (await takeSnapshot(context, 'import')).id;
     await commit(context, plan, photos, pace);
   } catch (error) {
     await removeUnusedPhotos(context, [...photos.values()]);
@@ -155,7 +159,7 @@ export async function runImport(
     added: { ...added, photos: photos.size },
     alreadyHere: byRecordType((type) => preview.counts[type].alreadyHere),
     findings: findings.list(),
-    snapshotId,
+    snapshotId: snapshot && (changesRecords || photos.size > 0) ? snapshot.id : null,
     recordedSince,
   };
 }

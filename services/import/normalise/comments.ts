@@ -1,22 +1,9 @@
 import { sortByTime } from '@/utils/sort-by-time';
 
 import type { SourceJournalEntry } from '../source-data';
-import { addToNotes, type Draft, type Drafts } from './drafts';
+import type { Draft, Drafts } from './drafts';
 import type { Job } from './job';
 import { longText } from './text';
-
-/** Adds comments to entries' notes, the same words only once to each. */
-function commentAdder(): (entries: Draft[], text: string) => void {
-  const said = new Map<Draft, Set<string | null>>();
-  return (entries, text) => {
-    for (const entry of entries) {
-      const texts = said.get(entry) ?? new Set([entry.notes]);
-      said.set(entry, texts);
-      if (!texts.has(text)) addToNotes(entry, text);
-      texts.add(text);
-    }
-  };
-}
 
 const byTime = ({ time }: { time?: number | null }): number => time ?? 0;
 
@@ -29,7 +16,6 @@ export async function addComments(
   drafts: Drafts,
   entries: Draft[],
 ): Promise<SourceJournalEntry[]> {
-  const add = commentAdder();
   const report = (): void => findings.skipped(null, 'importing.skipped.commentOfNothing');
 
   await pace.each(await sortByTime(data.comments, byTime, pace), (comment) => {
@@ -37,7 +23,7 @@ export async function addComments(
     if (text === null) return;
     const ofRow = drafts.ofRow.get(comment.row) ?? [];
     const kept = ofRow.filter(({ startAt, endAt }) => startAt !== endAt);
-    if (kept.length > 0) add(kept, text);
+    if (kept.length > 0) drafts.addToNotes(kept, text);
     else report();
   });
 
@@ -52,7 +38,7 @@ export async function addComments(
     running = running.filter(({ endAt }) => endAt === null || endAt > time);
 
     if (running.length > 0) {
-      add(comment.reach === 'all-running' ? running : running.slice(0, 1), text);
+      drafts.addToNotes(comment.reach === 'all-running' ? running : running.slice(0, 1), text);
     } else if (comment.otherwise === 'journal') {
       const id = comment.id && `comment:${comment.id}`;
       journal.push({ id, member: comment.author, body: text, createdAt: comment.time });

@@ -2,7 +2,7 @@ import type { Instant } from '@/types/model';
 import { sortByTime } from '@/utils/sort-by-time';
 
 import type { SourceSwitch } from '../source-data';
-import { addToNotes, type Draft, type Drafts, entryKey } from './drafts';
+import { type Draft, type Drafts, entryKey } from './drafts';
 import type { Job } from './job';
 import { idKey } from './keys';
 import type { Roster } from './roster';
@@ -22,11 +22,6 @@ async function usableSwitches({ data, findings, pace, now }: Job): Promise<Timed
     else usable.push(change as TimedSwitch);
   });
   return sortByTime(usable, ({ at }) => at, pace);
-}
-
-function addOnce(draft: Draft, text: string | null | undefined): void {
-  const note = longText(text);
-  if (note !== null && !draft.notes?.includes(note)) addToNotes(draft, note);
 }
 
 /** Turns a log of switches into drafts: one for as long as a member keeps their role. */
@@ -52,7 +47,7 @@ export async function addSwitchLog(job: Job, roster: Roster, drafts: Drafts): Pr
     const started = fronting.filter(({ startAt }) => startAt === at);
     const targets = started.length > 0 ? started : fronting;
     if (id) drafts.ofRow.get(id)?.push(...targets);
-    for (const draft of targets) addOnce(draft, notes);
+    drafts.addToNotes(targets, longText(notes));
     if (targets.length === 0 && longText(notes)) {
       findings.skipped(null, 'importing.skipped.commentOfNothing');
     }
@@ -80,7 +75,7 @@ export async function addSwitchLog(job: Job, roster: Roster, drafts: Drafts): Pr
         latest[member] = draft;
         drafts.all.push(draft);
       }
-      if (details) addOnce(draft, details[position]?.notes);
+      if (details) drafts.addToNotes([draft], longText(details[position]?.notes));
       fronting.push(draft);
     }
     if (change.id || change.notes) addWriting(change, fronting);
@@ -94,7 +89,8 @@ export async function addSwitchLog(job: Job, roster: Roster, drafts: Drafts): Pr
     const staying = new Set(next.members);
     const passing = new Set(change.members.filter((id) => !staying.has(id)));
     findings.skipped('frontEntries', 'importing.skipped.noLength', passing.size);
-    addWriting(change, []);
+    const written = [change, ...(change.details ?? [])].filter(({ notes }) => longText(notes));
+    findings.skipped(null, 'importing.skipped.commentOfNothing', written.length);
   });
 
   const until = data.switchesUntil;
