@@ -1,0 +1,167 @@
+import { MAX_BYTES } from '@/constants/file-limits';
+import { moveMemberLinks } from '@/services/import-links.service';
+import { getSettings, updateSettings } from '@/services/settings.service';
+import { addMember, createTestContext } from '@/testing/context';
+import { exported, importContent } from '@/testing/import-samples';
+import { add, addedInAll, reasons, richSource, runSql, stored } from '@/testing/import-sources';
+import { addHistory, givePhoto } from '@/testing/stored-data';
+
+import { exportFull } from './full-export';
+
+const planWith = (...items) => JSON.stringify([{ key: 'reasons', items }]);
+
+let context;
+let other;
+beforeEach(async () => {
+  [context, other] = [await createTestContext(), await createTestContext()];
+  await add(context, richSource());
+  await updateSettings(context, { font: 'dyslexic', biometricLock: true, lastBackupAt: 5 });
+  await runSql(context, "INSERT INTO reminders VALUES ('r', '08:00', '[1,7]', 1)");
+  await runSql(context, "INSERT INTO crisis_message VALUES (1, 'Please help', 1)");
+  await runSql(context, 'INSERT INTO safety_plan VALUES (1, ?, 1)', [planWith('The cat')]);
+});
+
+async function collect(pieces) {
+  const all = [];
+  for await (const piece of pieces) all.push(piece);
+  return Buffer.concat(all);
+}
+
+describe('the full export', () => {
+  it('has the data model’s field names, and neither paths nor the lock', async () => {
+    const file = await exported(context);
+    const fields = (list) => Object.keys(file[list][0]).join(' ');
+    expect(file).toMatchObject({ format: 'porch', version: 1, exportedAt: '2026-12-01T12:00:00.000Z' });
+    expect(fields('members')).toBe(
+      'id name pronouns roles color description helps customFields archived favorite ' +
+        'isCustomFront createdAt importSource externalId photoBase64',
+    );
+    expect(fields('groups')).toBe('id name description parentId color order memberIds');
+    expect(fields('frontEntries')).toBe('id memberId startAt endAt isPrimary status notes');
+    expect(fields('notes')).toBe('id authorId toMemberId body pinned createdAt readBy');
+    expect(fields('chatMessages')).toBe('id channelId memberId body createdAt editedAt');
+    expect(fields('journalEntries')).toBe('id title body memberId createdAt updatedAt');
+    expect(fields('polls')).toBe('id question closed createdAt options votes');
+    expect(JSON.stringify(file)).not.toMatch(/biometricLock|WhileLocked|photos\//);
+  });
+
+  it('holds one photo at a time, and shows one moment whatever is written meanwhile', async () => {
+    const bo = (await stored(context)).members[1].id;
+    await givePhoto(context, bo, 'second');
+    await addHistory(context, bo, 4500);
+    const before = await exported(context);
+    const read = jest.spyOn(context.files, 'read');
+
+    const pieces = exportFull(context);
+    const { value: first } = await pieces.next();
+    expect(read).not.toHaveBeenCalled();
+    await runSql(context, 'DELETE FROM members');
+    expect(JSON.parse(Buffer.concat([first, await collect(pieces)]))).toEqual(before);
+    expect(before.frontEntries).toHaveLength(4503);
+  });
+
+  it('is refused before its first piece if it could not be read back', async () => {
+    const { length } = await collect(exportFull(context));
+    const limit = jest.replaceProperty(MAX_BYTES, 'json', length - 1);
+    try {
+      await expect(exportFull(context).next()).rejects.toThrow('exportTooLarge');
+      const smaller = await collect(exportFull(context, { withoutPhotos: true }));
+      expect((await importContent(other, smaller)).added).toMatchObject({ members: 3, photos: 0 });
+    } finally {
+      limit.restore();
+    }
+  });
+
+  it('is still made when a photo’s file is lost', async () => {
+    await context.files.remove('photos');
+    expect((await exported(context)).members[0]).toMatchObject({ name: 'Ash', photoBase64: null });
+  });
+});
+
+describe('importing it', () => {
+  it('at first launch restores everything but the lock, without shrinking photos again', async () => {
+    other.shrinkImage = jest.fn();
+    await importContent(other, await exported(context));
+    expect(await stored(other)).toEqual(await stored(context));
+    expect(await getSettings(other)).toMatchObject({ biometricLock: false, lastBackupAt: null });
+    expect(other.shrinkImage).not.toHaveBeenCalled();
+  });
+
+  it('under Replace restores everything, and no file turns the lock off', async () => {
+    await addMember(other, 'Here');
+    await updateSettings(other, { biometricLock: true, highContrast: true });
+    await runSql(other, "INSERT INTO crisis_message VALUES (1, 'Mine', 1)");
+    const file = await exported(context);
+    file.settings.biometricLock = false;
+    await importContent(other, file, { mode: 'replace' });
+    expect(await stored(other)).toEqual(await stored(context));
+    expect((await getSettings(other)).biometricLock).toBe(true);
+  });
+
+  it('otherwise brings reminders, and the plan and message only where they are empty', async () => {
+    await addMember(other, 'Here');
+    await runSql(other, "INSERT INTO reminders VALUES ('same', '08:00', '[7,1]', 0)");
+    await runSql(other, "INSERT INTO crisis_message VALUES (1, 'Mine', 1)");
+    await runSql(other, 'INSERT INTO safety_plan VALUES (1, ?, 1)', [planWith()]);
+    await importContent(other, await exported(context));
+    expect(await stored(other)).toMatchObject({
+      reminders: [{ id: 'same' }],
+      crisisMessage: { body: 'Mine' },
+      safetyPlan: { sections: [{ items: ['The cat'] }] },
+      settings: { font: 'system' },
+    });
+  });
+
+  it('knows records that both installs imported from one file, however they were edited', async () => {
+    await add(other, richSource());
+    await runSql(other, "UPDATE members SET name = name || '!'");
+    await runSql(other, "UPDATE chat_messages SET body = 'edited'");
+    const result = await importContent(other, await exported(context));
+    expect(addedInAll(result)).toBe(result.added.reminders);
+  });
+
+  it('does not bring back a member who has since been merged into another', async () => {
+    const twin = await addMember(context, 'Twin');
+    const file = await exported(context);
+    await context.db.write(async (session) => {
+      await moveMemberLinks(session, twin, file.members[0].id);
+      await session.rows('DELETE FROM members WHERE id = ?', [twin]);
+    });
+    expect(addedInAll(await importContent(context, file))).toBe(0);
+  });
+
+  it('repairs nothing', async () => {
+    await runSql(context, "UPDATE members SET name = ' ' || printf('%.99c', 'x')");
+    await runSql(context, "UPDATE front_entries SET is_primary = 0, status = printf('%.99c', 'x')");
+    await runSql(context, 'UPDATE front_entries SET start_at = -5 WHERE end_at IS NOT NULL');
+    await runSql(context, 'UPDATE front_entries SET start_at = 4e12 WHERE end_at IS NULL');
+    await importContent(other, await exported(context));
+    expect(await stored(other)).toEqual(await stored(context));
+  });
+
+  it('skips and reports records that Porch cannot have written', async () => {
+    const file = await exported(context);
+    const [ended, , open] = file.frontEntries;
+    file.frontEntries.push(
+      ended,
+      { ...ended, id: 'backwards', endAt: ended.startAt },
+      { ...ended, id: 'stranger', memberId: 'nobody' },
+      { ...open, id: 'second open' },
+      7,
+    );
+    file.groups[1].parentId = file.groups[0].id;
+    file.settings.language = 'tlh';
+    const result = await importContent(other, file);
+    expect(result.added).toMatchObject({ frontEntries: 3, groups: 2 });
+    expect(reasons(result)).toEqual({ unreadable: 6, groupAtTop: 1 });
+  });
+
+  it.each([
+    ['unknownVersion', { version: 2 }],
+    ['damaged', { members: undefined }],
+    ['damaged', { frontEntries: {} }],
+  ])('refuses it whole as %s with %j', async (cause, change) => {
+    const file = { ...(await exported(context)), ...change };
+    await expect(importContent(other, file)).rejects.toThrow(cause);
+  });
+});

@@ -1,0 +1,119 @@
+import fc from 'fast-check';
+
+import { clearRecords } from '@/services/wipe.service';
+import { arbitrarySource } from '@/testing/arbitrary-sources';
+import { createTestContext } from '@/testing/context';
+import { readContent } from '@/testing/import-files';
+import { exported } from '@/testing/import-samples';
+import { add, addedInAll, plan, stored } from '@/testing/import-sources';
+import { readEverything } from '@/testing/stored-data';
+
+import { runImport } from './import.service';
+
+// Snapshots have tests of their own, and would take most of the time here.
+jest.mock('@/services/snapshot.service', () => ({ takeSnapshot: async () => ({ id: 'none' }) }));
+
+const RUNS = { seed: 20_270_106, numRuns: 150 };
+const KEEP = { front: 'keep-here' };
+
+const files = fc.array(arbitrarySource, { minLength: 1, maxLength: 3 });
+/** For each member of a file: no choice, add as new, or the member here at that place. */
+const arbitraryTargets = fc.array(fc.constantFrom(undefined, undefined, null, 0, 1), { maxLength: 4 });
+
+let context;
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+async function startWith(earlier) {
+  await context.db.write((session) => clearRecords(session));
+  for (const file of earlier) await add(context, file, KEEP);
+}
+
+async function chosen(places) {
+  const { members } = await stored(context);
+  return { ...places.map((place) => (typeof place === 'number' ? members[place]?.id : place)) };
+}
+
+it('adding twice equals adding once', () =>
+  fc.assert(
+    fc.asyncProperty(files, fc.boolean(), async ([file, ...earlier], stillFronting) => {
+      await startWith(earlier);
+      await add(context, file, { ...KEEP, stillFronting });
+      const once = await readEverything(context);
+      expect(addedInAll(await add(context, file, { ...KEEP, stillFronting }))).toBe(0);
+      expect(await readEverything(context)).toEqual(once);
+    }),
+    RUNS,
+  ));
+
+it('adding never changes a record, and adds what the preview counted', () =>
+  fc.assert(
+    fc.asyncProperty(files, arbitraryTargets, async ([file, ...earlier], places) => {
+      await startWith(earlier);
+      const before = await stored(context);
+      const planned = await plan(context, file, { ...KEEP, memberTargets: await chosen(places) });
+      await runImport(context, planned);
+      const after = await stored(context);
+
+      const wasHere = new Set(before.members.map(({ id }) => id));
+      for (const group of after.groups) {
+        group.memberIds = group.memberIds.filter((id) => wasHere.has(id));
+      }
+      const { counts } = planned.preview;
+      for (const list of Object.keys(counts).filter((type) => type in before)) {
+        const added = counts[list].new + (list === 'members' ? counts.customFronts.new : 0);
+        expect(after[list]).toHaveLength(before[list].length + added);
+        expect(after[list].slice(0, before[list].length)).toEqual(before[list]);
+      }
+      const open = ({ frontEntries }) => frontEntries.filter(({ endAt }) => endAt === null);
+      if (open(before).length > 0) expect(open(after)).toEqual(open(before));
+    }),
+    RUNS,
+  ));
+
+it('taking the file’s front changes nothing but the ends of entries open here', () =>
+  fc.assert(
+    fc.asyncProperty(files, arbitraryTargets, async ([file, ...earlier], places) => {
+      await startWith(earlier);
+      const before = (await stored(context)).frontEntries;
+      await add(context, file, { front: 'take-file', memberTargets: await chosen(places) });
+      const after = (await stored(context)).frontEntries;
+      before.forEach((entry, index) =>
+        expect(after[index]).toEqual({ ...entry, endAt: entry.endAt ?? after[index].endAt }),
+      );
+    }),
+    RUNS,
+  ));
+
+it('a full export round-trips, and adds nothing to where it came from', () =>
+  fc.assert(
+    fc.asyncProperty(files, fc.constantFrom('add', 'replace'), async (earlier, mode) => {
+      await startWith(earlier);
+      const before = await stored(context);
+      const file = await readContent(await exported(context));
+      expect(addedInAll(await add(context, file))).toBe(0);
+      expect(await stored(context)).toEqual(before);
+
+      if (mode === 'add') await startWith([]);
+      expect((await add(context, file, { mode })).findings).toEqual([]);
+      expect(await stored(context)).toEqual(before);
+      // The links came back too.
+      expect(addedInAll(await add(context, earlier.at(-1), KEEP))).toBe(0);
+    }),
+    RUNS,
+  ));
+
+it('another install’s export, added twice, equals it added once', () =>
+  fc.assert(
+    fc.asyncProperty(files, files, async (theirs, ours) => {
+      await startWith(theirs);
+      const file = await readContent(await exported(context));
+      await startWith([...ours, theirs[0]]);
+      await add(context, file, KEEP);
+      const once = await readEverything(context);
+      expect(addedInAll(await add(context, file, KEEP))).toBe(0);
+      expect(await readEverything(context)).toEqual(once);
+    }),
+    { ...RUNS, numRuns: 75 },
+  ));
