@@ -30,6 +30,7 @@ export async function addIntervals(job: Job, roster: Roster, drafts: Drafts): Pr
   const keys = new KeyMaker<SourceInterval>(data, 'frontEntries', findings, ({ member, start }) =>
     entryKey(roster.keyAt(roster.findNamed(member)), start),
   );
+  if (data.intervals.length > 0) await pace.each(drafts.all, ({ key }) => keys.reserve(key));
   const skip = (fault: Fault): void =>
     findings.skipped('frontEntries', `importing.skipped.${fault}`);
 

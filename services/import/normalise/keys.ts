@@ -19,7 +19,7 @@ export function idKey({ ids, systemId }: SourceData, id: string | null | undefin
 
 /** Gives each record of one list a key that no other in it has. */
 export class KeyMaker<T extends { id?: string | null }> {
-  private readonly firstWith = new Map<string, T>();
+  private readonly firstWith = new Map<string, T | null>();
   private readonly repeats = new Map<string, number>();
 
   constructor(
@@ -30,6 +30,11 @@ export class KeyMaker<T extends { id?: string | null }> {
     private readonly keyFromContent: (record: T) => string,
   ) {}
 
+  /** For a key that a record of the same type has from elsewhere. */
+  reserve(key: string): void {
+    this.firstWith.set(key, null);
+  }
+
   /** Null for a row that the file holds twice, id and all: it is reported, and is to be skipped. */
   keyFor(record: T): string | null {
     const base = idKey(this.data, record.id) ?? this.keyFromContent(record);
@@ -38,7 +43,7 @@ export class KeyMaker<T extends { id?: string | null }> {
       this.findings.skipped(this.type, 'importing.skipped.repeated');
       return null;
     }
-    const key = first ? this.numbered(base) : base;
+    const key = first === undefined ? base : this.numbered(base);
     this.firstWith.set(key, record);
     return key;
   }
