@@ -31,7 +31,11 @@ describe('the full export', () => {
   it('has the data model’s field names, and neither paths nor the lock', async () => {
     const file = await exported(context);
     const fields = (list) => Object.keys(file[list][0]).join(' ');
-    expect(file).toMatchObject({ format: 'porch', version: 1, exportedAt: '2026-12-01T12:00:00.000Z' });
+    expect(file).toMatchObject({
+      format: 'porch',
+      version: 1,
+      exportedAt: '2026-12-01T12:00:00.000Z',
+    });
     expect(fields('members')).toBe(
       'id name pronouns roles color description helps customFields archived favorite ' +
         'isCustomFront createdAt importSource externalId photoBase64',

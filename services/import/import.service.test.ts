@@ -133,7 +133,9 @@ it('can be cancelled while repairing and planning', async () => {
 
 it('reports progress that only goes forward and ends at 1', async () => {
   const seen = [];
-  await runImport(context, await plan(context, richSource()), { onProgress: (at) => seen.push(at) });
+  await runImport(context, await plan(context, richSource()), {
+    onProgress: (at) => seen.push(at),
+  });
   expect(seen.length).toBeGreaterThan(5);
   expect(seen).toEqual([...seen].sort((a, b) => a - b));
   expect(seen.at(-1)).toBe(1);
@@ -141,6 +143,7 @@ it('reports progress that only goes forward and ends at 1', async () => {
 
 describe('a plan that records have overtaken', () => {
   it('runs if its preview still holds', async () => {
+    await addMember(context, 'Here');
     const planned = await plan(context, richSource());
     await addMember(context, 'Unrelated');
     expect((await runImport(context, planned)).added.members).toBe(3);
@@ -162,7 +165,9 @@ describe('a plan that records have overtaken', () => {
 
   it('does not replace what was recorded after its snapshot', async () => {
     context.shrinkImage = async (bytes) => addMember(context, 'Just now').then(() => bytes);
-    await expect(add(context, richSource(), { mode: 'replace' })).rejects.toBeInstanceOf(PlanChanged);
+    await expect(add(context, richSource(), { mode: 'replace' })).rejects.toBeInstanceOf(
+      PlanChanged,
+    );
     expect((await stored(context)).names).toEqual(['Just now']);
   });
 });
@@ -260,7 +265,9 @@ describe('photos', () => {
   });
 
   it('of the photo step can come with the data, but not before it', async () => {
-    await expect(add(context, source({ photoStep: step('Ash') }))).rejects.toThrow('photosNeedData');
+    await expect(add(context, source({ photoStep: step('Ash') }))).rejects.toThrow(
+      'photosNeedData',
+    );
     await add(context, source({ members: ['Ash'], photoStep: step('Ash') }));
     expect(await withPhotos()).toEqual(['Ash']);
   });

@@ -18,7 +18,9 @@ const KEEP = { front: 'keep-here' };
 
 const files = fc.array(arbitrarySource, { minLength: 1, maxLength: 3 });
 /** For each member of a file: no choice, add as new, or the member here at that place. */
-const arbitraryTargets = fc.array(fc.constantFrom(undefined, undefined, null, 0, 1), { maxLength: 4 });
+const arbitraryTargets = fc.array(fc.constantFrom(undefined, undefined, null, 0, 1), {
+  maxLength: 4,
+});
 
 let context;
 beforeEach(async () => {

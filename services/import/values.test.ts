@@ -26,7 +26,13 @@ it('reads short colours and alpha only where the format has them', () => {
 });
 
 it('turns values into text, with zero and false among them', () => {
-  expect([0, false, ['a', '', 2], [], null].map(fieldText)).toEqual(['0', 'No', 'a, 2', null, null]);
+  expect([0, false, ['a', '', 2], [], null].map(fieldText)).toEqual([
+    '0',
+    'No',
+    'a, 2',
+    null,
+    null,
+  ]);
   expect(asTexts(['a', 1, null, '', {}])).toEqual(['a', '1']);
   expect(['0004-03-14', '1999-04-01T00:00:00Z'].map(asBirthday)).toEqual(['03-14', '1999-04-01']);
 });

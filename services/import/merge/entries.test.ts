@@ -1,6 +1,15 @@
 import { switchFront } from '@/services/front.service';
 import { addMember, createTestContext } from '@/testing/context';
-import { add, hour, interval, plan, reasons, source, stored, switchTo } from '@/testing/import-sources';
+import {
+  add,
+  hour,
+  interval,
+  plan,
+  reasons,
+  source,
+  stored,
+  switchTo,
+} from '@/testing/import-sources';
 
 const SECOND = 1 / 3600;
 
@@ -24,8 +33,15 @@ describe('front entries', () => {
     ['lies within entries that touch', interval('A', 1.5, 3), 0],
     ['spans a gap', interval('A', 2.5, 4.5), 1],
     ['lies within an entry that is still open', interval('A', 7, 8), 1],
-  ])('one that %s adds %#', async (_, entry, count) => {
-    await alreadyHere(...[[1, 2], [2, 3], [4, 5], [6, 'open']].map((span) => interval('A', ...span)));
+  ])('decides whether one that %s is new', async (_, entry, count) => {
+    await alreadyHere(
+      ...[
+        [1, 2],
+        [2, 3],
+        [4, 5],
+        [6, 'open'],
+      ].map((span) => interval('A', ...span)),
+    );
     expect((await add(context, file([entry]))).added.frontEntries).toBe(count);
   });
 
@@ -59,7 +75,11 @@ describe('an open entry in the file', () => {
     ['at the next start here', [interval('B', 7, 8)], ['A 5-7', 'B 7-8']],
     ['at the file’s time if that is earlier', [interval('B', 30, 31)], ['A 5-20', 'B 30-31']],
     ['at the file’s time while someone fronts', [interval('B', 1, 'open')], ['B 1-', 'A 5-20']],
-    ['nowhere if its time is covered', [interval('A', 1, 9), interval('B', 7, 8)], ['A 1-9', '+B 7-8']],
+    [
+      'nowhere if its time is covered',
+      [interval('A', 1, 9), interval('B', 7, 8)],
+      ['A 1-9', '+B 7-8'],
+    ],
   ])('otherwise ends %s', async (_, here, expected) => {
     await alreadyHere(...here);
     const open = file([interval('A', 5, 'open')]);

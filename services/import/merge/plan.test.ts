@@ -121,7 +121,10 @@ describe('by source and id', () => {
       await session.rows('DELETE FROM members WHERE id = ?', [gone]);
     });
 
-    await add(context, file(interval('B', 1, 2), interval('A', 3, 'open'), interval('B', 4, 'open')));
+    await add(
+      context,
+      file(interval('B', 1, 2), interval('A', 3, 'open'), interval('B', 4, 'open')),
+    );
     expect((await stored(context)).history).toEqual(['A 1-2', 'A 3-4', '+A 4-']);
   });
 });
@@ -130,7 +133,9 @@ describe('members by name', () => {
   it('ignores case and Unicode form, changes nothing, and remembers the match', async () => {
     const id = await addMember(context, 'Zoë');
     const before = (await stored(context)).members;
-    const file = source({ members: [member('1', 'ZOE\u0308', { pronouns: 'she', photo: photo() })] });
+    const file = source({
+      members: [member('1', 'ZOE\u0308', { pronouns: 'she', photo: photo() })],
+    });
     expect((await plan(context, file)).preview.members).toMatchObject([
       { matchedBy: 'name', target: { id } },
     ]);
@@ -143,13 +148,18 @@ describe('members by name', () => {
 
   it('does not take someone whom a link has claimed', async () => {
     await add(context, source({ members: [member('1', 'Ash')] }));
-    expect(await targets([member('2', 'Ash'), member('1', 'Bo')])).toEqual([null, expect.any(String)]);
+    expect(await targets([member('2', 'Ash'), member('1', 'Bo')])).toEqual([
+      null,
+      expect.any(String),
+    ]);
   });
 
   it('among namesakes matches only pairs that pronouns single out', async () => {
     const he = await addMember(context, 'Ash', { pronouns: 'He/him' });
     await addMember(context, 'Ash', { pronouns: 'they' });
-    const members = ['they', 'he/him', 'they'].map((pronouns, i) => member(`${i}`, 'Ash', { pronouns }));
+    const members = ['they', 'he/him', 'they'].map((pronouns, i) =>
+      member(`${i}`, 'Ash', { pronouns }),
+    );
     expect((await plan(context, source({ members }))).preview.members).toMatchObject([
       { target: null, hasNamesake: true },
       { target: { id: he }, hasNamesake: false },
@@ -159,7 +169,9 @@ describe('members by name', () => {
 
   it('never matches the nameless or placeholders, whatever language named them', async () => {
     for (const name of ['Unnamed', 'Unknown member', 'Sans nom']) await addMember(context, name);
-    const found = await targets([member('1', ''), 'Sans nom'], { intervals: [interval('x', 1, 2)] });
+    const found = await targets([member('1', ''), 'Sans nom'], {
+      intervals: [interval('x', 1, 2)],
+    });
     expect(found).toEqual([null, null, null]);
   });
 
@@ -218,13 +230,24 @@ describe('other records by likeness', () => {
   it('claims each record once', async () => {
     const note = (id) => ({ id, body: 'Same', createdAt: hour(1) });
     await add(context, source({ notes: [note('1')] }));
-    const { added } = await add(context, source({ format: 'prism', notes: [note('1'), note('2')] }));
+    const { added } = await add(
+      context,
+      source({ format: 'prism', notes: [note('1'), note('2')] }),
+    );
     expect(added.notes).toBe(1);
   });
 
   it('matches groups by their whole path, and fills only what is new', async () => {
-    const group = (name, parent, ...members) => ({ id: `${parent}/${name}`, name, parent, members });
-    await add(context, source({ members: ['A'], groups: [group('Top'), group('In', 'undefined/Top')] }));
+    const group = (name, parent, ...members) => ({
+      id: `${parent}/${name}`,
+      name,
+      parent,
+      members,
+    });
+    await add(
+      context,
+      source({ members: ['A'], groups: [group('Top'), group('In', 'undefined/Top')] }),
+    );
     const { added } = await add(
       context,
       source({

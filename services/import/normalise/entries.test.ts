@@ -54,6 +54,15 @@ describe('a switch log', () => {
     expect(notes).toEqual(['a\n\nlater\n\nlate\n\ncomment', 'later\n\nlate\n\ncomment']);
   });
 
+  it('shares no key with an interval of the same member and start', async () => {
+    const { history } = await imported({
+      ids: 'ours',
+      switches: [switchTo(1, 'A')],
+      intervals: [interval('A', 1, 2, { id: null })],
+    });
+    expect(history).toEqual(['A 1-', '+A 1-2']);
+  });
+
   it('stops where intervals take over', async () => {
     const { history, found } = await imported({
       switches: [switchTo(1, 'A'), switchTo(3, 'C')],
@@ -120,7 +129,11 @@ describe('intervals', () => {
 
   it('can end at the next later start, even that of a skipped one', async () => {
     const { history } = await imported({
-      intervals: [interval('A', 1, 'next-start'), interval('B', 2, 2), interval('C', 3, 'next-start')],
+      intervals: [
+        interval('A', 1, 'next-start'),
+        interval('B', 2, 2),
+        interval('C', 3, 'next-start'),
+      ],
     });
     expect(history).toEqual(['A 1-2', 'C 3-']);
   });
@@ -190,7 +203,10 @@ describe('answering that they are not still fronting', () => {
   });
 
   it('reports one that is left with no length', async () => {
-    const { history, found } = await imported({ switches: [switchTo(1, 'A'), switchTo(2, 'B')] }, no);
+    const { history, found } = await imported(
+      { switches: [switchTo(1, 'A'), switchTo(2, 'B')] },
+      no,
+    );
     expect(history).toEqual(['A 1-2']);
     expect(found).toEqual({ openNoLength: 1 });
   });

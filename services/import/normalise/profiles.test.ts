@@ -165,7 +165,9 @@ describe('writing', () => {
       channels: [{ id: 'c', name: 'general' }],
       messages: ['c', 'gone'].map((id) => ({ id, channel: id, member: null, body, createdAt: 5 })),
     });
-    expect(notes).toMatchObject([{ body, toMemberId: null, createdAt: new Date(hour(5)).toJSON() }]);
+    expect(notes).toMatchObject([
+      { body, toMemberId: null, createdAt: new Date(hour(5)).toJSON() },
+    ]);
     expect(chatMessages).toMatchObject([{ body, memberId: null }]);
     expect(found).toEqual({ noText: 1, lostRecipient: 1, noDate: 1, noChannel: 1 });
   });
@@ -178,7 +180,10 @@ describe('writing', () => {
       polls: [{ id: 'p', question: 'Which?', options, votes, closesAt: hour(1) }],
     });
     expect(polls[0].options.map(({ label }) => label)).toEqual(options.map(({ label }) => label));
-    expect(polls[0]).toMatchObject({ closed: true, votes: [{ optionId: polls[0].options[13].id }] });
+    expect(polls[0]).toMatchObject({
+      closed: true,
+      votes: [{ optionId: polls[0].options[13].id }],
+    });
     expect(found).toEqual({ voteForNothing: 1, extraVote: 1 });
   });
 
