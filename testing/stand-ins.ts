@@ -100,6 +100,7 @@ export function createWeatherSource() {
       return { celsius: 7.4, code: 3 };
     },
     prefersFahrenheit: () => false,
+    openProviderPage: jest.fn(),
   };
 }
 

@@ -49,6 +49,16 @@ test('once turned on, Home shows the next events of the chosen calendars', async
   expect(screen.queryByText('Meeting')).toBeNull();
 });
 
+test('choosing no calendar turns it off, rather than showing them all', async () => {
+  reader.permission = 'granted';
+  renderApp(await createAppContext({ calendarEnabled: true, calendarIds: ['work'] }));
+  await openSettings();
+  await press('Calendars to show, 1 of 2');
+  await press('Work, Office');
+  await press('Close');
+  expect(await control(/^Calendar, /)).not.toBeChecked();
+});
+
 test('a free day says so', async () => {
   reader.permission = 'granted';
   renderApp(await createAppContext({ calendarEnabled: true }));

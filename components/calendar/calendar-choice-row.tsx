@@ -16,6 +16,14 @@ export function CalendarChoiceRow(): ReactElement {
   const shownIds = shownCalendarIds(calendars, chosenIds);
   const total = calendars.length;
 
+  // "All" is stored as no choice, so that it takes in calendars that are added later. Choosing
+  // none must not come to the same, so it turns the calendar off.
+  const store = (ids: string[]): Promise<boolean> =>
+    changeSettings({
+      calendarEnabled: ids.length > 0,
+      calendarIds: ids.length === total ? [] : ids,
+    });
+
   const choose = (): void =>
     open(
       <PickerSheet
@@ -28,8 +36,7 @@ export function CalendarChoiceRow(): ReactElement {
           detail: account === title ? null : account,
         }))}
         values={shownIds}
-        // "All" is stored as no choice, so that it takes in calendars that are added later.
-        onChange={(ids) => changeSettings({ calendarIds: ids.length === total ? [] : ids })}
+        onChange={store}
       />,
     );
 

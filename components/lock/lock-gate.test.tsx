@@ -8,6 +8,8 @@ import { useLock } from '@/hooks/use-lock';
 import { useSettings } from '@/hooks/use-settings';
 import { showToast } from '@/hooks/use-toast';
 import { saveCrisisMessage } from '@/services/crisis-message.service';
+import { writeLastSettings } from '@/services/database/last-settings';
+import { createAppHome } from '@/services/device/open-context';
 import { getSettings } from '@/services/settings.service';
 import { passTime, phone, pressBack, setAppState } from '@/testing/phone';
 import { control, createAppContext, press, renderApp, text } from '@/testing/render-app';
@@ -191,6 +193,19 @@ test('an unlock that ends in the background starts the minute anew', async () =>
   passTime(2 * MINUTE);
   act(() => setAppState('active'));
   expect(isLocked()).toBe(true);
+});
+
+test('a database that will not open keeps its backups behind the lock', async () => {
+  const context = await createAppContext({ biometricLock: true });
+  await writeLastSettings(context.files, await getSettings(context));
+  jest.mocked(createAppHome).mockReturnValue(context);
+  deviceLock.outcome = 'cancelled';
+  renderApp({ then: (_resolve, reject) => reject(new Error('file is not a database')) });
+
+  await text('Locked');
+  await screen.findByLabelText('Try again', { includeHiddenElements: true });
+  expect(reachable('Try again')).toBe(false);
+  expect(reachable(CRISIS_BUTTON)).toBe(true);
 });
 
 test('a failed unlock says so and stays locked', async () => {

@@ -52,6 +52,8 @@ test('location allowed in the phone’s settings brings the weather, with its ti
   await text('7 °C · Overcast');
   await text(/^Today, \d\d:\d\d\sWeather data by Open-Meteo\.com$/);
   expect(source.requests).toHaveLength(1);
+  await press(/^7 °C/);
+  expect(source.openProviderPage).toHaveBeenCalled();
 });
 
 test('offline, it shows the last value with its time, or nothing', async () => {

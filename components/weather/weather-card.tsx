@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/card';
-import type { IconName } from '@/components/ui/icon';
+import { Icon, type IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { useSettings } from '@/hooks/use-settings';
 import { useWeather } from '@/hooks/use-weather';
+import { weatherSource } from '@/services/device/weather-source';
 import { type Sky, skyOf, wholeDegrees } from '@/utils/sky';
 
 const ICONS: Record<Sky, IconName> = {
@@ -51,6 +52,9 @@ function Weather(): ReactElement | null {
         icon={sky ? ICONS[sky] : 'thermometer-outline'}
         label={sky ? `${temperature} · ${t(`weather.sky.${sky}`)}` : temperature}
         detail={`${asOf}\n${t('weather.credit')}`}
+        role="link"
+        trailing={<Icon name="open-outline" size={18} tone="muted" />}
+        onPress={weatherSource.openProviderPage}
       />
     </Card>
   );

@@ -4,6 +4,7 @@ import { getForegroundPermissionsAsync, hasServicesEnabledAsync } from 'expo-loc
 import { weatherSource } from './weather-source';
 
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
+jest.mock('expo-linking', () => ({}));
 jest.mock('expo-localization', () => ({}));
 jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: jest.fn(),

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import {
   Accuracy,
@@ -21,6 +22,8 @@ export interface WeatherSource extends Guarded {
   locate(): Promise<Place>;
   conditionsAt(place: Place): Promise<Conditions>;
   prefersFahrenheit(): boolean;
+  /** The data's licence asks for a link to its provider. It opens in the browser. */
+  openProviderPage(): void;
 }
 
 // Left to itself, NetInfo asks a server of Google's every minute whether it can be reached.
@@ -44,4 +47,5 @@ export const weatherSource: WeatherSource = {
   },
   conditionsAt: (place) => askOpenMeteo('https://api.open-meteo.com', place),
   prefersFahrenheit: () => getLocales()[0].temperatureUnit === 'fahrenheit',
+  openProviderPage: () => void openURL('https://open-meteo.com/').catch(() => undefined),
 };
