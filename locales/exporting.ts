@@ -6,7 +6,7 @@ export const exporting = defineMessages({
     notEncrypted:
       'Neither file is encrypted. Anyone who gets one can read it, so choose with care where it goes.',
     preparing: 'Preparing the file',
-    ready: 'The file was made: {{name}}',
+    ready: 'If you saved or sent it, look for {{name}}',
     full: {
       title: 'Full export',
       about: 'Everything in Porch, photos included. Import it on a new phone to get it all back.',
@@ -43,7 +43,7 @@ export const exporting = defineMessages({
     notEncrypted:
       'Ninguno de los archivos está cifrado. Cualquiera que lo tenga podrá leerlo, así que elige con cuidado dónde lo guardas.',
     preparing: 'Preparando el archivo',
-    ready: 'Se creó el archivo: {{name}}',
+    ready: 'Si lo guardaste o lo enviaste, busca {{name}}',
     full: {
       title: 'Exportación completa',
       about:
@@ -83,7 +83,7 @@ export const exporting = defineMessages({
     notEncrypted:
       'Keine der Dateien ist verschlüsselt. Wer eine bekommt, kann sie lesen. Überlege also gut, wohin sie geht.',
     preparing: 'Die Datei wird vorbereitet',
-    ready: 'Die Datei wurde erstellt: {{name}}',
+    ready: 'Wenn du die Datei gesichert oder gesendet hast, suche nach {{name}}',
     full: {
       title: 'Vollständiger Export',
       about:
@@ -122,7 +122,7 @@ export const exporting = defineMessages({
     notEncrypted:
       'Aucun de ces fichiers n’est chiffré. Toute personne qui en obtient un peut le lire, alors choisis bien où il va.',
     preparing: 'Préparation du fichier',
-    ready: 'Le fichier a été créé : {{name}}',
+    ready: 'Si tu l’as enregistré ou envoyé, cherche {{name}}',
     full: {
       title: 'Export complet',
       about:
@@ -162,7 +162,7 @@ export const exporting = defineMessages({
     notEncrypted:
       'Nenhum dos arquivos é criptografado. Quem tiver um deles poderá ler tudo, então escolha com cuidado onde guardar.',
     preparing: 'Preparando o arquivo',
-    ready: 'O arquivo foi criado: {{name}}',
+    ready: 'Se você salvou ou enviou, procure por {{name}}',
     full: {
       title: 'Exportação completa',
       about:

@@ -22,7 +22,7 @@ it('says what the files are, and opens the share sheet with a zip by default', a
   await text(/Neither file is encrypted/);
   await text(/^Leaves out: notes, chat/);
   await press('Export as PluralPort');
-  await text(/^The file was made/);
+  await text(/^If you saved or sent it/);
   expect(jest.mocked(shareAsync).mock.calls).toEqual([
     [expect.stringMatching(/^file:.*-transfer\.zip$/), { mimeType: 'application/zip' }],
   ]);
@@ -37,7 +37,7 @@ it('offers the full export without photos when they make it too large', async ()
   expect(shareAsync).not.toHaveBeenCalled();
 
   await press('Export without photos');
-  await text(/^The file was made/);
+  await text(/^If you saved or sent it/);
   expect(shareAsync).toHaveBeenCalledTimes(1);
   limit.restore();
 });
