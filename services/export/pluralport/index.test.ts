@@ -4,8 +4,10 @@ import { APP } from '@/constants/app';
 import { MAX_BYTES } from '@/constants/file-limits';
 import { frontEntries, groupMembers, groups } from '@/services/database/schema';
 import { addMember, at, createTestContext } from '@/testing/context';
+import { SAMPLES, sampleBytes } from '@/testing/import-files';
+import { contextFor, exported, importContent } from '@/testing/import-samples';
 import { brokenDemands } from '@/testing/pluralport-demands';
-import { givePhoto } from '@/testing/stored-data';
+import { fingerprint, givePhoto } from '@/testing/stored-data';
 import { Cancelled } from '@/utils/pace';
 
 import { pluralPortJson, pluralPortZip } from '.';
@@ -158,4 +160,64 @@ it.each([pluralPortJson, pluralPortZip])('stops when cancelled or too large', as
   const limit = jest.replaceProperty(MAX_BYTES, 'json', 1000);
   await expect(bytesOf(write(context))).rejects.toThrow('exporting.errors.tooLarge');
   limit.restore();
+});
+
+/** What PluralPort carries, with names in place of ids. */
+async function carried(context) {
+  const { members, groups, frontEntries } = await exported(context);
+  const sorted = (list) => list.map((record) => JSON.stringify(record)).sort();
+  const names = new Map([...members, ...groups].map(({ id, name }) => [id, name]));
+  return {
+    members: sorted(members.map(({ id, importSource, externalId, ...member }) => member)),
+    groups: sorted(
+      groups.map(({ name, description, color, parentId, memberIds }) => [
+        [name, description, color, names.get(parentId)],
+        memberIds.map((id) => names.get(id)).sort(),
+      ]),
+    ),
+    fronts: sorted(frontEntries.map(({ id, memberId, ...entry }) => [names.get(memberId), entry])),
+  };
+}
+
+async function expectRoundTrip(context, write) {
+  const file = await bytesOf(write(context));
+  const fresh = await createTestContext();
+  expect((await importContent(fresh, file)).findings).toEqual([]);
+  expect(await carried(fresh)).toEqual(await carried(context));
+
+  for (const install of [context, fresh]) {
+    const before = await exported(install);
+    const { added } = await importContent(install, file);
+    expect(Object.values(added).filter(Boolean)).toEqual([]);
+    expect(await exported(install)).toEqual(before);
+  }
+}
+
+describe('imported again', () => {
+  it.each([pluralPortJson, pluralPortZip])(
+    'fills a new install, and adds nothing twice',
+    async (write) => {
+      await expectRoundTrip(await createSystem(), write);
+    },
+  );
+
+  it.each(SAMPLES)('does so, and breaks no demand, after importing $name', async (sample) => {
+    const context = await contextFor(sample);
+    await importContent(context, sampleBytes(sample.name), sample);
+    expect(brokenDemands(await jsonOf(context))).toEqual([]);
+    await expectRoundTrip(context, pluralPortZip);
+  });
+
+  it('knows its own records after they were renamed or moved', async () => {
+    const context = await createSystem();
+    const file = await bytesOf(pluralPortZip(context));
+    await context.db.write(async ({ rows }) => {
+      await rows("UPDATE members SET name = name || ' 2'");
+      await rows("UPDATE groups SET name = name || ' 2'");
+      await rows('UPDATE front_entries SET start_at = start_at + 600000');
+    });
+    const before = await fingerprint(context);
+    await importContent(context, file);
+    expect(await fingerprint(context)).toBe(before);
+  });
 });

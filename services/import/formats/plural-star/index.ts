@@ -2,7 +2,7 @@ import { readJsonEntry } from '../../file/json';
 import type { Zip } from '../../file/zip';
 import type { Format, Reading, ZipPlace } from '../../format';
 import { createSourceData, type SourceData } from '../../source-data';
-import { asRow, asRows, asTime, isRow, type Row } from '../../values';
+import { asId, asRow, asRows, asTime, isRow, type Row } from '../../values';
 import { readManifest } from '../common/bundle';
 import { Translation } from '../common/translation';
 import { countFilled } from '../rows';
@@ -24,7 +24,7 @@ function reportLeft(json: Row, file: Translation): void {
   const members = asRows(json.members);
   const banners = asRow(json.banners);
   const withBanner = members.filter(
-    (member) => banners[String(member.id)] || member.banner || member.banner_media_path,
+    (member) => banners[asId(member.id) ?? ''] || member.banner || member.banner_media_path,
   );
   const pictures = withBanner.length + countFilled([system], 'avatar', 'banner');
   const hasProfile = countFilled([system], 'name', 'description');

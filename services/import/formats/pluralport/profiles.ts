@@ -20,7 +20,7 @@ import {
 import { bundledPhoto, isLink, reportNoPhoto } from '../common/bundle';
 import { idsAt, indexBy, referrersBy } from '../common/lookups';
 import type { Translation } from '../common/translation';
-import { namesOf } from '../pluralspace/profiles';
+import { nameAndDisplayName } from '../pluralspace/profiles';
 import { extension } from './extensions';
 import { profileFieldReader } from './fields';
 import type { Terms } from './terms';
@@ -68,7 +68,7 @@ export async function readMembers(
     const { birthday } = member;
     return {
       id,
-      ...namesOf(member),
+      ...nameAndDisplayName(member),
       ...fieldsOf(member),
       pronouns: asText(member.pronouns),
       description: asText(member.description),
@@ -98,7 +98,7 @@ function subsystemGroups(json: Row, file: Translation): SourceGroup[] {
   const membersOf = referrersBy(asRows(json.members), 'system_id');
   return subsystems.map((system) => ({
     id: groupId(system.id),
-    name: namesOf(system).name,
+    name: nameAndDisplayName(system).name,
     description: asText(system.description),
     color: asColor(system.color),
     parent: groupId(system.parent_system_id),

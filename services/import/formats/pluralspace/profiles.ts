@@ -56,7 +56,7 @@ export async function readMembers(
   const fieldsOf = memberFieldReader(json, members, file, findMember);
   file.data.members = await file.pace.map(members, (member) => ({
     id: asId(member.id),
-    ...namesOf(member),
+    ...nameAndDisplayName(member),
     pronouns: asText(member.pronouns),
     description: asText(member.description),
     color: asColor(member.color),
@@ -70,7 +70,10 @@ export async function readMembers(
 }
 
 /** Without a name, the display name is the name. */
-export function namesOf(member: Row): { name: string | null; displayName: string | null } {
+export function nameAndDisplayName(member: Row): {
+  name: string | null;
+  displayName: string | null;
+} {
   const [name, displayName] = [asText(member.name), asText(member.display_name)];
   return name?.trim() ? { name, displayName } : { name: displayName, displayName: null };
 }

@@ -91,8 +91,6 @@ export async function readWriting(
   }));
   data.polls = await file.map(json.polls, 'polls', (poll) => namedVotePoll(poll, file, findMember));
   await readChat(json, file, findMember);
-  // Nobody knows which level means what, so any at all may have hidden an entry.
-  if (asRows(json.journal_entries).some((entry) => entry.visibility_level)) {
-    file.opensPrivateWriting();
-  }
+  const withLevel = asRows(json.journal_entries).filter((entry) => entry.visibility_level);
+  file.leave('importing.left.privacy', withLevel);
 }
