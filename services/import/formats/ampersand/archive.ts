@@ -3,12 +3,12 @@ import { strFromU8 } from 'fflate';
 
 import type { PickedFile } from '@/services/device/picked-file';
 import { AppError } from '@/utils/app-error';
+import { addToGroup } from '@/utils/group-by';
 import type { Pace } from '@/utils/pace';
 
 import { gunzip } from '../../file/inflate';
 import { unreadable } from '../../file/unreadable';
 import { asRow, asText, isRow, type Row } from '../../values';
-import { append } from '../common/lookups';
 
 const HEADER_BYTES = 10;
 const RECORDS_PER_BREATH = 200;
@@ -37,7 +37,7 @@ async function readRecords(bytes: Uint8Array, pace: Pace): Promise<Row> {
   for (const record of recordsIn(bytes)) {
     const table = asText(asRow(record).table);
     if (!table) throw unreadable('damaged');
-    append(tables, table, asRow(record).data);
+    addToGroup(tables, table, asRow(record).data);
     if (++count % RECORDS_PER_BREATH === 0) await pace.breathe();
   }
   if (tables.size === 0) throw unreadable('cutShort');

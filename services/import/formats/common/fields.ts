@@ -1,7 +1,8 @@
+import { addToGroup } from '@/utils/group-by';
+
 import type { Findings } from '../../findings';
 import type { SourceField } from '../../source-data';
 import { asId, asText, fieldText, joinList, type Row } from '../../values';
-import { append } from './lookups';
 
 export type StoredValue = readonly [fieldId: unknown, value: unknown];
 
@@ -29,7 +30,7 @@ export function fieldReader(
     const texts = new Map<{ definition: Row; place: number }, (string | null)[]>();
     for (const [id, value] of values) {
       const field = known.get(asId(id));
-      if (field) append(texts, field, toText(value, field.definition));
+      if (field) addToGroup(texts, field, toText(value, field.definition));
       else if (fieldText(value)) findings.skipped(null, 'importing.skipped.deletedField');
     }
     return [...texts]

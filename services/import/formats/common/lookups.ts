@@ -1,3 +1,5 @@
+import { addToGroup } from '@/utils/group-by';
+
 import { asId, type Row } from '../../values';
 
 /** Rows by one of their ids. Of two with one id, the first counts. */
@@ -10,16 +12,10 @@ export function indexBy(rows: readonly Row[], key = 'id'): Map<string | null, Ro
   return index;
 }
 
-export function append<Key, Item>(lists: Map<Key, Item[]>, key: Key, item: Item): void {
-  const list = lists.get(key);
-  if (list) list.push(item);
-  else lists.set(key, [item]);
-}
-
 /** Gives the function that finds the rows that refer to an id, in file order. */
 export function referrersBy(rows: readonly Row[], key: string): (id: unknown) => Row[] {
   const lists = new Map<string | null, Row[]>();
-  for (const row of rows) append(lists, asId(row[key]), row);
+  for (const row of rows) addToGroup(lists, asId(row[key]), row);
   lists.delete(null);
   return (id) => lists.get(asId(id)) ?? [];
 }

@@ -1,5 +1,7 @@
+import { addToGroup } from '@/utils/group-by';
+
 import { asId, asText, type Row } from '../../values';
-import { append, indexBy } from '../common/lookups';
+import { indexBy } from '../common/lookups';
 import type { Translation } from '../common/translation';
 
 /** The names of the terms assigned to each record, by its id, in the order of assignment. */
@@ -15,12 +17,12 @@ export async function readTerms(json: Row, file: Translation): Promise<Terms> {
     if (!name || !subject) {
       file.findings.skipped(null, 'importing.skipped.unreadable');
     } else if (assignment.subject_type === 'member') {
-      append(term?.kind === 'role' ? terms.roles : terms.tags, subject, name);
+      addToGroup(term?.kind === 'role' ? terms.roles : terms.tags, subject, name);
     } else if (assignment.subject_type !== 'front_period') {
       file.findings.notBroughtOver('formatNotes.left.otherTags');
     } else if (name !== 'Front') {
       // PluralSpace marks every ordinary period "Front", which says nothing.
-      append(terms.ofPeriods, subject, name);
+      addToGroup(terms.ofPeriods, subject, name);
     }
   });
   return terms;

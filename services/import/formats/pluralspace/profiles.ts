@@ -1,9 +1,11 @@
+import { addToGroup } from '@/utils/group-by';
+
 import type { ZipPlace } from '../../format';
 import type { SourceField, SourceGroup, SourcePhoto } from '../../source-data';
 import { asColor, asId, asRows, asText, asTexts, asTime, type Row } from '../../values';
 import { bundledPhoto, reportNoPhoto } from '../common/bundle';
 import { fieldReader, type StoredValue } from '../common/fields';
-import { append, idsAt } from '../common/lookups';
+import { idsAt } from '../common/lookups';
 import type { Translation } from '../common/translation';
 import type { FindMember } from './member-names';
 
@@ -22,7 +24,7 @@ function memberFieldReader(
   for (const field of definitions.filter(({ name }) => !onMembers.has(asText(name) ?? ''))) {
     for (const row of asRows(field.values)) {
       const member = findMember(row.member_name);
-      if (member) append(byName, member, [field.name, row.value]);
+      if (member) addToGroup(byName, member, [field.name, row.value]);
       else file.findings.skipped(null, 'formatNotes.skipped.valueOfNobody');
     }
   }

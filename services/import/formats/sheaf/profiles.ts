@@ -1,3 +1,5 @@
+import { addToGroup } from '@/utils/group-by';
+
 import type { ZipPlace } from '../../format';
 import type { SourcePhoto } from '../../source-data';
 import {
@@ -13,7 +15,6 @@ import {
 } from '../../values';
 import { bundledPhoto, isLink, reportNoPhoto } from '../common/bundle';
 import { fieldReader, type StoredValue } from '../common/fields';
-import { append } from '../common/lookups';
 import type { Translation } from '../common/translation';
 
 /** Sheaf's web app stores a field's value as `{ v: value }`; its phone apps store it bare. */
@@ -45,12 +46,12 @@ export async function readProfiles(
   const values = new Map<string | null, StoredValue[]>();
   await file.pace.each(definitions, (field) => {
     for (const row of file.rows(field.values)) {
-      append(values, asId(row.member_id), [field.id, unwrapValue(row.value)]);
+      addToGroup(values, asId(row.member_id), [field.id, unwrapValue(row.value)]);
     }
   });
   const tags = new Map<string | null, string[]>();
   await file.each(json.tags, null, (tag) => {
-    for (const member of asTexts(tag.member_ids)) append(tags, member, asText(tag.name) ?? '');
+    for (const member of asTexts(tag.member_ids)) addToGroup(tags, member, asText(tag.name) ?? '');
   });
   const toFields = fieldReader(definitions, file.findings);
 
