@@ -121,8 +121,10 @@ test('each chart has a spoken summary, and columns are read by touch or by butto
 
 test('nothing runs off a 320 px screen with 200% text', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 640 });
-  await setTextSize(page, 200);
   await startWithHistory(page);
+  await setTextSize(page, 200);
+  await page.reload();
+  await openStatistics(page);
   await expect(heading(page, 'Co-fronting')).toBeVisible();
   const beyond = await shown(page, /./).evaluateAll((texts) =>
     texts
@@ -130,6 +132,14 @@ test('nothing runs off a 320 px screen with 200% text', async ({ page }) => {
       .map((text) => text.textContent),
   );
   expect(beyond).toEqual([]);
+});
+
+test('a profile shows when they last fronted and their total time', async ({ page }) => {
+  await startWithHistory(page);
+  await openTab(page, 'Members');
+  await button(page, /^Ash/).first().click();
+  await expect(shown(page, /^Nov 9, 2026.*10:00.AM$/)).toBeVisible();
+  await expect(shown(page, '6 h')).toBeVisible();
 });
 
 test('with no history, the screen leads on to Home', async ({ page }) => {

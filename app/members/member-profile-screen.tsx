@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ProfileActions } from '@/components/members/profile-actions';
 import { ProfileCard } from '@/components/members/profile-card';
 import { ProfileDetails } from '@/components/members/profile-details';
+import { MemberFrontSummary } from '@/components/stats/member-front-summary';
 import { IconButton } from '@/components/ui/icon-button';
 import { Loaded } from '@/components/ui/loaded';
 import { Notice } from '@/components/ui/notice';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
-import { Section } from '@/components/ui/section';
 import { useData } from '@/hooks/use-data';
 import { getMemberProfile } from '@/services/member.service';
 import type { ScreenProps } from '@/types/navigation';
@@ -40,13 +40,13 @@ export function MemberProfileScreen({
             <>
               <ProfileCard member={member} />
               <ProfileDetails member={member} />
-              <Section>
+              <MemberFrontSummary memberId={memberId}>
                 <Row
                   icon="time-outline"
                   label={t('members.history')}
                   onPress={() => navigation.navigate('MemberHistory', { memberId })}
                 />
-              </Section>
+              </MemberFrontSummary>
               <ProfileActions member={member} />
             </>
           ) : (
