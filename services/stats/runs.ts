@@ -16,32 +16,34 @@ export type Runs = {
   switches: number;
 };
 
-type Columns = [memberIds: string[], starts: Instant[], ends: Instant[]];
+/** An open entry has no length. */
+type Columns = [memberIds: string[], starts: Instant[], lengths: (number | null)[]];
 
 // Three JSON arrays cross from SQLite many times faster than a row for each entry.
 const COLUMNS = `json_group_array(member_id), json_group_array(start_at),
-  json_group_array(min(coalesce(end_at, ?), ?))`;
+  json_group_array(end_at - start_at)`;
 
-/** Those begun earlier come first, in any order, and then the rest by their start. */
+function inScope({ kind, memberIds }: Scope): { sql: string; params: string[] } {
+  if (kind === 'except' && memberIds.length === 0) return { sql: 'TRUE', params: [] };
+  // The plus keeps SQLite on the indexes of time, which spare it a sort.
+  const sql = `+member_id ${kind === 'only' ? 'IN' : 'NOT IN'} (SELECT value FROM json_each(?))`;
+  return { sql, params: [JSON.stringify(memberIds)] };
+}
+
+/** Those begun before the range come first, in any order, and then the rest by their start. */
 async function readEntries(
   session: Session,
   { from, to }: TimeRange,
   scope: Scope,
-  now: Instant,
 ): Promise<Columns[]> {
-  // An entry that ends just as the range starts decides whether that instant is a switch.
-  const justBefore = from - 1;
-  const end = Math.min(to, now);
-  const earlier = rowidsAcross(justBefore);
-  const ids = JSON.stringify(scope.memberIds);
-  // The plus keeps SQLite on the indexes of time, which spare it a sort.
-  const inScope = `+member_id ${scope.kind === 'only' ? '' : 'NOT'} IN (SELECT value FROM json_each(?))`;
+  const earlier = rowidsAcross(from);
+  const counted = inScope(scope);
   const rows = await session.rows<string[]>(
-    `SELECT ${COLUMNS} FROM front_entries WHERE rowid IN (${earlier.sql}) AND ${inScope}
+    `SELECT ${COLUMNS} FROM front_entries WHERE rowid IN (${earlier.sql}) AND ${counted.sql}
      UNION ALL SELECT ${COLUMNS} FROM (
        SELECT member_id, start_at, end_at FROM front_entries
-       WHERE start_at >= ? AND start_at < ? AND ${inScope} ORDER BY start_at)`,
-    [end, end, ...earlier.params, ids, end, end, justBefore, Math.min(to, now + 1), ids],
+       WHERE start_at >= ? AND start_at < ? AND ${counted.sql} ORDER BY start_at)`,
+    [...earlier.params, ...counted.params, from, to, ...counted.params],
   );
   return rows.map((row) => row.map((column) => JSON.parse(column) as unknown) as Columns);
 }
@@ -56,13 +58,18 @@ export async function readRuns(
   const found: Runs = { memberIds: [], runs: [], switches: 0 };
   if (range.from >= range.to || range.from > now) return found;
 
+  // An entry that ends just as the range starts decides whether that instant is a switch, and one
+  // that starts this very moment is a switch already.
+  const starting = { from: range.from - 1, to: Math.min(range.to, now + 1) };
+  const end = Math.min(range.to, now);
   const latestRuns = new Map<string, Run>();
-  let lastSwitch = range.from - 1;
-  for (const [memberIds, starts, ends] of await readEntries(session, range, scope, now)) {
+  let lastSwitch = starting.from;
+  for (const [memberIds, starts, lengths] of await readEntries(session, starting, scope)) {
     for (let index = 0; index < starts.length; index++) {
       const memberId = memberIds[index] as string;
       const start = starts[index] as Instant;
-      const to = ends[index] as Instant;
+      const reach = start + (lengths[index] ?? Infinity);
+      const to = reach < end ? reach : end;
       const latest = latestRuns.get(memberId);
       if (latest !== undefined && start <= latest.to) {
         if (to > latest.to) latest.to = to;

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { DAY, HOUR } from '@/constants/time';
 import { addMember, at, createTestContext } from '@/testing/context';
 import { countDirectly, pairKey, sumByClock } from '@/testing/direct-count';
+import { importContent } from '@/testing/import-samples';
 import { setTimeZone } from '@/testing/time-zone';
 
 import { frontEntries, members } from '../database/schema';
@@ -14,6 +15,8 @@ import {
   toggleCoFront,
   undoFrontChange,
 } from '../front.service';
+import { deleteMember, mergeMembers } from '../member-removal.service';
+import { setArchived } from '../member.service';
 import { restoreSnapshot, takeSnapshot } from '../snapshot.service';
 import { getFrontPatterns, getFrontTotals } from '../stats.service';
 import { clearRecords } from '../wipe.service';
@@ -64,7 +67,7 @@ const WRITES = {
     if (change) await undoFrontChange(context, change.id);
   },
   setClock: (context, { when }) => (context.clock.time = when),
-  import: (context, { list }) =>
+  insert: (context, { list }) =>
     sql(
       context,
       `INSERT INTO front_entries (id, member_id, start_at, end_at, is_primary)
@@ -94,22 +97,36 @@ const WRITES = {
       when,
     ),
   delete: (context, { nth }) => sql(context, `DELETE FROM front_entries WHERE id = ${NTH}`, nth),
-  merge: (context, { who }) =>
-    sql(context, `UPDATE OR IGNORE front_entries SET member_id = 'A' WHERE member_id = ?`, who),
-  async deleteMember(context, { who }) {
-    await sql(context, 'DELETE FROM members WHERE id = ?', who);
+  async merge(context, { who }) {
+    await mergeMembers(context, who, who === 'A' ? 'B' : 'A');
     await addPeople(context, [who]);
   },
+  async deleteMember(context, { who }) {
+    await deleteMember(context, who);
+    await addPeople(context, [who]);
+  },
+  archive: (context, { who }) => setArchived(context, who, true),
+  importFile: (context, { list }) =>
+    importContent(context, {
+      user: { id: 'lantern' },
+      alters: NAMES.map((name) => ({ id: name, name })),
+      fronts: list.map(([who, start, span]) => ({
+        id: `${who}${start}`,
+        alter_id: who,
+        time_start: new Date(start).toISOString(),
+        time_end: new Date(start + span).toISOString(),
+      })),
+    }),
   toggleCustomFront: (context, { who }) =>
     sql(context, 'UPDATE members SET is_custom_front = NOT is_custom_front WHERE id = ?', who),
   async replaceEverything(context, step) {
     await context.db.write((session) => clearRecords(session));
     await addPeople(context, NAMES);
-    await WRITES.import(context, step);
+    await WRITES.insert(context, step);
   },
   async restore(context, step) {
     const snapshot = await takeSnapshot(context, 'import');
-    await WRITES.import(context, step);
+    await WRITES.insert(context, step);
     await expectTotals(context, step.asked);
     await restoreSnapshot(context, snapshot.id);
   },
@@ -130,7 +147,7 @@ async function startWith(list, options) {
   const context = await createTestContext({ now: '2026-11-03T12:00Z', ...options });
   await context.db.withDriver((driver) => driver.exec('PRAGMA synchronous = OFF'));
   await addPeople(context, NAMES);
-  await WRITES.import(context, { list });
+  await WRITES.insert(context, { list });
   return context;
 }
 
