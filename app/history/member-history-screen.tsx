@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppliedFilter } from '@/components/front/applied-filter';
 import { NewEntrySheet } from '@/components/front/new-entry-sheet';
 import { TimelineList } from '@/components/history/timeline-list';
-import { Chip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { ScreenFrame } from '@/components/ui/screen-frame';
@@ -50,15 +50,10 @@ export function MemberHistoryScreen({
           <Stack gap="sm">
             <SearchField label={t('history.search')} value={typed} onChange={setTyped} />
             {days && (
-              <Stack wrap>
-                <Chip
-                  selected
-                  label={days}
-                  spokenLabel={t('common.removeNamed', { name: days })}
-                  trailingIcon="close"
-                  onPress={() => navigation.setParams({ range: undefined })}
-                />
-              </Stack>
+              <AppliedFilter
+                name={days}
+                onRemove={() => navigation.setParams({ range: undefined })}
+              />
             )}
           </Stack>
         }

@@ -5,7 +5,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CardShelf } from '@/components/home/card-shelf';
 import { FrontPanel } from '@/components/home/front-panel';
 import { FrontRoles } from '@/components/home/front-roles';
-import { isLargeSystem } from '@/components/home/grid-rows';
 import { HomeCards } from '@/components/home/home-cards';
 import { MemberGrid } from '@/components/home/member-grid';
 import { ScreenFrame } from '@/components/ui/screen-frame';
@@ -17,6 +16,8 @@ import { useTheme } from '@/hooks/use-theme';
 
 /** Under this height, counted in ordinary-sized text, a pinned panel leaves too few tiles. */
 const ROOM_TO_PIN = 600;
+/** After more tiles than this, cards at the end of the grid would go unseen. */
+const TILES_IN_VIEW = 9;
 
 function useTodayLabel(): string {
   return useFormat().parts(useNow(), { weekday: 'long', month: 'long', day: 'numeric' });
@@ -26,16 +27,16 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { data: members = [] } = useMembers();
   const isPinned = useWindowDimensions().height / useTheme().textScale >= ROOM_TO_PIN;
-  const isLarge = isLargeSystem(members);
+  const isLong = members.filter((member) => !member.archived).length > TILES_IN_VIEW;
   const panel = members.length > 0 && <FrontPanel />;
 
   return (
     <ScreenFrame eyebrow={useTodayLabel()} title={t('navigation.home')}>
       {isPinned && panel && <View style={styles.pinned}>{panel}</View>}
       <FrontRoles>
-        <MemberGrid header={!isPinned && panel} footer={!isLarge && <HomeCards />} />
+        <MemberGrid header={!isPinned && panel} footer={!isLong && <HomeCards />} />
       </FrontRoles>
-      {isLarge && (
+      {isLong && (
         <CardShelf>
           <HomeCards />
         </CardShelf>

@@ -7,7 +7,9 @@ import { MAX_LENGTH } from '@/constants/limits';
 
 import type { EntryValues } from './entry-schema';
 
-export function EntryWords({ control }: { control: Control<EntryValues> }): ReactElement {
+type Props = { control: Control<EntryValues>; onDone?: () => void };
+
+export function EntryWords({ control, onDone }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -16,6 +18,8 @@ export function EntryWords({ control }: { control: Control<EntryValues> }): Reac
         name="status"
         label={t('front.entry.status')}
         max={MAX_LENGTH.status}
+        enterKeyHint="done"
+        onSubmitEditing={onDone}
       />
       <FormTextField
         control={control}

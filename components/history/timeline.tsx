@@ -1,14 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppliedFilter } from '@/components/front/applied-filter';
 import { NewEntrySheet } from '@/components/front/new-entry-sheet';
 import { GroupFilterChip } from '@/components/groups/group-filter-chip';
 import { Chip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { SearchField } from '@/components/ui/search-field';
+import { Sideways } from '@/components/ui/sideways';
 import { Stack } from '@/components/ui/stack';
 import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
 import { useMembers } from '@/hooks/use-members';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import { useSettled } from '@/hooks/use-settled';
@@ -27,6 +30,7 @@ type Whose = { memberId?: string | null; groupId?: string | null };
 export function Timeline(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { isCramped } = useLayout();
   const open = useOpenOverlay();
   const [typed, setTyped] = useState('');
   const [whose, setWhose] = useState<Whose>({});
@@ -46,6 +50,18 @@ export function Timeline(): ReactElement {
     setWhose({});
     setLastDay(undefined);
   }
+
+  const chips = (
+    <>
+      <Chip
+        icon="time-outline"
+        label={t('history.at.title')}
+        onPress={() => open(<FrontAtSheet onJump={jump} />)}
+      />
+      <MemberFilterChip member={member} onChange={(memberId) => setWhose({ memberId })} />
+      <GroupFilterChip groupId={groupId ?? null} onChange={(id) => setWhose({ groupId: id })} />
+    </>
+  );
 
   return (
     <TimelineList
@@ -67,27 +83,14 @@ export function Timeline(): ReactElement {
               onPress={() => open(<JumpSheet initial={lastDay} onJump={jump} />)}
             />
           </Stack>
-          <Stack wrap gap="sm">
-            <MemberFilterChip member={member} onChange={(memberId) => setWhose({ memberId })} />
-            <GroupFilterChip
-              groupId={groupId ?? null}
-              onChange={(id) => setWhose({ groupId: id })}
-            />
-            <Chip
-              icon="time-outline"
-              label={t('history.at.title')}
-              onPress={() => open(<FrontAtSheet onJump={jump} />)}
-            />
-            {until && (
-              <Chip
-                selected
-                label={until}
-                spokenLabel={t('common.removeNamed', { name: until })}
-                trailingIcon="close"
-                onPress={() => setLastDay(undefined)}
-              />
-            )}
-          </Stack>
+          {isCramped ? (
+            <Stack wrap gap="sm">
+              {chips}
+            </Stack>
+          ) : (
+            <Sideways>{chips}</Sideways>
+          )}
+          {until && <AppliedFilter name={until} onRemove={() => setLastDay(undefined)} />}
         </Stack>
       }
       empty={

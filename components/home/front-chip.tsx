@@ -70,7 +70,7 @@ export function FrontChip({ entry, now, width, withAvatar }: Props): ReactElemen
           </AppText>
         )}
         <AppText variant="caption" {...line}>
-          {entry.status ?? t('front.addStatus')}
+          {entry.status ?? `+ ${t('front.addStatus')}`}
         </AppText>
       </Stack>
       {withAvatar && <Icon name="create-outline" color={ink} />}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppliedFilter } from '@/components/front/applied-filter';
 import { GroupPicker } from '@/components/groups/group-picker';
-import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { SearchField } from '@/components/ui/search-field';
 import { Stack } from '@/components/ui/stack';
@@ -42,15 +42,7 @@ export function GridFilters({ groups, filter, onChange }: Props): ReactElement {
         )}
       </Stack>
       {chosen && (
-        <Stack wrap>
-          <Chip
-            selected
-            label={chosen.name}
-            spokenLabel={t('common.removeNamed', { name: chosen.name })}
-            trailingIcon="close"
-            onPress={() => onChange({ ...filter, groupId: null })}
-          />
-        </Stack>
+        <AppliedFilter name={chosen.name} onRemove={() => onChange({ ...filter, groupId: null })} />
       )}
     </Stack>
   );

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { SectionTitle } from '@/components/ui/section-title';
+import { Sideways } from '@/components/ui/sideways';
 import { Stack } from '@/components/ui/stack';
-import { SPACE } from '@/constants/theme';
 import type { ListedMember } from '@/services/member-list.service';
 
 import { MemberTile } from './member-tile';
@@ -14,22 +13,11 @@ export function RecentRow({ members }: { members: ListedMember[] }): ReactElemen
   return (
     <Stack gap="sm">
       <SectionTitle title={t('front.recent')} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.toEdges}
-        contentContainerStyle={styles.row}
-      >
+      <Sideways>
         {members.map((member) => (
           <MemberTile key={member.id} member={member} isRecent />
         ))}
-      </ScrollView>
+      </Sideways>
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  toEdges: { marginHorizontal: -SPACE.lg },
-  row: { paddingHorizontal: SPACE.lg, gap: SPACE.sm },
-});

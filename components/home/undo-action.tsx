@@ -47,7 +47,7 @@ export function UndoAction(): ReactElement {
       label={label}
       spokenLabel={what ? t('common.labelAndValue', { label, value: what }) : label}
       disabled={!change}
-      onPress={undo}
+      onPress={() => void undo()}
     />
   );
 }
