@@ -77,9 +77,10 @@ for (const [width, textSize] of [
   test(`no tile moves as the front changes, at ${width} px and ${textSize}% text`, async ({
     page,
   }) => {
+    await startWith(page, 'Ash', 'Bo', 'Cy with a name that goes on and on');
     await page.setViewportSize({ width, height: 1600 });
     await setTextSize(page, textSize);
-    await startWith(page, 'Ash', 'Bo', 'Cy with a name that goes on and on');
+    await page.reload();
     const last = tile(page, 'Cy with.*');
     // A pressed tile shrinks about its centre.
     const place = async () => {

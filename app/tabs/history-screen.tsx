@@ -9,34 +9,49 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ScreenFrame } from '@/components/ui/screen-frame';
 import { Segmented } from '@/components/ui/segmented';
 import { SPACE } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { useOpenOverlay } from '@/hooks/use-overlay';
+
+const VIEWS = ['timeline', 'statistics'] as const;
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const open = useOpenOverlay();
-  const [view, setView] = useState<'timeline' | 'statistics'>('timeline');
+  const [view, setView] = useState<(typeof VIEWS)[number]>('timeline');
+  const other = view === 'timeline' ? 'statistics' : 'timeline';
+  // With large text the segments would stack and fill the screen, so a button stands in for them.
+  const { isCramped } = useLayout();
+
   return (
     <ScreenFrame
-      title={t('navigation.history')}
+      title={t(isCramped && view === 'statistics' ? 'history.statistics' : 'navigation.history')}
       actions={
-        <IconButton
-          icon="add"
-          label={t('front.entry.add')}
-          onPress={() => open(<NewEntrySheet />)}
-        />
+        <>
+          {isCramped && (
+            <IconButton
+              icon={other === 'timeline' ? 'list-outline' : 'pie-chart-outline'}
+              label={t(`history.${other}`)}
+              onPress={() => setView(other)}
+            />
+          )}
+          <IconButton
+            icon="add"
+            label={t('front.entry.add')}
+            onPress={() => open(<NewEntrySheet />)}
+          />
+        </>
       }
     >
-      <View style={styles.views}>
-        <Segmented
-          label={t('navigation.history')}
-          options={[
-            { value: 'timeline', label: t('history.timeline') },
-            { value: 'statistics', label: t('history.statistics') },
-          ]}
-          value={view}
-          onChange={setView}
-        />
-      </View>
+      {!isCramped && (
+        <View style={styles.views}>
+          <Segmented
+            label={t('history.view')}
+            options={VIEWS.map((value) => ({ value, label: t(`history.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+        </View>
+      )}
       {view === 'timeline' ? <Timeline /> : <StatisticsView />}
     </ScreenFrame>
   );

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import { button, createMembers, expect, launch, openTab, shown } from './app';
+import { button, createMembers, expect, heading, launch, openTab } from './app';
 
 export const chip = (page, start = '') => button(page, new RegExp(`^Fronting: ${start}`));
 export const tile = (page, name) => button(page, new RegExp(`^${name}(, (Primary|Co-front))?$`));
@@ -32,7 +32,7 @@ export async function startWithSystem(page, size) {
   await button(page, 'Choose a file').click();
   await (await choosing).setFiles({ name: 'export.json', mimeType: 'application/json', buffer });
   await button(page, 'Import').click();
-  await expect(shown(page, 'Import complete')).toBeVisible({ timeout: 120_000 });
+  await expect(heading(page, 'Import complete')).toBeVisible({ timeout: 120_000 });
   await page.reload();
 }
 
