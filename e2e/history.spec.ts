@@ -40,7 +40,7 @@ test('a moved start takes its neighbour along, and a deleted entry comes back', 
 
   await entry(page, 'Bo').click();
   await button(page, 'Delete entry').click();
-  await expect(shown(page, 'Deleted an entry for Bo').first()).toBeVisible();
+  await expect(shown(page, 'Deleted an entry for Bo')).toBeVisible();
   await expect(entry(page, 'Bo')).toBeHidden();
   await page.getByTestId('toast').getByRole('button', { name: 'Undo' }).click();
   await expect(entry(page, 'Bo', '7:30.AM – now')).toBeVisible();

@@ -41,3 +41,16 @@ export function withOpacity(hex: string, opacity: number): string {
       .padStart(2, '0')
   );
 }
+
+/**
+ * A ground for a large area of the colour. Black on a mid-tone passes but reads poorly, so one
+ * that is nearly dark enough for white text is deepened until it is.
+ */
+export function fillOf(hex: string): string {
+  const deepen = (channel: string): string =>
+    Math.round(parseInt(channel, 16) * 0.85)
+      .toString(16)
+      .padStart(2, '0');
+  const deeper = hex.replace(/[0-9a-f]{2}/gi, deepen);
+  return inkOn(hex) === inkOn(deeper) ? hex : deeper;
+}

@@ -17,13 +17,18 @@ import { useOpenOverlay } from '@/hooks/use-overlay';
 import { useTheme } from '@/hooks/use-theme';
 import type { ShownEntry } from '@/types/front';
 import type { Instant } from '@/types/model';
-import { inkOn, withOpacity } from '@/utils/color';
+import { fillOf, inkOn, withOpacity } from '@/utils/color';
 import { reachOf } from '@/utils/history-days';
 
-type Props = { entry: ShownEntry; now: Instant; width: number; withAvatar: boolean };
+type Props = {
+  entry: ShownEntry;
+  now: Instant;
+  width: number;
+  /** How many chips share the row. */ inView: number;
+};
 
 /** A primary's chip is filled with their colour, and a co-front's is outlined in it. */
-export function FrontChip({ entry, now, width, withAvatar }: Props): ReactElement {
+export function FrontChip({ entry, now, width, inView }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors, highContrast } = useTheme();
   const { isCramped } = useLayout();
@@ -35,9 +40,17 @@ export function FrontChip({ entry, now, width, withAvatar }: Props): ReactElemen
   const length = format.duration(reachOf(entry, now) - entry.startAt);
   // Not every colour can carry text at the 7:1 that high contrast promises.
   const isFilled = entry.isPrimary && !highContrast;
-  const ink = isFilled ? inkOn(color) : colors.text;
+  const fill = fillOf(color);
+  const ink = isFilled ? inkOn(fill) : colors.text;
   const tint = highContrast ? colors.card : withOpacity(color, 0.14);
-  const box = { width, borderColor: color, backgroundColor: isFilled ? color : tint };
+  const box = {
+    width,
+    borderColor: isFilled ? fill : color,
+    backgroundColor: isFilled ? fill : tint,
+  };
+  const withAvatar = inView === 1 && !isCramped;
+  // Three abreast have no room for the word, and the icon and outline say it.
+  const isNarrow = inView > 2;
   const line = { color: ink, numberOfLines: 1 };
 
   return (
@@ -47,7 +60,7 @@ export function FrontChip({ entry, now, width, withAvatar }: Props): ReactElemen
       })}
       accessibilityHint={t('front.chipHint')}
       onPress={() => open(<EntrySheet entryId={entry.id} />)}
-      style={[styles.chip, box]}
+      style={[styles.chip, box, isNarrow && styles.narrow]}
     >
       {withAvatar && (
         <Stack style={[styles.ring, { borderColor: isFilled ? withOpacity(ink, 0.35) : color }]}>
@@ -57,20 +70,20 @@ export function FrontChip({ entry, now, width, withAvatar }: Props): ReactElemen
       <Stack grow gap="none">
         <Stack row gap="xs">
           <Icon name={ROLE_ICONS[roleOf(entry)]} size={14} color={ink} />
-          <AppText variant="heading" {...line}>
+          <AppText variant="heading" size={isNarrow ? 15 : undefined} {...line}>
             {name}
           </AppText>
         </Stack>
         <AppText variant="label" size={13} {...line}>
-          {isCramped ? role : `${role} · ${length}`}
+          {isCramped || isNarrow ? length : `${length} · ${role}`}
         </AppText>
         {isCramped && (
           <AppText variant="label" size={13} {...line}>
-            {length}
+            {role}
           </AppText>
         )}
         <AppText variant="caption" {...line}>
-          {entry.status ?? `+ ${t('front.addStatus')}`}
+          {entry.status ?? `+ ${t('front.entry.status')}`}
         </AppText>
       </Stack>
       {withAvatar && <Icon name="create-outline" color={ink} />}
@@ -87,5 +100,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.md,
   },
+  narrow: { paddingHorizontal: SPACE.xs + 2 },
   ring: { borderWidth: 2, borderRadius: RADIUS.pill },
 });

@@ -13,6 +13,8 @@ import { FrontChip } from './front-chip';
 
 /** How much of a further chip shows at the edge, to say that the row scrolls. */
 const PEEK = 28;
+/** The share of the screen's width that a chip needs, in ordinary-sized text. */
+const CHIP_ROOM = 120;
 
 /** The height of a chip's lines at the text size in use. */
 function useChipHeight(): number {
@@ -27,12 +29,12 @@ function useChipHeight(): number {
 export function FrontChips({ entries }: { entries: ShownEntry[] | undefined }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isCramped } = useLayout();
+  const { isCramped, textWidth } = useLayout();
   const now = useNow();
   // A guess until the row is measured, so that the first frame already has its chips.
   const [rowWidth, setRowWidth] = useState(useWindowDimensions().width - 3 * SPACE.lg);
   const count = entries?.length ?? 0;
-  const inView = Math.min(count, isCramped ? 1 : 2);
+  const inView = Math.min(count, isCramped ? 1 : Math.floor(textWidth / CHIP_ROOM));
   const width = (rowWidth - (count > inView ? PEEK : 0) - (inView - 1) * SPACE.sm) / inView;
 
   return (
@@ -62,13 +64,7 @@ export function FrontChips({ entries }: { entries: ShownEntry[] | undefined }): 
           contentContainerStyle={styles.row}
         >
           {entries?.map((entry) => (
-            <FrontChip
-              key={entry.id}
-              entry={entry}
-              now={now}
-              width={width}
-              withAvatar={count === 1 && !isCramped}
-            />
+            <FrontChip key={entry.id} entry={entry} now={now} width={width} inView={inView} />
           ))}
         </ScrollView>
       )}

@@ -32,7 +32,9 @@ export const goBack = (page) => button(page, 'Back').click();
 
 /** Text on the screen or sheet in front. */
 export const shown = (page, words) =>
-  page.getByText(words, { exact: typeof words === 'string' }).and(page.locator(':not([inert] *)'));
+  page
+    .getByText(words, { exact: typeof words === 'string' })
+    .and(page.locator(':not([inert] *, body > [aria-live])'));
 
 /** A new install, through first launch to the given last choice. */
 export async function launch(page, choice = /^Skip for now/) {
