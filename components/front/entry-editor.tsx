@@ -69,7 +69,7 @@ export function EntryEditor({ entry }: { entry: ShownEntry }): ReactElement {
   return (
     <>
       <DraftNotice draft={draft} />
-      <EntryWords control={form.control} onDone={save} />
+      <EntryWords control={form.control} noteLines={2} onDone={save} />
       <EntryTimes form={form} onEndNow={stored.endAt === null ? endNow : undefined} />
       <EntryWho control={form.control} />
       {refusal ? <Notice isError message={refusal} /> : null}

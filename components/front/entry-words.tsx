@@ -7,9 +7,9 @@ import { MAX_LENGTH } from '@/constants/limits';
 
 import type { EntryValues } from './entry-schema';
 
-type Props = { control: Control<EntryValues>; onDone?: () => void };
+type Props = { control: Control<EntryValues>; noteLines: number; onDone?: () => void };
 
-export function EntryWords({ control, onDone }: Props): ReactElement {
+export function EntryWords({ control, noteLines, onDone }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -26,7 +26,7 @@ export function EntryWords({ control, onDone }: Props): ReactElement {
         name="notes"
         label={t('front.entry.notes')}
         multiline
-        lines={2}
+        lines={noteLines}
       />
     </>
   );

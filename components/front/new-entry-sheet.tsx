@@ -68,7 +68,7 @@ export function NewEntrySheet(props: Props): ReactElement {
       <DraftNotice draft={draft} />
       <EntryWho control={form.control} />
       <EntryTimes form={form} isNew />
-      <EntryWords control={form.control} />
+      <EntryWords control={form.control} noteLines={1} />
       {refusal ? <Notice isError message={refusal} /> : null}
       <Button label={t('common.save')} onPress={save} />
     </Sheet>

@@ -13,14 +13,15 @@ import type { Instant } from '@/types/model';
 import { layOutStrip, type StripBlock } from '@/utils/day-strip';
 
 const HEIGHT = 28;
-/** About half a point: a minute's front still shows, and no seam shows between blocks. */
+// As fractions of the strip: so that no seam shows between blocks, and a minute's front does.
 const BLEED = 0.0015;
+const NARROWEST = 0.005;
 
 /** One path per colour, however many entries the day has. */
 function pathsByColor(blocks: StripBlock[]): [color: string, path: string][] {
   const paths = new Map<string, string>();
   for (const { color, left, top, width, height } of blocks) {
-    const box = `M${left * 1000} ${top * HEIGHT}h${(width + BLEED) * 1000}v${height * HEIGHT}H${left * 1000}z`;
+    const box = `M${left * 1000} ${top * HEIGHT}h${Math.max(width + BLEED, NARROWEST) * 1000}v${height * HEIGHT}H${left * 1000}z`;
     paths.set(color, (paths.get(color) ?? '') + box);
   }
   return [...paths];
