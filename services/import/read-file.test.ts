@@ -132,6 +132,14 @@ describe('the limits', () => {
     await expect(gunzip(fileFromBytes(gzip), new Pace())).rejects.toMatchObject(refusal(cause));
   });
 
+  it('give up early on filler that is heading past 1 GB, whatever size is stated', async () => {
+    const start = gzipSync(new Uint8Array(16 * MEGABYTE)).subarray(0, -100);
+    const gzip = Buffer.concat([start], 2 * MEGABYTE);
+    gzip.writeUInt32LE(MAX_BYTES.json, gzip.length - 4);
+    const unpacking = gunzip(fileFromBytes(gzip), new Pace());
+    await expect(unpacking).rejects.toMatchObject(refusal('largerThanStated'));
+  });
+
   it('let an honest gzip through', async () => {
     const unpacked = await gunzip(fileFromBytes(gzipSync(spaces)), new Pace());
     expect(Buffer.compare(unpacked, spaces)).toBe(0);

@@ -1,5 +1,6 @@
 import { Gunzip, Inflate } from 'fflate';
 
+import { MAX_BYTES, MEGABYTE } from '@/constants/file-limits';
 import type { PickedFile } from '@/services/device/picked-file';
 import { AppError } from '@/utils/app-error';
 import type { Pace } from '@/utils/pace';
@@ -12,6 +13,9 @@ const BEST_RATIO = 1032;
 const PUSH_BYTES = 4096;
 const READ_BYTES = 64 * PUSH_BYTES;
 
+/** Exports and photos never pack this well over a stretch this long. Only filler does. */
+const FILLER = { ratio: 100, bytes: 8 * MEGABYTE };
+
 export interface Packed {
   start: number;
   packedBytes: number;
@@ -19,7 +23,15 @@ export interface Packed {
   sizeBytes: number;
 }
 
-/** Stops at the first byte past the stated size, so a false size never costs memory. */
+/** A stated size just under a limit would take seconds to prove false. Filler shows it early. */
+function isHeadingPastLimit(unpacked: number, consumed: number, packedBytes: number): boolean {
+  const ratio = unpacked / consumed;
+  return (
+    unpacked > FILLER.bytes && ratio > FILLER.ratio && ratio * packedBytes > MAX_BYTES.unpacked
+  );
+}
+
+/** Stops at the first byte past the stated size, so a false size never costs more memory. */
 async function unpack(
   Stream: typeof Inflate | typeof Gunzip,
   file: PickedFile,
@@ -43,6 +55,9 @@ async function unpack(
         stream.push(packed.subarray(at, at + PUSH_BYTES), done + at + PUSH_BYTES >= packedBytes);
       } catch (error) {
         throw error instanceof AppError ? error : unreadable('damaged');
+      }
+      if (isHeadingPastLimit(filled, done + at + PUSH_BYTES, packedBytes)) {
+        throw unreadable('largerThanStated');
       }
       await pace.breathe();
     }
