@@ -54,6 +54,9 @@ const LAST_INSTANT = Date.UTC(9999, 11, 31);
 const ISO_TIME =
   /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d)(:\d\d)?(?:[.,](\d+))?\s?(?:Z|([+-]\d\d):?(\d\d)?)?)?$/i;
 
+/** Ten digits are seconds, which a converter left: as milliseconds they would be early in 1970. */
+const fromEpoch = (count: number): number => (count >= 1e9 && count < 1e10 ? count * 1000 : count);
+
 function usableInstant(ms: number): Instant | null {
   // Zero and the year 0000 are how apps write "unknown".
   return ms >= 1 && ms <= LAST_INSTANT ? Math.floor(ms) : null;
@@ -65,18 +68,18 @@ function parseTime(text: string): number {
     return Date.parse(text);
   }
   const parts = ISO_TIME.exec(text.trim());
-  if (!parts) return /^\d+$/.test(text) ? Number(text) : NaN;
+  if (!parts) return /^\d+$/.test(text) ? fromEpoch(Number(text)) : NaN;
   const [, day, time = '00:00', seconds = ':00', fraction = '', hours, minutes = '00'] = parts;
   const zone = hours ? `${hours}:${minutes}` : 'Z';
   return Date.parse(`${day}T${time}${seconds}.${fraction.padEnd(3, '0').slice(0, 3)}${zone}`);
 }
 
 /**
- * An instant from epoch milliseconds (a number or digits), ISO text (no zone is UTC; the fraction
- * is cut, not rounded), a `Date`, or Firestore's seconds and nanoseconds.
+ * An instant from epoch time (a number or digits), ISO text (no zone is UTC; the fraction is
+ * cut, not rounded), a `Date`, or Firestore's seconds and nanoseconds.
  */
 export function asTime(value: unknown): Instant | null {
-  if (typeof value === 'number') return usableInstant(value);
+  if (typeof value === 'number') return usableInstant(fromEpoch(value));
   if (typeof value === 'string') return usableInstant(parseTime(value));
   if (value instanceof Date) return usableInstant(value.getTime());
   if (!isRow(value)) return null;
@@ -163,9 +166,14 @@ export function mention(name: string | null | undefined): string {
   return `@${name?.trim() || i18n.t('importing.names.unknownMember')}`;
 }
 
+/** A position or a code, as a number or as digits. */
+export function asNumeral(value: unknown): number | null {
+  return asNumber(typeof value === 'string' && value.trim() ? Number(value) : value);
+}
+
 /** A copy in the order of a number that rows may lack. Those come last; ties keep their order. */
 export function sortedBy<T>(rows: readonly T[], position: (row: T) => unknown): T[] {
-  const place = (row: T): number => asNumber(position(row)) ?? Number.MAX_SAFE_INTEGER;
+  const place = (row: T): number => asNumeral(position(row)) ?? Number.MAX_SAFE_INTEGER;
   return [...rows].sort((a, b) => place(a) - place(b));
 }
 

@@ -1,5 +1,5 @@
 import type { SourceField } from '../../source-data';
-import { asId, asRow, asText, fieldText, isRow, type Row, sortedBy } from '../../values';
+import { asId, asNumeral, asRow, asText, fieldText, isRow, type Row, sortedBy } from '../../values';
 import { cutStamp, type DatePrecision } from '../common/dates';
 import { readColor } from './color';
 import type { Dump } from './dump';
@@ -44,7 +44,7 @@ function readDefinitions(dump: Dump): { byId: Map<string, Definition>; oldKeys: 
     isRow(field) ? [{ ...field, _id: key } as Row] : [],
   );
   [...rows, ...sortedBy(onUser, (field) => field.order)].forEach((row, place) => {
-    const definition = { name: asText(row.name) ?? '', type: row.type, place };
+    const definition = { name: asText(row.name) ?? '', type: asNumeral(row.type), place };
     const [id, oldKey] = [asId(row._id), asId(row.oid)];
     if (id && !byId.has(id)) byId.set(id, definition);
     if (oldKey && !byId.has(oldKey)) {

@@ -1,7 +1,7 @@
 import type { Pace } from '@/utils/pace';
 
 import type { SourceComment, SourceData, SourceInterval } from '../../source-data';
-import { asId, asNumber, asRows, asText, asTime, type Row } from '../../values';
+import { asId, asNumeral, asRows, asText, asTime, type Row } from '../../values';
 import type { Dump } from './dump';
 
 /** Before this version of the app, who was fronting stood in `fronters` and not in the history. */
@@ -9,7 +9,7 @@ const FIRST_VERSION_WITH_LIVE_ROWS = 149;
 
 /** The list was never cleared, so in any later account it is stale. */
 function readOldFronters(dump: Dump): SourceInterval[] {
-  const version = asNumber(dump.first('private').latestVersion);
+  const version = asNumeral(dump.first('private').latestVersion);
   if (version === null || version >= FIRST_VERSION_WITH_LIVE_ROWS) return [];
   return dump.rows('fronters', 'frontEntries').map((row) => ({
     // Its `_id` is the member's, and says nothing of which front this is.

@@ -73,7 +73,7 @@ describe('custom fields', () => {
             fields: {
               only: { name: 'E', order: 10 },
               oldA: { name: 'Old name', order: 0 },
-              first: { name: 'D', order: 2 },
+              first: { name: 'D', order: '2' },
             },
           },
         ],
@@ -96,13 +96,13 @@ describe('custom fields', () => {
     [2, 'some spring', 'some spring'],
     [3, '1998-03-14 00:00:00.000', 'März'],
     [3, '1998-13-14T00:00:00.000', '1998-13-14T00:00:00.000'],
-    [4, '1998-03-14T00:00:00.000Z', '1998'],
+    ['4', '1998-03-14T00:00:00.000Z', '1998'],
     [5, '1998-03-01T00:00:00.000', '1998-03'],
     [5, '1998-03-14T00:00:00.000', '1998-03-14'],
     [6, '1998-03-14T23:30:59.000Z', '1998-03-14 23:30'],
     [7, '1998-03-14T00:00:00.000', '03-14'],
     [99, '1998-03-14T00:00:00.000', '1998-03-14T00:00:00.000'],
-  ])('of type %i show %s as %s', async (type, stored, shown) => {
+  ])('of type %j show %s as %s', async (type, stored, shown) => {
     applyWording({ ...DEFAULT_SETTINGS, language: 'de' });
     const customFields = [{ _id: 'f', name: 'F', type }];
     expect(await fieldsOf({ f: stored }, { customFields })).toEqual([`F=${shown}`]);
