@@ -14,6 +14,12 @@ import {
 
 const FIRST_BACKUP = /Backup · /;
 
+/** Waits for the toast, and closes it, since it covers the header. */
+async function expectToast(page, words) {
+  await expect(page.getByTestId('toast')).toContainText(words);
+  await page.getByTestId('toast').getByRole('button').click();
+}
+
 async function openBackups(page) {
   await openSettings(page);
   await button(page, /^Backups/).click();
@@ -22,8 +28,7 @@ async function openBackups(page) {
 async function backUpAndGoBack(page) {
   await openBackups(page);
   await button(page, 'Back up now').click();
-  await expect(shown(page, 'Backup saved.')).toBeVisible();
-  await button(page, 'Close').click();
+  await expectToast(page, 'Backup saved.');
   await goBack(page);
   await goBack(page);
 }
@@ -31,8 +36,7 @@ async function backUpAndGoBack(page) {
 async function restore(page, row) {
   await button(page, row).first().click();
   await button(page, 'Restore').click();
-  await expect(shown(page, 'Restored.')).toBeVisible();
-  await button(page, 'Close').click();
+  await expectToast(page, 'Restored.');
 }
 
 async function expectMembers(page, present, absent = []) {
@@ -41,9 +45,10 @@ async function expectMembers(page, present, absent = []) {
   for (const name of absent) await expect(button(page, new RegExp(`^${name}`))).toBeHidden();
 }
 
-/** Goes to a plain file of the same origin, so that the app lets go of its storage. */
+/** Goes to an empty page of the same origin, so that the app lets go of its storage. */
 async function closeApp(page) {
-  await page.goto('/favicon.ico');
+  await page.route('**/closed', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/closed');
   await page.evaluate(() => navigator.locks.request('porch-database', () => undefined));
 }
 
@@ -102,6 +107,34 @@ test('a restore brings back the backup, outlasts a reload, and can be taken back
   await expectMembers(page, ['Ash', 'Bo']);
 });
 
+test('a photo is stored as a small JPEG, and comes back with its backup', async ({ page }) => {
+  await launch(page, /^Create your first/);
+  await field(page, 'Name').fill('Ash');
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose photo').click();
+  await (await chooser).setFiles('assets/images/icon.png');
+  await expect(button(page, 'Remove photo')).toBeVisible();
+  await button(page, 'Save').click();
+  await backUpAndGoBack(page);
+  await page.evaluate(async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('porch');
+    await folder.removeEntry('photos', { recursive: true });
+  });
+  await page.reload();
+
+  await openBackups(page);
+  await restore(page, FIRST_BACKUP);
+  await goBack(page);
+  await goBack(page);
+  await openTab(page, 'Home');
+
+  await expect(page.locator('img[src^="blob:"]').first()).toHaveJSProperty('naturalWidth', 512);
+  const [, photo] = Object.entries(await readStorage(page)).find(([path]) =>
+    path.startsWith('porch/photos/'),
+  );
+  expect(photo.slice(0, 12)).toContain('JFIF');
+});
+
 test('a launch a week after the last backup makes the next', async ({ page }) => {
   await launch(page);
   await createMembers(page, 'Ash');
@@ -128,7 +161,7 @@ test('acceptance 12: typing DELETE returns to first launch and leaves nothing st
   await button(page, 'Delete everything').click();
 
   await expect(heading(page, 'Welcome to Porch')).toBeVisible();
-  await expect(shown(page, 'All data was deleted.')).toBeVisible();
+  await expectToast(page, 'All data was deleted.');
   await closeApp(page);
   const storage = await readStorage(page);
   expect(Object.keys(storage).filter((path) => path.startsWith('porch/'))).toEqual([]);
