@@ -9,6 +9,7 @@ import { attempt } from './run-service';
 import { useConnection } from './use-connection';
 import { loadCrisisMessage } from './use-crisis';
 import { loadDrafts } from './use-draft';
+import { refreshPhotoAddresses } from './use-photo-address';
 import { loadSettings, useSettings } from './use-settings';
 
 /** The few tables that are mirrored in memory, each with how to read it again. */
@@ -17,6 +18,7 @@ const MIRRORS = { settings: loadSettings, crisis_message: loadCrisisMessage, dra
 function followChanges({ db }: Context): void {
   db.onChange((tables) => {
     void refreshReadersOf(tables);
+    if (tables.has('members')) void refreshPhotoAddresses();
     for (const [table, load] of Object.entries(MIRRORS)) if (tables.has(table)) void attempt(load);
   });
 }
