@@ -9,6 +9,8 @@ export const backups = defineMessages({
       notAPicture: 'This file could not be read as a picture.',
       wipeUnfinished:
         'Your records are deleted, but some files could not be removed yet. Porch will remove them the next time it opens.',
+      storageFailed:
+        'This device’s storage refused that, so nothing was saved. It may be full: free some space and try again.',
     },
     title: 'Backups',
     about: 'Porch makes a backup every week, photos included, and keeps the newest four.',
@@ -82,6 +84,8 @@ export const backups = defineMessages({
       notAPicture: 'No se pudo leer este archivo como imagen.',
       wipeUnfinished:
         'Tus registros se eliminaron, pero algunos archivos aún no se pudieron quitar. Porch los quitará la próxima vez que se abra.',
+      storageFailed:
+        'El almacenamiento del dispositivo lo rechazó, así que no se guardó nada. Puede que esté lleno: libera espacio e inténtalo de nuevo.',
     },
     title: 'Copias de seguridad',
     about: 'Porch hace una copia cada semana, con las fotos, y guarda las cuatro más recientes.',
@@ -159,6 +163,8 @@ export const backups = defineMessages({
       notAPicture: 'Diese Datei ließ sich nicht als Bild lesen.',
       wipeUnfinished:
         'Deine Einträge sind gelöscht, aber einige Dateien ließen sich noch nicht entfernen. Porch entfernt sie beim nächsten Öffnen.',
+      storageFailed:
+        'Der Speicher des Geräts hat das abgelehnt, deshalb wurde nichts gespeichert. Vielleicht ist er voll: Schaffe Platz und versuche es erneut.',
     },
     title: 'Sicherungen',
     about: 'Porch legt jede Woche eine Sicherung samt Fotos an und behält die neuesten vier.',
@@ -234,6 +240,8 @@ export const backups = defineMessages({
       notAPicture: 'Ce fichier n’a pas pu être lu comme une image.',
       wipeUnfinished:
         'Tes données sont supprimées, mais certains fichiers n’ont pas encore pu l’être. Porch les supprimera à sa prochaine ouverture.',
+      storageFailed:
+        'Le stockage de l’appareil a refusé, rien n’a donc été enregistré. Il est peut-être plein : libère de l’espace et réessaie.',
     },
     title: 'Sauvegardes',
     about:
@@ -311,6 +319,8 @@ export const backups = defineMessages({
       notAPicture: 'Não foi possível ler este arquivo como imagem.',
       wipeUnfinished:
         'Seus registros foram excluídos, mas alguns arquivos ainda não puderam ser removidos. O Porch vai removê-los na próxima vez que abrir.',
+      storageFailed:
+        'O armazenamento do aparelho recusou isso, então nada foi salvo. Ele pode estar cheio: libere espaço e tente de novo.',
     },
     title: 'Backups',
     about: 'O Porch faz um backup por semana, com as fotos, e guarda os quatro mais recentes.',

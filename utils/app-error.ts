@@ -16,6 +16,8 @@ export class AppError extends Error {
 }
 
 const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|no space left|QuotaExceeded|out of space/i;
+// What SQLite says when a browser's quota is used up, or a full disk refuses its side files.
+const STORAGE_FAILED = /disk I\/O error|unable to open database file/i;
 const DAMAGED = /disk image is malformed|malformed database schema|file is not a database/i;
 
 function isCausedBy(error: unknown, pattern: RegExp): boolean {
@@ -39,5 +41,6 @@ export function isDamage(error: unknown): boolean {
 export function describeError(error: unknown): string {
   if (error instanceof AppError) return i18n.t(error.key, error.values);
   if (isDamage(error)) return i18n.t('backups.errors.damagedData');
+  if (isCausedBy(error, STORAGE_FAILED)) return i18n.t('backups.errors.storageFailed');
   return i18n.t(isDiskFull(error) ? 'common.errors.diskFull' : 'common.errors.unexpected');
 }
