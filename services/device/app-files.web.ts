@@ -58,7 +58,7 @@ export async function filesIn(folder?: FileSystemDirectoryHandle): Promise<FileS
 const handlesIn = async (path: string): Promise<FileSystemFileHandle[]> =>
   filesIn(await folderAt(path).catch(ignoreMissing));
 
-async function write(
+export async function writePieces(
   path: string,
   pieces: (Blob | Uint8Array)[] | AsyncIterable<Uint8Array>,
 ): Promise<void> {
@@ -76,7 +76,7 @@ async function write(
 /** The browser's store: `porch/` in the origin's private file system. */
 export const appFiles: FileStore = {
   read: async (path) => new Uint8Array(await (await fileAt(path)).arrayBuffer()),
-  write: (path, content) => write(path, content instanceof Uint8Array ? [content] : content),
+  write: (path, content) => writePieces(path, content instanceof Uint8Array ? [content] : content),
   async remove(path) {
     forgetAddresses(path);
     await locate(path)
@@ -92,7 +92,7 @@ export const appFiles: FileStore = {
     await ((await handleAt(from)) as Movable).move(...(await locate(to, true)));
     [from, to].forEach(forgetAddresses);
   },
-  copy: async (from, to) => write(to, [await fileAt(from)]),
+  copy: async (from, to) => writePieces(to, [await fileAt(from)]),
   async checksum(path) {
     const digest = await window.crypto.subtle.digest(
       'SHA-1',
