@@ -1,5 +1,6 @@
 import { addMember, createTestContext } from '@/testing/context';
 import { filesUnder, fingerprint, givePhoto, memberNames } from '@/testing/stored-data';
+import { describeError } from '@/utils/app-error';
 
 import { backUpNow } from './backup.service';
 import { TABLE_NAMES } from './database/table-use';
@@ -116,6 +117,21 @@ test('a restore mends photos that were lost or cut short, and counts those it ca
   expect(
     await context.db.read(({ rows }) => rows('SELECT name FROM members WHERE photo_uri IS NULL')),
   ).toEqual([['Cy']]);
+});
+
+test('a restore that fails at its last step leaves the snapshots as they were', async () => {
+  const context = await onDisk();
+  const snapshot = await takeSnapshot(context, 'import');
+  await context.db.withDriver(async (driver) => {
+    const { openSide } = driver;
+    const install = () => Promise.reject(new Error('disk I/O error'));
+    driver.openSide = async (source) => ({ ...(await openSide(source)), install });
+  });
+
+  const told = await restoreSnapshot(context, snapshot.id).catch(describeError);
+
+  expect(told).toMatch(/nothing was saved. It may be full/);
+  expect(await listSnapshots(context)).toEqual([snapshot]);
 });
 
 test('an id that is not a listed copy is refused, and never used as a path', async () => {

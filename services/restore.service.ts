@@ -83,14 +83,20 @@ export async function withStagedCopy(
   }
 }
 
-/** A damaged database is the very reason to restore, so it is kept as it is and stops nothing. */
-async function keepPresentData(context: Context, driver: Driver): Promise<void> {
+/**
+ * Takes a snapshot and gives its path. A damaged database is the very reason to restore, so it is
+ * kept as it is and stops nothing.
+ */
+async function keepPresentData(context: Context, driver: Driver): Promise<string> {
   const { files } = context;
+  const label = { reason: 'restore', createdAt: context.now() } as const;
   try {
-    await addCopy(files, { reason: 'restore', createdAt: context.now() }, (work) => work(driver));
+    return (await addCopy(files, label, (work) => work(driver))).fileUri;
   } catch (error) {
     if (!isDamage(error)) throw error;
-    await driver.copyTo({ files, path: damagedPath(context) });
+    const path = damagedPath(context);
+    await driver.copyTo({ files, path });
+    return path;
   }
 }
 
@@ -102,8 +108,12 @@ export function restoreSnapshot(context: Context, id: string): Promise<RestoreRe
     // One turn with the database, so that no write falls between the snapshot and the restore.
     const result = await db.overwrite((driver) =>
       withStagedCopy({ files, driver }, copy, async (staged) => {
-        await keepPresentData(context, driver);
-        await staged.install();
+        const keptAt = await keepPresentData(context, driver);
+        await staged.install().catch(async (error: unknown) => {
+          // Nothing changed, and each further try would fill the disk with one more snapshot.
+          await files.remove(keptAt);
+          throw error;
+        });
       }),
     );
     // The restore has happened, so a failure to tidy up must not say otherwise.

@@ -3,6 +3,7 @@ import { backupDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'exp
 
 import { FILE_SUFFIXES, type StoredFile } from './driver';
 
+/** The module makes the file and its folder if they are missing. */
 export async function openFile({ files, path }: StoredFile): Promise<SQLiteDatabase> {
   const { name, parentDirectory } = new File(await files.uri(path));
   return openDatabaseAsync(name, { useNewConnection: true }, parentDirectory.uri);
@@ -10,7 +11,6 @@ export async function openFile({ files, path }: StoredFile): Promise<SQLiteDatab
 
 /** SQLite copies from file to file, so the database never has to fit in memory. */
 export async function saveFile(sqlite: SQLiteDatabase, target: StoredFile): Promise<void> {
-  await target.files.write(target.path, new Uint8Array());
   const copy = await openFile(target);
   try {
     await backupDatabaseAsync({ sourceDatabase: sqlite, destDatabase: copy });
