@@ -1,21 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
-import { useLayout } from '@/hooks/use-layout';
 import { useCloseOverlay } from '@/hooks/use-overlay';
-import { searchMatcher } from '@/utils/text';
 
 import { AppText } from './app-text';
 import { ChoiceRow } from './choice-row';
-import { SearchField } from './search-field';
+import { SearchSheet } from './search-sheet';
 import { Sheet } from './sheet';
 
 // Up to this many fit on a screen, and need no search.
 const FEW_OPTIONS = 8;
-const ANCHORED_TO_TOP = { disabled: true };
 
 export type PickerOption<Value> = {
   value: Value;
@@ -42,10 +37,7 @@ type Props<Value> = {
 
 export function PickerSheet<Value extends string | null>(props: Props<Value>): ReactElement {
   const { title, options, emptyMessage } = props;
-  const { t } = useTranslation();
   const close = useCloseOverlay();
-  const { bottomClearance } = useLayout();
-  const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState(props.multiple ? props.values : []);
 
   function pick(value: Value): void {
@@ -69,11 +61,6 @@ export function PickerSheet<Value extends string | null>(props: Props<Value>): R
       onPress={() => pick(value)}
     />
   );
-  const nothing = (
-    <AppText tone="muted" centered style={styles.nothing}>
-      {search ? t('common.noMatches') : emptyMessage}
-    </AppText>
-  );
 
   if (options.length <= FEW_OPTIONS) {
     return (
@@ -82,34 +69,28 @@ export function PickerSheet<Value extends string | null>(props: Props<Value>): R
           {options.map((option) => (
             <View key={option.value}>{row(option)}</View>
           ))}
-          {options.length === 0 && nothing}
+          {options.length === 0 && (
+            <AppText tone="muted" centered style={styles.nothing}>
+              {emptyMessage}
+            </AppText>
+          )}
         </View>
       </Sheet>
     );
   }
 
-  const matches = searchMatcher(search);
   return (
-    <Sheet tall title={title}>
-      <View style={styles.search}>
-        <SearchField label={t('common.search')} value={search} onChange={setSearch} />
-      </View>
-      <FlashList
-        data={options.filter(({ label, detail = null }) => matches(label, detail))}
-        keyExtractor={(option) => String(option.value)}
-        renderItem={({ item }) => row(item)}
-        ListEmptyComponent={nothing}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={ANCHORED_TO_TOP}
-        contentContainerStyle={{ paddingBottom: bottomClearance }}
-      />
-    </Sheet>
+    <SearchSheet
+      title={title}
+      items={options}
+      keyOf={({ value }) => String(value)}
+      textsOf={({ label, detail = null }) => [label, detail]}
+      row={row}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   toEdges: { marginHorizontal: -SPACE.lg },
-  search: { paddingHorizontal: SPACE.lg },
   nothing: { padding: SPACE.xl },
 });

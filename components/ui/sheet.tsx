@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
@@ -31,6 +31,8 @@ export function Sheet({ title, tall = false, children }: Props): ReactElement {
   const close = useCloseOverlay();
   const { top } = useSafeAreaInsets();
   const { bottomClearance } = useLayout();
+  // The sheet has no height at its first drawing, and a list without one draws every row.
+  const bounded = { maxHeight: useWindowDimensions().height };
   const header = (
     <Stack row style={tall && styles.gutter}>
       <FocusedHeading title={title} />
@@ -57,7 +59,7 @@ export function Sheet({ title, tall = false, children }: Props): ReactElement {
       >
         <InSheetContext value={!tall}>
           {tall ? (
-            <View style={[styles.column, styles.tall]}>
+            <View style={[styles.column, styles.tall, bounded]}>
               {header}
               {children}
             </View>
