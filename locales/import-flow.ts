@@ -128,6 +128,8 @@ export const importFlow = defineMessages({
       all: 'All matches',
       everyone: 'Everyone in the file',
       everyoneDetail: 'Is someone here under another name?',
+      byName: 'Matched by name',
+      byLink: 'Already here',
     },
     front: {
       conflict: 'Which front is right?',
@@ -290,6 +292,8 @@ export const importFlow = defineMessages({
       all: 'Todas las coincidencias',
       everyone: 'Todo el mundo en el archivo',
       everyoneDetail: '¿Hay alguien aquí con otro nombre?',
+      byName: 'Coincide por el nombre',
+      byLink: 'Ya está aquí',
     },
     front: {
       conflict: '¿Qué frente es el correcto?',
@@ -453,6 +457,8 @@ export const importFlow = defineMessages({
       all: 'Alle Zuordnungen',
       everyone: 'Alle in der Datei',
       everyoneDetail: 'Ist jemand unter anderem Namen hier?',
+      byName: 'Über den Namen zugeordnet',
+      byLink: 'Schon hier',
     },
     front: {
       conflict: 'Welche Front stimmt?',
@@ -615,6 +621,8 @@ export const importFlow = defineMessages({
       all: 'Toutes les correspondances',
       everyone: 'Tout le monde dans le fichier',
       everyoneDetail: 'Quelqu’un est-il ici sous un autre nom ?',
+      byName: 'Correspondance par le nom',
+      byLink: 'Déjà ici',
     },
     front: {
       conflict: 'Quel front est le bon ?',
@@ -777,6 +785,8 @@ export const importFlow = defineMessages({
       all: 'Todas as correspondências',
       everyone: 'Todo mundo no arquivo',
       everyoneDetail: 'Alguém está aqui com outro nome?',
+      byName: 'Corresponde pelo nome',
+      byLink: 'Já está aqui',
     },
     front: {
       conflict: 'Qual front está certo?',

@@ -35,9 +35,20 @@ export function MatchRow({ flow, member, chosen }: Props): ReactElement {
   const pointAt = (id: string | null): void => flow.pointMember(member.index, id);
 
   const isByLink = member.matchedBy === 'link' && chosen === undefined;
-  const newWords = member.hasNamesake ? 'importFlow.match.namesake' : 'importFlow.match.new';
-  const sameWords = isByLink ? 'importFlow.match.importedBefore' : 'importFlow.match.same';
   const canUndo = Boolean(target) && !isByLink;
+
+  function outcome(): string {
+    if (!target)
+      return t(member.hasNamesake ? 'importFlow.match.namesake' : 'importFlow.match.new');
+    const here = withPronouns(target);
+    if (here === name && chosen === undefined) {
+      return t(isByLink ? 'importFlow.match.byLink' : 'importFlow.match.byName');
+    }
+    return t(isByLink ? 'importFlow.match.importedBefore' : 'importFlow.match.same', {
+      name: here,
+    });
+  }
+
   const pick = (): void =>
     open(
       <MemberPicker
@@ -53,7 +64,7 @@ export function MatchRow({ flow, member, chosen }: Props): ReactElement {
       <Stack grow={!isCramped}>
         <Row
           label={name}
-          detail={target ? t(sameWords, { name: withPronouns(target) }) : t(newWords)}
+          detail={outcome()}
           leading={<MemberAvatar member={{ ...member, photoUri: null }} size={36} />}
           trailing={canUndo ? false : undefined}
           onPress={pick}

@@ -51,7 +51,9 @@ export function MatchesSection({ flow, step }: Props): ReactElement | null {
           chosen={memberTargets[member.index]}
         />
       ))}
-      {toCheck.length > MOST_SHOWN && listRow(t('importFlow.match.all'), toCheck)}
+      {toCheck.length > MOST_SHOWN &&
+        toCheck.length < members.length &&
+        listRow(t('importFlow.match.all'), toCheck)}
       {listRow(t('importFlow.match.everyone'), members, t('importFlow.match.everyoneDetail'))}
     </Section>
   );
