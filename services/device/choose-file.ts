@@ -37,6 +37,8 @@ export async function chooseFile(): Promise<ChosenFile | null> {
         handle.close();
       }
     },
+    // iOS refuses a whole file over one byte that is not UTF-8, and it may be the only copy.
+    text: () => copy.text().catch(async () => new TextDecoder().decode(await copy.bytes())),
     discard() {
       if (copy.exists) copy.delete();
     },

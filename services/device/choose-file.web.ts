@@ -11,6 +11,13 @@ export async function chooseFile(): Promise<ChosenFile | null> {
     name,
     sizeBytes: file.size,
     read: async (start, end) => new Uint8Array(await file.slice(start, end).arrayBuffer()),
+    // `file.text()` would decode a large file in one go, and hold up the page.
+    async text() {
+      const reader = file.stream().pipeThrough(new TextDecoderStream()).getReader();
+      let text = '';
+      for (let piece; !(piece = await reader.read()).done;) text += piece.value;
+      return text;
+    },
     discard: () => URL.revokeObjectURL(uri),
   };
 }

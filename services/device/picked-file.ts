@@ -3,6 +3,8 @@ export interface PickedFile {
   sizeBytes: number;
   /** The bytes from `start` up to `end`; fewer if the file ends first. */
   read(start: number, end: number): Promise<Uint8Array>;
+  /** All of it as UTF-8, decoded by the platform. A byte order mark may still lead. */
+  text(): Promise<string>;
 }
 
 /** What the system's file picker gives. */
@@ -13,5 +15,9 @@ export interface ChosenFile extends PickedFile {
 }
 
 export function fileFromBytes(bytes: Uint8Array): PickedFile {
-  return { sizeBytes: bytes.length, read: async (start, end) => bytes.subarray(start, end) };
+  return {
+    sizeBytes: bytes.length,
+    read: async (start, end) => bytes.subarray(start, end),
+    text: async () => new TextDecoder().decode(bytes),
+  };
 }

@@ -1,7 +1,11 @@
+import { writeFileSync } from 'node:fs';
+
 import { gzipSync } from 'fflate';
 
 import { MAX_BYTES, MEGABYTE } from '@/constants/file-limits';
 import { fileFromBytes } from '@/services/device/picked-file';
+import { fileFromPath } from '@/services/device/picked-file.node';
+import { scratchFolder } from '@/testing/context';
 import { readContent, sampleBytes, toBytes, zipOf } from '@/testing/import-files';
 import { describeError } from '@/utils/app-error';
 import { Cancelled, Pace } from '@/utils/pace';
@@ -58,6 +62,19 @@ describe('a file that cannot be read', () => {
   ])('names the cause: %s', async (_, content, cause) => {
     await expect(readContent(content)).rejects.toMatchObject(refusal(cause));
   });
+});
+
+it('keeps a character whole that lies across two pieces of a long document', async () => {
+  const name = '🌙'.repeat(MEGABYTE / 2);
+  const [read] = await names(zipOf({ 'a.json': { tuppers: [{ name }] } }));
+  expect(read === name).toBe(true);
+});
+
+it('reads a file on disk that begins with a byte order mark', async () => {
+  const path = `${scratchFolder()}/tuppers.json`;
+  writeFileSync(path, `\ufeff${JSON.stringify(TUPPERS)}`);
+  const { members } = await readFile(await fileFromPath(path), unattended());
+  expect(members).toMatchObject([{ name: 'Émile' }]);
 });
 
 describe('a zip', () => {

@@ -4,6 +4,8 @@ import type { Pace } from '@/utils/pace';
 import { checkSize, unreadable } from './unreadable';
 import type { ZipEntry } from './zip';
 
+const PIECE_BYTES = 2 ** 18;
+
 /** Whether every string and bracket that opens also closes. Only asked of text that did not parse. */
 function isClosed(text: string): boolean {
   let depth = 0;
@@ -37,26 +39,26 @@ export function parseJson(bytes: Uint8Array): unknown {
   return parseText(new TextDecoder().decode(bytes));
 }
 
-// A function of its own, so that nothing refers to the bytes any more while the text is parsed.
-async function readText(readBytes: () => Promise<Uint8Array>): Promise<string> {
-  return new TextDecoder().decode(await readBytes());
-}
-
-async function readJson(
-  sizeBytes: number,
-  readBytes: () => Promise<Uint8Array>,
-  pace: Pace,
-): Promise<unknown> {
-  checkSize(sizeBytes, 'json');
-  const text = await readText(readBytes);
+export async function readJsonFile(file: PickedFile, pace: Pace): Promise<unknown> {
+  checkSize(file.sizeBytes, 'json');
+  const text = await file.text();
   await pace.breathe();
-  return parseText(text);
+  return parseText(text.startsWith('\ufeff') ? text.slice(1) : text);
 }
 
-export function readJsonFile(file: PickedFile, pace: Pace): Promise<unknown> {
-  return readJson(file.sizeBytes, () => file.read(0, file.sizeBytes), pace);
+/** A piece at a time, since on a phone the decoder is JavaScript and takes seconds. */
+async function readText(entry: ZipEntry, pace: Pace): Promise<string> {
+  const bytes = await entry.read(pace);
+  const decoder = new TextDecoder();
+  let text = '';
+  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
+    text += decoder.decode(bytes.subarray(start, start + PIECE_BYTES), { stream: true });
+    await pace.breathe();
+  }
+  return text + decoder.decode();
 }
 
-export function readJsonEntry(entry: ZipEntry, pace: Pace): Promise<unknown> {
-  return readJson(entry.sizeBytes, () => entry.read(pace), pace);
+export async function readJsonEntry(entry: ZipEntry, pace: Pace): Promise<unknown> {
+  checkSize(entry.sizeBytes, 'json');
+  return parseText(await readText(entry, pace));
 }
