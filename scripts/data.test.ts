@@ -22,3 +22,39 @@ it('imports and exports as JSON, and fails with the app’s words', () => {
     stderr: expect.stringMatching(/^This file could not be read\. The file is cut short/),
   });
 });
+
+it('prints the statistics of a range', () => {
+  const [db, file] = ['porch.db', 'system.json'].map((name) => join(scratchFolder(), name));
+  const members = [
+    { id: 'aaaaa', name: 'Ash' },
+    { id: 'bbbbb', name: 'Bo' },
+  ];
+  const switches = [
+    ['08', ['aaaaa']],
+    ['10', ['aaaaa', 'bbbbb']],
+    ['12', []],
+  ].map(([hour, members]) => ({
+    timestamp: `2024-05-01T${hour}:00:00Z`,
+    members,
+  }));
+  writeFileSync(file, JSON.stringify({ version: 2, id: 'sssss', members, switches }));
+  data('import', file, '--db', db);
+
+  const printed = data(
+    'stats',
+    '--db',
+    db,
+    '--from',
+    '2024-05-01T09:00Z',
+    '--to',
+    '2024-05-02T00:00Z',
+  );
+  expect(JSON.parse(printed.stdout)).toEqual({
+    switches: 1,
+    trackedMs: 10_800_000,
+    members: [
+      { id: expect.any(String), name: 'Ash', durationMs: 10_800_000, share: 0.6, presence: 1 },
+      { id: expect.any(String), name: 'Bo', durationMs: 7_200_000, share: 0.4, presence: 2 / 3 },
+    ],
+  });
+});
