@@ -171,7 +171,7 @@ export const stats = defineMessages({
       month: '30 Tage',
       year: '1 Jahr',
       all: 'Gesamte Zeit',
-      custom: 'Eigener',
+      custom: 'Eigener Zeitraum',
       customTitle: 'Tage auswählen',
       firstDay: 'Erster Tag',
       lastDay: 'Letzter Tag',

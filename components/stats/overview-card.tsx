@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { Stack } from '@/components/ui/stack';
+import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
 import type { FrontTotals } from '@/types/stats';
@@ -30,11 +32,13 @@ export function OverviewCard({ totals, isOneGroup }: Props): ReactElement {
     <ChartCard title={days(totals.range)} hint={isOneGroup ? t('stats.groupOnly') : undefined}>
       <Stack row={isWide} gap="xl">
         <ShareRing members={totals.members} />
-        <Stack grow={isWide} wrap={!isWide} gap={isWide ? 'md' : 'lg'}>
+        <Stack grow={isWide} gap={isWide ? 'md' : 'sm'}>
           {figures.map((figure) => (
             <Stack
               key={figure.label}
               gap="none"
+              wrap={!isWide}
+              style={styles.figure}
               accessible
               role="group"
               aria-label={t('common.labelAndValue', figure)}
@@ -42,9 +46,7 @@ export function OverviewCard({ totals, isOneGroup }: Props): ReactElement {
               <AppText variant="caption" tone="muted">
                 {figure.label}
               </AppText>
-              <AppText variant="heading" size={20}>
-                {figure.value}
-              </AppText>
+              <AppText variant="heading">{figure.value}</AppText>
             </Stack>
           ))}
         </Stack>
@@ -52,3 +54,7 @@ export function OverviewCard({ totals, isOneGroup }: Props): ReactElement {
     </ChartCard>
   );
 }
+
+const styles = StyleSheet.create({
+  figure: { justifyContent: 'space-between', columnGap: SPACE.sm },
+});

@@ -13,7 +13,7 @@ import { ChartFrame } from './chart-frame';
 import { useSeriesLook } from './use-series-look';
 
 const [TOP, BASE] = [10, 170];
-const SCALE_WIDTH = 40;
+const SCALE_WIDTH = 46;
 const WIDEST_COLUMN = 30;
 const DAY_AND_MONTH = { month: 'short', day: 'numeric' } as const;
 

@@ -14,7 +14,7 @@ import { withOwnSeries } from '@/utils/stats-series';
 import { useSeriesLook } from './use-series-look';
 import { useStatsWords } from './use-stats-words';
 
-const SIZE = 168;
+const SIZE = 156;
 const [CENTRE, OUTER, INNER] = [SIZE / 2, SIZE / 2 - 1, SIZE / 2 - 33];
 const AVATAR = 24;
 const MARK = 40;
