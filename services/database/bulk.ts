@@ -5,7 +5,7 @@ import type { SqlValue } from './driver';
 
 // Each statement is a round trip in the browser and blocks the thread in Node, so long lists go
 // in chunks: large enough to be few, small enough that the screen gets its turn between them.
-const ROWS_PER_CHUNK = 2000;
+const ROWS_PER_CHUNK = 1000;
 
 /** Booleans arrive in SQLite as 0 and 1. */
 export type BulkRow = (SqlValue | boolean)[];

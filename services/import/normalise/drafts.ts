@@ -33,5 +33,6 @@ export class Drafts {
 
 /** The key of an entry with no lasting id. Never its end, which a later export may have filled in. */
 export function entryKey(memberKey: string | null, start: number | null): string {
-  return `${start}:${memberKey}`;
+  // Joining gives one flat string, where concatenating would keep three for each entry.
+  return [start, memberKey].join(':');
 }
