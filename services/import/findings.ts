@@ -1,19 +1,11 @@
 import type { ParseKeys } from 'i18next';
 
+import { COLLECTIONS } from '@/types/import-link';
+
+const [MEMBERS, ...OTHER_COLLECTIONS] = COLLECTIONS;
+
 /** The kinds of record that a preview counts, in the order in which it shows them. */
-export const RECORD_TYPES = [
-  'members',
-  'customFronts',
-  'photos',
-  'groups',
-  'frontEntries',
-  'notes',
-  'chatChannels',
-  'chatMessages',
-  'journalEntries',
-  'polls',
-  'reminders',
-] as const;
+export const RECORD_TYPES = [MEMBERS, 'customFronts', 'photos', ...OTHER_COLLECTIONS] as const;
 export type RecordType = (typeof RECORD_TYPES)[number];
 
 export type Finding = {
