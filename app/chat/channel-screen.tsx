@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Conversation } from '@/components/chat/conversation';
 import { TextSheet } from '@/components/together/text-sheet';
-import { WithRecord } from '@/components/together/with-record';
 import { IconButton } from '@/components/ui/icon-button';
 import { ScreenFrame } from '@/components/ui/screen-frame';
 import { MAX_LENGTH } from '@/constants/limits';
 import { run } from '@/hooks/run-service';
+import { useData } from '@/hooks/use-data';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import { deleteChannel, getChannel, saveChannel } from '@/services/chat.service';
 import type { ScreenProps } from '@/types/navigation';
@@ -17,6 +17,8 @@ export function ChannelScreen({ navigation, route }: ScreenProps<'Channel'>): Re
   const { t } = useTranslation();
   const open = useOpenOverlay();
   const { channelId } = route.params;
+  // The messages are read alongside the name, not after it.
+  const channel = useData(getChannel, channelId).data;
 
   const edit = (name: string): void =>
     open(
@@ -37,22 +39,20 @@ export function ChannelScreen({ navigation, route }: ScreenProps<'Channel'>): Re
     );
 
   return (
-    <WithRecord title={t('chat.title')} load={getChannel} id={channelId}>
-      {({ name }) => (
-        <ScreenFrame
-          eyebrow={t('chat.title')}
-          title={name}
-          actions={
-            <IconButton
-              icon="create-outline"
-              label={t('chat.editChannel')}
-              onPress={() => edit(name)}
-            />
-          }
-        >
-          <Conversation channelId={channelId} />
-        </ScreenFrame>
-      )}
-    </WithRecord>
+    <ScreenFrame
+      eyebrow={t('chat.title')}
+      title={channel?.name ?? t('chat.title')}
+      actions={
+        channel && (
+          <IconButton
+            icon="create-outline"
+            label={t('chat.editChannel')}
+            onPress={() => edit(channel.name)}
+          />
+        )
+      }
+    >
+      <Conversation channelId={channelId} />
+    </ScreenFrame>
   );
 }
