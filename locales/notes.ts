@@ -32,6 +32,7 @@ export const notes = defineMessages({
     deleteTitle: 'Delete this note for everyone?',
     waiting_one: '{{count, number}} unread note for {{name}}',
     waiting_other: '{{count, number}} unread notes for {{name}}',
+    readWaiting: 'Read the notes that are waiting',
   },
   es: {
     title: 'Notas',
@@ -64,6 +65,7 @@ export const notes = defineMessages({
     deleteTitle: '¿Eliminar esta nota para todo el sistema?',
     waiting_one: '{{count, number}} nota sin leer para {{name}}',
     waiting_other: '{{count, number}} notas sin leer para {{name}}',
+    readWaiting: 'Leer las notas pendientes',
   },
   de: {
     title: 'Notizen',
@@ -96,6 +98,7 @@ export const notes = defineMessages({
     deleteTitle: 'Diese Notiz für alle löschen?',
     waiting_one: '{{count, number}} ungelesene Notiz für {{name}}',
     waiting_other: '{{count, number}} ungelesene Notizen für {{name}}',
+    readWaiting: 'Wartende Notizen lesen',
   },
   fr: {
     title: 'Notes',
@@ -128,6 +131,7 @@ export const notes = defineMessages({
     deleteTitle: 'Supprimer cette note pour tout le monde ?',
     waiting_one: '{{count, number}} note non lue pour {{name}}',
     waiting_other: '{{count, number}} notes non lues pour {{name}}',
+    readWaiting: 'Lire les notes en attente',
   },
   'pt-BR': {
     title: 'Recados',
@@ -160,5 +164,6 @@ export const notes = defineMessages({
     deleteTitle: 'Excluir este recado para todo mundo?',
     waiting_one: '{{count, number}} recado não lido para {{name}}',
     waiting_other: '{{count, number}} recados não lidos para {{name}}',
+    readWaiting: 'Ler as notas pendentes',
   },
 });

@@ -7,6 +7,7 @@ import { FrontPanel } from '@/components/home/front-panel';
 import { FrontRoles } from '@/components/home/front-roles';
 import { HomeCards } from '@/components/home/home-cards';
 import { MemberGrid } from '@/components/home/member-grid';
+import { UnreadNotesButton } from '@/components/notes/unread-notes-button';
 import { ScreenFrame } from '@/components/ui/screen-frame';
 import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
@@ -31,7 +32,11 @@ export function HomeScreen(): ReactElement {
   const panel = members.length > 0 && <FrontPanel />;
 
   return (
-    <ScreenFrame eyebrow={useTodayLabel()} title={t('navigation.home')}>
+    <ScreenFrame
+      eyebrow={useTodayLabel()}
+      title={t('navigation.home')}
+      actions={<UnreadNotesButton />}
+    >
       {isPinned && panel && <View style={styles.pinned}>{panel}</View>}
       <FrontRoles>
         <MemberGrid header={!isPinned && panel} footer={!isLong && <HomeCards />} />
