@@ -1,0 +1,80 @@
+import { AxeBuilder } from '@axe-core/playwright';
+
+import { CRISIS_BUTTON, TAB_BAR_HEIGHT, TOUCH_SIZE } from '@/constants/theme';
+
+/** Waits until nothing is loading and nothing has moved or faded for a few frames. */
+export function settle(page) {
+  return page.evaluate(async () => {
+    const look = () =>
+      [...document.querySelectorAll('[style]:not([inert] *)')]
+        .map((element) => element.getAttribute('style'))
+        .join();
+    let still = 0;
+    for (let before, tries = 0; still < 4 && tries < 200; tries++) {
+      await new Promise((resolve) => setTimeout(resolve, 50));
+      const now = look();
+      const isLoading = document.querySelector(
+        '[role=progressbar]:not([aria-valuenow], [inert] *)',
+      );
+      still = now === before && !isLoading ? still + 1 : 0;
+      before = now;
+    }
+  });
+}
+
+export async function axeFaults(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.slice(0, 2).map(({ html }) => `${id}: ${html.slice(0, 160)}`),
+  );
+}
+
+/** The button is where it always is, and nothing lies over any part of it. */
+export function crisisButtonFaults(page) {
+  const { width, height } = page.viewportSize();
+  const { size, margin } = CRISIS_BUTTON;
+  const place = [width - margin - size, height - TAB_BAR_HEIGHT - margin - size, size, size];
+  return page.evaluate((wanted) => {
+    const button = document.querySelector('[data-testid=crisis-button]');
+    if (!button) return ['no crisis button'];
+    const { x, y, width, height } = button.getBoundingClientRect();
+    const points = [0.2, 0.5, 0.8].flatMap((across) =>
+      [0.2, 0.5, 0.8].map((down) => [x + across * width, y + down * height]),
+    );
+    return [
+      [x, y, width, height].map(Math.round).join() !== wanted.join() &&
+        `crisis button at ${x}, ${y}`,
+      !points.every((point) => button.contains(document.elementFromPoint(...point))) &&
+        'crisis button covered',
+      button.closest('[inert], [aria-hidden=true]') && 'crisis button out of reach',
+    ].filter(Boolean);
+  }, place);
+}
+
+/** Controls too small for a thumb, and text that runs off the screen with no way to scroll to it. */
+export function layoutFaults(page) {
+  return page.evaluate((least) => {
+    const inFront = (selector) =>
+      [...document.querySelectorAll(selector)].filter(
+        (element) =>
+          !element.closest('[inert]') && element.checkVisibility({ opacityProperty: true }),
+      );
+    const name = (element) => element.ariaLabel ?? element.textContent.slice(0, 40);
+    const scrollsSideways = (element) =>
+      element &&
+      (/auto|scroll/.test(getComputedStyle(element).overflowX) ||
+        scrollsSideways(element.parentElement));
+
+    const small = inFront(
+      'button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]',
+    ).filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < least);
+    const cutOff = inFront('[dir=auto]').filter((text) => {
+      const { left, right } = text.getBoundingClientRect();
+      return (left < -1 || right > innerWidth + 1) && !scrollsSideways(text);
+    });
+    return [
+      ...small.map((control) => `too small: ${name(control)}`),
+      ...cutOff.map((text) => `cut off: ${name(text)}`),
+    ];
+  }, TOUCH_SIZE);
+}
