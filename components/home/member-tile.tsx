@@ -36,6 +36,7 @@ function Tile({ member, isRecent, role }: Props & { role: Role | undefined }): R
 
   return (
     <Touchable
+      testID={isRecent ? undefined : 'member-tile'}
       label={isRecent ? t('front.recentTile', { details }) : details}
       accessibilityHint={t('front.tileHint')}
       accessibilityActions={[
