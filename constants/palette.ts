@@ -1,9 +1,9 @@
 /** Colours offered for members and groups, and given to imported members who have none. */
 export const PALETTE = {
-  violet: '#8b5cf6',
+  violet: '#7c3aed',
   teal: '#14b8a6',
   amber: '#f59e0b',
-  pink: '#ec4899',
+  pink: '#db2777',
   sky: '#38bdf8',
   green: '#22c55e',
   coral: '#fb7185',

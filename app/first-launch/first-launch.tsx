@@ -12,6 +12,7 @@ import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { Stack } from '@/components/ui/stack';
+import { useLayout } from '@/hooks/use-layout';
 import { changeSettings, useSettings } from '@/hooks/use-settings';
 import type { StackRoutes } from '@/types/navigation';
 
@@ -29,6 +30,7 @@ const TITLES = [
 export function FirstLaunch({ onChoose }: { onChoose: (move: FirstMove) => void }): ReactElement {
   const { t } = useTranslation();
   const { language, country } = useSettings();
+  const { isCramped } = useLayout();
   const [step, setStep] = useState(0);
   const next = (): void => setStep(step + 1);
 
@@ -47,7 +49,7 @@ export function FirstLaunch({ onChoose }: { onChoose: (move: FirstMove) => void 
     >
       {step === 0 && (
         <>
-          <Stack row gap="lg">
+          <Stack row={!isCramped} gap="lg">
             <AppMark />
             <AppText>{t('onboarding.promise')}</AppText>
           </Stack>

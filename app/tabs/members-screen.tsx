@@ -49,7 +49,7 @@ export function MembersScreen(): ReactElement {
       actions={
         <>
           <IconButton
-            icon="albums-outline"
+            icon="folder-outline"
             label={t('members.groups')}
             onPress={() => navigate('Groups')}
           />

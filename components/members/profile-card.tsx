@@ -44,7 +44,7 @@ export function ProfileCard({ member }: { member: MemberProfile }): ReactElement
             <Badge key={role} label={role} />
           ))}
           {groups?.map(({ id, name }) => (
-            <Badge key={id} icon="albums-outline" label={name} />
+            <Badge key={id} icon="folder-outline" label={name} />
           ))}
         </Stack>
       </Stack>

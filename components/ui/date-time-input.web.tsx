@@ -10,11 +10,12 @@ import { useFieldBox } from './use-field-box';
 
 // A year that is still being typed reads as 0002, then 0020, then 0202.
 const EARLIEST_YEAR = 1900;
+const SYSTEM_FONT = '-apple-system, "Segoe UI", Roboto, sans-serif';
 
 export function DateTimeInput({ mode, label, value, onPick }: DateTimeInputProps): ReactElement {
   const { colors, font, isDark } = useTheme();
   const { paddingHorizontal: _, ...box } = useFieldBox();
-  const { fontSize, fontFamily = 'system-ui' } = font(16, '400', 1.6);
+  const { fontSize, fontFamily = SYSTEM_FONT } = font(16, '400', 1.6);
   const [typed, setTyped] = useState<string | null>(null);
 
   function onChange(text: string): void {

@@ -66,12 +66,13 @@ export function Row({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  const style = [styles.row, isCramped && styles.tight];
+  if (!onPress) return <View style={style}>{content}</View>;
   return (
     <Touchable
       label={[label, value, detail].filter(Boolean).join(', ')}
       onPress={onPress}
-      style={styles.row}
+      style={style}
       {...state}
     >
       {content}
@@ -88,5 +89,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.md,
   },
+  tight: { paddingHorizontal: SPACE.sm + 2, gap: SPACE.xs + 2 },
   value: { maxWidth: '45%', textAlign: 'right' },
 });

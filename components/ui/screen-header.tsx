@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SPACE } from '@/constants/theme';
+import { SPACE, TOUCH_SIZE } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 
 import { AppText } from './app-text';
@@ -21,8 +21,10 @@ type Props = HeaderProps & { onBack: (() => void) | null };
 export function ScreenHeader({ title, eyebrow, actions, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const { isCramped } = useLayout();
+  // With large text there is no room for the title between two buttons, so it goes under them.
+  const isStacked = isCramped && onBack !== null;
   const words = (
-    <Stack grow={!isCramped} gap="none">
+    <Stack grow={!isStacked} gap="none">
       {eyebrow && !isCramped ? (
         <AppText variant="eyebrow" tone="muted" numberOfLines={1}>
           {eyebrow}
@@ -40,23 +42,24 @@ export function ScreenHeader({ title, eyebrow, actions, onBack }: Props): ReactE
     </Stack>
   );
 
-  // With large text the title gets a line of its own, under the buttons.
   return (
     <Stack gap="xs" style={styles.header}>
-      <Stack row>
+      <Stack row style={styles.line}>
         {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
-        {isCramped ? <Stack grow /> : words}
+        {isStacked ? <Stack grow /> : words}
         {actions ? (
           <Stack row gap="sm">
             {actions}
           </Stack>
         ) : null}
       </Stack>
-      {isCramped && words}
+      {isStacked && words}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  // As tall as a button, so that one appearing moves nothing below.
+  line: { minHeight: TOUCH_SIZE },
   header: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.lg, paddingBottom: SPACE.md },
 });
