@@ -3,7 +3,7 @@ import { axeFaults, crisisButtonFaults, layoutFaults, settle } from './support/s
 import { arrive, createWalker, TOUR } from './support/tour';
 
 // Set PICTURES to a folder to get a screenshot of every stop.
-const { PICTURES } = process.env;
+const PICTURES = process.env.PICTURES;
 const CRISIS_SCREEN = /^crisis/;
 
 const LOOKS = {
