@@ -39,8 +39,8 @@ export const shown = (page, words) =>
 /** A new install, through first launch to the given last choice. */
 export async function launch(page, choice = /^Skip for now/) {
   await page.goto('/');
-  for (const step of [1, 2, 3]) {
-    await expect(page.getByText(`Step ${step} of 4`)).toBeVisible({ timeout: 120_000 });
+  for (const title of ['Welcome to Porch', 'Your word', 'Where are you?']) {
+    await expect(heading(page, title)).toBeVisible({ timeout: 120_000 });
     await button(page, 'Continue').click();
   }
   await button(page, choice).click();
