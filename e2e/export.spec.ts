@@ -71,8 +71,8 @@ test('a full export gives everything back on a new install', async ({ page, brow
 });
 
 for (const [kind, ending] of [
-  ['Zip', /-transfer\.zip$/],
-  ['JSON', /-transfer\.json$/],
+  ['Zip', /\.pluralport\.zip$/],
+  ['JSON', /\.pluralport\.json$/],
 ]) {
   test(`PluralPort as ${kind} carries profiles, groups and fronts`, async ({ page, browser }) => {
     await startFrom(page, SAMPLE);

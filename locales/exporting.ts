@@ -25,6 +25,7 @@ export const exporting = defineMessages({
       zipHint: 'The one that most apps take, with photos.',
       jsonHint: 'For apps that take no zip. Only some will show its photos.',
       action: 'Export as PluralPort',
+      nameShows: 'Its name includes “pluralport”, which anyone who sees the file can read.',
     },
     inFile: {
       systemName: 'My system',
@@ -64,6 +65,7 @@ export const exporting = defineMessages({
       zipHint: 'El que aceptan más apps, con fotos.',
       jsonHint: 'Para apps que no aceptan zip. Solo algunas mostrarán las fotos.',
       action: 'Exportar como PluralPort',
+      nameShows: 'Su nombre incluye «pluralport», y cualquiera que vea el archivo puede leerlo.',
     },
     inFile: {
       systemName: 'Mi sistema',
@@ -103,6 +105,7 @@ export const exporting = defineMessages({
       zipHint: 'Die meisten Apps nehmen diese, mit Fotos.',
       jsonHint: 'Für Apps, die kein Zip nehmen. Nur manche zeigen die Fotos.',
       action: 'Als PluralPort exportieren',
+      nameShows: 'Der Dateiname enthält „pluralport“ und ist für alle lesbar, die die Datei sehen.',
     },
     inFile: {
       systemName: 'Mein System',
@@ -143,6 +146,7 @@ export const exporting = defineMessages({
       zipHint: 'Celui que la plupart des apps acceptent, avec les photos.',
       jsonHint: 'Pour les apps qui refusent le zip. Seules certaines afficheront les photos.',
       action: 'Exporter en PluralPort',
+      nameShows: 'Son nom contient « pluralport », lisible par quiconque voit le fichier.',
     },
     inFile: {
       systemName: 'Mon système',
@@ -183,6 +187,7 @@ export const exporting = defineMessages({
       zipHint: 'O que a maioria dos apps aceita, com fotos.',
       jsonHint: 'Para apps que não aceitam zip. Só alguns mostrarão as fotos.',
       action: 'Exportar como PluralPort',
+      nameShows: 'O nome inclui “pluralport”, e quem vir o arquivo pode ler isso.',
     },
     inFile: {
       systemName: 'Meu sistema',

@@ -24,7 +24,7 @@ it('says what the files are, and opens the share sheet with a zip by default', a
   await press('Export as PluralPort');
   await text(/^If you saved or sent it/);
   expect(jest.mocked(shareAsync).mock.calls).toEqual([
-    [expect.stringMatching(/^file:.*-transfer\.zip$/), { mimeType: 'application/zip' }],
+    [expect.stringMatching(/^file:.*\.pluralport\.zip$/), { mimeType: 'application/zip' }],
   ]);
 });
 

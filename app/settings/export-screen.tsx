@@ -56,7 +56,7 @@ export function ExportScreen(): ReactElement {
           {t('exporting.pluralPort.holds')}
         </AppText>
         <AppText size={14} tone="muted">
-          {t('exporting.pluralPort.leavesOut')}
+          {t('exporting.pluralPort.leavesOut')} {t('exporting.pluralPort.nameShows')}
         </AppText>
         <Segmented
           label={t('exporting.pluralPort.kind')}

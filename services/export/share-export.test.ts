@@ -26,12 +26,12 @@ it.each([
   ['fullWithoutPhotos', /^porch-[\d-]+\.json$/, 'application/json', '"photoBase64":null', true],
   [
     'pluralPortJson',
-    /^porch-[\d-]+transfer\.json$/,
+    /^porch-[\d-]+\.pluralport\.json$/,
     'application/json',
     'pluralport_version',
     false,
   ],
-  ['pluralPortZip', /^porch-[\d-]+transfer\.zip$/, 'application/zip', 'openplural.json', false],
+  ['pluralPortZip', /^porch-[\d-]+\.pluralport\.zip$/, 'application/zip', 'openplural.json', false],
 ])('hands over %s, then removes it', async (kind, name, mimeType, content, isFull) => {
   const context = await createSystem();
   let shared;

@@ -15,12 +15,16 @@ import { pluralPortJson, pluralPortZip } from './pluralport';
 const exportWithoutPhotos: typeof exportFull = (context, options) =>
   exportFull(context, { ...options, withoutPhotos: true });
 
-/** No name says "plural": a file's name is seen by people who never open it. */
+/** A file's name is seen by people who never open it, so ours says nothing of what it holds. */
 const KINDS = {
   full: { write: exportFull, ending: '.json', mimeType: 'application/json' },
   fullWithoutPhotos: { write: exportWithoutPhotos, ending: '.json', mimeType: 'application/json' },
-  pluralPortZip: { write: pluralPortZip, ending: '-transfer.zip', mimeType: 'application/zip' },
-  pluralPortJson: { write: pluralPortJson, ending: '-transfer.json', mimeType: 'application/json' },
+  pluralPortZip: { write: pluralPortZip, ending: '.pluralport.zip', mimeType: 'application/zip' },
+  pluralPortJson: {
+    write: pluralPortJson,
+    ending: '.pluralport.json',
+    mimeType: 'application/json',
+  },
 };
 export type ExportKind = keyof typeof KINDS;
 
