@@ -54,3 +54,8 @@ export function fillOf(hex: string): string {
   const deeper = hex.replace(/[0-9a-f]{2}/gi, deepen);
   return inkOn(hex) === inkOn(deeper) ? hex : deeper;
 }
+
+/** The colour as an edge on that ground, or the fallback where it would all but vanish. */
+export function edgeOn(ground: string, hex: string, fallback: string): string {
+  return contrastRatio(ground, hex) < 1.6 ? fallback : hex;
+}

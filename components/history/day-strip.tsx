@@ -29,13 +29,14 @@ function pathsByColor(blocks: StripBlock[]): [color: string, path: string][] {
 
 /** The day from midnight to midnight. The rows under it say the same in words. */
 export function DayStrip({ day, now }: { day: HistoryDay; now: Instant }): ReactElement {
-  const { colors, highContrast } = useTheme();
+  const { colors, isDark, highContrast } = useTheme();
   const format = useFormat();
   const hours = useLayout().isCramped ? [0, 12] : [0, 6, 12, 18];
   // Placed by the clock, so that they stay true on a day of 23 or 25 hours.
   const marks = hours.map((hour) => setHours(day.from, hour).getTime());
   const track = {
-    backgroundColor: colors.inset,
+    // The dark theme's inset is a violet that could pass for someone's colour.
+    backgroundColor: isDark ? colors.screen[1] : colors.inset,
     borderColor: colors.border,
     borderWidth: highContrast ? 1 : 0,
   };

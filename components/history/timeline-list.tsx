@@ -35,14 +35,14 @@ function TimelineLine({ day, entry, now }: Line & { now: Instant }): ReactElemen
   };
   if (!entry) {
     return (
-      <View style={[box, styles.first, { borderTopWidth: borderWidth }]}>
+      <View style={[styles.slice, box, styles.first, { borderTopWidth: borderWidth }]}>
         <DayHeading day={day} now={now} />
       </View>
     );
   }
   const isLast = entry.id === day.entries.at(-1)?.id;
   return (
-    <View style={[box, isLast && [styles.last, { borderBottomWidth: borderWidth }]]}>
+    <View style={[styles.slice, box, isLast && [styles.last, { borderBottomWidth: borderWidth }]]}>
       <EntryRow entry={entry} day={dayAround(day.to - 1)} now={now} />
     </View>
   );
@@ -84,6 +84,8 @@ export function TimelineList({ filter, header, empty }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Each reaches under the next, or a seam would show where a height is not whole pixels.
+  slice: { paddingBottom: 1, marginBottom: -1 },
   first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: {
     marginBottom: SPACE.md,

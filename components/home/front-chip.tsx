@@ -17,7 +17,7 @@ import { useOpenOverlay } from '@/hooks/use-overlay';
 import { useTheme } from '@/hooks/use-theme';
 import type { ShownEntry } from '@/types/front';
 import type { Instant } from '@/types/model';
-import { fillOf, inkOn, withOpacity } from '@/utils/color';
+import { edgeOn, fillOf, inkOn, withOpacity } from '@/utils/color';
 import { reachOf } from '@/utils/history-days';
 
 type Props = {
@@ -45,7 +45,7 @@ export function FrontChip({ entry, now, width, inView }: Props): ReactElement {
   const tint = highContrast ? colors.card : withOpacity(color, 0.14);
   const box = {
     width,
-    borderColor: isFilled ? fill : color,
+    borderColor: edgeOn(colors.card, isFilled ? fill : color, colors.outline),
     backgroundColor: isFilled ? fill : tint,
   };
   const withAvatar = inView === 1 && !isCramped;

@@ -12,7 +12,7 @@ import { holdMember, tapMember } from '@/hooks/front-actions';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 import type { ListedMember } from '@/services/member-list.service';
-import { inkOn, withOpacity } from '@/utils/color';
+import { edgeOn, inkOn, withOpacity } from '@/utils/color';
 
 import { useFrontRole } from './front-roles';
 
@@ -28,7 +28,7 @@ export function MemberTile(props: Props): ReactElement {
 
 function Tile({ member, isRecent, role }: Props & { role: Role | undefined }): ReactElement {
   const { t } = useTranslation();
-  const { surface, textScale, highContrast } = useTheme();
+  const { colors, surface, textScale, highContrast } = useTheme();
   const isWide = useLayout().isCramped && !isRecent;
   const { color, name, label, pronouns } = member;
   const details = role ? `${label}, ${t(`front.role.${role}`)}` : label;
@@ -57,7 +57,7 @@ function Tile({ member, isRecent, role }: Props & { role: Role | undefined }): R
         <View
           style={[
             styles.fronting,
-            { borderColor: color },
+            { borderColor: edgeOn(colors.card, color, colors.outline) },
             !highContrast && { backgroundColor: withOpacity(color, 0.14) },
           ]}
         />
