@@ -39,10 +39,11 @@ test('a mis-tap is undone after a reload, status and co-front included', async (
   await expect(chip(page, 'Cy')).toBeVisible();
 
   await page.reload();
-  await button(page, 'Undo: Switched to Cy').click();
+  await button(page, 'Undo: Switched to Cy').dblclick();
   await expect(chip(page, 'Ash, Primary, .*at work')).toBeVisible();
   await expect(chip(page, 'Bo, Co-front')).toBeVisible();
   await expect(button(page, 'Undo')).toBeDisabled();
+  await expect(page.getByTestId('toast')).toBeHidden();
 });
 
 test('the sheet refuses a future start, keeps unsent notes and ends a front earlier', async ({

@@ -103,3 +103,17 @@ test('scrolling a long history reads further pages', async ({ page }) => {
   }).toPass({ intervals: [100] });
   expect(await rows.count()).toBeLessThan(60);
 });
+
+test('a row of the statistics opens that member’s entries for the range', async ({ page }) => {
+  await afterANight(page);
+  await control(page, 'radio', 'Statistics').click();
+  await control(page, 'radio', 'Today').click();
+  await button(page, /^Ash, /)
+    .first()
+    .click();
+  await expect(button(page, 'Remove Dec 1, 2026')).toBeVisible();
+  await expect(entry(page, 'Ash')).toHaveCount(1);
+  await expect(entry(page, 'Bo')).toHaveCount(0);
+  await button(page, 'Remove Dec 1, 2026').click();
+  await expect(entry(page, 'Ash')).toHaveCount(2);
+});

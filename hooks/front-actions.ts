@@ -39,10 +39,16 @@ export async function endEveryFront(): Promise<void> {
   announceStored(await run(endAllFronts));
 }
 
+let lastUndoneId: string | undefined;
+
 export async function undoChange(change: FrontChange, name?: string): Promise<void> {
+  // A double tap would otherwise be told that the history has changed since.
+  if (change.id === lastUndoneId) return;
+  lastUndoneId = change.id;
   vibrate('light');
-  if (!(await run(undoFrontChange, change.id)).ok) return;
-  announce(i18n.t('front.undo.done', { change: describeChange(change, name) }));
+  const { ok } = await run(undoFrontChange, change.id);
+  if (ok) announce(i18n.t('front.undo.done', { change: describeChange(change, name) }));
+  else lastUndoneId = undefined;
 }
 
 /** For a change made in a sheet, where Home's own Undo may be out of sight. */

@@ -56,6 +56,7 @@ export const front = defineMessages({
       delete: 'Delete entry',
       saved: 'Entry saved',
       added: 'Entry added: {{name}}, {{time}}',
+      seeAbove: 'Not saved yet. The reason is shown at the field above.',
     },
     neighbours: {
       title: 'Move the switch for everyone?',
@@ -127,6 +128,7 @@ export const front = defineMessages({
       delete: 'Eliminar registro',
       saved: 'Registro guardado',
       added: 'Registro añadido: {{name}}, {{time}}',
+      seeAbove: 'Aún no se guardó. El motivo aparece junto al campo, más arriba.',
     },
     neighbours: {
       title: '¿Mover el cambio para todo el mundo?',
@@ -199,6 +201,7 @@ export const front = defineMessages({
       delete: 'Eintrag löschen',
       saved: 'Eintrag gespeichert',
       added: 'Eintrag hinzugefügt: {{name}}, {{time}}',
+      seeAbove: 'Noch nicht gespeichert. Der Grund steht oben am Feld.',
     },
     neighbours: {
       title: 'Den Wechsel für alle verschieben?',
@@ -270,6 +273,7 @@ export const front = defineMessages({
       delete: 'Supprimer l’entrée',
       saved: 'Entrée enregistrée',
       added: 'Entrée ajoutée : {{name}}, {{time}}',
+      seeAbove: 'Pas encore enregistré. La raison figure plus haut, près du champ.',
     },
     neighbours: {
       title: 'Déplacer le switch pour tout le monde ?',
@@ -341,6 +345,7 @@ export const front = defineMessages({
       delete: 'Excluir registro',
       saved: 'Registro salvo',
       added: 'Registro adicionado: {{name}}, {{time}}',
+      seeAbove: 'Ainda não foi salvo. O motivo aparece junto ao campo, acima.',
     },
     neighbours: {
       title: 'Mover a troca para todo mundo?',

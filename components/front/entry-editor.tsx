@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { DraftNotice } from '@/components/ui/draft-notice';
-import { Notice } from '@/components/ui/notice';
 import { Stack } from '@/components/ui/stack';
 import { offerUndo } from '@/hooks/front-actions';
 import { type Outcome, run } from '@/hooks/run-service';
@@ -19,6 +18,7 @@ import { entrySchema, type EntryValues, toValues } from './entry-schema';
 import { EntryTimes } from './entry-times';
 import { EntryWho } from './entry-who';
 import { EntryWords } from './entry-words';
+import { SaveProblem } from './save-problem';
 import { useEntrySaving } from './use-entry-saving';
 
 export function EntryEditor({ entry }: { entry: ShownEntry }): ReactElement {
@@ -72,7 +72,7 @@ export function EntryEditor({ entry }: { entry: ShownEntry }): ReactElement {
       <EntryWords control={form.control} noteLines={2} onDone={save} />
       <EntryTimes form={form} onEndNow={stored.endAt === null ? endNow : undefined} />
       <EntryWho control={form.control} />
-      {refusal ? <Notice isError message={refusal} /> : null}
+      <SaveProblem control={form.control} refusal={refusal} />
       <Stack wrap gap="sm">
         <Button
           variant="danger"

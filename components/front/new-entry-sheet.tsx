@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { DraftNotice } from '@/components/ui/draft-notice';
-import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { HOUR } from '@/constants/time';
 import { useDraftForm } from '@/hooks/use-draft-form';
@@ -18,6 +17,7 @@ import { entrySchema, type EntryValues } from './entry-schema';
 import { EntryTimes } from './entry-times';
 import { EntryWho } from './entry-who';
 import { EntryWords } from './entry-words';
+import { SaveProblem } from './save-problem';
 import { useEntrySaving } from './use-entry-saving';
 
 type Props = { memberId?: string; startAt?: Instant };
@@ -69,7 +69,7 @@ export function NewEntrySheet(props: Props): ReactElement {
       <EntryWho control={form.control} />
       <EntryTimes form={form} isNew />
       <EntryWords control={form.control} noteLines={1} />
-      {refusal ? <Notice isError message={refusal} /> : null}
+      <SaveProblem control={form.control} refusal={refusal} />
       <Button label={t('common.save')} onPress={save} />
     </Sheet>
   );
