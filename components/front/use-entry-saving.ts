@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from '@/components/ui/use-dialog';
 import { attempt, type Outcome } from '@/hooks/run-service';
 import { useFormat } from '@/hooks/use-format';
+import { useMemberNames } from '@/hooks/use-member-names';
 import {
   addEntry,
   editEntry,
@@ -26,12 +27,13 @@ export function useEntrySaving(): EntrySaving {
   const { t } = useTranslation();
   const format = useFormat();
   const { choose } = useDialog();
+  const { nameOf, namesOf } = useMemberNames();
 
   function describeMove({ entry, edge, to }: NeighbourMove): string {
     const from = entry[edge] ?? to;
     const write = isSameDay(from, to) ? format.time : format.dateTime;
     return t(`front.neighbours.${edge}`, {
-      name: entry.member.name,
+      name: nameOf(entry.memberId),
       from: write(from),
       to: write(to),
     });
@@ -67,7 +69,7 @@ export function useEntrySaving(): EntrySaving {
     async add(fields) {
       const displaced = await attempt(findDisplaced, fields);
       if (!displaced.ok) return displaced;
-      const names = [...new Set(displaced.value.map(({ member }) => member.name))].join(', ');
+      const names = namesOf([...new Set(displaced.value.map(({ memberId }) => memberId))]);
       const makeRoom =
         displaced.value.length > 0 &&
         (await ask(

@@ -1,7 +1,7 @@
 import { isSameYear } from 'date-fns/isSameYear';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { EntrySheet } from '@/components/front/entry-sheet';
 import { ROLE_ICONS, roleOf } from '@/components/front/role';
@@ -58,20 +58,20 @@ export function EntryRow({ entry, day, now }: Props): ReactElement {
     >
       <MemberAvatar member={entry.member} size={isCramped ? 24 : 38} />
       <Stack grow gap="none">
-        <Stack wrap gap="sm" style={styles.line}>
+        <View style={styles.line}>
           <AppText variant="strong" numberOfLines={2}>
             {name}
           </AppText>
           {!entry.isPrimary && <Badge icon={ROLE_ICONS.coFront} label={role} />}
-        </Stack>
-        <Stack wrap gap="sm" style={[styles.line, styles.apart]}>
+        </View>
+        <View style={[styles.line, styles.apart]}>
           <AppText variant="caption" tone="muted">
             {span}
           </AppText>
           <AppText variant="label" size={13} tone="muted">
             {length}
           </AppText>
-        </Stack>
+        </View>
         {entry.status ? <AppText size={14}>{entry.status}</AppText> : null}
         {notes ? (
           <AppText variant="caption" tone="muted" numberOfLines={2}>
@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: SPACE.md,
   },
-  line: { rowGap: 0 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   apart: { justifyContent: 'space-between' },
 });
