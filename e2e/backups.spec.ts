@@ -218,3 +218,29 @@ test('a second tab waits, with the crisis button, and takes over when the first 
 
   await expectMembers(second, ['Ash', 'Bo']);
 });
+
+test('a page whose predecessor still holds the files waits for them', async ({ page, context }) => {
+  await launch(page);
+  await createMembers(page, 'Ash');
+  await page.goto('/metadata.json');
+
+  // Stands in for a worker that was busy when its page was reloaded.
+  const predecessor = await context.newPage();
+  await predecessor.goto('/metadata.json');
+  await predecessor.evaluate(() => {
+    const hold = `(async () => {
+      const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+      for await (const file of pool.values()) {
+        while (!(self[file.name] = await file.createSyncAccessHandle().catch(() => null)));
+      }
+      postMessage('held');
+    })()`;
+    window.holder = new Worker(URL.createObjectURL(new Blob([hold])));
+    return new Promise((resolve) => (window.holder.onmessage = () => resolve(null)));
+  });
+
+  await page.goto('/');
+  await expect(heading(page, 'Open in another tab')).toBeVisible();
+  await predecessor.close();
+  await expect(button(page, 'Ash')).toBeVisible();
+});

@@ -1,23 +1,9 @@
 import { deleteDatabaseAsync, deserializeDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
-import { filesIn, writePieces } from '@/services/device/app-files.web';
+import { writePieces } from '@/services/device/app-files.web';
 
 import { FILE_SUFFIXES, type StoredFile } from './driver';
-
-// The browser's SQLite sees only a pool of files of its own. Each has a random name, and a header
-// that starts with the name that SQLite knows it by.
-const POOL_FOLDER = 'expo-sqlite';
-const POOL_HEADER_BYTES = 4096;
-
-async function readFromPool(name: string): Promise<Blob | null> {
-  const root = await navigator.storage.getDirectory();
-  for (const handle of await filesIn(await root.getDirectoryHandle(POOL_FOLDER))) {
-    const file = await handle.getFile();
-    const header = await file.slice(0, POOL_HEADER_BYTES).text();
-    if (header.startsWith(`/${name}\0`)) return file.slice(POOL_HEADER_BYTES);
-  }
-  return null;
-}
+import { readFromPool } from './sqlite-pool.web';
 
 export async function openFile({ files, path }: StoredFile): Promise<SQLiteDatabase> {
   return deserializeDatabaseAsync(await files.read(path), { useNewConnection: true });

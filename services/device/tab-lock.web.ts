@@ -1,3 +1,5 @@
+import { waitUntilPoolIsFree } from '@/services/database/sqlite-pool.web';
+
 const LOCK_NAME = 'porch-database';
 /** A page that is being reloaded lets go a moment after its successor starts. */
 const PATIENCE_MS = 500;
@@ -9,9 +11,9 @@ let claim: Promise<void> | undefined;
  * the tab lives, and calls `onWaiting` if another tab has them first.
  */
 export async function claimDatabase(onWaiting: () => void): Promise<void> {
-  claim ??= new Promise((resolve, reject) => {
+  claim ??= new Promise<void>((resolve, reject) => {
     navigator.locks.request(LOCK_NAME, () => new Promise(() => resolve())).catch(reject);
-  });
+  }).then(waitUntilPoolIsFree);
   const timer = setTimeout(onWaiting, PATIENCE_MS);
   await claim.finally(() => clearTimeout(timer));
 }
