@@ -5,6 +5,7 @@ import Svg, { Line, Path } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/app-text';
 import { Stack } from '@/components/ui/stack';
+import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useTheme } from '@/hooks/use-theme';
 import type { Series } from '@/types/stats';
@@ -48,8 +49,10 @@ export function HoursCard({ series }: { series: Series[] }): ReactElement {
 
     return (
       <View key={String(memberId)}>
-        <Stack wrap gap="sm" style={styles.heading}>
-          <AppText variant="label">{name}</AppText>
+        <Stack wrap gap="none" style={styles.heading}>
+          <AppText variant="label" style={styles.name}>
+            {name}
+          </AppText>
           <AppText variant="caption" size={12} tone="muted">
             {t('stats.hours.upTo', { time: format.duration(highest) })}
           </AppText>
@@ -100,5 +103,6 @@ export function HoursCard({ series }: { series: Series[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { justifyContent: 'space-between', rowGap: 0, paddingBottom: 2 },
+  heading: { justifyContent: 'space-between', paddingBottom: 2 },
+  name: { paddingRight: SPACE.sm },
 });

@@ -70,10 +70,10 @@ export function MemberTimeRow({ total, look, measure, fronts, onPress }: Props):
         <View style={[styles.track, { backgroundColor: colors.inset }]}>
           <View style={[styles.bar, bar]} />
         </View>
-        <Stack wrap gap="md" style={styles.details}>
+        <Stack wrap gap="none">
           {/* A blank holds the line's place until the fronts are counted. */}
           {(fronts ? details : [' ']).map((detail) => (
-            <AppText key={detail} variant="caption" size={12} tone="muted">
+            <AppText key={detail} style={styles.detail} variant="caption" size={12} tone="muted">
               {detail}
             </AppText>
           ))}
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   row: { paddingVertical: SPACE.sm, flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   name: { flex: 1 },
   percent: { minWidth: 40, textAlign: 'right' },
-  details: { rowGap: 0 },
+  detail: { paddingRight: SPACE.sm + 2 },
   track: { borderRadius: RADIUS.pill },
   bar: { minWidth: 8, height: 8, borderWidth: 1, borderRadius: RADIUS.pill },
 });

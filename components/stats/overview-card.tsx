@@ -43,7 +43,7 @@ export function OverviewCard({ totals, isOneGroup }: Props): ReactElement {
               role="group"
               aria-label={t('common.labelAndValue', figure)}
             >
-              <AppText variant="caption" tone="muted">
+              <AppText variant="caption" tone="muted" style={styles.label}>
                 {figure.label}
               </AppText>
               <AppText variant="heading">{figure.value}</AppText>
@@ -56,5 +56,6 @@ export function OverviewCard({ totals, isOneGroup }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  figure: { justifyContent: 'space-between', columnGap: SPACE.sm },
+  figure: { justifyContent: 'space-between' },
+  label: { paddingRight: SPACE.sm },
 });

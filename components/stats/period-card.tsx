@@ -100,7 +100,7 @@ export function PeriodCard({
         </Stack>
         {isCramped && heading}
         {lines.map(({ key, name, color, edge, time }) => (
-          <Stack key={key} wrap gap="sm" accessible style={styles.line}>
+          <Stack key={key} wrap gap="none" accessible style={styles.line}>
             <View style={[styles.swatch, { backgroundColor: color, borderColor: edge ?? color }]} />
             <AppText size={14} style={styles.name}>
               {name}
@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
   readout: { paddingBottom: SPACE.md, borderRadius: RADIUS.iconButton, gap: SPACE.xs },
   stepper: { justifyContent: 'space-between' },
   grow: { flex: 1 },
-  line: { paddingHorizontal: SPACE.lg, rowGap: 0 },
-  name: { flexGrow: 1 },
+  line: { paddingHorizontal: SPACE.lg },
+  name: { flexGrow: 1, paddingHorizontal: SPACE.sm },
   swatch: { width: 12, height: 12, borderRadius: 4, borderWidth: 1 },
 });

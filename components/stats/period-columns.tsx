@@ -20,7 +20,7 @@ const DAY_AND_MONTH = { month: 'short', day: 'numeric' } as const;
 type Axis = { parts: Intl.DateTimeFormatOptions; labelWidth: number };
 
 function axisFor(unit: PeriodUnit, count: number): Axis {
-  if (unit === 'day' && count <= 7) return { parts: { weekday: 'short' }, labelWidth: 30 };
+  if (unit === 'day' && count <= 7) return { parts: { weekday: 'short' }, labelWidth: 28 };
   if (unit === 'month' && count <= 13) return { parts: { month: 'short' }, labelWidth: 38 };
   if (unit === 'month') return { parts: { month: 'short', year: 'numeric' }, labelWidth: 76 };
   return unit === 'year'
