@@ -42,7 +42,7 @@ const SYSTEM = {
 
 async function openStatistics(page) {
   await openTab(page, 'History');
-  await control(page, 'radio', 'Statistics').click();
+  await control(page, 'radio', 'Statistics').or(button(page, 'Statistics')).click();
 }
 
 async function startWithHistory(page) {

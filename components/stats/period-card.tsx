@@ -101,10 +101,12 @@ export function PeriodCard({
         {isCramped && heading}
         {lines.map(({ key, name, color, edge, time }) => (
           <Stack key={key} wrap gap="none" accessible style={styles.line}>
-            <View style={[styles.swatch, { backgroundColor: color, borderColor: edge ?? color }]} />
-            <AppText size={14} style={styles.name}>
-              {name}
-            </AppText>
+            <Stack row gap="sm" style={styles.name}>
+              <View
+                style={[styles.swatch, { backgroundColor: color, borderColor: edge ?? color }]}
+              />
+              <AppText size={14}>{name}</AppText>
+            </Stack>
             <AppText
               variant={time > 0 ? 'label' : 'body'}
               size={14}
@@ -123,7 +125,7 @@ const styles = StyleSheet.create({
   readout: { paddingBottom: SPACE.md, borderRadius: RADIUS.iconButton, gap: SPACE.xs },
   stepper: { justifyContent: 'space-between' },
   grow: { flex: 1 },
-  line: { paddingHorizontal: SPACE.lg },
-  name: { flexGrow: 1, paddingHorizontal: SPACE.sm },
+  line: { paddingHorizontal: SPACE.lg, justifyContent: 'flex-end' },
+  name: { maxWidth: '100%', marginRight: 'auto', paddingRight: SPACE.sm },
   swatch: { width: 12, height: 12, borderRadius: 4, borderWidth: 1 },
 });
