@@ -5,6 +5,8 @@ import { useBackButton } from '@/hooks/use-back';
 import { useCloseOverlay } from '@/hooks/use-overlay';
 import { useTheme } from '@/hooks/use-theme';
 
+import { isSecondTap } from './second-tap';
+
 type Props = { label: string; style?: StyleProp<ViewStyle>; children: ReactNode };
 
 /**
@@ -25,7 +27,7 @@ export function ModalFrame({ label, style, children }: Props): ReactElement {
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={close}
+        onPress={(event) => isSecondTap(event) || close()}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
       />
       {children}

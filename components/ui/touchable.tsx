@@ -12,6 +12,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { TOUCH_SIZE } from '@/constants/theme';
 
 import { NATIVE_DRIVER } from './native-driver';
+import { isSecondTap } from './second-tap';
 
 const SpringPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -31,6 +32,7 @@ export function Touchable({
   role = 'button',
   style,
   disabled,
+  onPress,
   ...props
 }: TouchableProps): ReactElement {
   const [press] = useState(() => new Animated.Value(0));
@@ -57,6 +59,7 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={disabled}
+      onPress={(event) => isSecondTap(event) || onPress?.(event)}
       onPressIn={() => springTo(1)}
       onPressOut={() => springTo(0)}
       style={[styles.target, style, pressed]}
