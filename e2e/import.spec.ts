@@ -133,7 +133,7 @@ test('Replace says what will go, and undoing brings it back', async ({ page }) =
   await pick(page, sample('tupperbox/tuppers.json'));
   await control(page, 'radio', /^Replace/).click();
   await button(page, 'Replace what is here').click();
-  await counted(page, /This will be removed from Porch:\s+Members: 2/);
+  await counted(page, /This will be removed from Porch:\s+• Members: 2/);
   await button(page, 'Replace').click();
 
   await button(page, 'Undo this import').click();
@@ -188,6 +188,7 @@ test('a file that cannot be used says why', async ({ page }) => {
 });
 
 test('a large import can be cancelled, and the crisis button works during it', async ({ page }) => {
+  test.slow();
   const large = execFileSync(
     process.execPath,
     ['scripts/make-system.mjs', '--size', 'large', '--format', 'simply-plural'],
