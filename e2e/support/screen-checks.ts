@@ -9,6 +9,7 @@ export function settle(page) {
       [...document.querySelectorAll('[style]:not([inert] *)')]
         .map((element) => element.getAttribute('style'))
         .join();
+    const isBrief = ({ effect }) => effect.getTiming().iterations === 1;
     let still = 0;
     for (let before, tries = 0; still < 4 && tries < 200; tries++) {
       await new Promise((resolve) => setTimeout(resolve, 50));
@@ -16,7 +17,8 @@ export function settle(page) {
       const isLoading = document.querySelector(
         '[role=progressbar]:not([aria-valuenow], [inert] *)',
       );
-      still = now === before && !isLoading ? still + 1 : 0;
+      still =
+        now === before && !isLoading && !document.getAnimations().some(isBrief) ? still + 1 : 0;
       before = now;
     }
   });
