@@ -1,23 +1,9 @@
 import { deviceCountry, deviceUses24HourClock } from '@/services/device/region';
-import type { Language } from '@/types/settings';
-import { createFormatter, type Formatter } from '@/utils/formatter';
+import { type Formatter, formatterFor, setRegion } from '@/utils/formatter';
 
 import { useSettings } from './use-settings';
 
-const formatters = new Map<Language, Formatter>();
-
-function formatterFor(language: Language): Formatter {
-  let formatter = formatters.get(language);
-  if (!formatter) {
-    // English in Ireland and English in the US write dates differently.
-    const locale = language.includes('-')
-      ? language
-      : [language, deviceCountry()].filter(Boolean).join('-');
-    formatter = createFormatter(locale, deviceUses24HourClock());
-    formatters.set(language, formatter);
-  }
-  return formatter;
-}
+setRegion({ country: deviceCountry(), uses24HourClock: deviceUses24HourClock() });
 
 /** For text that is made outside any screen. */
 export function currentFormat(): Formatter {

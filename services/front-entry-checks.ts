@@ -7,7 +7,7 @@ import type { ShownEntry } from '@/types/front';
 import type { FrontEntry, Instant } from '@/types/model';
 import { AppError } from '@/utils/app-error';
 import { checkEnd, checkStart, overlaps } from '@/utils/entry-rules';
-import { createFormatter } from '@/utils/formatter';
+import { formatterFor } from '@/utils/formatter';
 import { checkLength } from '@/utils/length-rules';
 import { textOrNull } from '@/utils/text';
 
@@ -45,7 +45,7 @@ export async function clearOwnEnd(session: Session, entry: FrontEntry): Promise<
 }
 
 function overlapError({ member: { name }, startAt, endAt }: ShownEntry): AppError {
-  const { dateTime } = createFormatter(i18n.language, null);
+  const { dateTime } = formatterFor(i18n.language);
   const start = dateTime(startAt);
   return endAt === null
     ? new AppError('history.errors.overlapsOpen', { name, start })

@@ -3,6 +3,7 @@ import { at } from '@/testing/context';
 import { createSystem, storedEntries, storedSpans, storeEntry } from '@/testing/front';
 import { setTimeZone } from '@/testing/time-zone';
 import { describeError } from '@/utils/app-error';
+import { setRegion } from '@/utils/formatter';
 
 import {
   addEntry,
@@ -68,13 +69,18 @@ describe('editing', () => {
     expect(await storedEntries(made.context)).toEqual(before);
   });
 
-  test('a refused overlap names the entry in the way', async () => {
+  test('a refused overlap names the entry in the way, as the phone writes times', async () => {
     setTimeZone('UTC');
     const { context, open } = await morning();
     const error = await editEntry(context, open, { startAt: h(7) }).catch((thrown) => thrown);
     expect(describeError(error)).toMatch(
       /^Ash already has an entry from Dec 1, 2026, 6:00\sAM to Dec 1, 2026, 8:00\sAM/,
     );
+
+    setRegion({ country: 'GB', uses24HourClock: true });
+    const inLondon = await editEntry(context, open, { startAt: h(7) }).catch(describeError);
+    setRegion({ country: '', uses24HourClock: null });
+    expect(inLondon).toMatch(/from 1 Dec 2026, 0?6:00 to 1 Dec 2026, 0?8:00\./);
   });
 
   test('imported overlaps and primaries stay editable, but cannot both be open', async () => {

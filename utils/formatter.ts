@@ -73,3 +73,27 @@ export function createFormatter(locale: string, uses24HourClock: boolean | null)
       fraction > 0 && fraction < 0.005 ? `< ${percents.format(0.01)}` : percents.format(fraction),
   };
 }
+
+type Region = { country: string; uses24HourClock: boolean | null };
+
+let region: Region = { country: '', uses24HourClock: null };
+const formatters = new Map<string, Formatter>();
+
+/** Hands over the phone's own habits, so that a service's messages follow them as screens do. */
+export function setRegion(ofDevice: Region): void {
+  region = ofDevice;
+  formatters.clear();
+}
+
+export function formatterFor(language: string): Formatter {
+  let formatter = formatters.get(language);
+  if (!formatter) {
+    // English in Ireland and English in the US write dates differently.
+    const locale = language.includes('-')
+      ? language
+      : [language, region.country].filter(Boolean).join('-');
+    formatter = createFormatter(locale, region.uses24HourClock);
+    formatters.set(language, formatter);
+  }
+  return formatter;
+}
