@@ -2,8 +2,6 @@ import { createContext, type ReactNode, useContext } from 'react';
 import { Keyboard } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 
-import { rememberFocus } from '@/services/device/screen-reader';
-
 export type Overlay = { id: number; content: ReactNode; close: () => void };
 export type OverlayStack = StoreApi<{ overlays: Overlay[] }>;
 
@@ -19,12 +17,10 @@ let lastId = 0;
 
 function push(stack: OverlayStack | null, content: ReactNode, onClosed?: () => void): void {
   const id = ++lastId;
-  const restoreFocus = rememberFocus();
   const close = (): void => {
     stack?.setState(({ overlays }) => ({
       overlays: overlays.filter((overlay) => overlay.id !== id),
     }));
-    restoreFocus();
     onClosed?.();
   };
   Keyboard.dismiss();

@@ -8,6 +8,7 @@ import { CONTENT_WIDTH, SPACE } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { useCloseOverlay } from '@/hooks/use-overlay';
 
+import { NEVER_SCROLLED } from './browser-fixes';
 import { FocusedHeading } from './focused-heading';
 import { IconButton } from './icon-button';
 import { InSheetContext } from './in-sheet';
@@ -46,6 +47,7 @@ export function Sheet({ title, tall = false, children }: Props): ReactElement {
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
+        containerStyle={NEVER_SCROLLED}
         topInset={top + SPACE.xxl}
         snapPoints={tall ? TALL : undefined}
         enableDynamicSizing={!tall}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { TOUCH_SIZE } from '@/constants/theme';
 
+import { PRESS_ON_SPACE } from './browser-fixes';
 import { SpringPressable } from './motion';
 import type { SpringPressableProps } from './motion.types';
 import { isSecondTap } from './second-tap';
@@ -26,6 +27,7 @@ export function Touchable({
       aria-label={label}
       onPress={(event) => isSecondTap(event) || onPress?.(event)}
       style={[styles.target, style]}
+      {...PRESS_ON_SPACE}
       {...props}
     />
   );

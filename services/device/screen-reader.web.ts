@@ -24,10 +24,19 @@ export function moveFocusTo(view: View): void {
   element.focus({ preventScroll: true });
 }
 
+// The browser forgets its active element as soon as that is hidden.
+let lastFocused: HTMLElement | undefined;
+document.addEventListener('focusin', ({ target }) => (lastFocused = target as HTMLElement));
+
+function isFocusLost(): boolean {
+  return document.activeElement?.matches('body, [inert] *') ?? true;
+}
+
 export function rememberFocus(): () => void {
-  const element = document.activeElement as HTMLElement | null;
+  const element = lastFocused;
   // After the next paint, when what lay beneath takes input again.
-  return () => requestAnimationFrame(() => element?.focus({ preventScroll: true }));
+  return () =>
+    requestAnimationFrame(() => isFocusLost() && element?.focus({ preventScroll: true }));
 }
 
 export function declareLanguage(language: string): void {

@@ -1,0 +1,5 @@
+import type { ViewProps, ViewStyle } from 'react-native';
+
+// A phone needs neither; the browser's twin of this file says what they are for.
+export const PRESS_ON_SPACE: ViewProps = {};
+export const NEVER_SCROLLED: ViewStyle = {};

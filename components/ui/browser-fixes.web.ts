@@ -1,0 +1,14 @@
+import type { KeyboardEvent } from 'react';
+
+/** react-native-web gives the space bar only to buttons, not to choices, switches or tabs. */
+export const PRESS_ON_SPACE = {
+  onKeyDown(event: KeyboardEvent<HTMLElement>): void {
+    const { key, repeat, target, currentTarget: control } = event;
+    if (key !== ' ' || target !== control || control.tagName === 'BUTTON') return;
+    event.preventDefault();
+    if (!repeat) control.click();
+  },
+};
+
+/** A browser scrolls even an `overflow: hidden` box to show what has the focus. */
+export const NEVER_SCROLLED = { overflowX: 'clip', overflowY: 'clip' };
