@@ -5,7 +5,11 @@ import { SECOND } from '@/constants/time';
 import { i18n } from '@/locales/i18n';
 import { backUpIfDue } from '@/services/backup.service';
 import type { Context } from '@/services/device/context';
-import { keepRememberingSettings, tidyAtLaunch } from '@/services/upkeep.service';
+import {
+  keepRememberingSettings,
+  keepStatisticsReady,
+  tidyAtLaunch,
+} from '@/services/upkeep.service';
 import { describeError } from '@/utils/app-error';
 
 import { useConnection } from './use-connection';
@@ -55,7 +59,11 @@ export function useUpkeep(): void {
   useEffect(() => {
     if (!context) return undefined;
     tidyOnce(context);
-    const stops = [keepRememberingSettings(context), keepBackingUp(context)];
+    const stops = [
+      keepRememberingSettings(context),
+      keepBackingUp(context),
+      keepStatisticsReady(context),
+    ];
     return () => stops.forEach((stop) => stop());
   }, [context]);
 }

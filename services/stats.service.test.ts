@@ -1,11 +1,16 @@
 import { DAY, HOUR, MINUTE } from '@/constants/time';
 import { addMember, at, createTestContext } from '@/testing/context';
 import { setTimeZone } from '@/testing/time-zone';
-import { rangeOf } from '@/utils/stats-ranges';
+import { RANGE_PRESETS, rangeOf } from '@/utils/stats-ranges';
 
 import { frontEntries, groupMembers, groups } from './database/schema';
 import { switchFront } from './front.service';
-import { getFrontPatterns, getFrontTotals, getMemberFrontSummary } from './stats.service';
+import {
+  getFrontPatterns,
+  getFrontTotals,
+  getMemberFrontSummary,
+  prepareStatistics,
+} from './stats.service';
 
 beforeEach(() => setTimeZone('UTC'));
 
@@ -224,11 +229,26 @@ describe('kept tallies', () => {
     expect(statements).not.toContain('BEGIN IMMEDIATE');
   });
 
+  test('once prepared, no first look at a preset has anything to count and store', async () => {
+    const statements = [];
+    const { context, totals, patterns } = await given(
+      [['A', '2022-02-01T08:00Z', '2022-02-01T09:00Z'], ...entries],
+      { onStatement: (sql) => statements.push(sql) },
+    );
+    await prepareStatistics(context);
+    statements.length = 0;
+    for (const preset of RANGE_PRESETS) await Promise.all([totals(preset), patterns(preset)]);
+    expect(hours(await totals('all'))).toEqual({ A: 3 });
+    expect(statements).not.toContain('BEGIN IMMEDIATE');
+  });
+
   test('a full disk leaves the figures right', async () => {
     const onStatement = (sql) => {
-      if (sql.startsWith('INSERT INTO front_tallies')) throw new Error('database or disk is full');
+      if (sql.includes('INTO front_tallies')) throw new Error('database or disk is full');
     };
-    expect(hours(await (await given(entries, { onStatement })).totals('all'))).toEqual({ A: 2 });
+    const { totals, patterns } = await given(entries, { onStatement });
+    expect(hours(await totals('all'))).toEqual({ A: 2 });
+    expect((await patterns('all')).fronts.A.longestMs).toBe(2 * HOUR);
   });
 
   test('they are not trusted once a migration has dropped a trigger', async () => {

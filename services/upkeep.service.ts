@@ -6,6 +6,7 @@ import { FOLDERS } from './device/file-store';
 import { inFileTurn } from './file-turns';
 import { sweepPhotos } from './photo.service';
 import { getSettings } from './settings.service';
+import { prepareStatistics } from './stats.service';
 import { finishDeletingAllData } from './wipe.service';
 
 /** Removes what an earlier run left behind. Only for launch, when no temporary file is in use. */
@@ -38,5 +39,16 @@ export function keepRememberingSettings(context: Context): () => void {
   remember();
   return context.db.onChange((tables) => {
     if (tables.has('settings')) remember();
+  });
+}
+
+/** After an import, a restore or a merge, which can change years of history. Returns how to stop. */
+export function keepStatisticsReady(context: Context): () => void {
+  const queue = createQueue();
+  return context.db.onChange((tables) => {
+    if (!tables.has('front_entries') || !(tables.has('import_links') || tables.has('members')))
+      return;
+    // What is not counted now is counted at the first look.
+    queue(() => prepareStatistics(context)).catch(() => undefined);
   });
 }

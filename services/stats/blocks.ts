@@ -4,6 +4,7 @@ import type { Instant, TimeRange } from '@/types/model';
 /** Longest first. Blocks are laid from 1970 in UTC, so no time zone has a say in them. */
 const BLOCK_LENGTHS = [512 * DAY, 64 * DAY, 8 * DAY, DAY];
 const [LONGEST, SHORTEST] = [Math.max(...BLOCK_LENGTHS), Math.min(...BLOCK_LENGTHS)];
+const PAGE_LENGTH = 64 * DAY;
 
 const roundDown = (at: Instant, length: number): Instant => Math.floor(at / length) * length;
 const roundUp = (at: Instant, length: number): Instant => Math.ceil(at / length) * length;
@@ -36,4 +37,14 @@ export function tileRange(range: TimeRange, firstStart: Instant, now: Instant): 
     { from: innerTo, to: range.to },
   ];
   return { blocks, edges };
+}
+
+/** The blocks of one length that are over and reach into a range. A short range needs none. */
+export function pagesOf(range: TimeRange, firstStart: Instant, now: Instant): TimeRange[] {
+  if (range.to - range.from < PAGE_LENGTH) return [];
+  const end = Math.min(range.to, roundDown(now, PAGE_LENGTH));
+  const pages: TimeRange[] = [];
+  let from = roundDown(Math.max(range.from, firstStart), PAGE_LENGTH);
+  for (; from < end; from += PAGE_LENGTH) pages.push({ from, to: from + PAGE_LENGTH });
+  return pages;
 }

@@ -4,7 +4,7 @@ import type { StatsQuery } from '@/types/stats';
 import type { Session } from '../database/database';
 import { readGroupMemberIds } from '../group.service';
 
-import type { Scope } from './runs';
+import type { Scope } from './entries';
 
 /** A query with its blanks filled in from the database. */
 export type Selection = { range: TimeRange; scope: Scope; firstStart: Instant };

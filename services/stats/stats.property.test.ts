@@ -18,7 +18,7 @@ import {
 import { deleteMember, mergeMembers } from '../member-removal.service';
 import { setArchived } from '../member.service';
 import { restoreSnapshot, takeSnapshot } from '../snapshot.service';
-import { getFrontPatterns, getFrontTotals } from '../stats.service';
+import { getFrontPatterns, getFrontTotals, prepareStatistics } from '../stats.service';
 import { clearRecords } from '../wipe.service';
 
 const NAMES = [...'ABCDEFGHI'];
@@ -66,6 +66,7 @@ const WRITES = {
     const change = await getUndoableChange(context);
     if (change) await undoFrontChange(context, change.id);
   },
+  prepare: (context) => prepareStatistics(context),
   setClock: (context, { when }) => (context.clock.time = when),
   insert: (context, { list }) =>
     sql(
@@ -180,7 +181,25 @@ async function expectTotals(context, asked) {
   }
 }
 
-test('the totals equal a direct count after every kind of write, kept or not', async () => {
+const someTime = (pairs) => Object.fromEntries(pairs.filter(([, time]) => time > 0));
+
+async function expectFrontsAndPairs(context, asked) {
+  const direct = await directCount(context, asked);
+  const patterns = await getFrontPatterns(context, asked);
+  const { fronts, pairs, pairCount } = patterns;
+  expect(Object.keys(fronts).sort()).toEqual(Object.keys(direct.runs).sort());
+  for (const [id, runs] of Object.entries(direct.runs)) {
+    const averageMs = direct.durations[id] / runs.length;
+    expect(fronts[id]).toEqual({ count: runs.length, averageMs, longestMs: Math.max(...runs) });
+  }
+  expect(someTime(pairs.map((pair) => [pairKey(pair.memberIds), pair.durationMs]))).toEqual(
+    direct.pairs,
+  );
+  expect(pairCount).toBe(pairs.length);
+  return { direct, patterns };
+}
+
+test('the figures equal a direct count after every kind of write, kept or not', async () => {
   const step = fc.record({
     kind: fc.constantFrom(...Object.keys(WRITES)),
     who: name,
@@ -200,6 +219,7 @@ test('the totals equal a direct count after every kind of write, kept or not', a
         await WRITES[step.kind](context, step);
         await expectTotals(context, step.asked);
         await expectTotals(context, allTime);
+        await expectFrontsAndPairs(context, step.asked);
       }
     }),
     { seed: 3, numRuns: 60 },
@@ -208,28 +228,14 @@ test('the totals equal a direct count after every kind of write, kept or not', a
 
 test('fronts and charts equal a direct count in every time zone', async () => {
   const PERIOD_NAMES = { day: 'yyyy-MM-dd', week: 'RRRR-II', month: 'yyyy-MM' };
-  const someTime = (pairs) => Object.fromEntries(pairs.filter(([, time]) => time > 0));
   const zone = fc.constantFrom(...ZONES);
   await fc.assert(
     fc.asyncProperty(entries(400, 25), query(400), zone, name, async (list, asked, zone, who) => {
       setTimeZone(zone);
       const context = await startWith(list);
       await toggleCoFront({ ...context, now: () => TODAY - 5 * DAY }, who);
-      const direct = await directCount(context, asked);
-      const { fronts, unit, periods, series, pairs, pairCount } = await getFrontPatterns(
-        context,
-        asked,
-      );
-
-      expect(Object.keys(fronts).sort()).toEqual(Object.keys(direct.runs).sort());
-      for (const [id, runs] of Object.entries(direct.runs)) {
-        const averageMs = direct.durations[id] / runs.length;
-        expect(fronts[id]).toEqual({ count: runs.length, averageMs, longestMs: Math.max(...runs) });
-      }
-      expect(someTime(pairs.map((pair) => [pairKey(pair.memberIds), pair.durationMs]))).toEqual(
-        direct.pairs,
-      );
-      expect(pairCount).toBe(pairs.length);
+      const { direct, patterns } = await expectFrontsAndPairs(context, asked);
+      const { fronts, unit, periods, series } = patterns;
 
       const dayNames = new Map();
       const periodOf = (date) => {

@@ -4,7 +4,7 @@ import type { FrontTotals, StatsQuery } from '@/types/stats';
 import type { Session } from '../database/database';
 
 import { tileRange } from './blocks';
-import { keepTallies, readKeptTallies } from './kept-tallies';
+import { keep, readKept } from './kept';
 import { readRuns } from './runs';
 import { readSelection } from './selection';
 import { addTallies, longestFirst, type Tally, tallyRuns } from './tally';
@@ -38,19 +38,19 @@ export async function startCounting(
   // Groups are many and change, so theirs are always counted from the entries.
   const { blocks, edges } =
     scope.kind === 'except' ? tileRange(range, firstStart, now) : { blocks: [], edges: [range] };
-  const kept = await readKeptTallies(session, blocks, scope.memberIds);
+  const kept = await readKept<Tally>(session, blocks, scope.memberIds);
   const newBlocks = blocks.filter((_, index) => !kept[index]);
   const count = async (span: TimeRange): Promise<Tally> =>
-    tallyRuns(await readRuns(session, span, scope, now));
+    tallyRuns(await readRuns(session, { range: span, scope, firstStart }, now));
 
   return {
     hasNewBlocks: newBlocks.length > 0,
     async finish(options) {
       const counted = [];
-      for (const block of newBlocks) counted.push({ block, tally: await count(block) });
-      if (options?.keep) await keepTallies(session, counted, scope.memberIds);
+      for (const block of newBlocks) counted.push({ block, value: await count(block) });
+      if (options?.keep) await keep(session, counted, scope.memberIds);
 
-      const tallies = [...kept.filter((tally) => !!tally), ...counted.map(({ tally }) => tally)];
+      const tallies = [...kept.filter((tally) => !!tally), ...counted.map(({ value }) => value)];
       for (const edge of edges) tallies.push(await count(edge));
       return toTotals(addTallies(tallies), range, now);
     },
