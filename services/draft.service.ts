@@ -26,3 +26,15 @@ export function saveDrafts({ db }: Context, changes: Drafts): Promise<void> {
 export async function forgetDraftsOf({ orm }: Session, recordId: string): Promise<void> {
   await orm.delete(drafts).where(like(drafts.key, `%:${recordId}`));
 }
+
+/** Drafts that name one record, as author or addressee, name the other from now on. */
+export async function redirectDrafts(
+  { rows }: Session,
+  fromId: string,
+  toId: string,
+): Promise<void> {
+  await rows('UPDATE drafts SET value = replace(value, ?, ?)', [
+    JSON.stringify(fromId),
+    JSON.stringify(toId),
+  ]);
+}

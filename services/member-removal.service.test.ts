@@ -105,6 +105,14 @@ test('merging the primary into a co-fronter keeps the primary entry running', as
   expect(await countFrontEntries(context, 'ash')).toBe(3);
 });
 
+test('after a merge, an unsent note is addressed to the one who stays', async () => {
+  const context = await createSystem();
+  const body = 'They call me "ash"';
+  await saveDrafts(context, { 'note:new': { body, toMemberId: 'ash' } });
+  await mergeMembers(context, 'ash', 'bo');
+  expect(await getDrafts(context)).toEqual({ 'note:new': { body, toMemberId: 'bo' } });
+});
+
 test('a member cannot be merged into themselves', async () => {
   await expect(mergeMembers(await createSystem(), 'ash', 'ash')).rejects.toThrow(
     'members.merge.same',

@@ -7,7 +7,7 @@ import { mergeProfiles } from '@/utils/merge-profiles';
 import type { Session } from './database/database';
 import { members } from './database/schema';
 import type { Context } from './device/context';
-import { forgetDraftsOf } from './draft.service';
+import { forgetDraftsOf, redirectDrafts } from './draft.service';
 import { endOpenEntry, readCurrentFront } from './front.service';
 import { moveMemberLinks } from './import-links.service';
 import { readMember } from './member.service';
@@ -73,6 +73,7 @@ export async function mergeMembers(
     const into = await readMember(session, intoId);
     await leaveOneFronting(session, [fromId, intoId], context.now());
     await moveMemberLinks(session, fromId, intoId);
+    await redirectDrafts(session, fromId, intoId);
     for (const [table, column] of MEMBER_COLUMNS) {
       // Where both have a vote, a read mark or a place in a group, that of the one who stays wins.
       await session.rows(`UPDATE OR IGNORE ${table} SET ${column} = ? WHERE ${column} = ?`, [
