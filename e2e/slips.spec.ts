@@ -1,5 +1,6 @@
-import { button, control, expect, heading, openTab, test } from './support/app';
-import { chip, startWith, tile } from './support/front';
+import { button, control, expect, field, heading, openTab, test } from './support/app';
+import { chip, setClock, startWith, tile } from './support/front';
+import { layoutFaults, settle } from './support/screen-checks';
 
 /** Slow enough for the screen to change between the two taps, as it does under a finger. */
 async function doubleTap(locator) {
@@ -30,4 +31,34 @@ test('a double tap is one tap, whatever comes to lie under the finger', async ({
   await button(page, 'Edit profile').click();
   await doubleTap(button(page, 'Back'));
   await expect(heading(page, 'Profile')).toBeVisible();
+});
+
+test('a half-written entry keeps its times until someone comes back to it', async ({ page }) => {
+  await setClock(page, '2026-12-01T10:00');
+  await startWith(page, 'Ash');
+  await openTab(page, 'History');
+  await button(page, 'Add an entry').first().click();
+  await field(page, 'Status').fill('at the dentist');
+  await page.keyboard.press('Escape');
+
+  await setClock(page, '2026-12-02T15:00');
+  await button(page, 'Add an entry').first().click();
+  await expect(field(page, 'Status')).toHaveValue('at the dentist');
+  await expect(page.getByLabel('Start, date')).toHaveValue('2026-12-01');
+  await expect(page.getByLabel('End, time')).toHaveValue('10:00');
+});
+
+test('a name that is one long word pushes nothing off the screen', async ({ page }) => {
+  const name = 'W'.repeat(80);
+  await startWith(page, name);
+  await tile(page, name).click();
+  await chip(page).click();
+  await settle(page);
+  expect(await layoutFaults(page)).toEqual([]);
+
+  await page.keyboard.press('Escape');
+  await openTab(page, 'History');
+  await control(page, 'radio', 'Statistics').click();
+  await expect(button(page, /^W+, .*100%/)).toBeVisible();
+  expect(await layoutFaults(page)).toEqual([]);
 });

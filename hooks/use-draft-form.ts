@@ -15,6 +15,8 @@ type Options<Values extends FieldValues> = {
   schema: z.ZodType<Values, Values>;
   /** What is stored now. */
   stored: Values;
+  /** For a new record whose suggested values, such as the time, would differ on coming back. */
+  keepsWhole?: boolean;
 };
 
 export type DraftForm<Values extends FieldValues> = {
@@ -41,7 +43,7 @@ export function changedFields<Values extends FieldValues>(
 export function useDraftForm<Values extends FieldValues>(
   options: Options<Values>,
 ): DraftForm<Values> {
-  const { draftKey, schema } = options;
+  const { draftKey, schema, keepsWhole } = options;
   const [stored] = useState(options.stored);
   const [restored, setRestored] = useState(() => readDraft<Partial<Values>>(draftKey));
   const [saving] = useState(() => new Set<string>());
@@ -58,7 +60,7 @@ export function useDraftForm<Values extends FieldValues>(
         const draft = changedFields(values, stored);
         if (!draft && !readDraft(draftKey)) return;
         wasEdited = true;
-        writeDraft(draftKey, draft);
+        writeDraft(draftKey, draft && keepsWhole ? { ...values } : draft);
       },
     });
     return () => {
@@ -66,7 +68,7 @@ export function useDraftForm<Values extends FieldValues>(
       if (wasEdited && saving.size === 0 && readDraft(draftKey))
         showToast({ message: i18n.t('common.draft.kept') });
     };
-  }, [form, stored, draftKey, saving]);
+  }, [form, stored, draftKey, keepsWhole, saving]);
 
   return {
     form,

@@ -45,7 +45,12 @@ export function NewEntrySheet(props: Props): ReactElement {
   const { add } = useEntrySaving();
   const [stored] = useState(() => suggestedEntry(props));
   const [refusal, setRefusal] = useState('');
-  const draft = useDraftForm({ draftKey: 'front-entry:new', schema: entrySchema(), stored });
+  const draft = useDraftForm({
+    draftKey: 'front-entry:new',
+    schema: entrySchema(),
+    stored,
+    keepsWhole: true,
+  });
   const { form } = draft;
 
   async function save(): Promise<void> {

@@ -25,6 +25,7 @@ export function JournalForm({ entry }: { entry: JournalEntry | null }): ReactEle
   const draft = useDraftForm({
     draftKey: `journal:${entry?.id ?? 'new'}`,
     schema,
+    keepsWhole: !entry,
     stored: {
       title: entry?.title ?? '',
       body: entry?.body ?? '',

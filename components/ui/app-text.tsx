@@ -58,7 +58,8 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, maxWidth: '100%' },
+  // Without `minWidth`, a browser lets one long word push its neighbours off the screen.
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   eyebrow: { textTransform: 'uppercase', letterSpacing: 0.9 },
   centered: { textAlign: 'center' },
 });
