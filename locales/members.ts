@@ -81,6 +81,7 @@ export const members = defineMessages({
       noHistory: 'There is no front history to lose.',
       message:
         'What they wrote stays, without their name. A snapshot is saved first, under Backups.',
+      leftBehind: 'Their votes are removed, and notes to them become notes to everyone.',
     },
   },
   es: {
@@ -164,6 +165,8 @@ export const members = defineMessages({
       noHistory: 'No hay historial de frente que perder.',
       message:
         'Lo que escribió se conserva, sin su nombre. Antes se guarda una instantánea en las copias de seguridad.',
+      leftBehind:
+        'Sus votos se eliminan, y las notas para esta persona pasan a ser para todo el sistema.',
     },
   },
   de: {
@@ -247,6 +250,7 @@ export const members = defineMessages({
       noHistory: 'Es geht kein Front-Verlauf verloren.',
       message:
         'Geschriebenes bleibt ohne Namen erhalten. Vorher wird bei den Sicherungen ein Schnappschuss gespeichert.',
+      leftBehind: 'Abgegebene Stimmen entfallen, und Notizen an diese Person gehen dann an alle.',
     },
   },
   fr: {
@@ -330,6 +334,8 @@ export const members = defineMessages({
       noHistory: 'Il n’y a pas d’historique de front à perdre.',
       message:
         'Ses écrits restent, sans son nom. Un instantané est d’abord enregistré dans les sauvegardes.',
+      leftBehind:
+        'Ses votes sont retirés, et les notes à son intention s’adressent alors à tout le monde.',
     },
   },
   'pt-BR': {
@@ -412,6 +418,8 @@ export const members = defineMessages({
       history_other: '{{count, number}} registros de front também são excluídos.',
       noHistory: 'Não há histórico de front a perder.',
       message: 'O que escreveu fica, sem o nome. Antes, um instantâneo é salvo nos backups.',
+      leftBehind:
+        'Seus votos são removidos, e os recados para essa pessoa passam a ser para todo mundo.',
     },
   },
 });

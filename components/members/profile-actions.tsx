@@ -55,7 +55,7 @@ export function ProfileActions({ member }: { member: Member }): ReactElement {
       : [{ value: 'archive', label: t('members.archive.instead') }];
     const answer = await choose({
       title: t('members.delete.title', { name }),
-      message: `${history} ${t('members.delete.message')}`,
+      message: `${history} ${t('members.delete.leftBehind')} ${t('members.delete.message')}`,
       choices: [...archiving, { value: 'delete', label: t('common.delete'), variant: 'danger' }],
     });
     if (answer === 'archive') await run(setArchived, member.id, true);
