@@ -1,5 +1,5 @@
 import type { MemberSummary } from '@/types/model';
-import { compareText } from '@/utils/text';
+import { textOrder } from '@/utils/text';
 
 import type { Context } from './device/context';
 
@@ -12,7 +12,8 @@ type Row = [string, string, string | null, string, string | null, number, number
 
 /** Everyone, archived and custom fronts too, by name in the app's language. */
 export async function listMembers({ db }: Context): Promise<ListedMember[]> {
-  // SQLite's rough order leaves little for the collator, which is slow, to do.
+  // SQLite's rough order leaves little for the collator, which is slow, to do. The index
+  // `members_listed` holds just these columns, in that order.
   const rows = await db.read(({ rows }) =>
     rows<Row>(`SELECT id, name, pronouns, color, photo_uri, archived, favorite, is_custom_front
                FROM members ORDER BY name COLLATE NOCASE`),
@@ -28,7 +29,8 @@ export async function listMembers({ db }: Context): Promise<ListedMember[]> {
     favorite: row[6] === 1,
     isCustomFront: row[7] === 1,
   }));
-  members.sort((a, b) => compareText(a.name, b.name));
+  const compare = textOrder();
+  members.sort((a, b) => compare(a.name, b.name));
   labelNamesakes(members);
   return members;
 }

@@ -72,11 +72,15 @@ export function searchMatcher(search: string): (...texts: (string | null)[]) => 
 
 let collator: { language: string; compare: Intl.Collator['compare'] } | undefined;
 
-/** Alphabetical order in the app's language. */
-export function compareText(a: string, b: string): number {
+/** Alphabetical order in the app's present language, for sorting a long list. */
+export function textOrder(): Intl.Collator['compare'] {
   if (collator?.language !== i18n.language) {
     const { compare } = new Intl.Collator(i18n.language, { numeric: true });
     collator = { language: i18n.language, compare };
   }
-  return collator.compare(a, b);
+  return collator.compare;
+}
+
+export function compareText(a: string, b: string): number {
+  return textOrder()(a, b);
 }

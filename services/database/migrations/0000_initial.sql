@@ -60,6 +60,7 @@ CREATE TABLE `members` (
 	`helps` text
 );
 --> statement-breakpoint
+CREATE INDEX `members_listed` ON `members` (name COLLATE NOCASE,`id`,`pronouns`,`color`,`photo_uri`,`archived`,`favorite`,`is_custom_front`);--> statement-breakpoint
 CREATE TABLE `crisis_message` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`body` text NOT NULL,

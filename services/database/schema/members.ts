@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   type AnySQLiteColumn,
   index,
@@ -9,23 +10,39 @@ import {
 
 import type { CustomField } from '@/types/model';
 
-export const members = sqliteTable('members', {
-  id: text().primaryKey(),
-  name: text().notNull(),
-  pronouns: text(),
-  color: text().notNull(),
-  photoUri: text(),
-  archived: integer({ mode: 'boolean' }).notNull().default(false),
-  favorite: integer({ mode: 'boolean' }).notNull().default(false),
-  isCustomFront: integer({ mode: 'boolean' }).notNull().default(false),
-  createdAt: integer().notNull(),
-  importSource: text(),
-  externalId: text(),
-  roles: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
-  customFields: text({ mode: 'json' }).$type<CustomField[]>().notNull().default([]),
-  description: text(),
-  helps: text(),
-});
+export const members = sqliteTable(
+  'members',
+  {
+    id: text().primaryKey(),
+    name: text().notNull(),
+    pronouns: text(),
+    color: text().notNull(),
+    photoUri: text(),
+    archived: integer({ mode: 'boolean' }).notNull().default(false),
+    favorite: integer({ mode: 'boolean' }).notNull().default(false),
+    isCustomFront: integer({ mode: 'boolean' }).notNull().default(false),
+    createdAt: integer().notNull(),
+    importSource: text(),
+    externalId: text(),
+    roles: text({ mode: 'json' }).$type<string[]>().notNull().default([]),
+    customFields: text({ mode: 'json' }).$type<CustomField[]>().notNull().default([]),
+    description: text(),
+    helps: text(),
+  },
+  (table) => [
+    // All that a list shows, nearly in its order, so that a launch reads no profile.
+    index('members_listed').on(
+      sql`name COLLATE NOCASE`,
+      table.id,
+      table.pronouns,
+      table.color,
+      table.photoUri,
+      table.archived,
+      table.favorite,
+      table.isCustomFront,
+    ),
+  ],
+);
 
 export const groups = sqliteTable(
   'groups',
