@@ -1,6 +1,5 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
-const i18next = require('eslint-plugin-i18next');
 
 const TESTS = ['**/*.test.{ts,tsx}', 'testing/**', 'e2e/**'];
 const NODE_ONLY = ['scripts/**', 'plugins/**', '**/*.node.ts', '*.config.{js,ts}'];
@@ -54,6 +53,38 @@ const restrictImports = (files, options, ignores = []) => ({
 const NOT_IN_HERMES = 'Hermes does not have this.';
 const missingInHermes = (object, properties) =>
   properties.map((property) => ({ ...(object && { object }), property, message: NOT_IN_HERMES }));
+const UNFIT_FOR_PHONES = [
+  { selector: 'Literal[regex.flags=/v/]', message: NOT_IN_HERMES },
+  {
+    selector: 'ImportDeclaration[source.value="date-fns"]',
+    message: 'Metro would bundle all of it. Import date-fns/<function>.',
+  },
+  {
+    selector:
+      'MemberExpression[property.name=/^(map|filter|reduce|some|every|find|flatMap|forEach|take|drop)$/] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
+    message: 'Hermes has no iterator helpers. Spread into an array first.',
+  },
+];
+
+// Props and options whose value is shown or spoken, also as the end of a name (`confirmLabel`).
+const SHOWN =
+  '/(label|title|eyebrow|hint|detail|message|placeholder|summary|headline|lead|prompt|^error|^text)$/i';
+// Anything with a letter, unless it is a key such as `common.save`.
+const WORDS = '/^(?![a-z]\\w*(\\.[\\w-]*)+$)[\\s\\S]*[A-Za-z]/';
+const CHOICE = ':matches(ConditionalExpression, LogicalExpression)';
+const LITERAL_WORDS = [
+  `JSXAttribute[name.name=${SHOWN}]`,
+  `JSXAttribute[name.name=${SHOWN}] > JSXExpressionContainer`,
+  `Property[key.name=${SHOWN}]`,
+  ':matches(JSXElement, JSXFragment) > JSXExpressionContainer',
+]
+  .flatMap((place) => [place, `${place} > ${CHOICE}`, `${place} > ${CHOICE} > ${CHOICE}`])
+  .flatMap((place) => [
+    `${place} > Literal[raw=/^['"]/][value=${WORDS}]`,
+    `${place} > TemplateLiteral > TemplateElement[value.cooked=${WORDS}]`,
+  ])
+  .concat('JSXText[value=/[A-Za-z]/]')
+  .map((selector) => ({ selector, message: 'Put these words in locales/, and use t().' }));
 
 module.exports = defineConfig([
   { ignores: ['dist', 'ios', 'android', '.expo', 'test-results', 'fixtures'] },
@@ -110,19 +141,7 @@ module.exports = defineConfig([
         ]),
         { property: 'localeCompare', message: 'Slow in Hermes. Use compareText from utils/text.' },
       ],
-      'no-restricted-syntax': [
-        'error',
-        { selector: 'Literal[regex.flags=/v/]', message: NOT_IN_HERMES },
-        {
-          selector: 'ImportDeclaration[source.value="date-fns"]',
-          message: 'Metro would bundle all of it. Import date-fns/<function>.',
-        },
-        {
-          selector:
-            'MemberExpression[property.name=/^(map|filter|reduce|some|every|find|flatMap|forEach|take|drop)$/] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
-          message: 'Hermes has no iterator helpers. Spread into an array first.',
-        },
-      ],
+      'no-restricted-syntax': ['error', ...UNFIT_FOR_PHONES],
     },
   },
   restrictImports(['app/**', 'components/**'], {
@@ -151,32 +170,8 @@ module.exports = defineConfig([
     ['services/database/**', 'services/device/**'],
   ),
   {
-    files: ['app/**/*.tsx', 'components/**/*.tsx'],
+    files: ['{app,components,hooks,widgets}/**/*.{ts,tsx}'],
     ignores: TESTS,
-    plugins: { i18next },
-    rules: {
-      'i18next/no-literal-string': [
-        'error',
-        {
-          mode: 'jsx-only',
-          'jsx-attributes': {
-            include: [
-              'label',
-              'title',
-              'eyebrow',
-              'hint',
-              'detail',
-              'message',
-              'placeholder',
-              'error',
-              'aria-label',
-              'accessibilityLabel',
-              'accessibilityHint',
-            ],
-          },
-          callees: { exclude: ['.*'] },
-        },
-      ],
-    },
+    rules: { 'no-restricted-syntax': ['error', ...UNFIT_FOR_PHONES, ...LITERAL_WORDS] },
   },
 ]);
