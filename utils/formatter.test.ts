@@ -1,8 +1,12 @@
 import { DAY, HOUR, MINUTE } from '@/constants/time';
+import { applyWording } from '@/locales/i18n';
+import { DEFAULT_SETTINGS } from '@/types/settings';
 
-import { createFormatter } from './formatter';
+import { createFormatter, formatterFor, setRegion } from './formatter';
 
 const format = createFormatter('en-GB', null);
+
+afterEach(() => applyWording(DEFAULT_SETTINGS));
 
 test.each([
   [0, '0 min'],
@@ -31,4 +35,20 @@ test('the phone’s choice of clock wins over the language', () => {
 
 test('a tiny share is not shown as none', () => {
   expect([0, 0.001, 0.5].map(format.percent)).toEqual(['0%', '< 1%', '50%']);
+});
+
+test.each([
+  ['en', 'IE', /^Tuesday,? 6 May 2025$/, '1,200 d 3 h'],
+  ['es', 'MX', /^martes, 6 de mayo de 2025$/, '1200 d 3 h'],
+  ['de', 'AT', /^Dienstag, 6. Mai 2025$/, '1.200 T. 3 Std.'],
+  ['fr', '', /^mardi 6 mai 2025$/, '1\u202f200 j 3 h'],
+  ['pt-BR', 'US', /^terça-feira, 6 de maio de 2025$/, '1.200 d 3 h'],
+])('%s on a phone set to "%s" has its own dates and durations', (language, country, day, long) => {
+  applyWording({ ...DEFAULT_SETTINGS, language });
+  setRegion({ country, uses24HourClock: true });
+  const local = formatterFor(language);
+  const at = new Date(2025, 4, 6, 15, 5).getTime();
+  expect(local.day(at, at + 400 * DAY)).toMatch(day);
+  expect(local.time(at)).toBe('15:05');
+  expect(local.duration(1200 * DAY + 3 * HOUR)).toBe(long);
 });
