@@ -103,7 +103,7 @@ export const backups = defineMessages({
     saved: 'Copias guardadas',
     snapshots: 'Antes de grandes cambios',
     snapshotsHint:
-      'Porch las guarda por su cuenta para que puedas deshacer un gran cambio. Se conservan las más recientes.',
+      'Porch guarda estas copias por su cuenta para que puedas deshacer un gran cambio. Se conservan las más recientes.',
     reasons: {
       import: 'Antes de una importación',
       restore: 'Antes de una restauración',
@@ -112,7 +112,7 @@ export const backups = defineMessages({
       merge: 'Antes de fusionar dos perfiles',
       backup: 'Copia de seguridad',
     },
-    megabytes: '{{size}} MB',
+    megabytes: '{{size}} MB',
     damagedKept:
       'Los datos dañados ({{size}}) quedan apartados en este dispositivo hasta que elimines todos los datos.',
     restore: {
@@ -130,7 +130,7 @@ export const backups = defineMessages({
       title: 'Tus datos no se abrieron',
       damaged:
         'El archivo con tus datos está dañado o no aparece. Porch no ha eliminado ni reemplazado nada.',
-      stillFailing: 'Sigue sin abrirse.',
+      stillFailing: 'Siguen sin abrirse.',
       copies: 'Volver a una copia guardada',
       noCopies: 'No hay ninguna copia en este dispositivo.',
       restoreEffect:
@@ -182,7 +182,7 @@ export const backups = defineMessages({
     saved: 'Gespeicherte Sicherungen',
     snapshots: 'Vor großen Änderungen',
     snapshotsHint:
-      'Porch speichert sie von selbst, damit sich eine große Änderung zurücknehmen lässt. Die neuesten bleiben erhalten.',
+      'Porch speichert diese Kopien von selbst, damit sich eine große Änderung rückgängig machen lässt. Die neuesten bleiben erhalten.',
     reasons: {
       import: 'Vor einem Import',
       restore: 'Vor einer Wiederherstellung',
@@ -191,7 +191,7 @@ export const backups = defineMessages({
       merge: 'Vor dem Zusammenführen zweier Profile',
       backup: 'Sicherung',
     },
-    megabytes: '{{size}} MB',
+    megabytes: '{{size}} MB',
     damagedKept:
       'Beschädigte Daten ({{size}}) bleiben auf diesem Gerät beiseitegelegt, bis du alle Daten löschst.',
     restore: {
@@ -205,28 +205,28 @@ export const backups = defineMessages({
       photosMissing_other: 'Wiederhergestellt, aber {{count, number}} Fotos wurden nicht gefunden.',
     },
     recovery: {
-      title: 'Deine Daten gehen nicht auf',
+      title: 'Deine Daten lassen sich nicht öffnen',
       damaged:
         'Die Datei mit deinen Daten ist beschädigt oder fehlt. Porch hat nichts gelöscht oder ersetzt.',
-      stillFailing: 'Es geht immer noch nicht.',
-      copies: 'Zu einer Kopie zurückgehen',
+      stillFailing: 'Sie lassen sich immer noch nicht öffnen.',
+      copies: 'Zu einer Kopie zurückkehren',
       noCopies: 'Auf diesem Gerät gibt es keine Sicherung.',
       restoreEffect:
-        'Porch öffnet sich mit dem Stand von damals, ohne das, was später dazukam. Die Datei, die nicht aufgeht, wird beiseitegelegt.',
+        'Porch öffnet sich mit dem Stand von damals, ohne das, was später dazukam. Die Datei, die sich nicht öffnen lässt, wird beiseitegelegt.',
       otherWay: 'Ein anderer Weg',
       startAgain: 'Neu anfangen',
       startAgainDetail: 'Mit einem gespeicherten Export oder ganz von vorn',
       startAgainQuestion: 'Neu anfangen?',
       startAgainEffect:
-        'Porch startet leer und bietet an, eine Datei zu importieren. Die Datei, die nicht aufgeht, wird beiseitegelegt, und Sicherungen bleiben erhalten.',
+        'Porch startet leer und bietet an, eine Datei zu importieren. Die Datei, die sich nicht öffnen lässt, wird beiseitegelegt, und Sicherungen bleiben erhalten.',
     },
     deleteAll: {
       title: 'Alle Daten löschen',
       effect:
-        'Das löscht alles, was Porch auf diesem Gerät speichert: {{members}}, Verlauf, Notizen, Chat, Tagebuch, Umfragen, Fotos, den Sicherheitsplan, Erinnerungen, Einstellungen und alle Sicherungen.',
+        'Das löscht alles, was Porch auf diesem Gerät speichert: {{members}}, Verlauf, Notizen, Chat, Tagebuch, Umfragen, Fotos, den Notfallplan, Erinnerungen, Einstellungen und alle Sicherungen.',
       noWayBack:
         'Das lässt sich nicht rückgängig machen. Nur ein woanders gespeicherter Export könnte es zurückbringen.',
-      typeWord: 'Tippe zur Bestätigung {{word}}',
+      typeWord: 'Gib zur Bestätigung {{word}} ein',
       action: 'Alles löschen',
       done: 'Alle Daten wurden gelöscht.',
     },
@@ -241,7 +241,7 @@ export const backups = defineMessages({
       wipeUnfinished:
         'Tes données sont supprimées, mais certains fichiers n’ont pas encore pu l’être. Porch les supprimera à sa prochaine ouverture.',
       storageFailed:
-        'Le stockage de l’appareil a refusé, rien n’a donc été enregistré. Il est peut-être plein : libère de l’espace et réessaie.',
+        'Le stockage de l’appareil a refusé, rien n’a donc été enregistré. Il est peut-être plein : libère de l’espace et réessaie.',
     },
     title: 'Sauvegardes',
     about:
@@ -250,9 +250,9 @@ export const backups = defineMessages({
       'Les sauvegardes restent dans l’appli. Si elle est supprimée ou si l’appareil est perdu, elles disparaissent aussi. Un export peut être conservé ailleurs.',
     outside: 'Hors de l’appli',
     export: 'Faire un export',
-    lastExport: 'Dernier export : {{when}}',
+    lastExport: 'Dernier export : {{when}}',
     noExport: 'Pas encore d’export',
-    lastBackup: 'Dernière sauvegarde : {{when}}',
+    lastBackup: 'Dernière sauvegarde : {{when}}',
     noBackup: 'Pas encore de sauvegarde',
     backUpNow: 'Sauvegarder maintenant',
     backedUp: 'Sauvegarde enregistrée.',
@@ -260,7 +260,7 @@ export const backups = defineMessages({
     saved: 'Sauvegardes enregistrées',
     snapshots: 'Avant les grands changements',
     snapshotsHint:
-      'Porch les enregistre tout seul, pour pouvoir revenir sur un grand changement. Les plus récentes sont gardées.',
+      'Porch enregistre ces copies automatiquement, pour que tu puisses revenir sur un grand changement. Les plus récentes sont gardées.',
     reasons: {
       import: 'Avant un import',
       restore: 'Avant une restauration',
@@ -269,12 +269,12 @@ export const backups = defineMessages({
       merge: 'Avant la fusion de deux profils',
       backup: 'Sauvegarde',
     },
-    megabytes: '{{size}} Mo',
+    megabytes: '{{size}} Mo',
     damagedKept:
       'Les données endommagées ({{size}}) restent de côté sur cet appareil jusqu’à ce que tu supprimes toutes les données.',
     restore: {
       action: 'Restaurer',
-      question: 'Revenir au {{when}} ?',
+      question: 'Revenir au {{when}} ?',
       effect:
         'Tout dans Porch redeviendra comme à ce moment-là, sauf le verrouillage. L’état actuel est d’abord enregistré, tu pourras donc y revenir.',
       working: 'Restauration en cours',
@@ -287,7 +287,7 @@ export const backups = defineMessages({
       title: 'Tes données ne s’ouvrent pas',
       damaged:
         'Le fichier qui contient tes données est endommagé ou introuvable. Porch n’a rien supprimé ni remplacé.',
-      stillFailing: 'Cela ne s’ouvre toujours pas.',
+      stillFailing: 'Elles ne s’ouvrent toujours pas.',
       copies: 'Revenir à une copie',
       noCopies: 'Il n’y a pas de sauvegarde sur cet appareil.',
       restoreEffect:
@@ -295,21 +295,21 @@ export const backups = defineMessages({
       otherWay: 'Autre solution',
       startAgain: 'Recommencer',
       startAgainDetail: 'Avec un export que tu as gardé, ou de zéro',
-      startAgainQuestion: 'Recommencer ?',
+      startAgainQuestion: 'Recommencer ?',
       startAgainEffect:
         'Porch s’ouvrira vide et proposera d’importer un fichier. Le fichier qui ne s’ouvre pas est mis de côté, et les sauvegardes restent.',
     },
     deleteAll: {
       title: 'Supprimer toutes les données',
       effect:
-        'Cela supprime tout ce que Porch garde sur cet appareil : {{members}}, historique, notes, chat, journal, sondages, photos, plan de sécurité, rappels, réglages et toutes les sauvegardes.',
+        'Cela supprime tout ce que Porch garde sur cet appareil : {{members}}, historique, notes, discussions, journal, sondages, photos, plan de sécurité, rappels, réglages et toutes les sauvegardes.',
       noWayBack:
         'C’est irréversible. Seul un export conservé ailleurs permettrait de tout retrouver.',
       typeWord: 'Tape {{word}} pour confirmer',
       action: 'Tout supprimer',
       done: 'Toutes les données ont été supprimées.',
     },
-    savedHint: 'Touche une copie pour la restaurer.',
+    savedHint: 'Touche une sauvegarde pour la restaurer.',
   },
   'pt-BR': {
     errors: {
@@ -347,7 +347,7 @@ export const backups = defineMessages({
       merge: 'Antes de mesclar dois perfis',
       backup: 'Backup',
     },
-    megabytes: '{{size}} MB',
+    megabytes: '{{size}} MB',
     damagedKept:
       'Os dados danificados ({{size}}) ficam separados neste aparelho até você excluir todos os dados.',
     restore: {
@@ -365,7 +365,7 @@ export const backups = defineMessages({
       title: 'Seus dados não abriram',
       damaged:
         'O arquivo com seus dados está danificado ou sumiu. O Porch não excluiu nem substituiu nada.',
-      stillFailing: 'Ainda não abre.',
+      stillFailing: 'Eles ainda não abrem.',
       copies: 'Voltar a uma cópia salva',
       noCopies: 'Não há backup neste aparelho.',
       restoreEffect:
@@ -380,13 +380,13 @@ export const backups = defineMessages({
     deleteAll: {
       title: 'Excluir todos os dados',
       effect:
-        'Isto exclui tudo o que o Porch guarda neste aparelho: {{members}}, histórico, notas, chat, diário, enquetes, fotos, o plano de segurança, lembretes, configurações e todos os backups.',
+        'Isto exclui tudo o que o Porch guarda neste aparelho: {{members}}, histórico, recados, chat, diário, enquetes, fotos, o plano de segurança, lembretes, configurações e todos os backups.',
       noWayBack:
         'Não dá para desfazer. Só uma exportação salva em outro lugar poderia trazer tudo de volta.',
       typeWord: 'Digite {{word}} para confirmar',
       action: 'Excluir tudo',
       done: 'Todos os dados foram excluídos.',
     },
-    savedHint: 'Toque em uma cópia para restaurá-la.',
+    savedHint: 'Toque em um backup para restaurá-lo.',
   },
 });

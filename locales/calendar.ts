@@ -35,7 +35,7 @@ export const calendar = defineMessages({
       allDayTomorrow: 'Mañana, todo el día',
       today: 'Hoy, {{time}}',
       tomorrow: 'Mañana, {{time}}',
-      running: 'Ahora, hasta: {{time}}',
+      running: 'En curso, fin: {{time}}',
     },
     denied: 'El calendario se desactivó porque el teléfono no deja que Porch lea tus calendarios.',
   },
@@ -76,7 +76,7 @@ export const calendar = defineMessages({
       allDayTomorrow: 'Demain, toute la journée',
       today: 'Aujourd’hui, {{time}}',
       tomorrow: 'Demain, {{time}}',
-      running: 'En cours, fin : {{time}}',
+      running: 'En cours, fin : {{time}}',
     },
     denied:
       'Le calendrier a été désactivé, car le téléphone n’autorise pas Porch à lire tes calendriers.',

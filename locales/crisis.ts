@@ -40,7 +40,7 @@ export const crisis = defineMessages({
   },
   es: {
     button: 'Necesito hablar con alguien',
-    title: 'Habla con alguien',
+    title: 'Hablar con alguien',
     call: 'Llamar',
     text: 'SMS',
     callLine: 'Llamar a {{name}}',
@@ -125,10 +125,10 @@ export const crisis = defineMessages({
     hours: 'De {{from}} à {{to}}, heure locale',
     keywordHint:
       'Si aucune réponse automatique n’arrive, envoie seulement {{keyword}}, ou appelle.',
-    couldNotCall: 'L’appel n’a pas pu être lancé d’ici. Compose ce numéro dans l’appli Téléphone :',
-    couldNotText: 'Le message n’a pas pu être ouvert d’ici. Envoie un SMS à ce numéro :',
+    couldNotCall: 'L’appel n’a pas pu être lancé d’ici. Compose ce numéro dans l’appli Téléphone :',
+    couldNotText: 'Le message n’a pas pu être ouvert d’ici. Envoie un SMS à ce numéro :',
     emergency: {
-      title: 'En danger immédiat ?',
+      title: 'En danger immédiat ?',
       number: 'Numéro d’urgence',
       unknown: 'Appelle le numéro d’urgence local.',
     },
@@ -149,7 +149,7 @@ export const crisis = defineMessages({
       long: 'Certaines lignes ne reçoivent pas plus de {{max}} caractères, mot-clé compris. Ce message est plus long.',
     },
     disclaimer:
-      'Porch est un organiseur personnel avec des liens vers des services d’écoute. Il ne pose aucun diagnostic et ne soigne rien.',
+      'Porch est un outil d’organisation personnelle avec des liens vers des services d’écoute. Il ne pose aucun diagnostic et ne soigne rien.',
   },
   'pt-BR': {
     button: 'Preciso falar com alguém',

@@ -69,7 +69,7 @@ export const exporting = defineMessages({
     },
     inFile: {
       systemName: 'Mi sistema',
-      helps: 'Lo que ayuda',
+      helps: 'Qué ayuda',
       leftOut:
         'Las notas, el chat, el diario, las encuestas y el plan de seguridad no están en este archivo.',
       readme:
@@ -77,7 +77,7 @@ export const exporting = defineMessages({
     },
     errors: {
       tooLarge:
-        'Este archivo superaría los {{megabytes, number}} MB, más de lo que Porch puede volver a leer, así que no se creó.',
+        'Este archivo superaría los {{megabytes, number}} MB, más de lo que Porch puede volver a leer, así que no se creó.',
     },
   },
   de: {
@@ -85,7 +85,7 @@ export const exporting = defineMessages({
     notEncrypted:
       'Keine der Dateien ist verschlüsselt. Wer eine bekommt, kann sie lesen. Überlege also gut, wohin sie geht.',
     preparing: 'Die Datei wird vorbereitet',
-    ready: 'Wenn du die Datei gesichert oder gesendet hast, suche nach {{name}}',
+    ready: 'Wenn du die Datei gespeichert oder gesendet hast, suche nach {{name}}',
     full: {
       title: 'Vollständiger Export',
       about:
@@ -98,7 +98,7 @@ export const exporting = defineMessages({
       about: 'PluralPort, auch OpenPlural genannt, ist ein Format, das mehrere Plural-Apps teilen.',
       holds: 'Enthält: {{members}}, Fotos, Gruppen und Front-Verlauf.',
       leavesOut:
-        'Enthält nicht: Notizen, Chat, Tagebuch, Umfragen, Sicherheitsplan, Krisennachricht, Erinnerungen und Einstellungen.',
+        'Enthält nicht: Notizen, Chat, Tagebuch, Umfragen, Notfallplan, Krisennachricht, Erinnerungen und Einstellungen.',
       kind: 'Dateiart',
       zip: 'Zip',
       json: 'JSON',
@@ -110,14 +110,13 @@ export const exporting = defineMessages({
     inFile: {
       systemName: 'Mein System',
       helps: 'Was hilft',
-      leftOut:
-        'Notizen, Chat, Tagebuch, Umfragen und der Sicherheitsplan sind nicht in dieser Datei.',
+      leftOut: 'Notizen, Chat, Tagebuch, Umfragen und der Notfallplan sind nicht in dieser Datei.',
       readme:
         'Dies ist ein Export aus Porch im Format PluralPort (OpenPlural), Version 0.1. Importiere das ganze Zip in eine App, die dieses Format liest.\n\nEr ist nicht verschlüsselt. Wer diese Datei hat, kann sie lesen.',
     },
     errors: {
       tooLarge:
-        'Diese Datei wäre größer als {{megabytes, number}} MB. So viel kann Porch nicht wieder einlesen, darum wurde sie nicht erstellt.',
+        'Diese Datei wäre größer als {{megabytes, number}} MB. So viel kann Porch nicht wieder einlesen, darum wurde sie nicht erstellt.',
     },
   },
   fr: {
@@ -134,31 +133,31 @@ export const exporting = defineMessages({
       withoutPhotos: 'Exporter sans les photos',
     },
     pluralPort: {
-      title: 'Pour une autre app',
+      title: 'Pour une autre appli',
       about:
-        'PluralPort, aussi appelé OpenPlural, est un format commun à plusieurs apps plurielles.',
-      holds: 'Contient : {{members}}, photos, groupes et historique du front.',
+        'PluralPort, aussi appelé OpenPlural, est un format commun à plusieurs applis plurielles.',
+      holds: 'Contient : {{members}}, photos, groupes et historique de front.',
       leavesOut:
-        'Ne contient pas : notes, chat, journal, sondages, plan de sécurité, message de crise, rappels et réglages.',
+        'Ne contient pas : notes, discussions, journal, sondages, plan de sécurité, message de crise, rappels et réglages.',
       kind: 'Type de fichier',
       zip: 'Zip',
       json: 'JSON',
-      zipHint: 'Celui que la plupart des apps acceptent, avec les photos.',
-      jsonHint: 'Pour les apps qui refusent le zip. Seules certaines afficheront les photos.',
+      zipHint: 'Celui que la plupart des applis acceptent, avec les photos.',
+      jsonHint: 'Pour les applis qui refusent le zip. Seules certaines afficheront les photos.',
       action: 'Exporter en PluralPort',
-      nameShows: 'Son nom contient « pluralport », lisible par quiconque voit le fichier.',
+      nameShows: 'Son nom contient « pluralport », lisible par quiconque voit le fichier.',
     },
     inFile: {
       systemName: 'Mon système',
       helps: 'Ce qui aide',
       leftOut:
-        'Les notes, le chat, le journal, les sondages et le plan de sécurité ne sont pas dans ce fichier.',
+        'Les notes, les discussions, le journal, les sondages et le plan de sécurité ne sont pas dans ce fichier.',
       readme:
-        'Ceci est un export de Porch au format PluralPort (OpenPlural), version 0.1. Importe le zip entier dans une app qui lit ce format.\n\nIl n’est pas chiffré. Toute personne qui a ce fichier peut le lire.',
+        'Ceci est un export de Porch au format PluralPort (OpenPlural), version 0.1. Importe le zip entier dans une appli qui lit ce format.\n\nIl n’est pas chiffré. Toute personne qui a ce fichier peut le lire.',
     },
     errors: {
       tooLarge:
-        'Ce fichier dépasserait {{megabytes, number}} Mo, plus que ce que Porch peut relire. Il n’a donc pas été créé.',
+        'Ce fichier dépasserait {{megabytes, number}} Mo, plus que ce que Porch peut relire. Il n’a donc pas été créé.',
     },
   },
   'pt-BR': {
@@ -180,7 +179,7 @@ export const exporting = defineMessages({
         'PluralPort, também chamado de OpenPlural, é um formato que vários apps plurais compartilham.',
       holds: 'Inclui: {{members}}, fotos, grupos e histórico de front.',
       leavesOut:
-        'Não inclui: notas, chat, diário, enquetes, o plano de segurança, a mensagem de crise, lembretes e configurações.',
+        'Não inclui: recados, chat, diário, enquetes, o plano de segurança, a mensagem de crise, lembretes e configurações.',
       kind: 'Tipo de arquivo',
       zip: 'Zip',
       json: 'JSON',
@@ -193,13 +192,13 @@ export const exporting = defineMessages({
       systemName: 'Meu sistema',
       helps: 'O que ajuda',
       leftOut:
-        'As notas, o chat, o diário, as enquetes e o plano de segurança não estão neste arquivo.',
+        'Os recados, o chat, o diário, as enquetes e o plano de segurança não estão neste arquivo.',
       readme:
         'Esta é uma exportação do Porch no formato PluralPort (OpenPlural), versão 0.1. Importe o zip inteiro em um app que leia esse formato.\n\nEla não é criptografada. Quem tiver este arquivo pode lê-lo.',
     },
     errors: {
       tooLarge:
-        'Este arquivo passaria de {{megabytes, number}} MB, mais do que o Porch consegue ler de volta, por isso não foi criado.',
+        'Este arquivo passaria de {{megabytes, number}} MB, mais do que o Porch consegue ler de volta, por isso não foi criado.',
     },
   },
 });

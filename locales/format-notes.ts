@@ -139,10 +139,10 @@ export const formatNotes = defineMessages({
       excellent: 'Schlafqualität: ausgezeichnet',
     },
     skipped: {
-      valueOfNobody: 'Werte eigener Felder von jemandem, der nicht in der Datei ist',
+      valueOfNobody: 'Werte eigener Felder einer Person, die nicht in der Datei ist',
       voteWithoutVoter: 'Stimmen, die die Datei nur zählt, ohne zu sagen, von wem',
       unmatchedPluralKitId:
-        'Frontende, die nur mit einer PluralKit-ID genannt sind, die niemand in der Datei hat',
+        'Personen in der Front, die nur mit einer PluralKit-ID genannt sind, die niemand in der Datei hat',
     },
     left: {
       photosInZip: 'Fotos, die nur der Zip-Export enthält',
@@ -156,7 +156,7 @@ export const formatNotes = defineMessages({
       planner: 'Einträge im Planer',
       journalTemplates: 'Tagebuchvorlagen',
       whiteboard: 'Das Whiteboard',
-      systemMessages: 'Chatnachrichten, die die App selbst geschrieben hat',
+      systemMessages: 'Chat-Nachrichten, die die App selbst geschrieben hat',
       moods: 'Stimmungsprotokoll',
       otherTags: 'Tags an Notizen und Bildern',
       systemFields: 'Eigene Felder des Systems selbst',
@@ -185,16 +185,16 @@ export const formatNotes = defineMessages({
       contentWarning: 'Avertissement de contenu',
     },
     confidence: {
-      unsure: 'Certitude : faible',
-      strong: 'Certitude : forte',
-      certain: 'Certitude : totale',
+      unsure: 'Certitude : faible',
+      strong: 'Certitude : forte',
+      certain: 'Certitude : totale',
     },
     sleep: {
-      veryPoor: 'Qualité du sommeil : très mauvaise',
-      poor: 'Qualité du sommeil : mauvaise',
-      fair: 'Qualité du sommeil : moyenne',
-      good: 'Qualité du sommeil : bonne',
-      excellent: 'Qualité du sommeil : excellente',
+      veryPoor: 'Qualité du sommeil : très mauvaise',
+      poor: 'Qualité du sommeil : mauvaise',
+      fair: 'Qualité du sommeil : moyenne',
+      good: 'Qualité du sommeil : bonne',
+      excellent: 'Qualité du sommeil : excellente',
     },
     skipped: {
       valueOfNobody: 'Valeurs de champs personnalisés d’une personne absente du fichier',
@@ -214,7 +214,7 @@ export const formatNotes = defineMessages({
       planner: 'Entrées de l’agenda',
       journalTemplates: 'Modèles de journal',
       whiteboard: 'Le tableau blanc',
-      systemMessages: 'Messages écrits par l’app elle-même',
+      systemMessages: 'Messages écrits par l’appli elle-même',
       moods: 'Suivi de l’humeur',
       otherTags: 'Étiquettes des notes et des images',
       systemFields: 'Champs personnalisés du système lui-même',
@@ -227,14 +227,14 @@ export const formatNotes = defineMessages({
     },
     refusals: {
       sheafOtherDownload:
-        'Ce sont les données de compte ou l’historique du front de Sheaf, sans les profils. Choisis plutôt l’export de données de Sheaf.',
+        'Ce sont les données de compte ou l’historique de front de Sheaf, sans les profils. Choisis plutôt l’export de données de Sheaf.',
       ampersandTooOld:
         'Il vient d’une des toutes premières versions d’Ampersand. Refais l’export depuis une version plus récente.',
     },
   },
   'pt-BR': {
     labels: {
-      scratchpad: 'Nota',
+      scratchpad: 'Anotação',
       facet: 'Faceta',
       coConscious: 'Coconsciente',
       influencing: 'Influenciando',
@@ -274,7 +274,7 @@ export const formatNotes = defineMessages({
       whiteboard: 'O quadro branco',
       systemMessages: 'Mensagens do chat escritas pelo próprio app',
       moods: 'Registro de humor',
-      otherTags: 'Tags de notas e imagens',
+      otherTags: 'Tags de recados e imagens',
       systemFields: 'Campos personalizados do próprio sistema',
     },
     notices: {

@@ -31,7 +31,7 @@ export const formats = defineMessages({
     tupperbox: {
       groupTags: 'Tags of groups',
       holdsLittle:
-        'A Tupperbox export has no front history, colors or custom fields, and its pictures are only links. Nothing is wrong with your file.',
+        'A Tupperbox export has no front history, colours or custom fields, and its pictures are only links. Nothing is wrong with your file.',
     },
     pluralkit: {
       groupNames: 'Display names of groups',
@@ -74,12 +74,12 @@ export const formats = defineMessages({
       unknownPacking:
         'El zip está comprimido de una forma que Porch no puede abrir. Descomprímelo primero y elige el archivo que contiene.',
       jsonTooLarge:
-        'El archivo es demasiado grande: Porch lee hasta {{megabytes, number}} MB de JSON.',
+        'El archivo es demasiado grande: Porch lee hasta {{megabytes, number}} MB de JSON.',
       archiveTooLarge:
-        'El archivo es demasiado grande: Porch abre archivos comprimidos de hasta {{megabytes, number}} MB.',
-      unpackedTooLarge: 'El archivo es demasiado grande: descomprimido ocuparía más de 1 GB.',
+        'El archivo es demasiado grande: Porch abre archivos comprimidos de hasta {{megabytes, number}} MB.',
+      unpackedTooLarge: 'El archivo es demasiado grande: descomprimido ocuparía más de 1 GB.',
       largerThanStated:
-        'El archivo se descomprime a más de lo que indica, así que está dañado o es demasiado grande. Porch descomprime hasta 1 GB.',
+        'El archivo se descomprime a más de lo que indica, así que está dañado o es demasiado grande. Porch descomprime hasta 1 GB.',
     },
     tupperbox: {
       groupTags: 'Etiquetas de grupos',
@@ -91,12 +91,12 @@ export const formats = defineMessages({
     },
     octocon: {
       notInFile:
-        'Octocon no incluyó en su exportación los diarios, las amistades ni quién era el frente principal, y tampoco qué perfiles estaban archivados, fijados o sin seguimiento.',
+        'Octocon no incluyó en su exportación los diarios, las amistades ni quién estaba en el frente principal, y tampoco qué perfiles estaban archivados, fijados o sin seguimiento.',
       fullFileBringsMore:
         'Este es el archivo que Octocon hizo para PluralKit. Si también tienes octocon_export_full.json, elige ese: trae además el historial del frente, los campos personalizados y las encuestas.',
     },
     simplyPlural: {
-      archivedReason: 'Motivo del archivo',
+      archivedReason: 'Motivo para archivar',
       encryptedMessages: 'Mensajes de chat que Simply Plural cifró',
       encryptedChat:
         'Hasta marzo de 2026, Simply Plural exportaba el chat con una clave que solo tenía su servidor, así que ninguna app puede leer esos mensajes. Los canales sí se importan.',
@@ -128,11 +128,11 @@ export const formats = defineMessages({
         'Das Zip ist mit einem Passwort geschützt. Entpacke es zuerst und wähle dann die Datei darin.',
       unknownPacking:
         'Das Zip ist so gepackt, dass Porch es nicht öffnen kann. Entpacke es zuerst und wähle dann die Datei darin.',
-      jsonTooLarge: 'Die Datei ist zu groß: Porch liest bis zu {{megabytes, number}} MB JSON.',
-      archiveTooLarge: 'Die Datei ist zu groß: Porch öffnet Archive bis {{megabytes, number}} MB.',
-      unpackedTooLarge: 'Die Datei ist zu groß: Entpackt wäre sie größer als 1 GB.',
+      jsonTooLarge: 'Die Datei ist zu groß: Porch liest bis zu {{megabytes, number}} MB JSON.',
+      archiveTooLarge: 'Die Datei ist zu groß: Porch öffnet Archive bis {{megabytes, number}} MB.',
+      unpackedTooLarge: 'Die Datei ist zu groß: Entpackt wäre sie größer als 1 GB.',
       largerThanStated:
-        'Das Archiv ist entpackt größer als angegeben, also beschädigt oder zu groß. Porch entpackt bis zu 1 GB.',
+        'Das Archiv ist entpackt größer als angegeben, also beschädigt oder zu groß. Porch entpackt bis zu 1 GB.',
     },
     tupperbox: {
       groupTags: 'Tags von Gruppen',
@@ -150,7 +150,7 @@ export const formats = defineMessages({
     },
     simplyPlural: {
       archivedReason: 'Grund der Archivierung',
-      encryptedMessages: 'Chatnachrichten, die Simply Plural verschlüsselt hat',
+      encryptedMessages: 'Chat-Nachrichten, die Simply Plural verschlüsselt hat',
       encryptedChat:
         'Bis März 2026 hat Simply Plural den Chat mit einem Schlüssel exportiert, den nur sein Server hatte. Deshalb kann keine App diese Nachrichten lesen. Die Kanäle kommen trotzdem mit.',
       photosComeApart:
@@ -180,12 +180,12 @@ export const formats = defineMessages({
       unknownPacking:
         'Le zip est compressé d’une façon que Porch ne sait pas ouvrir. Décompresse-le d’abord, puis choisis le fichier qu’il contient.',
       jsonTooLarge:
-        'Le fichier est trop volumineux : Porch lit jusqu’à {{megabytes, number}} Mo de JSON.',
+        'Le fichier est trop volumineux : Porch lit jusqu’à {{megabytes, number}} Mo de JSON.',
       archiveTooLarge:
-        'Le fichier est trop volumineux : Porch ouvre des archives jusqu’à {{megabytes, number}} Mo.',
-      unpackedTooLarge: 'Le fichier est trop volumineux : décompressé, il dépasserait 1 Go.',
+        'Le fichier est trop volumineux : Porch ouvre des archives jusqu’à {{megabytes, number}} Mo.',
+      unpackedTooLarge: 'Le fichier est trop volumineux : décompressé, il dépasserait 1 Go.',
       largerThanStated:
-        'L’archive décompressée dépasse la taille annoncée : elle est endommagée ou trop volumineuse. Porch décompresse jusqu’à 1 Go.',
+        'L’archive décompressée dépasse la taille annoncée : elle est endommagée ou trop volumineuse. Porch décompresse jusqu’à 1 Go.',
     },
     tupperbox: {
       groupTags: 'Étiquettes des groupes',
@@ -197,15 +197,15 @@ export const formats = defineMessages({
     },
     octocon: {
       notInFile:
-        'Octocon n’a exporté ni les journaux, ni les amitiés, ni le front principal, ni les profils archivés, épinglés ou non suivis en tant que tels.',
+        'L’export d’Octocon ne contient ni les journaux, ni les amitiés, ni le front principal. Il ne dit pas non plus quels profils étaient archivés, épinglés ou non suivis.',
       fullFileBringsMore:
-        'C’est le fichier qu’Octocon a créé pour PluralKit. Si tu as aussi octocon_export_full.json, choisis-le : il apporte en plus l’historique de front, les champs personnalisés et les sondages.',
+        'C’est le fichier qu’Octocon a créé pour PluralKit. Si tu as aussi octocon_export_full.json, choisis-le : il apporte en plus l’historique de front, les champs personnalisés et les sondages.',
     },
     simplyPlural: {
       archivedReason: 'Raison de l’archivage',
-      encryptedMessages: 'Messages de chat chiffrés par Simply Plural',
+      encryptedMessages: 'Messages de discussion chiffrés par Simply Plural',
       encryptedChat:
-        'Jusqu’en mars 2026, Simply Plural exportait le chat avec une clé que seul son serveur possédait : aucune appli ne peut donc lire ces messages. Les salons sont quand même importés.',
+        'Jusqu’en mars 2026, Simply Plural exportait les discussions avec une clé que seul son serveur possédait : aucune appli ne peut donc lire ces messages. Les salons sont quand même importés.',
       photosComeApart:
         'Simply Plural fournissait les photos dans un second fichier. Si tu l’as, tu peux les ajouter après cet import ou plus tard.',
       filters: 'Filtres enregistrés',
@@ -232,12 +232,12 @@ export const formats = defineMessages({
         'O zip está protegido por senha. Descompacte-o primeiro e escolha o arquivo que está dentro.',
       unknownPacking:
         'O zip foi compactado de um jeito que o Porch não consegue abrir. Descompacte-o primeiro e escolha o arquivo que está dentro.',
-      jsonTooLarge: 'O arquivo é grande demais: o Porch lê até {{megabytes, number}} MB de JSON.',
+      jsonTooLarge: 'O arquivo é grande demais: o Porch lê até {{megabytes, number}} MB de JSON.',
       archiveTooLarge:
-        'O arquivo é grande demais: o Porch abre pacotes de até {{megabytes, number}} MB.',
-      unpackedTooLarge: 'O arquivo é grande demais: descompactado, passaria de 1 GB.',
+        'O arquivo é grande demais: o Porch abre pacotes de até {{megabytes, number}} MB.',
+      unpackedTooLarge: 'O arquivo é grande demais: descompactado, passaria de 1 GB.',
       largerThanStated:
-        'O pacote descompactado é maior do que informa, então está danificado ou é grande demais. O Porch descompacta até 1 GB.',
+        'O pacote descompactado é maior do que informa, então está danificado ou é grande demais. O Porch descompacta até 1 GB.',
     },
     tupperbox: {
       groupTags: 'Tags de grupos',

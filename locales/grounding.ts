@@ -233,7 +233,7 @@ export const grounding = defineMessages({
       },
       inside: {
         lead: 'Gib es nach innen weiter',
-        text: 'Wenn du magst, sag allen, die zuhören, welcher Tag ist und wo ihr seid. Du musst gerade nicht wissen, wer du bist.',
+        text: 'Wenn du magst, sag allen, die zuhören, welcher Tag ist und wo du bist. Du musst gerade nicht wissen, wer du bist.',
       },
     },
     steady: {
@@ -252,7 +252,7 @@ export const grounding = defineMessages({
         text: 'Ein Kissen, ein Ärmel, eine Decke. Spür das Gewicht und fahr mit einem Finger am Rand entlang.',
       },
       move: {
-        lead: 'Wähl eine kleine Bewegung',
+        lead: 'Wähle eine kleine Bewegung',
         text: 'Beweg die Finger, kreise die Schultern oder dreh den Kopf. Du bestimmst, wann es anfängt und wann es aufhört.',
       },
     },
@@ -277,14 +277,14 @@ export const grounding = defineMessages({
       },
       touch: {
         lead: 'Quatre choses que tu peux toucher',
-        text: 'Une manche, le sol, le bord de ce téléphone. C’est tiède ou frais ? Rugueux ou lisse ?',
+        text: 'Une manche, le sol, le bord de ce téléphone. C’est tiède ou frais ? Rugueux ou lisse ?',
       },
       hear: {
         lead: 'Trois choses que tu entends',
         text: 'Écoute les sons autour de toi, proches ou lointains. Si tout est calme, tapote quelque chose.',
       },
       smell: {
-        lead: 'Deux choses que tu sens',
+        lead: 'Deux odeurs que tu sens',
         text: 'L’air, tes vêtements, un objet proche. Ou pense à deux odeurs que tu aimes.',
       },
       taste: {
@@ -312,7 +312,7 @@ export const grounding = defineMessages({
       },
       place: {
         lead: 'Remarque où tu es',
-        text: 'Dedans ou dehors ? D’où vient la lumière ? Décris l’endroit en quelques mots simples.',
+        text: 'Dedans ou dehors ? D’où vient la lumière ? Décris l’endroit en quelques mots simples.',
       },
       thing: {
         lead: 'Trouve un objet du présent',
@@ -320,7 +320,7 @@ export const grounding = defineMessages({
       },
       inside: {
         lead: 'Fais passer à l’intérieur',
-        text: 'Si tu veux, dis à qui écoute quel jour on est et où vous êtes. Tu n’as pas besoin de savoir qui tu es en ce moment.',
+        text: 'Si tu veux, dis à qui écoute quel jour on est et où tu es. Tu n’as pas besoin de savoir qui tu es en ce moment.',
       },
     },
     steady: {
@@ -381,7 +381,7 @@ export const grounding = defineMessages({
     },
     breathing: {
       title: 'Respiração pausada',
-      summary: 'Inspire em 4, segure em 4, solte em 6',
+      summary: 'Inspire por 4, segure por 4, solte por 6',
       ready: 'Quando quiser',
       in: 'Inspire',
       hold: 'Segure',
@@ -407,7 +407,7 @@ export const grounding = defineMessages({
       },
       inside: {
         lead: 'Conte para quem está dentro',
-        text: 'Se quiser, diga a quem estiver ouvindo que dia é hoje e onde vocês estão. Você não precisa saber quem é neste momento.',
+        text: 'Se quiser, diga a quem estiver ouvindo que dia é hoje e onde você está. Você não precisa saber quem é neste momento.',
       },
     },
     steady: {

@@ -52,11 +52,11 @@ export const history = defineMessages({
       endInFuture: 'El final no puede estar en el futuro.',
       endBeforeStart: 'El final debe ser posterior al inicio.',
       overlapsEnded:
-        '{{name}} ya tiene un registro de {{start}} a {{end}}. Elige horas fuera de él o cámbialo primero.',
+        '{{name}} ya tiene un registro del {{start}} al {{end}}. Elige otras horas o modifica primero ese registro.',
       overlapsOpen:
-        '{{name}} está al frente desde {{start}}. Elige horas anteriores o cambia primero ese registro.',
+        '{{name}} está al frente desde el {{start}}. Elige horas anteriores o modifica primero ese registro.',
       secondPrimary:
-        '{{name}} es principal ahora mismo. Marca este como cofrente, o primero termina o cambia ese registro.',
+        '{{name}} está en el frente principal ahora. Elige cofrente aquí, o primero termina o modifica su registro.',
       memberGone: 'Ese perfil ya no está. Elige a otra persona.',
     },
     view: 'Vista',
@@ -64,7 +64,7 @@ export const history = defineMessages({
     statistics: 'Estadísticas',
     search: 'Buscar en estados y notas',
     show: 'Mostrar',
-    everyone: 'Todo el mundo',
+    everyone: 'Todo el sistema',
     now: 'ahora',
     span: '{{from}} – {{to}}',
     unchanged_one: 'Sin cambios durante {{count, number}} día',
@@ -76,13 +76,13 @@ export const history = defineMessages({
       title: 'Ir a una fecha',
       date: 'Fecha',
       go: 'Mostrar este día',
-      until: 'Hasta {{date}}',
-      nothingThatDay: 'No hay nada para {{date}}. Estos son los días anteriores.',
+      until: 'Hasta el {{date}}',
+      nothingThatDay: 'No hay nada el {{date}}. Estos son los días anteriores.',
     },
     at: {
       title: '¿Quién estaba al frente?',
       when: 'Cuándo',
-      nobody: 'No hay nadie registrado a esta hora.',
+      nobody: 'No hay ningún frente registrado a esta hora.',
       future: 'Ese momento aún no ha llegado.',
     },
     member: {
@@ -96,17 +96,17 @@ export const history = defineMessages({
       endInFuture: 'Das Ende darf nicht in der Zukunft liegen.',
       endBeforeStart: 'Das Ende muss nach dem Beginn liegen.',
       overlapsEnded:
-        '{{name}} hat schon einen Eintrag von {{start}} bis {{end}}. Wähle Zeiten außerhalb oder ändere erst diesen Eintrag.',
+        '{{name}} hat schon einen Eintrag vom {{start}} bis zum {{end}}. Wähle andere Zeiten oder ändere erst diesen Eintrag.',
       overlapsOpen:
-        '{{name}} ist seit {{start}} vorne. Wähle frühere Zeiten oder ändere erst diesen Eintrag.',
+        '{{name}} ist seit dem {{start}} vorne. Wähle frühere Zeiten oder ändere erst diesen Eintrag.',
       secondPrimary:
-        '{{name}} ist gerade Hauptfront. Mach hieraus eine Co-Front oder beende oder ändere erst jenen Eintrag.',
-      memberGone: 'Dieses Profil gibt es nicht mehr. Wähle jemand anderen.',
+        '{{name}} ist gerade in der Hauptfront. Wähle hier Co-Front, oder beende oder ändere erst den anderen Eintrag.',
+      memberGone: 'Dieses Profil gibt es nicht mehr. Wähle eine andere Person.',
     },
     view: 'Ansicht',
     timeline: 'Zeitleiste',
     statistics: 'Statistik',
-    search: 'Status und Notizen suchen',
+    search: 'In Status und Notizen suchen',
     show: 'Anzeigen',
     everyone: 'Alle',
     now: 'jetzt',
@@ -146,7 +146,7 @@ export const history = defineMessages({
         '{{name}} est au front depuis le {{start}}. Choisis des heures antérieures, ou modifie d’abord cette entrée.',
       secondPrimary:
         '{{name}} est au front principal en ce moment. Choisis co-front ici, ou termine ou modifie d’abord son entrée.',
-      memberGone: 'Ce profil n’existe plus. Choisis quelqu’un d’autre.',
+      memberGone: 'Ce profil n’existe plus. Choisis une autre personne.',
     },
     view: 'Vue',
     timeline: 'Chronologie',
@@ -170,9 +170,9 @@ export const history = defineMessages({
       nothingThatDay: 'Rien pour le {{date}}. Voici les jours précédents.',
     },
     at: {
-      title: 'Qui était au front ?',
+      title: 'Qui était au front ?',
       when: 'Quand',
-      nobody: 'Personne n’est noté à ce moment-là.',
+      nobody: 'Aucun front n’est noté à ce moment-là.',
       future: 'Ce moment n’est pas encore arrivé.',
     },
     member: {
@@ -186,11 +186,11 @@ export const history = defineMessages({
       endInFuture: 'O fim não pode estar no futuro.',
       endBeforeStart: 'O fim precisa vir depois do início.',
       overlapsEnded:
-        '{{name}} já tem um registro de {{start}} a {{end}}. Escolha horários fora dele ou altere-o primeiro.',
+        '{{name}} já tem um registro de {{start}} a {{end}}. Escolha outros horários ou altere esse registro primeiro.',
       overlapsOpen:
         '{{name}} está no front desde {{start}}. Escolha horários anteriores ou altere esse registro primeiro.',
       secondPrimary:
-        '{{name}} é principal agora. Marque este como co-front, ou antes encerre ou altere aquele registro.',
+        '{{name}} está no front principal agora. Escolha co-front aqui, ou antes encerre ou altere o outro registro.',
       memberGone: 'Esse perfil não existe mais. Escolha outra pessoa.',
     },
     view: 'Visualização',
@@ -217,7 +217,7 @@ export const history = defineMessages({
     at: {
       title: 'Quem estava no front?',
       when: 'Quando',
-      nobody: 'Não há ninguém registrado nesse horário.',
+      nobody: 'Não há nenhum front registrado nesse horário.',
       future: 'Esse momento ainda não chegou.',
     },
     member: {

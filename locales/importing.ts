@@ -114,7 +114,7 @@ export const importing = defineMessages({
   es: {
     names: {
       unnamed: 'Sin nombre',
-      unknownMember: '{{Member}} sin identificar',
+      unknownMember: '{{Member}} sin perfil',
       asleep: 'Durmiendo',
     },
     fields: {
@@ -149,14 +149,14 @@ export const importing = defineMessages({
       reminders: 'Recordatorios',
     },
     skipped: {
-      unreadable: 'Registros que no se pudieron leer',
-      deleted: 'Se eliminó en la otra app',
+      unreadable: 'Datos que no se pudieron leer',
+      deleted: 'Elementos eliminados en la otra app',
       deletedField: 'Valores de campos personalizados eliminados',
       photoMissing: 'Fotos que no están en el archivo',
       photoUnreadable: 'Fotos que no se pudieron leer',
-      photoTooLarge: 'Fotos de más de 20 MB',
+      photoTooLarge: 'Fotos de más de 20 MB',
       photoOfNobody: 'Fotos que no son de ningún perfil de aquí',
-      repeated: 'Registros repetidos en el archivo',
+      repeated: 'Datos repetidos en el archivo',
       frontOfNobody: 'Registros de frente que no nombran a nadie',
       noStart: 'Registros de frente sin un inicio válido',
       futureStart: 'Registros de frente que empiezan en el futuro',
@@ -164,7 +164,7 @@ export const importing = defineMessages({
       noLength: 'Registros de frente que terminan antes de empezar o al empezar',
       openNoLength: 'Frentes en curso que tendrían que terminar al empezar',
       switchCovered: 'Cambios de una época que ya cubren los registros de frente del archivo',
-      commentOfNothing: 'Comentarios cuyo registro de frente falta o se omitió',
+      commentOfNothing: 'Comentarios cuyo registro de frente falta o queda sin usar',
       noText: 'Notas y mensajes sin texto',
       noChannel: 'Mensajes de un canal eliminado',
       voteOfNobody: 'Votos de alguien que no está en el archivo',
@@ -178,8 +178,9 @@ export const importing = defineMessages({
       statusCut: 'Estados recortados a 60 caracteres y guardados enteros en las notas',
       placeholder: 'Perfiles archivados en lugar de quienes ya no están en el archivo',
       groupAtTop:
-        'Grupos movidos al nivel superior porque su grupo padre falta o está dentro de ellos',
-      deadGroupMember: 'Plazas en grupos quitadas porque esa persona no está en el archivo',
+        'Grupos movidos al primer nivel porque el grupo que los contenía falta o está dentro de ellos',
+      deadGroupMember:
+        'Pertenencias a grupos que se quitan porque esa persona no está en el archivo',
       secondOpen: 'Frentes en curso terminados donde empieza el siguiente de la misma persona',
       openEnded: 'Frentes en curso del archivo que llegan como terminados',
       noDate: 'Textos sin fecha, que reciben la del archivo',
@@ -209,7 +210,7 @@ export const importing = defineMessages({
       privateWriting:
         'Lo que estaba bloqueado o era privado en la otra app quedará a la vista de todo tu sistema.',
       matchedStandIn:
-        'Alguien de este archivo está aquí como un perfil sin nombre propio, que no cambia. Para traer su perfil, añádelo como nuevo.',
+        'Alguien de este archivo está aquí como un perfil sin nombre propio, que no cambia. Para traer su perfil, elige «$t(importFlow.match.addAsNew)».',
     },
     errors: {
       cancelled: 'Cancelado. No se cambió nada.',
@@ -220,14 +221,14 @@ export const importing = defineMessages({
       frontUnanswered: 'Elige primero qué frente conservar.',
       nothingToReplaceWith: 'Este archivo no contiene nada con lo que reemplazar lo que hay aquí.',
       exportTooLarge:
-        'Esta exportación superaría los 200 MB, más de lo que Porch puede volver a leer, así que no se creó. Prueba sin fotos.',
+        'Esta exportación superaría los 200 MB, más de lo que Porch puede volver a leer, así que no se creó. Prueba sin fotos.',
     },
   },
   de: {
     names: {
       unnamed: 'Ohne Namen',
       unknownMember: '{{Member}} ohne Profil',
-      asleep: 'Im Schlaf',
+      asleep: 'Schlaf',
     },
     fields: {
       fullName: 'Vollständiger Name',
@@ -249,7 +250,7 @@ export const importing = defineMessages({
     },
     types: {
       members: '{{Members}}',
-      customFronts: 'Eigene Fronts',
+      customFronts: 'Custom-Fronts',
       photos: 'Fotos',
       groups: 'Gruppen',
       frontEntries: 'Front-Einträge',
@@ -261,14 +262,14 @@ export const importing = defineMessages({
       reminders: 'Erinnerungen',
     },
     skipped: {
-      unreadable: 'Einträge, die nicht lesbar waren',
+      unreadable: 'Daten, die nicht lesbar waren',
       deleted: 'In der anderen App gelöscht',
       deletedField: 'Werte gelöschter eigener Felder',
       photoMissing: 'Fotos, die nicht in der Datei sind',
       photoUnreadable: 'Fotos, die nicht lesbar waren',
-      photoTooLarge: 'Fotos über 20 MB',
+      photoTooLarge: 'Fotos über 20 MB',
       photoOfNobody: 'Fotos, die zu keinem Profil hier gehören',
-      repeated: 'Einträge, die doppelt in der Datei stehen',
+      repeated: 'Daten, die doppelt in der Datei stehen',
       frontOfNobody: 'Front-Einträge, die niemanden nennen',
       noStart: 'Front-Einträge ohne brauchbaren Beginn',
       futureStart: 'Front-Einträge, die in der Zukunft beginnen',
@@ -279,7 +280,7 @@ export const importing = defineMessages({
       commentOfNothing: 'Kommentare, deren Front-Eintrag fehlt oder übersprungen wurde',
       noText: 'Notizen und Nachrichten ohne Text',
       noChannel: 'Nachrichten aus einem gelöschten Kanal',
-      voteOfNobody: 'Stimmen von jemandem, der nicht in der Datei steht',
+      voteOfNobody: 'Stimmen einer Person, die nicht in der Datei steht',
       voteForNothing: 'Stimmen für eine entfernte Option',
       extraVote: 'Weitere Stimmen derselben Person in einer Umfrage',
       photoOfMatched: 'Fotos von Profilen, die schon hier sind und unverändert bleiben',
@@ -290,11 +291,12 @@ export const importing = defineMessages({
       statusCut: 'Auf 60 Zeichen gekürzte Status, die ganz in den Notizen stehen',
       placeholder: 'Archivierte Platzhalter für alle, die nicht mehr in der Datei stehen',
       groupAtTop: 'Gruppen, die nach oben rücken, weil ihre Obergruppe fehlt oder in ihnen liegt',
-      deadGroupMember: 'Entfernte Gruppenplätze, weil die Person nicht in der Datei steht',
+      deadGroupMember:
+        'Gruppenzugehörigkeiten, die entfallen, weil die Person nicht in der Datei steht',
       secondOpen: 'Laufende Fronts, die enden, wo die nächste derselben Person beginnt',
       openEnded: 'Laufende Fronts der Datei, die beendet übernommen werden',
       noDate: 'Texte ohne Datum, die das Datum der Datei erhalten',
-      lostRecipient: 'Notizen an jemanden, der nicht in der Datei steht, jetzt an alle',
+      lostRecipient: 'Notizen an eine Person, die nicht in der Datei steht, jetzt an alle',
       futureEnd: 'Front-Einträge mit Ende in der Zukunft, auf den Zeitpunkt der Datei gekürzt',
     },
     left: {
@@ -319,7 +321,7 @@ export const importing = defineMessages({
       privateWriting:
         'Was in der anderen App gesperrt oder privat war, können hier alle in deinem System lesen.',
       matchedStandIn:
-        'Jemand aus dieser Datei ist hier als Profil ohne eigenen Namen, das unverändert bleibt. Um das richtige Profil zu übernehmen, füge es als neu hinzu.',
+        'Jemand aus dieser Datei ist hier als Profil ohne eigenen Namen, das unverändert bleibt. Um das richtige Profil zu übernehmen, wähle „$t(importFlow.match.addAsNew)“.',
     },
     errors: {
       cancelled: 'Abgebrochen. Es wurde nichts geändert.',
@@ -330,7 +332,7 @@ export const importing = defineMessages({
       frontUnanswered: 'Wähle zuerst, welche Front bleiben soll.',
       nothingToReplaceWith: 'Diese Datei enthält nichts, was das Vorhandene ersetzen könnte.',
       exportTooLarge:
-        'Dieser Export wäre größer als 200 MB und damit mehr, als Porch wieder einlesen kann. Er wurde nicht erstellt. Versuche es ohne Fotos.',
+        'Dieser Export wäre größer als 200 MB und damit mehr, als Porch wieder einlesen kann. Er wurde nicht erstellt. Versuche es ohne Fotos.',
     },
   },
   fr: {
@@ -372,11 +374,11 @@ export const importing = defineMessages({
     },
     skipped: {
       unreadable: 'Données illisibles',
-      deleted: 'Éléments supprimés dans l’autre app',
+      deleted: 'Éléments supprimés dans l’autre appli',
       deletedField: 'Valeurs de champs personnalisés supprimés',
       photoMissing: 'Photos absentes du fichier',
       photoUnreadable: 'Photos illisibles',
-      photoTooLarge: 'Photos de plus de 20 Mo',
+      photoTooLarge: 'Photos de plus de 20 Mo',
       photoOfNobody: 'Photos qui ne correspondent à aucun profil ici',
       repeated: 'Données en double dans le fichier',
       frontOfNobody: 'Entrées de front qui ne nomment personne',
@@ -386,7 +388,7 @@ export const importing = defineMessages({
       noLength: 'Entrées de front qui finissent avant ou dès leur début',
       openNoLength: 'Fronts en cours qui devraient finir dès leur début',
       switchCovered: 'Switchs d’une période couverte par les entrées de front du fichier',
-      commentOfNothing: 'Commentaires dont l’entrée de front manque ou est ignorée',
+      commentOfNothing: 'Commentaires dont l’entrée de front manque ou est laissée de côté',
       noText: 'Notes et messages sans texte',
       noChannel: 'Messages d’un salon supprimé',
       voteOfNobody: 'Votes d’une personne absente du fichier',
@@ -395,12 +397,13 @@ export const importing = defineMessages({
       photoOfMatched: 'Photos de profils déjà présents, qui restent inchangés',
     },
     repaired: {
-      unnamed: 'Noms vides devenus « Sans nom »',
+      unnamed: 'Noms vides devenus « Sans nom »',
       nameCut: 'Noms coupés à 80 caractères, le nom complet étant conservé',
       statusCut: 'Statuts coupés à 60 caractères et gardés en entier dans les notes',
       placeholder: 'Profils archivés à la place de personnes qui ne sont plus dans le fichier',
-      groupAtTop: 'Groupes placés à la racine, leur parent étant absent ou inclus en eux',
-      deadGroupMember: 'Places retirées des groupes, la personne étant absente du fichier',
+      groupAtTop:
+        'Groupes placés au premier niveau, car le groupe qui les contenait manque ou se trouve en eux',
+      deadGroupMember: 'Appartenances à des groupes retirées, la personne étant absente du fichier',
       secondOpen: 'Fronts en cours terminés là où commence le suivant de la même personne',
       openEnded: 'Fronts en cours du fichier importés comme terminés',
       noDate: 'Textes sans date, datés comme le fichier',
@@ -412,7 +415,7 @@ export const importing = defineMessages({
       linkedImages: 'Images qui ne sont qu’un lien, que Porch ne télécharge jamais',
       banners: 'Bannières et autres images',
       emoji: 'Émojis des profils et des groupes',
-      friends: 'Liste d’amis',
+      friends: 'Amitiés',
       privacy: 'Réglages de confidentialité et de partage',
       reminders: 'Rappels',
       habits: 'Habitudes',
@@ -427,9 +430,9 @@ export const importing = defineMessages({
     },
     notices: {
       privateWriting:
-        'Ce qui était verrouillé ou privé dans l’autre app sera lisible par tout ton système.',
+        'Ce qui était verrouillé ou privé dans l’autre appli sera lisible par tout ton système.',
       matchedStandIn:
-        'Une personne de ce fichier est ici sous un profil sans nom, qui reste inchangé. Pour importer son vrai profil, ajoute-le comme nouveau.',
+        'Une personne de ce fichier est ici sous un profil sans nom, qui reste inchangé. Pour importer son vrai profil, choisis « $t(importFlow.match.addAsNew) ».',
     },
     errors: {
       cancelled: 'Annulé. Rien n’a été modifié.',
@@ -440,7 +443,7 @@ export const importing = defineMessages({
       frontUnanswered: 'Choisis d’abord quel front garder.',
       nothingToReplaceWith: 'Ce fichier ne contient rien pour remplacer ce qui est ici.',
       exportTooLarge:
-        'Cet export dépasserait 200 Mo, plus que ce que Porch peut relire. Il n’a pas été créé. Essaie sans les photos.',
+        'Cet export dépasserait 200 Mo, plus que ce que Porch peut relire. Il n’a pas été créé. Essaie sans les photos.',
     },
   },
   'pt-BR': {
@@ -454,7 +457,7 @@ export const importing = defineMessages({
       displayName: 'Nome de exibição',
       birthday: 'Aniversário',
       age: 'Idade',
-      tags: 'Etiquetas',
+      tags: 'Tags',
       proxyTags: 'Tags de proxy',
     },
     labels: {
@@ -473,22 +476,22 @@ export const importing = defineMessages({
       photos: 'Fotos',
       groups: 'Grupos',
       frontEntries: 'Registros de front',
-      notes: 'Notas',
+      notes: 'Recados',
       chatChannels: 'Canais de chat',
       chatMessages: 'Mensagens de chat',
-      journalEntries: 'Entradas do diário',
+      journalEntries: 'Anotações do diário',
       polls: 'Enquetes',
       reminders: 'Lembretes',
     },
     skipped: {
-      unreadable: 'Registros que não puderam ser lidos',
+      unreadable: 'Dados que não puderam ser lidos',
       deleted: 'Itens excluídos no outro app',
       deletedField: 'Valores de campos personalizados excluídos',
       photoMissing: 'Fotos que não estão no arquivo',
       photoUnreadable: 'Fotos que não puderam ser lidas',
-      photoTooLarge: 'Fotos com mais de 20 MB',
+      photoTooLarge: 'Fotos com mais de 20 MB',
       photoOfNobody: 'Fotos que não pertencem a nenhum perfil daqui',
-      repeated: 'Registros repetidos no arquivo',
+      repeated: 'Dados repetidos no arquivo',
       frontOfNobody: 'Registros de front que não citam ninguém',
       noStart: 'Registros de front sem início válido',
       futureStart: 'Registros de front que começam no futuro',
@@ -496,8 +499,8 @@ export const importing = defineMessages({
       noLength: 'Registros de front que terminam antes ou no momento em que começam',
       openNoLength: 'Fronts em andamento que teriam de terminar ao começar',
       switchCovered: 'Trocas de um período que os registros de front do arquivo já cobrem',
-      commentOfNothing: 'Comentários cujo registro de front falta ou foi ignorado',
-      noText: 'Notas e mensagens sem texto',
+      commentOfNothing: 'Comentários cujo registro de front falta ou ficou de fora',
+      noText: 'Recados e mensagens sem texto',
       noChannel: 'Mensagens de um canal excluído',
       voteOfNobody: 'Votos de alguém que não está no arquivo',
       voteForNothing: 'Votos em uma opção removida',
@@ -509,12 +512,13 @@ export const importing = defineMessages({
       nameCut: 'Nomes cortados em 80 caracteres, com o nome completo guardado',
       statusCut: 'Status cortados em 60 caracteres e guardados inteiros nas notas',
       placeholder: 'Perfis arquivados no lugar de quem não está mais no arquivo',
-      groupAtTop: 'Grupos movidos para o topo porque o grupo pai falta ou está dentro deles',
-      deadGroupMember: 'Vagas em grupos removidas porque a pessoa não está no arquivo',
+      groupAtTop:
+        'Grupos movidos para o primeiro nível porque o grupo que os continha falta ou está dentro deles',
+      deadGroupMember: 'Participações em grupos removidas porque a pessoa não está no arquivo',
       secondOpen: 'Fronts em andamento encerrados onde começa o próximo da mesma pessoa',
       openEnded: 'Fronts em andamento do arquivo que chegam encerrados',
       noDate: 'Textos sem data, que recebem a data do arquivo',
-      lostRecipient: 'Notas para alguém que não está no arquivo, agora para todo mundo',
+      lostRecipient: 'Recados para alguém que não está no arquivo, agora para todo mundo',
       futureEnd: 'Registros de front que terminavam no futuro, cortados na data do arquivo',
     },
     left: {
@@ -523,13 +527,13 @@ export const importing = defineMessages({
       banners: 'Banners e outras imagens',
       emoji: 'Emojis de perfis e grupos',
       friends: 'Amizades',
-      privacy: 'Ajustes de privacidade e compartilhamento',
+      privacy: 'Configurações de privacidade e compartilhamento',
       reminders: 'Lembretes',
       habits: 'Hábitos',
       relationships: 'Relações',
       attachments: 'Anexos',
       reactions: 'Reações a mensagens',
-      replyLinks: 'Ligações das respostas com suas mensagens',
+      replyLinks: 'Vínculos das respostas com suas mensagens',
       chatCategories: 'Categorias do chat',
       channelDescriptions: 'Descrições de canais',
       voteComments: 'Comentários dos votos',
@@ -539,7 +543,7 @@ export const importing = defineMessages({
       privateWriting:
         'O que estava bloqueado ou era privado no outro app ficará visível para todo o seu sistema.',
       matchedStandIn:
-        'Alguém deste arquivo está aqui como um perfil sem nome próprio, que fica como está. Para trazer o perfil dessa pessoa, adicione-o como novo.',
+        'Alguém deste arquivo está aqui como um perfil sem nome próprio, que fica como está. Para trazer o perfil dessa pessoa, escolha “$t(importFlow.match.addAsNew)”.',
     },
     errors: {
       cancelled: 'Cancelado. Nada foi alterado.',
@@ -550,7 +554,7 @@ export const importing = defineMessages({
       frontUnanswered: 'Escolha primeiro qual front manter.',
       nothingToReplaceWith: 'Este arquivo não contém nada para substituir o que está aqui.',
       exportTooLarge:
-        'Esta exportação passaria de 200 MB, mais do que o Porch consegue ler de volta, então não foi criada. Tente sem as fotos.',
+        'Esta exportação passaria de 200 MB, mais do que o Porch consegue ler de volta, então não foi criada. Tente sem as fotos.',
     },
   },
 });

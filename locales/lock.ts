@@ -23,7 +23,7 @@ export const lock = defineMessages({
     how: 'Usa tu cara, tu huella o tu código.',
     helpStaysOpen: '¿Necesitas hablar con alguien? El botón redondo funciona sin desbloquear.',
     prompt: 'Desbloquear Porch',
-    failed: 'No se ha desbloqueado. Puedes intentarlo de nuevo.',
+    failed: 'No se desbloqueó. Puedes intentarlo de nuevo.',
     section: 'Bloqueo',
     toggle: 'Bloqueo biométrico',
     toggleDetail: 'Pide tu cara, tu huella o tu código al abrir y tras un minuto fuera.',
@@ -43,7 +43,7 @@ export const lock = defineMessages({
     toggle: 'Biometrische Sperre',
     toggleDetail:
       'Fragt beim Öffnen und nach einer Minute Abwesenheit nach Gesicht, Fingerabdruck oder Code.',
-    hint: 'Wer dieses Handy entsperren kann, kann auch Porch entsperren. Die Krisennummern bleiben trotz Sperre erreichbar.',
+    hint: 'Wer dieses Handy entsperren kann, kann auch Porch entsperren. Die Krisentelefone bleiben trotz Sperre erreichbar.',
     needsPasscode:
       'Dieses Handy hat keinen Code, deshalb kann Porch sich nicht sperren. Lege in den Einstellungen des Handys einen fest.',
     staysOff: 'Die Sperre bleibt aus, bis das Entsperren einmal geklappt hat.',
@@ -52,14 +52,14 @@ export const lock = defineMessages({
     title: 'Verrouillé',
     unlock: 'Déverrouiller',
     how: 'Utilise ton visage, ton empreinte ou ton code.',
-    helpStaysOpen: 'Besoin de parler à quelqu’un ? Le bouton rond fonctionne sans déverrouiller.',
+    helpStaysOpen: 'Besoin de parler à quelqu’un ? Le bouton rond fonctionne sans déverrouiller.',
     prompt: 'Déverrouiller Porch',
     failed: 'Le déverrouillage n’a pas marché. Tu peux réessayer.',
     section: 'Verrouillage',
     toggle: 'Verrouillage biométrique',
     toggleDetail:
       'Demande ton visage, ton empreinte ou ton code à l’ouverture et après une minute d’absence.',
-    hint: 'Toute personne qui peut déverrouiller ce téléphone peut déverrouiller Porch. Les lignes d’écoute restent accessibles.',
+    hint: 'Toute personne qui peut déverrouiller ce téléphone peut déverrouiller Porch. Les lignes d’écoute restent accessibles malgré le verrouillage.',
     needsPasscode:
       'Ce téléphone n’a pas de code, donc Porch ne peut pas se verrouiller. Choisis-en un dans les réglages du téléphone.',
     staysOff: 'Le verrouillage reste désactivé tant qu’un déverrouillage n’a pas réussi.',
@@ -74,7 +74,7 @@ export const lock = defineMessages({
     section: 'Bloqueio',
     toggle: 'Bloqueio biométrico',
     toggleDetail: 'Pede seu rosto, sua digital ou seu código ao abrir e depois de um minuto fora.',
-    hint: 'Quem consegue desbloquear este celular consegue desbloquear o Porch. As linhas de crise continuam disponíveis com o bloqueio.',
+    hint: 'Quem consegue desbloquear este celular consegue desbloquear o Porch. As linhas de apoio continuam disponíveis com o bloqueio.',
     needsPasscode:
       'Este celular não tem código, então o Porch não pode ser bloqueado. Defina um nas configurações do celular.',
     staysOff: 'O bloqueio continua desativado até um desbloqueio dar certo.',

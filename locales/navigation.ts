@@ -38,7 +38,7 @@ export const navigation = defineMessages({
     },
   },
   de: {
-    home: 'Start',
+    home: 'Startseite',
     history: 'Verlauf',
     together: 'Zusammen',
     more: 'Mehr',
@@ -76,7 +76,7 @@ export const navigation = defineMessages({
   'pt-BR': {
     home: 'Início',
     history: 'Histórico',
-    together: 'Em grupo',
+    together: 'Em comum',
     more: 'Mais',
     members: '{{Members}}',
     sections: 'Seções',

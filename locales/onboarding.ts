@@ -50,11 +50,11 @@ export const onboarding = defineMessages({
     step: 'Étape {{step}} sur {{steps}}',
     welcome: 'Bienvenue sur Porch',
     promise:
-      'Un endroit calme pour ton système. Ce que tu écris reste sur cet appareil : ni compte, ni serveur.',
-    where: 'Où es-tu ?',
+      'Un endroit calme pour ton système. Ce que tu écris reste sur cet appareil : ni compte, ni serveur.',
+    where: 'Où es-tu ?',
     buttonStays:
       'Le bouton rond en bas à droite ouvre les lignes d’écoute de ton pays. Il est toujours à cet endroit.',
-    begin: 'Comment veux-tu commencer ?',
+    begin: 'Comment veux-tu commencer ?',
     createDetail: 'Un nom suffit.',
     import: 'Importer depuis une autre appli',
     importDetail: 'Simply Plural, PluralKit, Octocon, un export Porch et d’autres.',

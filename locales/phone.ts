@@ -15,7 +15,7 @@ export const phone = defineMessages({
     openSettings: 'Abrir ajustes del teléfono',
     prompts: {
       faceId: 'Porch usa Face ID para desbloquearse, si activas su bloqueo.',
-      location: 'Porch envía tu ubicación aproximada a Open-Meteo para mostrar el tiempo.',
+      location: 'Porch envía tu ubicación aproximada a Open-Meteo para mostrar el clima.',
       calendar:
         'Porch lee tus calendarios para mostrar tus próximos eventos. Nunca los cambia ni los envía.',
       photos: 'Porch guarda una copia pequeña de la foto que elijas. No sale de este teléfono.',
@@ -27,7 +27,7 @@ export const phone = defineMessages({
       faceId: 'Porch nutzt Face ID zum Entsperren, wenn du die Sperre einschaltest.',
       location: 'Porch sendet deinen ungefähren Standort an Open-Meteo, um das Wetter zu zeigen.',
       calendar:
-        'Porch liest deine Kalender, um deine nächsten Termine zu zeigen. Es ändert oder sendet sie nie.',
+        'Porch liest deine Kalender, um deine nächsten Termine zu zeigen. Sie werden nie geändert oder gesendet.',
       photos:
         'Porch speichert eine kleine Kopie des Fotos, das du auswählst. Sie bleibt auf diesem Handy.',
     },
@@ -38,7 +38,7 @@ export const phone = defineMessages({
       faceId: 'Porch utilise Face ID pour se déverrouiller, si tu actives son verrouillage.',
       location: 'Porch envoie ta position approximative à Open-Meteo pour afficher la météo.',
       calendar:
-        'Porch lit tes calendriers pour afficher tes prochains événements. Il ne les modifie et ne les envoie jamais.',
+        'Porch lit tes calendriers pour afficher tes prochains événements. Il ne les modifie jamais et ne les envoie nulle part.',
       photos:
         'Porch garde une petite copie de la photo que tu choisis. Elle reste sur ce téléphone.',
     },
@@ -47,9 +47,9 @@ export const phone = defineMessages({
     openSettings: 'Abrir configurações do celular',
     prompts: {
       faceId: 'O Porch usa o Face ID para desbloquear, se você ativar o bloqueio.',
-      location: 'O Porch envia sua localização aproximada ao Open-Meteo para mostrar o tempo.',
+      location: 'O Porch envia sua localização aproximada ao Open-Meteo para mostrar o clima.',
       calendar:
-        'O Porch lê suas agendas para mostrar seus próximos eventos. Ele nunca os altera nem envia.',
+        'O Porch lê suas agendas para mostrar seus próximos eventos. Ele nunca as altera nem envia.',
       photos: 'O Porch guarda uma cópia pequena da foto que você escolher. Ela fica neste celular.',
     },
   },

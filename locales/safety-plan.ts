@@ -30,7 +30,7 @@ export const safetyPlan = defineMessages({
   },
   es: {
     intro: 'De todo el sistema, para momentos difíciles.',
-    addTo: 'Añadir a {{section}}',
+    addTo: 'Añadir a «{{section}}»',
     editItem: 'Editar: {{text}}',
     deleteTitle: '¿Eliminar esto del plan?',
     warningSigns: {
@@ -56,8 +56,8 @@ export const safetyPlan = defineMessages({
     emergency: 'Si hay peligro inmediato, llama al número de emergencias local.',
   },
   de: {
-    intro: 'Für euch alle, in schweren Momenten.',
-    addTo: 'Hinzufügen zu {{section}}',
+    intro: 'Für das ganze System, in schweren Momenten.',
+    addTo: 'Zu „{{section}}“ hinzufügen',
     editItem: 'Bearbeiten: {{text}}',
     deleteTitle: 'Das aus dem Plan löschen?',
     warningSigns: {
@@ -65,7 +65,7 @@ export const safetyPlan = defineMessages({
       prompt: 'Woran merkst du, dass es schwer wird?',
     },
     copingSteps: {
-      title: 'Was hilft',
+      title: 'Schritte, die helfen',
       prompt: 'Was kannst du selbst tun, das hilft, auch nur ein wenig?',
     },
     peopleAndPlaces: {
@@ -83,35 +83,35 @@ export const safetyPlan = defineMessages({
     emergency: 'Ruf bei akuter Gefahr den örtlichen Notruf an.',
   },
   fr: {
-    intro: 'À vous, pour les moments difficiles.',
-    addTo: 'Ajouter à {{section}}',
-    editItem: 'Modifier : {{text}}',
-    deleteTitle: 'Supprimer ceci du plan ?',
+    intro: 'Pour tout le système, dans les moments difficiles.',
+    addTo: 'Ajouter à « {{section}} »',
+    editItem: 'Modifier : {{text}}',
+    deleteTitle: 'Supprimer ceci du plan ?',
     warningSigns: {
       title: 'Signes d’alerte',
-      prompt: 'Qu’est-ce qui t’indique que ça devient difficile ?',
+      prompt: 'Qu’est-ce qui t’indique que ça devient difficile ?',
     },
     copingSteps: {
       title: 'Gestes qui aident',
-      prompt: 'Que peux-tu faire par toi-même qui aide, même un peu ?',
+      prompt: 'Que peux-tu faire par toi-même qui aide, même un peu ?',
     },
     peopleAndPlaces: {
       title: 'Personnes et lieux',
-      prompt: 'Qui peux-tu joindre, et où peux-tu aller ?',
+      prompt: 'Qui peux-tu joindre, et où peux-tu aller ?',
     },
     reasons: {
       title: 'Raisons',
-      prompt: 'Qu’est-ce qui vaut la peine de tenir ? Les petites choses comptent.',
+      prompt: 'Qu’est-ce qui te donne envie de tenir ? Les petites choses comptent.',
     },
     safeEnvironment: {
       title: 'Sécuriser l’environnement',
-      prompt: 'Que peux-tu ranger ou changer pour être plus en sécurité ?',
+      prompt: 'Que peux-tu ranger ou changer pour être plus en sécurité ?',
     },
     emergency: 'En cas de danger immédiat, appelle le numéro d’urgence local.',
   },
   'pt-BR': {
-    intro: 'De vocês, para momentos difíceis.',
-    addTo: 'Adicionar a {{section}}',
+    intro: 'De todo o sistema, para momentos difíceis.',
+    addTo: 'Adicionar a “{{section}}”',
     editItem: 'Editar: {{text}}',
     deleteTitle: 'Excluir isto do plano?',
     warningSigns: {

@@ -27,16 +27,16 @@ export const weather = defineMessages({
     nothingSent: 'Nothing is sent.',
   },
   es: {
-    title: 'Tiempo',
+    title: 'Clima',
     toggleDetail:
-      'Envía tu ubicación aproximada (unos 10 km) a Open-Meteo, que también ve tu dirección IP. No se envía nada más.',
+      'Envía tu ubicación aproximada (unos 10 km) a Open-Meteo, que también ve tu dirección IP. No se envía nada más.',
     section: 'En Inicio',
     locationOff: 'Ubicación desactivada',
     allow: 'Permitir ubicación',
     asOf: '{{day}}, {{time}}',
-    credit: 'Datos del tiempo de Open-Meteo.com',
-    celsius: '{{degrees}} °C',
-    fahrenheit: '{{degrees}} °F',
+    credit: 'Datos del clima de Open-Meteo.com',
+    celsius: '{{degrees}} °C',
+    fahrenheit: '{{degrees}} °F',
     sky: {
       clear: 'Despejado',
       partlyCloudy: 'Parcialmente nublado',
@@ -49,20 +49,20 @@ export const weather = defineMessages({
       thunderstorm: 'Tormenta',
     },
     needsLocation:
-      'La ubicación está desactivada para Porch, así que el tiempo queda en pausa y no se envía nada.',
+      'La ubicación está desactivada para Porch, así que el clima queda en pausa y no se envía nada.',
     nothingSent: 'No se envía nada.',
   },
   de: {
     title: 'Wetter',
     toggleDetail:
-      'Sendet deinen ungefähren Standort (auf etwa 10 km) an Open-Meteo, das auch deine IP-Adresse sieht. Sonst wird nichts gesendet.',
+      'Sendet deinen ungefähren Standort (auf etwa 10 km) an Open-Meteo, das auch deine IP-Adresse sieht. Sonst wird nichts gesendet.',
     section: 'Auf der Startseite',
     locationOff: 'Standort aus',
     allow: 'Standort erlauben',
     asOf: '{{day}}, {{time}}',
     credit: 'Wetterdaten von Open-Meteo.com',
-    celsius: '{{degrees}} °C',
-    fahrenheit: '{{degrees}} °F',
+    celsius: '{{degrees}} °C',
+    fahrenheit: '{{degrees}} °F',
     sky: {
       clear: 'Klar',
       partlyCloudy: 'Teils bewölkt',
@@ -81,14 +81,14 @@ export const weather = defineMessages({
   fr: {
     title: 'Météo',
     toggleDetail:
-      'Envoie ta position approximative (à environ 10 km) à Open-Meteo, qui voit aussi ton adresse IP. Rien d’autre n’est envoyé.',
+      'Envoie ta position approximative (à environ 10 km) à Open-Meteo, qui voit aussi ton adresse IP. Rien d’autre n’est envoyé.',
     section: 'Sur l’accueil',
     locationOff: 'Localisation désactivée',
     allow: 'Autoriser la localisation',
     asOf: '{{day}}, {{time}}',
-    credit: 'Données météo : Open-Meteo.com',
-    celsius: '{{degrees}} °C',
-    fahrenheit: '{{degrees}} °F',
+    credit: 'Données météo : Open-Meteo.com',
+    celsius: '{{degrees}} °C',
+    fahrenheit: '{{degrees}} °F',
     sky: {
       clear: 'Dégagé',
       partlyCloudy: 'Partiellement nuageux',
@@ -101,20 +101,20 @@ export const weather = defineMessages({
       thunderstorm: 'Orage',
     },
     needsLocation:
-      'La localisation est désactivée pour Porch : la météo reste en pause et rien n’est envoyé.',
+      'La localisation est désactivée pour Porch : la météo reste en pause et rien n’est envoyé.',
     nothingSent: 'Rien n’est envoyé.',
   },
   'pt-BR': {
-    title: 'Tempo',
+    title: 'Clima',
     toggleDetail:
-      'Envia sua localização aproximada (cerca de 10 km) ao Open-Meteo, que também vê seu endereço IP. Nada mais é enviado.',
+      'Envia sua localização aproximada (cerca de 10 km) ao Open-Meteo, que também vê seu endereço IP. Nada mais é enviado.',
     section: 'No Início',
     locationOff: 'Localização desativada',
     allow: 'Permitir localização',
     asOf: '{{day}}, {{time}}',
-    credit: 'Dados do tempo de Open-Meteo.com',
-    celsius: '{{degrees}} °C',
-    fahrenheit: '{{degrees}} °F',
+    credit: 'Dados do clima de Open-Meteo.com',
+    celsius: '{{degrees}} °C',
+    fahrenheit: '{{degrees}} °F',
     sky: {
       clear: 'Céu limpo',
       partlyCloudy: 'Parcialmente nublado',
@@ -127,7 +127,7 @@ export const weather = defineMessages({
       thunderstorm: 'Tempestade',
     },
     needsLocation:
-      'A localização está desativada para o Porch, então o tempo fica em pausa e nada é enviado.',
+      'A localização está desativada para o Porch, então o clima fica em pausa e nada é enviado.',
     nothingSent: 'Nada é enviado.',
   },
 });
