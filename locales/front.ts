@@ -234,7 +234,7 @@ export const front = defineMessages({
     addCoFront: 'Ajouter un co-front',
     endOne: 'Terminer son front',
     endAll: 'Tout terminer',
-    howTo: 'Touche pour un switch. Maintiens pour un co-front.',
+    howTo: 'Touche : switch. Maintiens : co-front.',
     tileHint: 'Fait un switch',
     recent: 'Récemment',
     recentTile: 'Récemment : {{details}}',

@@ -245,8 +245,8 @@ export const importFlow = defineMessages({
       added: 'Lo que se importó',
     },
     counts: {
-      new: '{{count, number}} por añadir',
-      added: '{{count, number}} más',
+      new: '+{{count, number}}',
+      added: '+{{count, number}}',
       alreadyHere: '{{count, number}} ya aquí',
       skipped: '{{count, number}} sin usar',
       notBroughtOver: '{{count, number}} sin lugar aquí',
@@ -575,8 +575,8 @@ export const importFlow = defineMessages({
       added: 'Ce qui a été importé',
     },
     counts: {
-      new: '{{count, number}} à ajouter',
-      added: '{{count, number}} de plus',
+      new: '+{{count, number}}',
+      added: '+{{count, number}}',
       alreadyHere: '{{count, number}} déjà ici',
       skipped: '{{count, number}} de côté',
       notBroughtOver: '{{count, number}} sans place ici',
@@ -738,8 +738,8 @@ export const importFlow = defineMessages({
       added: 'O que foi importado',
     },
     counts: {
-      new: '{{count, number}} a adicionar',
-      added: '{{count, number}} a mais',
+      new: '+{{count, number}}',
+      added: '+{{count, number}}',
       alreadyHere: '{{count, number}} já aqui',
       skipped: '{{count, number}} de fora',
       notBroughtOver: '{{count, number}} sem lugar aqui',

@@ -257,7 +257,7 @@ export const importing = defineMessages({
       notes: 'Notizen',
       chatChannels: 'Chat-Kanäle',
       chatMessages: 'Chat-Nachrichten',
-      journalEntries: 'Tagebucheinträge',
+      journalEntries: 'Tagebuch-Einträge',
       polls: 'Umfragen',
       reminders: 'Erinnerungen',
     },
