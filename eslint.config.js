@@ -68,7 +68,7 @@ const UNFIT_FOR_PHONES = [
 
 // Props and options whose value is shown or spoken, also as the end of a name (`confirmLabel`).
 const SHOWN =
-  '/(label|title|eyebrow|hint|detail|message|placeholder|summary|headline|lead|prompt|^error|^text)$/i';
+  '/(label|title|eyebrow|(?<!key)hint|detail|message|placeholder|summary|headline|lead|prompt|^error|^text)$/i';
 // Anything with a letter, unless it is a key such as `common.save`.
 const WORDS = '/^(?![a-z]\\w*(\\.[\\w-]*)+$)[\\s\\S]*[A-Za-z]/';
 const CHOICE = ':matches(ConditionalExpression, LogicalExpression)';

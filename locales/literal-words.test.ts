@@ -16,6 +16,7 @@ const REFUSED = [
 ];
 const ALLOWED = [
   '<Row label={t(\'common.save\')} icon="add" />',
+  '<Field enterKeyHint="done" />',
   '<Text>{`${first} · ${second}`}</Text>',
   "<Row detail={kind === 'note' ? t('notes.body') : undefined} />",
   "describeRow({ label: 'common.save' })",
