@@ -63,7 +63,7 @@ test('a change of language, a restore and deleting all data reach the phone', as
   await switchFront(context, bo);
   await updateSettings(context, { language: 'de' });
   await reminderTexts('Zeit für einen Check-in.');
-  expect(display.widget).toMatchObject({ title: 'Jetzt vorne', headline: 'Bo' });
+  expect(display.widget).toMatchObject({ title: 'Gerade vorne', headline: 'Bo' });
 
   await restoreSnapshot(context, snapshot.id);
   await reminderTexts('Time for a check-in.');
