@@ -89,7 +89,9 @@ export const TOUR = {
     await overlay('jump', t('history.jump.title'));
     await overlay('who-was-fronting', t('history.at.title'));
     await overlay('past-entry', 'Juniper');
-    await tap(t('history.statistics'), 'radio');
+    // With large text a button stands in for the segments.
+    const statistics = t('history.statistics');
+    await find('radio', statistics).or(find('button', statistics)).click();
     await stop('statistics');
     // With large text the periods are behind one chip.
     if (await find('button', t('stats.range.label')).count()) await tap(t('stats.range.label'));
