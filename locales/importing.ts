@@ -92,12 +92,17 @@ export const importing = defineMessages({
       channelDescriptions: 'Descriptions of channels',
       voteComments: 'Comments on votes',
       other: 'Other data that Porch has no place for',
+      textOfMatchedProfile: 'Details of profiles that are already here and stay as they are',
+      textOfMatchedEntry:
+        'Statuses and notes of front entries that are already here and stay as they are',
     },
     notices: {
       privateWriting:
         'Writing that was locked or private in the other app will be open to everyone in your system.',
       matchedStandIn:
         'Someone in this file is here as a profile with no name of its own, which stays as it is. To bring their own profile over, add them as new.',
+      lostCharacters:
+        'Some characters in this file cannot be read and will show as �. If it was saved again in an editor, use the original file.',
     },
     errors: {
       cancelled: 'Cancelled. Nothing was changed.',
@@ -205,12 +210,16 @@ export const importing = defineMessages({
       channelDescriptions: 'Descripciones de canales',
       voteComments: 'Comentarios de los votos',
       other: 'Otros datos que no tienen lugar en Porch',
+      textOfMatchedProfile: 'Detalles de perfiles que ya están aquí y no cambian',
+      textOfMatchedEntry: 'Estados y notas de registros de frente que ya están aquí y no cambian',
     },
     notices: {
       privateWriting:
         'Lo que estaba bloqueado o era privado en la otra app quedará a la vista de todo tu sistema.',
       matchedStandIn:
         'Alguien de este archivo está aquí como un perfil sin nombre propio, que no cambia. Para traer su perfil, elige «$t(importFlow.match.addAsNew)».',
+      lostCharacters:
+        'Algunos caracteres de este archivo no se pueden leer y se verán como �. Si se volvió a guardar con un editor, usa el archivo original.',
     },
     errors: {
       cancelled: 'Cancelado. No se cambió nada.',
@@ -316,12 +325,17 @@ export const importing = defineMessages({
       channelDescriptions: 'Beschreibungen von Kanälen',
       voteComments: 'Kommentare zu Stimmen',
       other: 'Andere Daten, für die Porch keinen Platz hat',
+      textOfMatchedProfile: 'Angaben zu Profilen, die schon hier sind und unverändert bleiben',
+      textOfMatchedEntry:
+        'Status und Notizen von Front-Einträgen, die schon hier sind und unverändert bleiben',
     },
     notices: {
       privateWriting:
         'Was in der anderen App gesperrt oder privat war, können hier alle in deinem System lesen.',
       matchedStandIn:
         'Jemand aus dieser Datei ist hier als Profil ohne eigenen Namen, das unverändert bleibt. Um das richtige Profil zu übernehmen, wähle „$t(importFlow.match.addAsNew)“.',
+      lostCharacters:
+        'Einige Zeichen in dieser Datei sind nicht lesbar und erscheinen als �. Wenn sie in einem Editor neu gespeichert wurde, nimm die Originaldatei.',
     },
     errors: {
       cancelled: 'Abgebrochen. Es wurde nichts geändert.',
@@ -427,12 +441,17 @@ export const importing = defineMessages({
       channelDescriptions: 'Descriptions des salons',
       voteComments: 'Commentaires des votes',
       other: 'Autres données sans équivalent dans Porch',
+      textOfMatchedProfile: 'Détails de profils déjà présents, qui restent inchangés',
+      textOfMatchedEntry:
+        'Statuts et notes d’entrées de front déjà présentes, qui restent inchangées',
     },
     notices: {
       privateWriting:
         'Ce qui était verrouillé ou privé dans l’autre appli sera lisible par tout ton système.',
       matchedStandIn:
         'Une personne de ce fichier est ici sous un profil sans nom, qui reste inchangé. Pour importer son vrai profil, choisis « $t(importFlow.match.addAsNew) ».',
+      lostCharacters:
+        'Certains caractères de ce fichier sont illisibles et s’afficheront comme �. S’il a été réenregistré dans un éditeur, utilise le fichier d’origine.',
     },
     errors: {
       cancelled: 'Annulé. Rien n’a été modifié.',
@@ -538,12 +557,17 @@ export const importing = defineMessages({
       channelDescriptions: 'Descrições de canais',
       voteComments: 'Comentários dos votos',
       other: 'Outros dados que não têm lugar no Porch',
+      textOfMatchedProfile: 'Detalhes de perfis que já estão aqui e ficam como estão',
+      textOfMatchedEntry:
+        'Status e notas de registros de front que já estão aqui e ficam como estão',
     },
     notices: {
       privateWriting:
         'O que estava bloqueado ou era privado no outro app ficará visível para todo o seu sistema.',
       matchedStandIn:
         'Alguém deste arquivo está aqui como um perfil sem nome próprio, que fica como está. Para trazer o perfil dessa pessoa, escolha “$t(importFlow.match.addAsNew)”.',
+      lostCharacters:
+        'Alguns caracteres deste arquivo não podem ser lidos e vão aparecer como �. Se ele foi salvo de novo em um editor, use o arquivo original.',
     },
     errors: {
       cancelled: 'Cancelado. Nada foi alterado.',

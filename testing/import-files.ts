@@ -33,6 +33,14 @@ export function zipOf(files, options) {
   return zipSync(Object.fromEntries(entries), options);
 }
 
+/** Changes a field in the last header of a zip's central directory. */
+export function withHeaderField(zip, offset, value) {
+  const bytes = Buffer.from(zip);
+  bytes.writeUInt32LE(value, bytes.lastIndexOf('PK\x01\x02') + offset);
+  return new Uint8Array(bytes);
+}
+export const withStatedSize = (zip, size) => withHeaderField(zip, 24, size);
+
 /** What a reader makes of this content, before any repair. */
 export function readContent(content, passphrase) {
   return readFile(fileFromBytes(toBytes(content)), unattended(passphrase));

@@ -6,7 +6,14 @@ import { MAX_BYTES, MEGABYTE } from '@/constants/file-limits';
 import { fileFromBytes } from '@/services/device/picked-file';
 import { fileFromPath } from '@/services/device/picked-file.node';
 import { scratchFolder } from '@/testing/context';
-import { readContent, sampleBytes, toBytes, zipOf } from '@/testing/import-files';
+import {
+  readContent,
+  sampleBytes,
+  toBytes,
+  withHeaderField,
+  withStatedSize,
+  zipOf,
+} from '@/testing/import-files';
 import { describeError } from '@/utils/app-error';
 import { Cancelled, Pace } from '@/utils/pace';
 
@@ -31,14 +38,6 @@ function hugeFile(head, sizeBytes) {
   return file;
 }
 
-/** Changes a field in the last header of a zip's central directory. */
-function withHeaderField(zip, offset, value) {
-  const bytes = Buffer.from(zip);
-  bytes.writeUInt32LE(value, bytes.lastIndexOf('PK\x01\x02') + offset);
-  return new Uint8Array(bytes);
-}
-const withStatedSize = (zip, size) => withHeaderField(zip, 24, size);
-
 describe('a file that cannot be read', () => {
   const json = JSON.stringify(TUPPERS);
   const zip = zipOf({ 'tuppers.json': TUPPERS });
@@ -48,6 +47,9 @@ describe('a file that cannot be read', () => {
     ['only a byte order mark and spaces', '\ufeff \r\n', 'empty'],
     ['a web page', '<!doctype html><p>Please sign in', 'notJson'],
     ['a picture', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0, 16), 'notJson'],
+    ['JSON saved as UTF-16', Buffer.from(`\ufeff${json}`, 'utf16le'), 'utf16'],
+    ['the same, big-endian', Buffer.from(`\ufeff${json}`, 'utf16le').swap16(), 'utf16'],
+    ['the same with no mark, zipped', zipOf({ 'a.json': Buffer.from(json, 'utf16le') }), 'utf16'],
     ['JSON cut inside a text', json.slice(0, -5), 'cutShort'],
     ['JSON cut after an inner brace', json.slice(0, -2), 'cutShort'],
     ['JSON with a stray comma', json.replace(']', ',]'), 'brokenJson'],

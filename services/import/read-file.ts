@@ -4,7 +4,7 @@ import type { PickedFile } from '@/services/device/picked-file';
 import { AppError } from '@/utils/app-error';
 import { Cancelled, Pace } from '@/utils/pace';
 
-import { readJsonEntry, readJsonFile, startsLikeJson } from './file/json';
+import { checkJsonStart, readJsonEntry, readJsonFile } from './file/json';
 import { checkSize, unreadable } from './file/unreadable';
 import { depthOf, openZip, type Zip, type ZipEntry } from './file/zip';
 import type { Format, Reading, ZipPlace } from './format';
@@ -91,8 +91,7 @@ export async function readFile(file: PickedFile, reading: Reading): Promise<Read
   }
 
   // A video picked by mistake is told apart without reading it all.
-  const start = new TextDecoder().decode(head);
-  if (start.trim() && !startsLikeJson(start)) throw unreadable('notJson');
+  checkJsonStart(new TextDecoder().decode(head));
   const json = await readJsonFile(file, reading.pace);
   await reading.pace.breathe();
   const data = await readDocument(json, reading, null);

@@ -19,8 +19,11 @@ function isClosed(text: string): boolean {
   return !inString && depth <= 0;
 }
 
-export function startsLikeJson(text: string): boolean {
-  return /^\s*[[{]/.test(text);
+/** Refuses text whose start shows that it is no JSON in UTF-8. Blank text may yet go on. */
+export function checkJsonStart(text: string): void {
+  // What Windows editors call "Unicode" reads as an unknown mark and a NUL beside each letter.
+  if (/^\ufffd{0,2}\0?[\s[{]\0[\t-~]/.test(text)) throw unreadable('utf16');
+  if (/^\s*[^\s[{]/.test(text)) throw unreadable('notJson');
 }
 
 function parseText(text: string): unknown {
@@ -28,7 +31,7 @@ function parseText(text: string): unknown {
     return JSON.parse(text);
   } catch {
     if (!/\S/.test(text)) throw unreadable('empty');
-    if (!startsLikeJson(text)) throw unreadable('notJson');
+    checkJsonStart(text);
     throw unreadable(isClosed(text) ? 'brokenJson' : 'cutShort');
   }
 }

@@ -3,13 +3,14 @@ import type { Instant } from '@/types/model';
 import type { Pace } from '@/utils/pace';
 
 import { Findings } from '../findings';
-import type { Incoming } from '../incoming';
+import type { Incoming, IncomingRecords } from '../incoming';
 import type { SourceData } from '../source-data';
 import { normaliseEntries } from './entries';
 import { findFileTime } from './file-time';
 import { normaliseGroups } from './groups';
 import type { Job } from './job';
 import { idKey } from './keys';
+import { hasLostCharacters } from './lost-characters';
 import { normalisePolls } from './polls';
 import { Roster } from './roster';
 import { storable } from './text';
@@ -30,14 +31,7 @@ export async function normalise(data: SourceData, now: Instant, pace: Pace): Pro
   roster.reportUnusedDeleted();
   // Last, since only now is it known which deleted members come over.
   const groups = await normaliseGroups(job, roster);
-  pace.progress(1);
-
-  return {
-    format: data.format,
-    source: data.ids === 'ours' ? OWN_SOURCE : storable(data.source),
-    producer: data.producer,
-    fileTime: job.fileTime,
-    marksCustomFronts: data.marksCustomFronts,
+  const records: IncomingRecords = {
     members: roster.members,
     groups,
     frontEntries: entries,
@@ -46,6 +40,17 @@ export async function normalise(data: SourceData, now: Instant, pace: Pace): Pro
     journalEntries,
     polls,
     reminders: [],
+  };
+  if (await hasLostCharacters(records, pace)) findings.notice('importing.notices.lostCharacters');
+  pace.progress(1);
+
+  return {
+    format: data.format,
+    source: data.ids === 'ours' ? OWN_SOURCE : storable(data.source),
+    producer: data.producer,
+    fileTime: job.fileTime,
+    marksCustomFronts: data.marksCustomFronts,
+    ...records,
     photoStep:
       data.photoStep?.map(({ member, photo }) => ({ key: idKey(data, member) ?? member, photo })) ??
       null,
