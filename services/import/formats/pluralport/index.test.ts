@@ -7,6 +7,11 @@ const read = (parts) => readContent(documentOf(parts));
 const named = (name) => documentOf({ members: [{ id: 'a', name }] });
 const hour = (h) => `2026-03-01T${String(h).padStart(2, '0')}:00:00Z`;
 
+it('says that a private journal entry will be open', async () => {
+  const data = await read({ notes: [{ id: 'n', body: 'Mine', visibility: 'private' }] });
+  expect(findingCounts(data)).toEqual({ privateWriting: 1 });
+});
+
 describe('containers', () => {
   it.each([
     { pluralport_version: '0.2', openplural_version: '0.1' },

@@ -5,7 +5,7 @@ import { unreadable } from '../../file/unreadable';
 import { depthOf, type Zip, type ZipEntry } from '../../file/zip';
 import type { Format, Reading, ZipPlace } from '../../format';
 import { createSourceData, type SourceData } from '../../source-data';
-import { asRow, asRows, asText, asTime, type Row } from '../../values';
+import { asId, asRow, asRows, asText, asTime, type Row } from '../../values';
 import { readManifest } from '../common/bundle';
 import { indexBy } from '../common/lookups';
 import { Translation } from '../common/translation';
@@ -19,6 +19,7 @@ import { readWriting } from './writing';
 /** The format was renamed from OpenPlural without any other change. The newer name counts first. */
 const DOCUMENT_NAMES = ['pluralport.json', 'openplural.json'];
 const VERSION = '0.1';
+const SHORTEST_UNIQUE_ID = 16;
 
 function matches(json: Row): boolean {
   return 'pluralport_version' in json || 'openplural_version' in json;
@@ -46,16 +47,25 @@ function reportLeft(json: Row, file: Translation): void {
   reportExtensions(json, file);
 }
 
+/** An id only has to be unique in its file, and another system's file may have an `m1` too. */
+function systemOfShortIds(json: Row): string | null {
+  const isShort = ({ id }: Row): boolean => (asId(id)?.length ?? Infinity) < SHORTEST_UNIQUE_ID;
+  const [system] = asRows(json.systems);
+  return asRows(json.members).some(isShort) ? (asId(system?.id) ?? asText(system?.name)) : null;
+}
+
 async function read(json: Row, { pace }: Reading, place: ZipPlace | null): Promise<SourceData> {
   if ((json.pluralport_version ?? json.openplural_version) !== VERSION) {
     throw unreadable('unknownVersion', { app: 'PluralPort' });
   }
   const producer = asRow(json.producer);
+  const isOurs = producer.app_id === APP.id;
   const data = createSourceData('pluralport', {
     source: asText(producer.app_id) ?? 'pluralport',
     producer: asText(producer.app),
     exportedAt: asTime(json.exported_at),
-    ids: producer.app_id === APP.id ? 'ours' : 'lasting',
+    ids: isOurs ? 'ours' : 'lasting',
+    systemId: isOurs ? null : systemOfShortIds(json),
     marksCustomFronts: true,
   });
   const file = new Translation(data, pace);

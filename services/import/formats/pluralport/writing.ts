@@ -19,6 +19,7 @@ import { addScratchpad, sheafPoll } from '../sheaf/writing';
 import { extension, prismModules } from './extensions';
 
 function toJournalEntry(note: Row, file: Translation): SourceJournalEntry {
+  if (note.visibility === 'private') file.opensPrivateWriting();
   file.leave('importing.left.attachments', note.attachment_asset_ids);
   return {
     id: asId(note.id),
