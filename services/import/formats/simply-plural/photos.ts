@@ -3,7 +3,7 @@ import type { SourceData } from '../../source-data';
 
 /** Named by the row's `_id`, always with `.png`, though the bytes may be a JPEG. */
 const PHOTO_NAME = /^([A-Za-z0-9-]+)\.(?:png|jpe?g)$/i;
-/** Five letters were PluralKit's ids; every other is longer than a camera's or a person's name. */
+/** Five letters were PluralKit's ids; most others are longer than a camera's or a person's name. */
 const ID_LIKE = /^(?:[a-z]{5,6}|[A-Za-z0-9]{16,})$/;
 
 type Photos = NonNullable<SourceData['photoStep']>;
@@ -16,7 +16,8 @@ export function photosIn(zip: Zip): Photos {
   });
 }
 
-/** The zip of an account with no uploads is empty. */
+/** Old accounts' ids can be of any length, so a zip of nothing else counts too, and an empty one. */
 export function isPhotoZip(zip: Zip): boolean {
-  return zip.entries.length === 0 || photosIn(zip).some(({ member }) => ID_LIKE.test(member));
+  const photos = photosIn(zip);
+  return photos.length === zip.entries.length || photos.some(({ member }) => ID_LIKE.test(member));
 }

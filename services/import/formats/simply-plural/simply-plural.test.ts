@@ -197,6 +197,10 @@ describe('photos', () => {
     expect(owners(await readContent(zip))).toEqual([ID]);
   });
 
+  it('are known by the short ids of an old account', async () => {
+    expect(owners(await readContent(zipOf({ 'aB3dE9xQ.png': 'a' })))).toEqual(['aB3dE9xQ']);
+  });
+
   it('come with the data when one zip holds both', async () => {
     const json = { users: [], members: [WREN] };
     const data = await readContent(zipOf({ 'export.json': json, 'avatars/wren.png': 'a' }));
