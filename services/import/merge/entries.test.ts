@@ -31,6 +31,9 @@ describe('front entries', () => {
     ['starts 61 s later and runs on', interval('A', 1 + 61 * SECOND, 9), 1],
     ['is another member’s', interval('B', 1, 2), 1],
     ['lies within entries that touch', interval('A', 1.5, 3), 0],
+    ['is covered but for its last minute', interval('A', 1.5, 3 + 60 * SECOND), 0],
+    ['runs 61 s past what is covered', interval('A', 1.5, 3 + 61 * SECOND), 1],
+    ['is seconds long and follows on', interval('A', 3 - SECOND, 3 + 20 * SECOND), 1],
     ['spans a gap', interval('A', 2.5, 4.5), 1],
     ['lies within an entry that is still open', interval('A', 7, 8), 1],
   ])('decides whether one that %s is new', async (_, entry, count) => {
@@ -42,7 +45,8 @@ describe('front entries', () => {
         [6, 'open'],
       ].map((span) => interval('A', ...span)),
     );
-    expect((await add(context, file([entry]))).added.frontEntries).toBe(count);
+    const { added } = await add(context, file([entry]), { front: 'keep-here' });
+    expect(added.frontEntries).toBe(count);
   });
 
   it('pairs the nearest first, and each entry here once', async () => {

@@ -1,4 +1,3 @@
-import { MINUTE } from '@/constants/time';
 import type { Instant } from '@/types/model';
 import { firstIndexWhere } from '@/utils/first-index';
 import { addToGroup } from '@/utils/group-by';
@@ -7,43 +6,15 @@ import { sortByTime } from '@/utils/sort-by-time';
 
 import type { IncomingEntry } from '../incoming';
 import { isWorthMatching } from './by-likeness';
+import { Coverage, type EntryHere, SAME_MOMENT_WITHIN } from './coverage';
 import type { Here, Matches } from './here';
 
-const SAME_START_WITHIN = MINUTE;
 // However many entries a file crowds into one minute, each is weighed against only this many.
 const NEIGHBOURS_EACH_SIDE = 8;
 
-type EntryHere = [id: string, memberId: string, startAt: Instant, endAt: Instant | null];
 type Unmatched = { index: number; startAt: Instant };
-/** Ended entries that touch or overlap, as one stretch. */
-type Run = { from: Instant; to: Instant; entries: EntryHere[] };
 
 const startOf = (entry: EntryHere): Instant => entry[2];
-
-/** The stretches that each member's ended entries here cover. */
-export class Coverage {
-  private readonly runsOf = new Map<string, Run[]>();
-
-  /** Entries have to come in order of start. */
-  add(entry: EntryHere): void {
-    const [, memberId, from, to] = entry;
-    if (to === null) return;
-    const last = this.runsOf.get(memberId)?.at(-1);
-    if (!last || from > last.to)
-      return addToGroup(this.runsOf, memberId, { from, to, entries: [entry] });
-    if (to <= last.to) return;
-    last.to = to;
-    last.entries.push(entry);
-  }
-
-  /** Where all of `[from, to)` is covered, the id of the entry that covers its start. */
-  coveringEntry(memberId: string | null | undefined, from: Instant, to: Instant): string | null {
-    const runs = (memberId && this.runsOf.get(memberId)) || [];
-    const run = runs[firstIndexWhere(runs, (candidate) => candidate.from > from) - 1];
-    if (!run || run.to < to) return null;
-    return run.entries[firstIndexWhere(run.entries, (entry) => startOf(entry) > from) - 1]![0];
-  }
-}
 
 /** Pairs one member's entries, both lists in order of start: the nearest starts first. */
 async function pairNearest(
@@ -69,7 +40,7 @@ async function pairNearest(
     const from = Math.max(0, after - NEIGHBOURS_EACH_SIDE);
     for (const entry of oursLeft.slice(from, after + NEIGHBOURS_EACH_SIDE)) {
       const apart = Math.abs(startOf(entry) - startAt);
-      if (apart <= SAME_START_WITHIN) pairs.push({ index, id: entry[0], apart });
+      if (apart <= SAME_MOMENT_WITHIN) pairs.push({ index, id: entry[0], apart });
     }
   });
   const taken = new Set<string>();
@@ -110,7 +81,7 @@ export async function matchEntries(
       table: 'front_entries',
       columns: 'id, member_id, start_at, end_at',
       where: 'end_at IS NULL OR end_at >= ?',
-      params: [earliest - SAME_START_WITHIN],
+      params: [earliest - SAME_MOMENT_WITHIN],
     },
     (entry) => unmatchedOf.has(entry[1]) && ours.push(entry),
   );

@@ -4,7 +4,7 @@ import type { Instant } from '@/types/model';
 import type { Findings } from '../findings';
 import type { Incoming } from '../incoming';
 import type { FrontConflict, Fronter, ImportChoices } from '../preview';
-import type { Coverage } from './entries';
+import { type Coverage, SAME_MOMENT_WITHIN } from './coverage';
 import type { Here, Matches } from './here';
 
 export type FrontPlan = {
@@ -49,17 +49,28 @@ async function readNextStarts(here: Here, instants: Instant[]): Promise<(Instant
 /** The file's new open entries, oldest first, and when it says that our open ones ended. */
 async function compareOpenEntries(
   here: Here,
-  { incoming, entries }: Facts,
+  { incoming, entries, members }: Facts,
   openHere: Map<string | null, OpenHere>,
 ): Promise<{ newlyOpen: number[]; endedInFile: Map<OpenHere, Instant> }> {
   const newlyOpen: number[] = [];
-  const latestEnd = new Map<OpenHere, Instant>();
-  await here.pace.each(incoming.frontEntries, ({ endAt }, index) => {
+  const openOfMember = new Map<string | null, OpenHere>(
+    [...openHere.values()].map((ours) => [ours.memberId, ours]),
+  );
+  // Ours may be only the last part of the file's entry, as a switch log cuts where a role changes.
+  const endOfLonger = new Map<OpenHere, Instant>();
+  const endOfMatch = new Map<OpenHere, Instant>();
+  await here.pace.each(incoming.frontEntries, ({ member, startAt, endAt }, index) => {
     const id = entries.ids[index] ?? null;
     if (id === null && endAt === null) newlyOpen.push(index);
-    const ours = id === null ? undefined : openHere.get(id);
-    if (ours) latestEnd.set(ours, Math.max(latestEnd.get(ours) ?? 0, endAt ?? Infinity));
+    const matched = openHere.get(id);
+    const ours = matched ?? openOfMember.get(members.ids[member] ?? null);
+    if (!ours) return;
+    const end = endAt ?? Infinity;
+    if (!matched && (startAt > ours.since || end <= ours.since + SAME_MOMENT_WITHIN)) return;
+    const ends = matched ? endOfMatch : endOfLonger;
+    ends.set(ours, Math.max(ends.get(ours) ?? 0, end));
   });
+  const latestEnd = new Map([...endOfLonger, ...endOfMatch]);
   const startOf = (index: number): Instant => incoming.frontEntries[index]!.startAt;
   return {
     newlyOpen: newlyOpen.sort((a, b) => startOf(a) - startOf(b)),

@@ -14,6 +14,7 @@ import type { Decisions } from './decisions';
 import { matchEntries } from './entries';
 import { matchGroups } from './groups';
 import { Here, type Matches } from './here';
+import { reportTextLeftBehind } from './left-behind';
 import { matchMembers } from './members';
 import { planFront } from './open-fronts';
 import { planPersonalParts } from './own-parts';
@@ -46,6 +47,7 @@ export async function workOutPlan(
   const coverage = await matchEntries(here, incoming.frontEntries, entries, members);
   const front = await planFront(here, { incoming, entries, members, coverage, choices, findings });
   const photos = await planPhotos(here, incoming, members, findings);
+  await reportTextLeftBehind(here, incoming, matches, findings);
 
   const present = await countHere(session);
   const isEmptyHere = Object.values(present).every((count) => count === 0);
