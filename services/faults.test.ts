@@ -3,10 +3,9 @@ import { once } from 'node:events';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { buildSync } from 'esbuild';
 import fc from 'fast-check';
 
-import { scratchFolder } from '@/testing/context';
+import { BUNDLE_ENV, bundled } from '@/testing/bundled';
 import { cloneFolder, countSoundBackups, livedInFolder, stateOf } from '@/testing/faults/folders';
 import { asNextRelease, inApp, JOBS, steadyHome } from '@/testing/faults/jobs';
 import { watchSteps } from '@/testing/faults/steps';
@@ -14,11 +13,11 @@ import { filesUnder, memberNames } from '@/testing/stored-data';
 import { describeError } from '@/utils/app-error';
 
 import { listKeptCopies } from './backup.service';
+import { FOLDERS } from './device/file-store';
 import { recoverFromCopy } from './recovery.service';
 import { restoreSnapshot } from './restore.service';
 import { rememberSettings, tidyAtLaunch } from './upkeep.service';
 
-const ROOT = join(__dirname, '..');
 const KILLS_A_JOB = 4;
 const TOLD_OF_FULL_DISK = /out of space/;
 
@@ -55,31 +54,17 @@ async function expectWhole(job, folder, { before, after }) {
   else expect(await countSoundBackups(folder)).toBeGreaterThanOrEqual(4);
 }
 
-/** Bundled, since starting a process through a TypeScript loader takes five times as long. */
-function buildChild() {
-  const outfile = join(scratchFolder(), 'child.js');
-  const entryPoints = [join(ROOT, 'testing/faults/child.ts')];
-  const tsconfigRaw = { compilerOptions: { paths: { '@/*': ['./*'] }, baseUrl: ROOT } };
-  buildSync({
-    entryPoints,
-    outfile,
-    tsconfigRaw,
-    bundle: true,
-    platform: 'node',
-    external: ['better-sqlite3'],
-  });
-  return outfile;
-}
+const buildChild = () => bundled('testing/faults/child.ts');
 
-async function killInStep(script, job, folder, step) {
-  const child = spawn(process.execPath, [script, job, folder, String(step)], {
-    env: { ...process.env, NODE_PATH: join(ROOT, 'node_modules') },
+async function killInStep(script, job, folder, step, manner = 'race') {
+  const child = spawn(process.execPath, [script, job, folder, String(step), manner], {
+    env: BUNDLE_ENV,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   child.stdout.once('data', () => child.kill('SIGKILL'));
   const [code, signal] = await once(child, 'exit');
-  // A kill in one of the last steps can come too late.
-  expect([0, 'SIGKILL']).toContain(signal ?? code);
+  // In a race, a kill in one of the last steps can come too late.
+  expect(manner === 'race' ? [0, 'SIGKILL'] : ['SIGKILL']).toContain(signal ?? code);
 }
 
 const needsRoom = (name, sql) =>
@@ -129,6 +114,24 @@ describe.each(Object.keys(JOBS))('%s', (job) => {
     }
   });
 });
+
+test.each(['import', 'replace'])(
+  '%s killed with all written but not committed, leaves no row and no photo',
+  async (job) => {
+    const rehearsal = await rehearse(job, 3000);
+    const folder = cloneFolder(rehearsal.start);
+    const photos = () => filesUnder(`${folder}/porch.db-files/${FOLDERS.photos}`);
+    const photosBefore = photos();
+    const commit = rehearsal.steps.findLastIndex(([, sql]) => /^COMMIT/.test(sql));
+
+    await killInStep(buildChild(), job, folder, commit, 'wait');
+
+    expect(photos()).toHaveLength(photosBefore.length + 1);
+    expect(stateOf(folder)).toBe(rehearsal.before);
+    await expectWhole(job, folder, rehearsal);
+    expect(photos()).toEqual(photosBefore);
+  },
+);
 
 test('a migration keeps related rows, and its snapshot opens through the same migration', async () => {
   const folder = await livedInFolder(20);

@@ -48,14 +48,16 @@ export async function asNextRelease(work) {
 
 const newestBackup = async (home) => (await listKeptCopies(home)).backups[0].id;
 
-/** Another app's export: five members who take turns for three weeks. */
+/** Another app's export: five members, one with a photo, who take turns for three weeks. */
 function otherAppsFile() {
-  const members = [...'vwxyz'].map((letter) => ({ id: letter.repeat(5), name: letter }));
-  const switches = Array.from({ length: 500 }, (_, hour) => ({
-    timestamp: new Date(Date.UTC(2025, 0, 1, hour)).toISOString(),
-    members: [members[hour % members.length].id],
+  const members = [...'vwxyz'].map((name) => ({ id: name, name }));
+  const frontHistory = Array.from({ length: 500 }, (_, hour) => ({
+    startTime: Date.UTC(2025, 0, 1, hour),
+    memberIds: [members[hour % members.length].id],
   }));
-  return fileFromBytes(Buffer.from(JSON.stringify({ id: 'abcde', members, switches })));
+  const avatars = { v: Buffer.from('GIF89a and then some pixels').toString('base64') };
+  const file = { _meta: { app: 'Plural Star' }, members, frontHistory, avatars };
+  return fileFromBytes(Buffer.from(JSON.stringify(file)));
 }
 
 async function importFile(context, mode) {

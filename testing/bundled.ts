@@ -1,0 +1,24 @@
+import { join } from 'node:path';
+
+import { buildSync } from 'esbuild';
+
+import { scratchFolder } from './context';
+
+const ROOT = join(__dirname, '..');
+
+/** What a bundle needs to find SQLite, which is native and stays outside it. */
+export const BUNDLE_ENV = { ...process.env, NODE_PATH: join(ROOT, 'node_modules') };
+
+/** A script as one file, since starting a process through a TypeScript loader takes five times as long. */
+export function bundled(script) {
+  const outfile = join(scratchFolder(), 'child.js');
+  buildSync({
+    entryPoints: [join(ROOT, script)],
+    outfile,
+    tsconfigRaw: { compilerOptions: { paths: { '@/*': ['./*'] }, baseUrl: ROOT } },
+    bundle: true,
+    platform: 'node',
+    external: ['better-sqlite3'],
+  });
+  return outfile;
+}
