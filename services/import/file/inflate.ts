@@ -15,6 +15,10 @@ const READ_BYTES = 64 * PUSH_BYTES;
 
 /** Exports and photos never pack this well over a stretch this long. Only filler does. */
 const FILLER = { ratio: 100, bytes: 8 * MEGABYTE };
+/** How far a size that is guessed from the start of filler may be off. */
+const GUESS_MARGIN = 1.25;
+/** Up to this size, unpacking is quick enough that nothing has to be guessed. */
+const QUICK_BYTES = 32 * MEGABYTE;
 
 export interface Packed {
   start: number;
@@ -24,11 +28,15 @@ export interface Packed {
 }
 
 /** A stated size just under a limit would take seconds to prove false. Filler shows it early. */
-function isHeadingPastLimit(unpacked: number, consumed: number, packedBytes: number): boolean {
+function isHeadingPastLimit(
+  unpacked: number,
+  consumed: number,
+  packed: Omit<Packed, 'start'>,
+): boolean {
+  if (packed.sizeBytes <= QUICK_BYTES) return false;
   const ratio = unpacked / consumed;
-  return (
-    unpacked > FILLER.bytes && ratio > FILLER.ratio && ratio * packedBytes > MAX_BYTES.unpacked
-  );
+  const limit = Math.min(packed.sizeBytes * GUESS_MARGIN, MAX_BYTES.unpacked);
+  return unpacked > FILLER.bytes && ratio > FILLER.ratio && ratio * packed.packedBytes > limit;
 }
 
 /** Stops at the first byte past the stated size, so a false size never costs more memory. */
@@ -56,7 +64,7 @@ async function unpack(
       } catch (error) {
         throw error instanceof AppError ? error : unreadable('damaged');
       }
-      if (isHeadingPastLimit(filled, done + at + PUSH_BYTES, packedBytes)) {
+      if (isHeadingPastLimit(filled, done + at + PUSH_BYTES, { packedBytes, sizeBytes })) {
         throw unreadable('largerThanStated');
       }
       await pace.breathe();
