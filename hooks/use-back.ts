@@ -6,6 +6,9 @@ import { onBackButton } from '@/services/device/back-button';
 /** Set by what shows screens outside navigation, as the crisis button does. */
 export const GoBackContext = createContext<(() => void) | null>(null);
 
+/** True under a sheet, a dialog, the lock or the crisis screen. */
+export const CoveredContext = createContext(false);
+
 /** Whether the screen is one of the tabs, and so has the tab bar under it. */
 export function useIsTab(): boolean {
   return useContext(NavigationContext)?.getState()?.type === 'tab';
@@ -20,9 +23,12 @@ export function useGoBack(): (() => void) | null {
   return outsideNavigation ?? (navigation && route && !isTab ? () => navigation.goBack() : null);
 }
 
-/** Takes over Android's back button, and Escape in the browser, while `handler` is not null. */
+/**
+ * Takes over Android's back button, and Escape in the browser, while `handler` is not null and
+ * nothing covers the caller: the newest handler wins, and a hidden screen can move on by itself.
+ */
 export function useBackButton(handler: (() => void) | null): void {
   const onBack = useEffectEvent(() => handler?.());
-  const isOn = handler !== null;
+  const isOn = !useContext(CoveredContext) && handler !== null;
   useEffect(() => (isOn ? onBackButton(() => onBack()) : undefined), [isOn]);
 }

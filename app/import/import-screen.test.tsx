@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { chooseFile } from '@/services/device/choose-file';
 import { fileFromBytes } from '@/services/device/picked-file';
@@ -6,6 +6,7 @@ import { getSettings, updateSettings } from '@/services/settings.service';
 import { addMember, createTestContext } from '@/testing/context';
 import { toBytes } from '@/testing/import-files';
 import { exported } from '@/testing/import-samples';
+import { pressBack } from '@/testing/phone';
 import { control, createAppContext, press, renderApp, text } from '@/testing/render-app';
 import { memberNames } from '@/testing/stored-data';
 
@@ -30,6 +31,27 @@ async function pressImport() {
   await waitFor(() => expect(screen.getByLabelText('Import')).toBeEnabled(), { timeout: 20_000 });
   await press('Import');
 }
+
+it('leaves Back to the crisis screen when the preview arrives under it', async () => {
+  await openFromSettings(await createAppContext());
+  const file = fileFromBytes(toBytes(TUPPERS));
+  let finishReading;
+  const reading = new Promise((resolve) => (finishReading = resolve));
+  const slow = { ...file, text: () => reading.then(file.text), name: 'a', discard: jest.fn() };
+  jest.mocked(chooseFile).mockResolvedValueOnce(slow);
+  await press('Choose a file');
+  await control('Cancel');
+  await press('I need to talk to someone');
+  finishReading();
+  await screen.findByText('From Tupperbox', { includeHiddenElements: true }, { timeout: 20_000 });
+
+  act(pressBack);
+  await text('From Tupperbox');
+  expect(slow.discard).not.toHaveBeenCalled();
+
+  act(pressBack);
+  await control('Choose a file');
+});
 
 it('removes its copy of a file that was refused, left or imported', async () => {
   await openFromSettings(await createAppContext());

@@ -11,7 +11,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
   const isLocked = useIsLocked();
   return (
     <>
-      <Coverable covered={isLocked} collapsable={false} style={isLocked && styles.unseen}>
+      <Coverable covered={isLocked} style={isLocked && styles.unseen}>
         {children}
       </Coverable>
       {isLocked && <LockScreen />}

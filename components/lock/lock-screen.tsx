@@ -11,16 +11,14 @@ import { Screen } from '@/components/ui/screen';
 import { Stack } from '@/components/ui/stack';
 import { SPACE } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back';
-import { useCrisis } from '@/hooks/use-crisis';
 import { promptOnce, unlock, useLock } from '@/hooks/use-lock';
 import { leaveApp, onPresenceChange } from '@/services/device/presence';
 
 export function LockScreen(): ReactElement {
   const { t } = useTranslation();
   const outcome = useLock((lock) => lock.outcome);
-  const isUnderCrisisScreen = useCrisis((crisis) => crisis.page !== null);
-  // Otherwise Back would close the sheets and screens that wait behind the lock.
-  useBackButton(isUnderCrisisScreen ? null : leaveApp);
+  // Otherwise Back would close the screens that wait behind the lock.
+  useBackButton(leaveApp);
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -29,6 +29,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const bar = {
     height: TAB_BAR_HEIGHT + insets.bottom,
     paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
     backgroundColor: colors.card,
     borderTopColor: colors.border,
     borderTopWidth: borderWidth,
@@ -50,7 +52,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >
-              <View style={[styles.pill, selected && { backgroundColor: colors.inset }]}>
+              <View
+                // Android gives a view that is first drawn on selection only the changed styles.
+                collapsable={false}
+                style={[styles.pill, selected && { backgroundColor: colors.inset }]}
+              >
                 <Icon
                   name={selected ? icon : `${icon}-outline`}
                   size={isCramped ? 28 : 22}

@@ -21,6 +21,8 @@ export function ModalFrame({ label, style, children }: Props): ReactElement {
     <View
       role="dialog"
       aria-label={label}
+      // Flattened away, it would never hear VoiceOver's escape gesture.
+      collapsable={false}
       onAccessibilityEscape={close}
       style={[StyleSheet.absoluteFill, style]}
     >

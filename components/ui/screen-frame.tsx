@@ -23,14 +23,22 @@ export function ScreenFrame({ onBack, children, ...header }: ScreenFrameProps): 
   const { top, left, right } = useSafeAreaInsets();
   const goBack = useGoBack();
   const isActive = useScreenActive();
+  const back = onBack ?? goBack;
   useBackButton((isActive && onBack) || null);
 
   return (
-    <Coverable covered={!isActive} style={{ backgroundColor: colors.screen[0] }}>
+    <Coverable
+      covered={!isActive}
+      onAccessibilityEscape={back ?? undefined}
+      style={{ backgroundColor: colors.screen[0] }}
+    >
       <LinearGradient colors={colors.screen} style={StyleSheet.absoluteFill} />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[styles.column, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-          <ScreenHeader {...header} onBack={onBack ?? goBack} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, { marginLeft: left, marginRight: right }]}
+      >
+        <View style={[styles.column, { paddingTop: top }]}>
+          <ScreenHeader {...header} onBack={back} />
           {children}
         </View>
       </KeyboardAvoidingView>

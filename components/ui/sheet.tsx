@@ -30,7 +30,7 @@ type Props = {
 export function Sheet({ title, tall = false, children }: Props): ReactElement {
   const { t } = useTranslation();
   const close = useCloseOverlay();
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const { bottomClearance } = useLayout();
   // The sheet has no height at its first drawing, and a list without one draws every row.
   const bounded = { maxHeight: useWindowDimensions().height };
@@ -48,6 +48,7 @@ export function Sheet({ title, tall = false, children }: Props): ReactElement {
         accessibilityRole={null}
         accessibilityLabel={null}
         containerStyle={NEVER_SCROLLED}
+        style={{ marginLeft: left, marginRight: right }}
         topInset={top + SPACE.xxl}
         snapPoints={tall ? TALL : undefined}
         enableDynamicSizing={!tall}

@@ -17,7 +17,7 @@ import { Stack } from './stack';
 export function ToastHost(): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const toast = useToast((state) => state.toast);
 
   useEffect(() => {
@@ -33,7 +33,7 @@ export function ToastHost(): ReactElement | null {
     action?.onPress();
   };
   return (
-    <View testID="toast" style={[styles.place, { top: top + SPACE.sm }]}>
+    <View testID="toast" style={[styles.place, { top, left, right }]}>
       <Card flush style={[styles.toast, { borderColor: isError ? colors.danger : colors.outline }]}>
         <Stack wrap grow gap="sm" style={styles.words}>
           <AppText size={14} tone={isError ? 'danger' : 'text'}>
@@ -50,8 +50,7 @@ export function ToastHost(): ReactElement | null {
 const styles = StyleSheet.create({
   place: {
     position: 'absolute',
-    left: SPACE.sm,
-    right: SPACE.sm,
+    margin: SPACE.sm,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
