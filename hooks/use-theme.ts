@@ -16,7 +16,11 @@ export type Theme = {
   surface: ViewStyle;
   /** How much wider than usual text is, from its size and font. Layouts stack when it is large. */
   textScale: number;
-  /** The style for text of a size and weight, in the chosen font, growing up to `maxScale`. */
+  /**
+   * The style for text of a size and weight, in the chosen font, grown with the system's text size
+   * up to `maxScale`. Use it with `allowFontScaling={false}`: Android would cap the letters but not
+   * their line, and heights worked out from the line would be too small.
+   */
   font(size: number, weight: '400' | '600' | '700' | '800', maxScale?: number): TextStyle;
 };
 
@@ -51,7 +55,8 @@ export function useChosenTheme(): Theme {
   const highContrast = useSettings((settings) => settings.highContrast);
   const dyslexic = useDyslexicFont();
   const { fontScale } = useWindowDimensions();
-  const [ownScale] = useState(ownTextScale);
+  const [browserScale] = useState(ownTextScale);
+  const scale = fontScale * browserScale;
 
   const colors = COLOR_SETS[isDark ? 'dark' : 'light'][highContrast ? 'highContrast' : 'normal'];
   const borderWidth = highContrast ? 2 : 1;
@@ -66,9 +71,9 @@ export function useChosenTheme(): Theme {
       borderWidth,
       boxShadow: highContrast ? undefined : CARD_SHADOW,
     },
-    textScale: fontScale * ownScale * (dyslexic ? DYSLEXIC.width : 1),
+    textScale: scale * (dyslexic ? DYSLEXIC.width : 1),
     font(size, weight, maxScale = Infinity) {
-      const fontSize = size * Math.min(ownScale, maxScale) * (dyslexic ? DYSLEXIC.size : 1);
+      const fontSize = size * Math.min(scale, maxScale) * (dyslexic ? DYSLEXIC.size : 1);
       if (!dyslexic) return { fontSize, lineHeight: fontSize * LINE_HEIGHT, fontWeight: weight };
       const fontFamily = weight === '400' ? DYSLEXIC_FONT.regular : DYSLEXIC_FONT.bold;
       return { fontSize, lineHeight: fontSize * DYSLEXIC.lineHeight, fontFamily };

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/app-text';
 import { Button, type ButtonVariant } from '@/components/ui/button';
 import { Stack } from '@/components/ui/stack';
+import { useAlert } from '@/hooks/use-alert';
 import { useCrisis } from '@/hooks/use-crisis';
 import { composeText, startCall } from '@/services/device/dialer';
 import type { CrisisLine } from '@/types/crisis';
@@ -20,6 +21,8 @@ export function ContactButtons({ line, callVariant }: Props): ReactElement {
   const message = useCrisis((crisis) => crisis.message);
   const [failed, setFailed] = useState<'couldNotCall' | 'couldNotText' | null>(null);
   const { name, phone, textNumber } = line;
+  const failure = failed && t(`crisis.${failed}`);
+  useAlert(failure);
 
   const call = async (number: string): Promise<void> =>
     setFailed((await startCall(number)) ? null : 'couldNotCall');
@@ -51,7 +54,7 @@ export function ContactButtons({ line, callVariant }: Props): ReactElement {
       </Stack>
       {failed && (
         <Stack role="alert" gap="xs">
-          <AppText tone="danger">{t(`crisis.${failed}`)}</AppText>
+          <AppText tone="danger">{failure}</AppText>
           <AppText variant="display" selectable>
             {failed === 'couldNotCall' ? phone : textNumber}
           </AppText>

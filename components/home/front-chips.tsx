@@ -19,10 +19,9 @@ const CHIP_ROOM = 120;
 /** The height of a chip's lines at the text size in use. */
 function useChipHeight(): number {
   const { font } = useTheme();
-  const { fontScale } = useWindowDimensions();
   const smallLines = useLayout().isCramped ? 3 : 2;
   const lines = (font(18, '700').lineHeight ?? 0) + smallLines * (font(13, '600').lineHeight ?? 0);
-  return Math.ceil(lines * fontScale) + 2 * SPACE.sm + SPACE.xs;
+  return Math.ceil(lines) + 2 * SPACE.sm + SPACE.xs;
 }
 
 /** Who is fronting, in one row that is as tall for ten as for none, so nothing under it moves. */

@@ -43,7 +43,7 @@ export function AppText({
   const limit = maxScale ?? look.maxScale;
   return (
     <Text
-      maxFontSizeMultiplier={limit}
+      allowFontScaling={false}
       style={[
         styles.text,
         theme.font(size ?? look.size, look.weight, limit),

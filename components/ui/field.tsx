@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useAlert } from '@/hooks/use-alert';
+
 import { AppText } from './app-text';
 import { Stack } from './stack';
 
@@ -19,6 +21,7 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useAlert(error);
   return (
     <Stack gap="xs">
       {!hideLabel && (

@@ -10,9 +10,7 @@ type Props = { title: string; variant?: 'title' | 'heading' };
 /** The title of a sheet or dialog, which takes the focus as it opens. */
 export function FocusedHeading({ title, variant = 'heading' }: Props): ReactElement {
   const heading = useRef<View>(null);
-  useEffect(() => {
-    if (heading.current) moveFocusTo(heading.current);
-  }, []);
+  useEffect(() => (heading.current ? moveFocusTo(heading.current) : undefined), []);
   return (
     <View ref={heading} accessible role="heading" aria-level={1} style={styles.heading}>
       <AppText variant={variant}>{title}</AppText>

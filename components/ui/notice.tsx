@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useAlert } from '@/hooks/use-alert';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -21,6 +22,7 @@ type Props = {
 export function Notice({ message, icon, isError, action }: Props): ReactElement {
   const { colors, borderWidth } = useTheme();
   const { isCramped } = useLayout();
+  useAlert(isError ? message : null);
   const box = {
     backgroundColor: colors.inset,
     borderColor: isError ? colors.danger : colors.border,

@@ -15,6 +15,7 @@ export function ProgressBar({ fraction, label, color }: Props): ReactElement {
   const { colors } = useTheme();
   const percent = Math.min(100, Math.max(0, fraction * 100));
   const spoken = {
+    accessible: true,
     role: 'progressbar',
     'aria-label': label,
     'aria-valuenow': Math.round(percent),

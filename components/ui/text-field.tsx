@@ -1,9 +1,10 @@
 import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { SPACE, TOUCH_SIZE } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
+import { withOpacity } from '@/utils/color';
 import { textLength } from '@/utils/text';
 
 import { AppText } from './app-text';
@@ -54,6 +55,8 @@ export function TextField({
     : TextInput;
   const length = max ? textLength(input.value) : 0;
   const type = font(16, '400');
+  // Android paints a selection in exactly the colour given.
+  const tint = withOpacity(colors.primary, 0.3);
   const heightOf = (count: number): number => count * (type.lineHeight ?? 0) + 2 * SPACE.md + 4;
 
   return (
@@ -61,9 +64,15 @@ export function TextField({
       <View style={styles.frame}>
         <Input
           aria-label={label}
+          accessibilityHint={error ?? hint}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}
-          selectionColor={colors.primary}
+          selectionColor={Platform.select({ android: tint, default: colors.primary })}
+          cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
+          allowFontScaling={false}
+          // iOS follows the cursor with the page only if the field has no scrolling of its own.
+          scrollEnabled={!input.multiline || maxLines !== undefined}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           autoComplete="off"
           style={[

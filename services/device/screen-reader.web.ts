@@ -16,6 +16,9 @@ export function announce(text: string): void {
   clearing = setTimeout(() => liveRegion.replaceChildren(), 3 * SECOND);
 }
 
+/** The browser reads out `role="alert"` by itself. */
+export function announceAlert(_text: string): void {}
+
 export function moveFocusTo(view: View): void {
   const element = view as unknown as HTMLElement;
   if (element.contains(document.activeElement)) return;

@@ -1,4 +1,4 @@
-/** How much we must enlarge text ourselves. A phone does that for us. */
+/** A text size that `fontScale` does not report. On a phone there is none. */
 export function ownTextScale(): number {
   return 1;
 }
