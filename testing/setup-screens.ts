@@ -1,3 +1,6 @@
+// React Native has it, and its Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback, 0) as never;
+
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),

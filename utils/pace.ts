@@ -1,4 +1,5 @@
 import { AppError } from './app-error';
+import { nextTurn } from './next-turn';
 
 /** How a screen follows and stops long work. */
 export type TaskOptions = {
@@ -31,7 +32,7 @@ export class Pace {
   /** Gives the screen a turn if it has waited long enough. Call it between steps. */
   async breathe(): Promise<void> {
     if (Math.abs(Date.now() - this.restedAt) >= LONGEST_RUN_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await nextTurn();
       this.restedAt = Date.now();
     }
     this.checkCancelled();
