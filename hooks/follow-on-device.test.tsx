@@ -102,6 +102,19 @@ test('a switch does not wait for the phone, and leaving the app sends it at once
   }
 });
 
+test('reminders are set again in a new time zone, which Date may not have noticed', async () => {
+  await openWithAshFronting();
+  await reminderTexts('Time for a check-in.');
+  const schedule = jest.spyOn(scheduler, 'schedule');
+  const zone = jest.spyOn(require('expo-localization'), 'getCalendars');
+  zone.mockReturnValue([{ uses24hourClock: true, timeZone: 'Asia/Tokyo' }]);
+  schedule.mockClear();
+  act(() => setAppState('background'));
+  act(() => setAppState('active'));
+  await eventually(() => expect(schedule).toHaveBeenCalledTimes(1));
+  zone.mockRestore();
+});
+
 test('the activity is renewed each time that the app comes back', async () => {
   await openWithAshFronting({ lockScreenActivity: true });
   await eventually(() => expect(display.renewals).toBe(1));

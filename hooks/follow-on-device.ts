@@ -5,6 +5,7 @@ import type { Context } from '@/services/device/context';
 import { frontDisplay } from '@/services/device/front-display';
 import { openContext } from '@/services/device/open-context';
 import { onPresenceChange } from '@/services/device/presence';
+import { deviceTimeZone } from '@/services/device/region';
 import { reminderScheduler } from '@/services/device/reminder-scheduler';
 import { discreetCard, type FrontCards, getFrontCards } from '@/services/front-card.service';
 import { listReminders, scheduleReminders } from '@/services/reminder.service';
@@ -62,7 +63,7 @@ function createMessenger(context: Context): (renew: boolean) => Promise<void> {
       frontDisplay.showActivity(activity, { renew }),
     );
     // Android sets each alarm for an instant, which a change of time zone makes wrong.
-    const around = [i18n.language, new Date().getTimezoneOffset()];
+    const around = [i18n.language, deviceTimeZone()];
     const reminders = [await listReminders(context), await reminderScheduler.permissionState()];
     await tell('reminders', [reminders, around], () =>
       scheduleReminders(context, reminderScheduler),

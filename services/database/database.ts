@@ -69,6 +69,8 @@ export async function openDatabase(
   await driver.exec(
     'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
   );
+  // On iOS a plain sync leaves writes in the drive's cache, where a power cut could reorder them.
+  await driver.exec('PRAGMA checkpoint_fullfsync = ON');
   // Without this, a row that REPLACE pushes out fires no trigger, and statistics would keep it.
   await driver.exec('PRAGMA recursive_triggers = ON');
   await migrate(driver, beforeMigrating);

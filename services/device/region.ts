@@ -16,6 +16,11 @@ export function deviceCountry(): string {
   return region?.regionCode ?? '';
 }
 
+/** Unlike `Date`, which Hermes can keep in the zone that the app was started in. */
+export function deviceTimeZone(): string | null {
+  return getCalendars()[0].timeZone;
+}
+
 export function deviceUses24HourClock(): boolean | null {
   return getCalendars()[0].uses24hourClock;
 }
