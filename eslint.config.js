@@ -56,6 +56,10 @@ const missingInHermes = (object, properties) =>
 const UNFIT_FOR_PHONES = [
   { selector: 'Literal[regex.flags=/v/]', message: NOT_IN_HERMES },
   {
+    selector: 'Property[key.name="hour12"]',
+    message: 'Hermes then writes 24:05 or 0:05 pm. Use hourCycle.',
+  },
+  {
     selector: 'ImportDeclaration[source.value="date-fns"]',
     message: 'Metro would bundle all of it. Import date-fns/<function>.',
   },
@@ -121,7 +125,14 @@ module.exports = defineConfig([
       'import/no-nodejs-modules': 'error',
       'no-restricted-globals': [
         'error',
-        ...['crypto', 'Temporal', 'Iterator', 'Buffer'].map((name) => ({
+        ...[
+          'crypto',
+          'Temporal',
+          'Iterator',
+          'Buffer',
+          'MessageChannel',
+          'FinalizationRegistry',
+        ].map((name) => ({
           name,
           message: NOT_IN_HERMES,
         })),
@@ -129,6 +140,8 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         ...missingInHermes(null, ['toSorted', 'fromBase64', 'toBase64', 'toArray']),
+        ...missingInHermes(null, ['throwIfAborted', 'formatRange']),
+        { property: 'formatToParts', message: 'For a number, it aborts the app on iOS.' },
         ...missingInHermes('Object', ['groupBy']),
         ...missingInHermes('Map', ['groupBy']),
         ...missingInHermes('Array', ['fromAsync']),
@@ -138,6 +151,8 @@ module.exports = defineConfig([
           'RelativeTimeFormat',
           'ListFormat',
           'DurationFormat',
+          'Locale',
+          'supportedValuesOf',
         ]),
         { property: 'localeCompare', message: 'Slow in Hermes. Use compareText from utils/text.' },
       ],
