@@ -193,7 +193,7 @@ export const formats = defineMessages({
       largerThanStated:
         'L’archive décompressée dépasse la taille annoncée : elle est endommagée ou trop volumineuse. Porch décompresse jusqu’à 1 Go.',
       utf16:
-        'Il a été enregistré en UTF-16 (« Unicode »), sans doute par un éditeur de texte. Utilise le fichier d’origine, ou enregistre-le en UTF-8.',
+        'Il a été enregistré en UTF-16 (« Unicode »), sans doute par un éditeur de texte. Utilise le fichier d’origine, ou enregistre-le en UTF-8.',
     },
     tupperbox: {
       groupTags: 'Étiquettes des groupes',
