@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
+import { MINUTE } from '@/constants/time';
 import type { HistoryDay, ShownEntry } from '@/types/front';
 import type { FrontEntry, Instant, TimeRange } from '@/types/model';
 
@@ -14,6 +15,17 @@ export function dayAround(at: Instant): TimeRange {
 /** Where an entry ends, or how far it has got. Always after its start, whatever the clock says. */
 export function reachOf(entry: Pick<FrontEntry, 'startAt' | 'endAt'>, now: Instant): Instant {
   return entry.endAt ?? Math.max(now, entry.startAt + 1);
+}
+
+/**
+ * The length to write beside an entry's times. Those are shown without seconds, and
+ * "3:00 – 3:10" must not read as 9 minutes.
+ */
+export function shownLength(entry: Pick<FrontEntry, 'startAt' | 'endAt'>, now: Instant): number {
+  const { startAt, endAt } = entry;
+  const exact = reachOf(entry, now) - startAt;
+  if (endAt === null || exact < MINUTE) return exact;
+  return (Math.floor(endAt / MINUTE) - Math.floor(startAt / MINUTE)) * MINUTE;
 }
 
 /** The midnights around each day that holds one of the instants, in order. */

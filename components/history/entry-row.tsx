@@ -17,7 +17,7 @@ import { useMembers } from '@/hooks/use-members';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import type { ShownEntry } from '@/types/front';
 import type { Instant, TimeRange } from '@/types/model';
-import { reachOf } from '@/utils/history-days';
+import { shownLength } from '@/utils/history-days';
 import { cutText } from '@/utils/text';
 
 /** More of the notes than two lines can show; the sheet has them whole. */
@@ -45,7 +45,7 @@ export function EntryRow({ entry, day, now }: Props): ReactElement {
     from: when(entry.startAt),
     to: entry.endAt === null ? t('history.now') : when(entry.endAt),
   });
-  const length = format.duration(reachOf(entry, now) - entry.startAt);
+  const length = format.duration(shownLength(entry, now));
   const role = t(`front.role.${roleOf(entry)}`);
   const notes = entry.notes && cutText(entry.notes, NOTES_PREVIEW);
 
