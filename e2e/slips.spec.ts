@@ -62,3 +62,17 @@ test('a name that is one long word pushes nothing off the screen', async ({ page
   await expect(button(page, /^W+, .*100%/)).toBeVisible();
   expect(await layoutFaults(page)).toEqual([]);
 });
+
+test('a passing message does not stand in the way of Back', async ({ page }) => {
+  await startWith(page, 'Ash');
+  await openTab(page, 'Members');
+  await button(page, 'Ash').click();
+  await button(page, 'Edit profile').click();
+  await field(page, 'Pronouns').fill('they');
+  await button(page, 'Back').click();
+  await expect(page.getByTestId('toast')).toBeVisible();
+
+  // Forced, since Playwright would otherwise wait for the message to go.
+  await button(page, 'Back').click({ force: true });
+  await expect(heading(page, 'Members')).toBeVisible();
+});

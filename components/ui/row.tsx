@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
   },
   tight: { paddingHorizontal: SPACE.sm + 2, gap: SPACE.xs + 2 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  value: { maxWidth: '50%', textAlign: 'right' },
 });

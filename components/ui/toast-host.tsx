@@ -32,10 +32,13 @@ export function ToastHost(): ReactElement | null {
     hideToast();
     action?.onPress();
   };
+  // It lies over Back. One that only informs lets a tap through, as a phone's own toasts do.
+  const isPassing = !isError && !action;
+  const border = { borderColor: isError ? colors.danger : colors.outline };
   return (
     <View testID="toast" style={[styles.place, { top, left, right }]}>
-      <Card flush style={[styles.toast, { borderColor: isError ? colors.danger : colors.outline }]}>
-        <Stack wrap grow gap="sm" style={styles.words}>
+      <Card flush style={[styles.toast, border, isPassing && styles.onlyControls]}>
+        <Stack wrap grow gap="sm" style={[styles.words, isPassing && styles.untouchable]}>
           <AppText size={14} tone={isError ? 'danger' : 'text'}>
             {message}
           </AppText>
@@ -63,5 +66,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     boxShadow: FLOATING_SHADOW,
   },
+  onlyControls: { pointerEvents: 'box-none' },
+  untouchable: { pointerEvents: 'none' },
   words: { justifyContent: 'space-between' },
 });
