@@ -66,6 +66,23 @@ test('co-fronting divides the share and pushes presence past 100%', async () => 
   expect((await patterns()).pairs).toEqual([{ memberIds: ['A', 'B'], durationMs: 2 * HOUR }]);
 });
 
+test('of many pairs, the fifty longest are given and all are counted', async () => {
+  const { patterns } = await given([
+    ['Host', '00:00', '2026-12-01T00:00Z'],
+    ...Array.from({ length: 55 }, (_, index) => {
+      const start = at('2026-11-30T00:00Z') + index * 20 * MINUTE;
+      const times = [start, start + (index + 1) * 10_000];
+      return [`Guest ${index}`, ...times.map((time) => new Date(time).toISOString())];
+    }),
+  ]);
+  const { pairs, pairCount } = await patterns();
+  expect([pairs.length, pairCount]).toEqual([50, 55]);
+  expect([pairs[0], pairs[49]]).toEqual([
+    { memberIds: ['Host', 'Guest 54'], durationMs: 550_000 },
+    { memberIds: ['Host', 'Guest 5'], durationMs: 60_000 },
+  ]);
+});
+
 test.each([
   [
     'three starting together',

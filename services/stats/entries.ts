@@ -1,57 +1,55 @@
 import type { Instant, TimeRange } from '@/types/model';
 
 import type { Session } from '../database/database';
+import type { SqlValue } from '../database/driver';
 import { rowidsAcross } from '../front-rows';
 
-/** Whose entries count: only these members', or all but theirs. */
-export type Scope = { kind: 'only' | 'except'; memberIds: string[] };
-export const EVERYONE: Scope = { kind: 'except', memberIds: [] };
+/** Entries packed small, each with the same place in the last three lists. */
+export type Entries = {
+  memberIds: string[];
+  /** Places in `memberIds`. */
+  members: number[];
+  /** The time from the start before it, or from 1970 for the first. */
+  gaps: number[];
+  /** An open entry has none. */
+  lengths: (number | null)[];
+};
 
-/** An open entry has no length. */
-export type Columns = [memberIds: string[], starts: Instant[], lengths: (number | null)[]];
-
-// Three JSON arrays cross from SQLite many times faster than a row for each entry.
-const COLUMNS = `json_group_array(member_id), json_group_array(start_at),
-  json_group_array(end_at - start_at)`;
-
-function inScope({ kind, memberIds }: Scope): { sql: string; params: string[] } {
-  if (kind === 'except' && memberIds.length === 0) return { sql: 'TRUE', params: [] };
-  // The plus keeps SQLite on the indexes of time, which spare it a sort.
-  const sql = `+member_id ${kind === 'only' ? 'IN' : 'NOT IN'} (SELECT value FROM json_each(?))`;
-  return { sql, params: [JSON.stringify(memberIds)] };
+async function readEntries(
+  { rows }: Session,
+  source: string,
+  params: SqlValue[],
+): Promise<Entries> {
+  // Three JSON arrays cross from SQLite many times faster than a row for each entry.
+  const [row = []] = await rows<string[]>(
+    `SELECT json_group_array(member_id), json_group_array(start_at),
+     json_group_array(end_at - start_at) FROM ${source}`,
+    params,
+  );
+  const [ids, starts, lengths] = row.map((column) => JSON.parse(column) as unknown) as [
+    string[],
+    Instant[],
+    Entries['lengths'],
+  ];
+  const memberIds = [...new Set(ids)];
+  const places = new Map(memberIds.map((id, place) => [id, place]));
+  return {
+    memberIds,
+    members: ids.map((id) => places.get(id)!),
+    gaps: starts.map((start, index) => (index > 0 ? start - starts[index - 1]! : start)),
+    lengths,
+  };
 }
 
-const toColumns = ([row]: string[][]): Columns =>
-  row!.map((column) => JSON.parse(column) as unknown) as Columns;
-
 /** The entries that began before an instant and had not ended by it, in any order. */
-export async function readBegunBefore(
-  { rows }: Session,
-  at: Instant,
-  scope: Scope,
-): Promise<Columns> {
-  const [earlier, counted] = [rowidsAcross(at), inScope(scope)];
-  return toColumns(
-    await rows<string[]>(
-      `SELECT ${COLUMNS} FROM front_entries WHERE rowid IN (${earlier.sql}) AND ${counted.sql}`,
-      [...earlier.params, ...counted.params],
-    ),
-  );
+export function readBegunBefore(session: Session, at: Instant): Promise<Entries> {
+  const { sql, params } = rowidsAcross(at);
+  return readEntries(session, `front_entries WHERE rowid IN (${sql})`, params);
 }
 
 /** The entries that begin in a range, by their start. */
-export async function readBegunIn(
-  { rows }: Session,
-  { from, to }: TimeRange,
-  scope: Scope,
-): Promise<Columns> {
-  const counted = inScope(scope);
-  return toColumns(
-    await rows<string[]>(
-      `SELECT ${COLUMNS} FROM (
-         SELECT member_id, start_at, end_at FROM front_entries
-         WHERE start_at >= ? AND start_at < ? AND ${counted.sql} ORDER BY start_at)`,
-      [from, to, ...counted.params],
-    ),
-  );
+export function readBegunIn(session: Session, { from, to }: TimeRange): Promise<Entries> {
+  const source = `(SELECT member_id, start_at, end_at FROM front_entries
+    WHERE start_at >= ? AND start_at < ? ORDER BY start_at)`;
+  return readEntries(session, source, [from, to]);
 }

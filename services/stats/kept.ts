@@ -6,13 +6,14 @@ import type { SqlValue } from '../database/driver';
 // The one place that knows the `front_tallies` table. It is a cache, not the user's data, so it
 // stands outside the schema: it is made on first use and made anew whenever it is not as written
 // here. Triggers forget every block that ends after a changed entry starts, whoever writes it.
+// When the shape of a tally or a page changes, change a definition too, so that none is misread.
 
 const forgetAfter = (instant: string): string =>
   `BEGIN DELETE FROM front_tallies WHERE to_at > ${instant}; END`;
 
 const DEFINITIONS = [
   `CREATE TABLE front_tallies
-    (to_at INTEGER NOT NULL, from_at INTEGER NOT NULL, kind TEXT NOT NULL, json TEXT NOT NULL)`,
+    (to_at INTEGER NOT NULL, from_at INTEGER NOT NULL, kind TEXT NOT NULL, body TEXT NOT NULL)`,
   'CREATE UNIQUE INDEX front_tallies_by_end ON front_tallies (to_at, from_at, kind)',
   `CREATE TRIGGER front_tallies_on_insert AFTER INSERT ON front_entries
     ${forgetAfter('NEW.start_at')}`,
@@ -42,7 +43,7 @@ export type Kind = 'page' | string[];
 
 async function readColumn<Value extends SqlValue>(
   session: Session,
-  column: 'json' | 'to_at',
+  column: 'body' | 'to_at',
   blocks: TimeRange[],
   kind: Kind,
 ): Promise<Map<number, Value>> {
@@ -61,7 +62,7 @@ export async function readKept<Value>(
   blocks: TimeRange[],
   kind: Kind,
 ): Promise<(Value | undefined)[]> {
-  const texts = await readColumn<string>(session, 'json', blocks, kind);
+  const texts = await readColumn<string>(session, 'body', blocks, kind);
   return blocks.map((_, index) => {
     const text = texts.get(index);
     return text === undefined ? undefined : (JSON.parse(text) as Value);

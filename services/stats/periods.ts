@@ -8,8 +8,6 @@ import { DAY } from '@/constants/time';
 import type { TimeRange } from '@/types/model';
 import type { PeriodUnit } from '@/types/stats';
 
-import type { Run } from './runs';
-
 // Each unit serves until it would give more columns than a phone can show.
 const UNITS = [
   { unit: 'day', upTo: 63 * DAY, startOf: startOfDay, step: { days: 1 } },
@@ -28,29 +26,4 @@ export function splitIntoPeriods(range: TimeRange): { unit: PeriodUnit; periods:
     from = to;
   }
   return { unit, periods };
-}
-
-/** Calls `visit` with each piece of each run that falls in one of the spans, which adjoin. */
-export function cutRuns(
-  runs: Run[],
-  spans: TimeRange[],
-  visit: (spanIndex: number, from: number, to: number) => void,
-): void {
-  const ends = spans.map(({ to }) => to);
-  let first = 0;
-  for (let index = 0; index < runs.length; index++) {
-    const run = runs[index]!;
-    while (ends[first]! <= run.from) first++;
-    for (let span = first, from = run.from; from < run.to; span++) {
-      const to = run.to < ends[span]! ? run.to : ends[span]!;
-      visit(span, from, to);
-      from = to;
-    }
-  }
-}
-
-export function timeByPeriod(runs: Run[], periods: TimeRange[]): number[] {
-  const times = periods.map(() => 0);
-  cutRuns(runs, periods, (period, from, to) => (times[period]! += to - from));
-  return times;
 }

@@ -2,19 +2,25 @@ import type { Instant } from '@/types/model';
 
 import type { Session } from '../database/database';
 
-import { readBegunBefore } from './entries';
+import { type Entries, readBegunBefore } from './entries';
 import { readThroughPages } from './pages';
 import type { Selection } from './selection';
 
-/** An unbroken front, clipped to the range. `member` is a place in `memberIds`. */
-export type Run = { member: number; from: Instant; to: Instant };
-
+/**
+ * Unbroken fronts, clipped to the range, in the order that they start. One that only touches the
+ * range has no length. Each has the same place in three lists, since 100,000 objects would keep
+ * the garbage collector busy.
+ */
 export type Runs = {
   memberIds: string[];
-  /** In the order that they start. One that only touches the range has no length. */
-  runs: Run[];
+  /** Places in `memberIds`. */
+  members: number[];
+  froms: Instant[];
+  tos: Instant[];
   switches: number;
 };
+
+const LEFT_OUT = -1;
 
 /** Joins each member's touching and overlapping entries. Every statistic is counted from these. */
 export async function readRuns(
@@ -23,39 +29,56 @@ export async function readRuns(
   now: Instant,
 ): Promise<Runs> {
   const { range, scope } = selection;
-  const found: Runs = { memberIds: [], runs: [], switches: 0 };
-  if (range.from >= range.to || range.from > now) return found;
+  const runs: Runs = { memberIds: [], members: [], froms: [], tos: [], switches: 0 };
+  if (range.from >= range.to || range.from > now) return runs;
 
   // An entry that ends just as the range starts decides whether that instant is a switch, and one
   // that starts this very moment is a switch already.
   const starting = { from: range.from - 1, to: Math.min(range.to, now + 1) };
   const end = Math.min(range.to, now);
-  const parts = [
-    await readBegunBefore(session, starting.from, scope),
-    ...(await readThroughPages(session, { ...selection, range: starting }, now)),
-  ];
-  const latestRuns = new Map<string, Run>();
+  const listed = new Set(scope.memberIds);
+  const places = new Map<string, number>();
+  const latestRuns: number[] = [];
   let lastSwitch = starting.from;
-  for (const [memberIds, starts, lengths] of parts) {
-    for (let index = 0; index < starts.length; index++) {
-      const memberId = memberIds[index] as string;
-      const start = starts[index] as Instant;
+
+  function placeOf(memberId: string): number {
+    if (listed.has(memberId) !== (scope.kind === 'only')) return LEFT_OUT;
+    if (!places.has(memberId)) places.set(memberId, runs.memberIds.push(memberId) - 1);
+    return places.get(memberId)!;
+  }
+
+  function join(entries: Entries, notBefore: Instant): void {
+    const { members, froms, tos } = runs;
+    const { gaps, lengths } = entries;
+    const placesHere = entries.memberIds.map((): number | null => null);
+    for (let index = 0, start = 0; index < gaps.length; index++) {
+      start += gaps[index]!;
+      if (start < notBefore || start >= starting.to) continue;
+      const own = entries.members[index]!;
+      const member = (placesHere[own] ??= placeOf(entries.memberIds[own]!));
+      if (member === LEFT_OUT) continue;
       const reach = start + (lengths[index] ?? Infinity);
       const to = reach < end ? reach : end;
-      const latest = latestRuns.get(memberId);
-      if (latest !== undefined && start <= latest.to) {
-        if (to > latest.to) latest.to = to;
+      const latest = latestRuns[member];
+      if (latest !== undefined && start <= tos[latest]!) {
+        if (to > tos[latest]!) tos[latest] = to;
         continue;
       }
       if (start > lastSwitch) {
-        found.switches++;
+        runs.switches++;
         lastSwitch = start;
       }
-      const member = latest === undefined ? found.memberIds.push(memberId) - 1 : latest.member;
-      const run = { member, from: start < range.from ? range.from : start, to };
-      latestRuns.set(memberId, run);
-      found.runs.push(run);
+      const run = members.length;
+      latestRuns[member] = run;
+      members[run] = member;
+      froms[run] = start < range.from ? range.from : start;
+      tos[run] = to;
     }
   }
-  return found;
+
+  join(await readBegunBefore(session, starting.from), -Infinity);
+  for (const entries of await readThroughPages(session, { ...selection, range: starting }, now)) {
+    join(entries, starting.from);
+  }
+  return runs;
 }

@@ -4,7 +4,8 @@ import type { StatsQuery } from '@/types/stats';
 import type { Session } from '../database/database';
 import { readGroupMemberIds } from '../group.service';
 
-import type { Scope } from './entries';
+/** Whose entries count: only these members', or all but theirs. */
+type Scope = { kind: 'only' | 'except'; memberIds: string[] };
 
 /** A query with its blanks filled in from the database. */
 export type Selection = { range: TimeRange; scope: Scope; firstStart: Instant };

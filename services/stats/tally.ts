@@ -9,13 +9,14 @@ export type Tally = {
   durations: number[];
 };
 
-export function tallyRuns({ memberIds, runs, switches }: Runs): Tally {
+export function tallyRuns({ memberIds, members, froms, tos, switches }: Runs): Tally {
   const durations = memberIds.map(() => 0);
   let trackedMs = 0;
   let reached = -Infinity;
-  for (let index = 0; index < runs.length; index++) {
-    const { member, from, to } = runs[index]!;
-    durations[member]! += to - from;
+  for (let index = 0; index < members.length; index++) {
+    const from = froms[index]!;
+    const to = tos[index]!;
+    durations[members[index]!]! += to - from;
     if (to <= reached) continue;
     trackedMs += to - (from > reached ? from : reached);
     reached = to;
