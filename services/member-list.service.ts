@@ -1,6 +1,7 @@
 import type { MemberSummary } from '@/types/model';
 import { textOrder } from '@/utils/text';
 
+import { readColumns } from './database/columns';
 import type { Context } from './device/context';
 
 export type ListedMember = MemberSummary & {
@@ -8,26 +9,36 @@ export type ListedMember = MemberSummary & {
   label: string;
 };
 
-type Row = [string, string, string | null, string, string | null, number, number, number];
+type Text = string | null;
+type Columns = [string[], string[], Text[], string[], Text[], number[], number[], number[]];
+
+const COLUMNS = [
+  'id',
+  'name',
+  'pronouns',
+  'color',
+  'photo_uri',
+  'archived',
+  'favorite',
+  'is_custom_front',
+];
 
 /** Everyone, archived and custom fronts too, by name in the app's language. */
 export async function listMembers({ db }: Context): Promise<ListedMember[]> {
-  // SQLite's rough order leaves little for the collator, which is slow, to do. The index
-  // `members_listed` holds just these columns, in that order.
-  const rows = await db.read(({ rows }) =>
-    rows<Row>(`SELECT id, name, pronouns, color, photo_uri, archived, favorite, is_custom_front
-               FROM members ORDER BY name COLLATE NOCASE`),
+  // SQLite reads these from `members_listed`, whose order leaves the slow collator little to do.
+  const [ids, names, pronouns, colors, photos, archived, favorite, custom] = await db.read(
+    (session) => readColumns<Columns>(session, COLUMNS, 'members'),
   );
-  const members = rows.map((row) => ({
-    id: row[0],
-    name: row[1],
-    label: row[1],
-    pronouns: row[2],
-    color: row[3],
-    photoUri: row[4],
-    archived: row[5] === 1,
-    favorite: row[6] === 1,
-    isCustomFront: row[7] === 1,
+  const members = ids.map((id, at) => ({
+    id,
+    name: names[at]!,
+    label: names[at]!,
+    pronouns: pronouns[at] as Text,
+    color: colors[at]!,
+    photoUri: photos[at] as Text,
+    archived: archived[at] === 1,
+    favorite: favorite[at] === 1,
+    isCustomFront: custom[at] === 1,
   }));
   const compare = textOrder();
   members.sort((a, b) => compare(a.name, b.name));

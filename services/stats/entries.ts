@@ -1,5 +1,6 @@
 import type { Instant, TimeRange } from '@/types/model';
 
+import { readColumns } from '../database/columns';
 import type { Session } from '../database/database';
 import type { SqlValue } from '../database/driver';
 import { rowidsAcross } from '../front-rows';
@@ -15,22 +16,13 @@ export type Entries = {
   lengths: (number | null)[];
 };
 
-async function readEntries(
-  { rows }: Session,
-  source: string,
-  params: SqlValue[],
-): Promise<Entries> {
-  // Three JSON arrays cross from SQLite many times faster than a row for each entry.
-  const [row = []] = await rows<string[]>(
-    `SELECT json_group_array(member_id), json_group_array(start_at),
-     json_group_array(end_at - start_at) FROM ${source}`,
+async function readEntries(session: Session, source: string, params: SqlValue[]): Promise<Entries> {
+  const [ids, starts, lengths] = await readColumns<[string[], Instant[], Entries['lengths']]>(
+    session,
+    ['member_id', 'start_at', 'end_at - start_at'],
+    source,
     params,
   );
-  const [ids, starts, lengths] = row.map((column) => JSON.parse(column) as unknown) as [
-    string[],
-    Instant[],
-    Entries['lengths'],
-  ];
   const memberIds = [...new Set(ids)];
   const places = new Map(memberIds.map((id, place) => [id, place]));
   return {
