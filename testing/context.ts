@@ -1,4 +1,5 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -12,8 +13,9 @@ const opened = [];
 const folders = [];
 afterEach(async () => {
   for (const context of opened.splice(0)) await context.db.close();
+  // The app may still be writing a file, so removing gives it turns and tries again.
   for (const folder of folders.splice(0))
-    rmSync(folder, { recursive: true, force: true, maxRetries: 3 });
+    await rm(folder, { recursive: true, force: true, maxRetries: 10 });
 });
 
 /** A new folder that is removed after the test. */
