@@ -20,6 +20,8 @@ import type { Instant } from '@/types/model';
 import { edgeOn, fillOf, inkOn, withOpacity } from '@/utils/color';
 import { reachOf } from '@/utils/history-days';
 
+const ROOM_FOR_ROLE = 150;
+
 type Props = {
   entry: ShownEntry;
   now: Instant;
@@ -30,7 +32,7 @@ type Props = {
 /** A primary's chip is filled with their colour, and a co-front's is outlined in it. */
 export function FrontChip({ entry, now, width, inView }: Props): ReactElement {
   const { t } = useTranslation();
-  const { colors, highContrast } = useTheme();
+  const { colors, highContrast, textScale } = useTheme();
   const { isCramped } = useLayout();
   const format = useFormat();
   const open = useOpenOverlay();
@@ -49,8 +51,9 @@ export function FrontChip({ entry, now, width, inView }: Props): ReactElement {
     backgroundColor: isFilled ? fill : tint,
   };
   const withAvatar = inView === 1 && !isCramped;
-  // Three abreast have no room for the word, and the icon and outline say it.
   const isNarrow = inView > 2;
+  // Where there is no room for the word, the icon and outline say it.
+  const showsRole = !isCramped && width / textScale >= ROOM_FOR_ROLE;
   const line = { color: ink, numberOfLines: 1 };
 
   return (
@@ -75,7 +78,7 @@ export function FrontChip({ entry, now, width, inView }: Props): ReactElement {
           </AppText>
         </Stack>
         <AppText variant="label" size={13} {...line}>
-          {isCramped || isNarrow ? length : `${length} · ${role}`}
+          {showsRole ? `${length} · ${role}` : length}
         </AppText>
         {isCramped && (
           <AppText variant="label" size={13} {...line}>
