@@ -11,7 +11,7 @@ import type { ListedMember } from '@/services/member-list.service';
 import type { FrontChange } from '@/types/front';
 
 import { type Outcome, run } from './run-service';
-import { showToast } from './use-toast';
+import { showToast } from './toasts';
 
 type Named = Pick<ListedMember, 'id' | 'label'>;
 

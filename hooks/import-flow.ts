@@ -20,7 +20,7 @@ import { Cancelled, Pace, type TaskOptions } from '@/utils/pace';
 
 import { run } from './run-service';
 import { currentContext } from './use-connection';
-import { showToast } from './use-toast';
+import { showToast } from './toasts';
 
 export type PreviewStep = {
   name: 'preview';

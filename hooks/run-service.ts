@@ -2,7 +2,7 @@ import type { Context } from '@/services/device/context';
 import { describeError } from '@/utils/app-error';
 
 import { currentContext } from './use-connection';
-import { showToast } from './use-toast';
+import { showToast } from './toasts';
 
 export type Service<Args extends unknown[], Result> = (
   context: Context,

@@ -10,7 +10,7 @@ import type { Data } from './use-data';
 import { useDeviceQuery } from './use-device-query';
 import { askPermission } from './use-permission';
 import { changeSettings, useSettings } from './use-settings';
-import { showToast } from './use-toast';
+import { showToast } from './toasts';
 
 /** Whether the calendar is off because the phone refused it, which Settings then explains. */
 export const useCalendarRefusal = create(() => ({ isRefused: false }));

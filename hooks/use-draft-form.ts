@@ -7,7 +7,7 @@ import { i18n } from '@/locales/i18n';
 
 import type { Outcome } from './run-service';
 import { readDraft, writeDraft } from './use-draft';
-import { showToast } from './use-toast';
+import { showToast } from './toasts';
 
 type Options<Values extends FieldValues> = {
   /** `kind:id`, or `kind:new`. */

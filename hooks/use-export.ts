@@ -6,7 +6,7 @@ import { type ExportKind, shareExport } from '@/services/export/share-export';
 import { AppError } from '@/utils/app-error';
 
 import { attempt } from './run-service';
-import { showToast } from './use-toast';
+import { showToast } from './toasts';
 
 export type Exporter = {
   /** The export that is being made, if any. */

@@ -8,7 +8,7 @@ import { describeError } from '@/utils/app-error';
 
 import type { Outcome } from './run-service';
 import { connect } from './start-app';
-import { showToast } from './use-toast';
+import { showToast } from './toasts';
 
 /** Backups and snapshots, newest first, read without the database. Undefined until known. */
 export function useCopiesOnDevice(): SavedCopy[] | undefined {

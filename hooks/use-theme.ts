@@ -24,10 +24,10 @@ export type Theme = {
   font(size: number, weight: '400' | '600' | '700' | '800', maxScale?: number): TextStyle;
 };
 
-export const ThemeContext = createContext<Theme | null>(null);
+export const ChosenThemeContext = createContext<Theme | null>(null);
 
 export function useTheme(): Theme {
-  const theme = useContext(ThemeContext);
+  const theme = useContext(ChosenThemeContext);
   if (!theme) throw new Error('useTheme needs the theme provider');
   return theme;
 }

@@ -13,7 +13,7 @@ import {
 import { describeError } from '@/utils/app-error';
 
 import { useConnection } from './use-connection';
-import { showToast } from './use-toast';
+import { showToast } from './toasts';
 
 /** Most visits are one tap, which should not have to wait for a backup. */
 const BACKUP_DELAY = 3 * SECOND;

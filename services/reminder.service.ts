@@ -7,7 +7,7 @@ import {
   MAX_REPEATS,
   reminderSchema,
   type ReminderTimes,
-  WEEKDAYS,
+  EVERY_WEEKDAY,
 } from '@/utils/reminder-times';
 
 import type { Session } from './database/database';
@@ -33,7 +33,7 @@ export async function saveReminder(
     const isTime = error.issues[0]?.path[0] === 'time';
     throw new AppError(isTime ? 'reminders.errors.badTime' : 'reminders.errors.noDays');
   }
-  const weekdays = WEEKDAYS.filter((day) => times.weekdays.includes(day));
+  const weekdays = EVERY_WEEKDAY.filter((day) => times.weekdays.includes(day));
   const reminder = { id, time: times.time, weekdays, enabled };
 
   await db.write(async (session) => {

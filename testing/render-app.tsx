@@ -8,7 +8,7 @@ import { useConnection } from '@/hooks/use-connection';
 import { useCrisis } from '@/hooks/use-crisis';
 import { useLock } from '@/hooks/use-lock';
 import { useSettings } from '@/hooks/use-settings';
-import { useToast } from '@/hooks/use-toast';
+import { useShownToast } from '@/hooks/toasts';
 import { openContext } from '@/services/device/open-context';
 import { updateSettings } from '@/services/settings.service';
 
@@ -28,7 +28,7 @@ afterEach(() => {
   queryClient.clear();
   resetPhone();
   const deviceStores = [useLock, useDeviceTrouble, useCalendarRefusal];
-  for (const store of [useConnection, useCrisis, useSettings, useToast, ...deviceStores])
+  for (const store of [useConnection, useCrisis, useSettings, useShownToast, ...deviceStores])
     store.setState(store.getInitialState(), true);
 });
 

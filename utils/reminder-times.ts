@@ -4,7 +4,7 @@ import { i18n } from '@/locales/i18n';
 import type { Instant, Reminder } from '@/types/model';
 
 /** Monday to Sunday. */
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+export const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
 /** iOS keeps this many scheduled notifications for an app, and drops the rest without a word. */
 export const MAX_REPEATS = 64;
 
@@ -20,8 +20,8 @@ export type ReminderTimes = z.infer<typeof reminderSchema>;
 
 /** The notifications that a reminder takes: one daily, or else one for each of its weekdays. */
 export function repeatsOf({ weekdays }: Pick<Reminder, 'weekdays'>): ('daily' | number)[] {
-  const days = WEEKDAYS.filter((day) => weekdays.includes(day));
-  return days.length === WEEKDAYS.length ? ['daily'] : days;
+  const days = EVERY_WEEKDAY.filter((day) => weekdays.includes(day));
+  return days.length === EVERY_WEEKDAY.length ? ['daily'] : days;
 }
 
 export function countRepeats(reminders: Reminder[]): number {

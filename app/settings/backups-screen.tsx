@@ -15,7 +15,7 @@ import { Section } from '@/components/ui/section';
 import { run } from '@/hooks/run-service';
 import { useFormat } from '@/hooks/use-format';
 import { useKeptCopies } from '@/hooks/use-kept-copies';
-import { showToast } from '@/hooks/use-toast';
+import { showToast } from '@/hooks/toasts';
 import { backUpNow } from '@/services/backup.service';
 import { restoreSnapshot } from '@/services/restore.service';
 

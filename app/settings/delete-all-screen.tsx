@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { TextField } from '@/components/ui/text-field';
 import { run } from '@/hooks/run-service';
-import { showToast } from '@/hooks/use-toast';
+import { showToast } from '@/hooks/toasts';
 import { i18n } from '@/locales/i18n';
 import { deleteAllData } from '@/services/wipe.service';
 

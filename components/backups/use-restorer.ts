@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from '@/components/ui/use-dialog';
 import type { Outcome } from '@/hooks/run-service';
 import { useFormat } from '@/hooks/use-format';
-import { showToast } from '@/hooks/use-toast';
+import { showToast } from '@/hooks/toasts';
 import { i18n } from '@/locales/i18n';
 import type { RestoreResult } from '@/services/restore.service';
 import type { SavedCopy } from '@/types/backup';

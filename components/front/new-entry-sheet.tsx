@@ -10,7 +10,7 @@ import { useDraftForm } from '@/hooks/use-draft-form';
 import { useFormat } from '@/hooks/use-format';
 import { useMembers } from '@/hooks/use-members';
 import { useCloseOverlay } from '@/hooks/use-overlay';
-import { showToast } from '@/hooks/use-toast';
+import { showToast } from '@/hooks/toasts';
 import type { Instant } from '@/types/model';
 
 import { entrySchema, type EntryValues } from './entry-schema';

@@ -6,7 +6,7 @@ import { HOUR, MINUTE, SECOND } from '@/constants/time';
 import { useConnection } from '@/hooks/use-connection';
 import { useLock } from '@/hooks/use-lock';
 import { useSettings } from '@/hooks/use-settings';
-import { showToast } from '@/hooks/use-toast';
+import { showToast } from '@/hooks/toasts';
 import { saveCrisisMessage } from '@/services/crisis-message.service';
 import { writeLastSettings } from '@/services/database/last-settings';
 import { createAppHome } from '@/services/device/open-context';

@@ -14,14 +14,14 @@ import { Stack } from '@/components/ui/stack';
 import { attempt, run } from '@/hooks/run-service';
 import { useCloseOverlay } from '@/hooks/use-overlay';
 import { askPermission } from '@/hooks/use-permission';
-import { showToast } from '@/hooks/use-toast';
+import { showToast } from '@/hooks/toasts';
 import { deleteReminder, saveReminder } from '@/services/reminder.service';
 import type { Reminder } from '@/types/model';
-import { reminderSchema, sampleInstant, WEEKDAYS } from '@/utils/reminder-times';
+import { reminderSchema, sampleInstant, EVERY_WEEKDAY } from '@/utils/reminder-times';
 
 import { useWeekdayNames } from './use-weekday-names';
 
-const NEW_REMINDER = { time: '09:00', weekdays: WEEKDAYS };
+const NEW_REMINDER = { time: '09:00', weekdays: EVERY_WEEKDAY };
 
 /** Edits a reminder, or without one makes a new one. */
 export function ReminderSheet({ reminder }: { reminder?: Reminder }): ReactElement {
@@ -37,7 +37,7 @@ export function ReminderSheet({ reminder }: { reminder?: Reminder }): ReactEleme
   const { errors, isSubmitting } = formState;
 
   const toggleDay = (day: number): void =>
-    days.onChange(WEEKDAYS.filter((other) => days.value.includes(other) !== (other === day)));
+    days.onChange(EVERY_WEEKDAY.filter((other) => days.value.includes(other) !== (other === day)));
 
   const save = handleSubmit(async (times) => {
     const enabled = reminder?.enabled ?? true;
@@ -65,7 +65,7 @@ export function ReminderSheet({ reminder }: { reminder?: Reminder }): ReactEleme
       />
       <Field label={t('reminders.days')} error={errors.weekdays?.message}>
         <Stack wrap gap="sm">
-          {WEEKDAYS.map((day) => (
+          {EVERY_WEEKDAY.map((day) => (
             <Chip
               key={day}
               role="checkbox"

@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 
-import { ThemeContext, useChosenTheme } from '@/hooks/use-theme';
+import { ChosenThemeContext, useChosenTheme } from '@/hooks/use-theme';
 import { setWindowColor } from '@/services/device/window';
 
 export function ThemeRoot({ children }: { children: ReactNode }): ReactElement {
@@ -9,9 +9,9 @@ export function ThemeRoot({ children }: { children: ReactNode }): ReactElement {
   const windowColor = theme.colors.screen[1];
   useEffect(() => setWindowColor(windowColor), [windowColor]);
   return (
-    <ThemeContext value={theme}>
+    <ChosenThemeContext value={theme}>
       <StatusBar style={theme.isDark ? 'light' : 'dark'} />
       {children}
-    </ThemeContext>
+    </ChosenThemeContext>
   );
 }

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, FLOATING_SHADOW, SPACE } from '@/constants/theme';
 import { SECOND } from '@/constants/time';
 import { useTheme } from '@/hooks/use-theme';
-import { hideToast, useToast } from '@/hooks/use-toast';
+import { hideToast, useShownToast } from '@/hooks/toasts';
 
 import { AppText } from './app-text';
 import { Button } from './button';
@@ -18,7 +18,7 @@ export function ToastHost(): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
-  const toast = useToast((state) => state.toast);
+  const toast = useShownToast((state) => state.toast);
 
   useEffect(() => {
     if (!toast || toast.isError) return undefined;

@@ -62,7 +62,7 @@ function usableInstant(ms: number): Instant | null {
   return ms >= 1 && ms <= LAST_INSTANT ? Math.floor(ms) : null;
 }
 
-function parseTime(text: string): number {
+function instantFromText(text: string): number {
   // Engines agree only on this one form, so every other is rewritten to it.
   if (text.length === 24 && text[23] === 'Z' && text[19] === '.' && text[10] === 'T') {
     return Date.parse(text);
@@ -80,7 +80,7 @@ function parseTime(text: string): number {
  */
 export function asTime(value: unknown): Instant | null {
   if (typeof value === 'number') return usableInstant(fromEpoch(value));
-  if (typeof value === 'string') return usableInstant(parseTime(value));
+  if (typeof value === 'string') return usableInstant(instantFromText(value));
   if (value instanceof Date) return usableInstant(value.getTime());
   if (!isRow(value)) return null;
   const seconds = asNumber(value._seconds ?? value.seconds);

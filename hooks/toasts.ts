@@ -2,20 +2,20 @@ import { create } from 'zustand';
 
 import { announce } from '@/services/device/screen-reader';
 
-export type Toast = {
+export type ToastContent = {
   message: string;
   /** An error stays until it is closed. */
   isError?: boolean;
   action?: { label: string; onPress: () => void };
 };
 
-export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+export const useShownToast = create<{ toast: ToastContent | null }>(() => ({ toast: null }));
 
-export function showToast(toast: Toast): void {
-  useToast.setState({ toast });
+export function showToast(toast: ToastContent): void {
+  useShownToast.setState({ toast });
   announce(toast.message);
 }
 
 export function hideToast(): void {
-  useToast.setState({ toast: null });
+  useShownToast.setState({ toast: null });
 }
