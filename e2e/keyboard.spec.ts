@@ -31,3 +31,11 @@ test('the space bar works a switch, and the focus never pushes a sheet out of pl
   await page.getByLabel('Search', { exact: true }).evaluate((field) => field.scrollIntoView());
   await expect(button(page, 'Close')).toBeInViewport({ ratio: 1 });
 });
+
+test('the focus moves into the crisis screen, and back to its button', async ({ page }) => {
+  await launch(page);
+  await button(page, 'I need to talk to someone').press('Enter');
+  await expect(heading(page, 'Talk to someone')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'I need to talk to someone')).toBeFocused();
+});

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import { getCrisisMessage } from '@/services/crisis-message.service';
 import type { Context } from '@/services/device/context';
+import { rememberFocus } from '@/services/device/screen-reader';
 
 export type CrisisPage = 'lines' | 'grounding' | 'safetyPlan';
 
@@ -11,9 +12,13 @@ export const useCrisis = create<{ page: CrisisPage | null; message: string }>(()
   message: '',
 }));
 
+let restoreFocus: (() => void) | undefined;
+
 /** Null closes the crisis screen. */
 export function showCrisisPage(page: CrisisPage | null): void {
+  if (useCrisis.getState().page === null) restoreFocus = rememberFocus();
   useCrisis.setState({ page });
+  if (page === null) restoreFocus?.();
 }
 
 export async function loadCrisisMessage(context: Context): Promise<void> {

@@ -16,13 +16,12 @@ function openHelp(): void {
 }
 
 /** Drawn once, above everything, and always in the same place. */
-export function CrisisButton(): ReactElement | null {
+export function CrisisButton(): ReactElement {
   const { t } = useTranslation();
   const { colors, highContrast } = useTheme();
   const { right } = useSafeAreaInsets();
   const { crisisButtonBottom } = useLayout();
   const isOnCrisisScreen = useCrisis((crisis) => crisis.page === 'lines');
-  if (isOnCrisisScreen) return null;
 
   const look = {
     right: right + CRISIS_BUTTON.margin,
@@ -36,7 +35,7 @@ export function CrisisButton(): ReactElement | null {
       testID="crisis-button"
       label={t('crisis.button')}
       onPress={openHelp}
-      style={[styles.button, look]}
+      style={[styles.button, look, isOnCrisisScreen && styles.hidden]}
     >
       <Icon name="call" size={26} color={colors.onCrisis} />
     </Touchable>
@@ -44,6 +43,8 @@ export function CrisisButton(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  // Not removed, so that the focus can come back to it.
+  hidden: { display: 'none' },
   button: {
     position: 'absolute',
     width: CRISIS_BUTTON.size,

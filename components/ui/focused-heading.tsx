@@ -1,19 +1,21 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ComponentProps, type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { moveFocusTo } from '@/services/device/screen-reader';
 
 import { AppText } from './app-text';
 
-type Props = { title: string; variant?: 'title' | 'heading' };
+type Props = { title: string } & ComponentProps<typeof AppText>;
 
-/** The title of a sheet or dialog, which takes the focus as it opens. */
-export function FocusedHeading({ title, variant = 'heading' }: Props): ReactElement {
+/** The title of something drawn over the app, which takes the focus as it opens. */
+export function FocusedHeading({ title, ...look }: Props): ReactElement {
   const heading = useRef<View>(null);
   useEffect(() => (heading.current ? moveFocusTo(heading.current) : undefined), []);
   return (
     <View ref={heading} accessible role="heading" aria-level={1} style={styles.heading}>
-      <AppText variant={variant}>{title}</AppText>
+      <AppText variant="heading" {...look}>
+        {title}
+      </AppText>
     </View>
   );
 }

@@ -1,11 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACE, TOUCH_SIZE } from '@/constants/theme';
+import { GoBackContext } from '@/hooks/use-back';
 import { useLayout } from '@/hooks/use-layout';
 
 import { AppText } from './app-text';
+import { FocusedHeading } from './focused-heading';
 import { IconButton } from './icon-button';
 import { Stack } from './stack';
 
@@ -23,6 +25,13 @@ export function ScreenHeader({ title, eyebrow, actions, onBack }: Props): ReactE
   const { isCramped } = useLayout();
   // With large text there is no room for the title between two buttons, so it goes under them.
   const isStacked = isCramped && onBack !== null;
+  // Navigation moves the focus to its own screens, but knows nothing of the crisis pages.
+  const isOverTheApp = useContext(GoBackContext) !== null;
+  const look = {
+    variant: 'title',
+    size: onBack || isCramped ? 22 : undefined,
+    numberOfLines: 3,
+  } as const;
   const words = (
     <Stack grow={!isStacked} gap="none">
       {eyebrow && !isCramped ? (
@@ -30,15 +39,13 @@ export function ScreenHeader({ title, eyebrow, actions, onBack }: Props): ReactE
           {eyebrow}
         </AppText>
       ) : null}
-      <AppText
-        variant="title"
-        size={onBack || isCramped ? 22 : undefined}
-        role="heading"
-        aria-level={1}
-        numberOfLines={3}
-      >
-        {title}
-      </AppText>
+      {isOverTheApp ? (
+        <FocusedHeading title={title} {...look} />
+      ) : (
+        <AppText role="heading" aria-level={1} {...look}>
+          {title}
+        </AppText>
+      )}
     </Stack>
   );
 
