@@ -32,6 +32,7 @@ import { BackupsScreen } from './settings/backups-screen';
 import { DeleteAllScreen } from './settings/delete-all-screen';
 import { ExportScreen } from './settings/export-screen';
 import { SettingsScreen } from './settings/settings-screen';
+import { STACK_OPTIONS } from './stack-options';
 import { TabsNavigator } from './tabs/tabs-navigator';
 
 const Routes = createNativeStackNavigator<StackRoutes>();
@@ -48,7 +49,7 @@ export function Navigator({ firstMove }: { firstMove: FirstMove }): ReactElement
       initialState={firstMove ? { index: 1, routes: [{ name: 'Tabs' }, firstMove] } : undefined}
     >
       <OverlayHost>
-        <Routes.Navigator screenOptions={{ headerShown: false }}>
+        <Routes.Navigator screenOptions={STACK_OPTIONS}>
           <Routes.Screen name="Tabs" component={TabsNavigator} />
 
           <Routes.Screen name="MemberHistory" component={MemberHistoryScreen} />

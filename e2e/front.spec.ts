@@ -3,13 +3,16 @@ import {
   control,
   expect,
   field,
+  goBack,
   longPress,
+  openSettings,
   openTab,
   setTextSize,
   shown,
   test,
 } from './support/app';
 import { chip, setClock, setTime, startWith, startWithSystem, tile } from './support/front';
+import { settle } from './support/screen-checks';
 
 test('a tap and a long press are still there after a reload, on Home and in History', async ({
   page,
@@ -127,4 +130,19 @@ test('a custom front is added from Home and can front', async ({ page }) => {
   await expect(chip(page, 'Asleep, Primary')).toBeVisible();
   await button(page, 'Custom fronts').click();
   await expect(tile(page, 'Asleep')).toBeHidden();
+});
+
+test('a grid that another screen has covered still draws only the tiles near the view', async ({
+  page,
+}) => {
+  await startWithSystem(page, 'usual');
+  const tiles = page.getByTestId('member-tile');
+  await expect(tiles.first()).toBeVisible();
+
+  await openSettings(page);
+  await settle(page);
+  await goBack(page);
+  await openTab(page, 'Home');
+
+  expect(await tiles.count()).toBeLessThan(45);
 });

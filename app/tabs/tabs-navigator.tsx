@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { TabBar } from '@/components/navigation/tab-bar';
+import { Coverable } from '@/components/ui/coverable';
+import { useScreenActive } from '@/hooks/use-screen-active';
 import type { TabRoutes } from '@/types/navigation';
 
 import { HistoryScreen } from './history-screen';
@@ -14,15 +16,17 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function TabsNavigator(): ReactElement {
   return (
-    <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
-    >
-      <Tabs.Screen name="Home" component={HomeScreen} />
-      <Tabs.Screen name="Members" component={MembersScreen} />
-      <Tabs.Screen name="History" component={HistoryScreen} />
-      <Tabs.Screen name="Together" component={TogetherScreen} />
-      <Tabs.Screen name="More" component={MoreScreen} />
-    </Tabs.Navigator>
+    <Coverable covered={!useScreenActive()}>
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        <Tabs.Screen name="Home" component={HomeScreen} />
+        <Tabs.Screen name="Members" component={MembersScreen} />
+        <Tabs.Screen name="History" component={HistoryScreen} />
+        <Tabs.Screen name="Together" component={TogetherScreen} />
+        <Tabs.Screen name="More" component={MoreScreen} />
+      </Tabs.Navigator>
+    </Coverable>
   );
 }

@@ -8,7 +8,6 @@ import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import { CONTENT_WIDTH, RADIUS, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
-import { useScreenActive } from '@/hooks/use-screen-active';
 import { useTheme } from '@/hooks/use-theme';
 import type { TabRoutes } from '@/types/navigation';
 
@@ -25,7 +24,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { t } = useTranslation();
   const { colors, borderWidth } = useTheme();
   const { isCramped } = useLayout();
-  const isActive = useScreenActive();
   const bar = {
     height: TAB_BAR_HEIGHT + insets.bottom,
     paddingBottom: insets.bottom,
@@ -48,7 +46,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               label={t(label)}
               aria-selected={selected}
-              tabIndex={isActive ? 0 : -1}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >
