@@ -1,6 +1,7 @@
 import {
   hashKey,
   keepPreviousData,
+  notifyManager,
   type Query,
   QueryClient,
   type QueryKey,
@@ -21,6 +22,9 @@ export const queryClient = new QueryClient({
     },
   },
 });
+
+// By default an answer waits for a timer, which on a phone is the next frame.
+notifyManager.setScheduler(queueMicrotask);
 
 const tablesRead = new Map<string, Set<string>>();
 queryClient.getQueryCache().subscribe(({ type, query }) => {

@@ -17,7 +17,6 @@ export function SpringPressable({ style, ...props }: SpringPressableProps): Reac
     <Pressable
       style={({ pressed }) => [
         style,
-        !isStill && styles.springy,
         props.disabled && styles.disabled,
         pressed && styles.dimmed,
         pressed && !isStill && styles.shrunk,
@@ -33,7 +32,11 @@ export function FadeDown({ style, children }: MovingProps): ReactElement {
 
 const styles = StyleSheet.create({
   // React Native's types lack the CSS that react-native-web passes on.
-  springy: { transition: 'transform 150ms cubic-bezier(0.3, 1.5, 0.6, 1)' } as ViewStyle,
+  shrunk: {
+    transform: `scale(${PRESSED.scale})`,
+    // On the way in only: springing back would redraw the page while the tap's result waits.
+    transition: 'transform 150ms cubic-bezier(0.3, 1.5, 0.6, 1)',
+  } as ViewStyle,
   entering: {
     animationDuration: `${FADE_DOWN.ms}ms`,
     animationKeyframes: [
@@ -42,5 +45,4 @@ const styles = StyleSheet.create({
   } as ViewStyle,
   disabled: { opacity: DISABLED_OPACITY },
   dimmed: { opacity: PRESSED.opacity },
-  shrunk: { transform: `scale(${PRESSED.scale})` },
 });
