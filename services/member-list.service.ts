@@ -46,14 +46,15 @@ export async function listMembers({ db }: Context): Promise<ListedMember[]> {
   return members;
 }
 
+/** Sorting has put namesakes side by side. */
 function labelNamesakes(members: ListedMember[]): void {
-  const firstWithName = new Map<string, ListedMember>();
-  for (const member of members) {
-    const name = member.name.toLowerCase();
-    const namesake = firstWithName.get(name);
-    if (!namesake) firstWithName.set(name, member);
-    else
-      for (const one of [namesake, member])
-        if (one.pronouns) one.label = `${one.name} (${one.pronouns})`;
+  for (let at = 1; at < members.length; at++) {
+    const one = members[at - 1]!;
+    const other = members[at]!;
+    if (one.name.length !== other.name.length) continue;
+    if (one.name.toLowerCase() !== other.name.toLowerCase()) continue;
+    for (const namesake of [one, other]) {
+      if (namesake.pronouns) namesake.label = `${namesake.name} (${namesake.pronouns})`;
+    }
   }
 }

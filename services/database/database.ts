@@ -14,6 +14,17 @@ export interface Session {
   rows<Row extends SqlValue[] = SqlValue[]>(sql: string, params?: SqlValue[]): Promise<Row[]>;
 }
 
+const PRAGMAS = [
+  'PRAGMA foreign_keys = ON',
+  // The browser's SQLite has no WAL and keeps its rollback journal.
+  'PRAGMA journal_mode = WAL',
+  'PRAGMA synchronous = FULL',
+  // On iOS a plain sync leaves writes in the drive's cache, where a power cut could reorder them.
+  'PRAGMA checkpoint_fullfsync = ON',
+  // Without this, a row that REPLACE pushes out fires no trigger, and statistics would keep it.
+  'PRAGMA recursive_triggers = ON',
+];
+
 type Work<T> = (session: Session) => Promise<T>;
 type ChangeListener = (tables: ReadonlySet<string>) => void;
 
@@ -65,14 +76,7 @@ export async function openDatabase(
   driver: Driver,
   beforeMigrating?: (version: number) => Promise<void>,
 ): Promise<Database> {
-  // The browser's SQLite has no WAL and keeps its rollback journal.
-  await driver.exec(
-    'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL',
-  );
-  // On iOS a plain sync leaves writes in the drive's cache, where a power cut could reorder them.
-  await driver.exec('PRAGMA checkpoint_fullfsync = ON');
-  // Without this, a row that REPLACE pushes out fires no trigger, and statistics would keep it.
-  await driver.exec('PRAGMA recursive_triggers = ON');
+  await driver.exec(PRAGMAS.join(';'));
   await migrate(driver, beforeMigrating);
 
   const listeners = new Set<ChangeListener>();
