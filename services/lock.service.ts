@@ -2,7 +2,7 @@ import { MINUTE, SECOND } from '@/constants/time';
 
 import type { ClockReading } from './device/presence';
 
-export const LOCK_AFTER = MINUTE;
+const LOCK_AFTER = MINUTE;
 /** The network nudges a phone's clock by less than this. */
 const CLOCK_DRIFT = 5 * SECOND;
 

@@ -8,7 +8,7 @@ import { getSettings, readSettings, writeSettings } from './settings.service';
 
 const KEY = 'weather';
 /** Open-Meteo's current conditions change every quarter of an hour. */
-export const WEATHER_FRESH_FOR = 15 * MINUTE;
+const WEATHER_FRESH_FOR = 15 * MINUTE;
 /** A phone that has no position can search without end. */
 export const LOCATE_TIMEOUT = 20 * SECOND;
 

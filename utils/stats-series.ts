@@ -1,5 +1,5 @@
 /** More colours than this cannot be told apart in one chart. */
-export const MOST_SERIES = 7;
+const MOST_SERIES = 7;
 
 /** Those who get a series to themselves, out of a list longest first. The rest share one more. */
 export function withOwnSeries<T>(members: T[]): T[] {

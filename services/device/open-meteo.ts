@@ -5,7 +5,7 @@ import type { Conditions, Place } from '@/types/weather';
 
 import { UNCACHED } from './uncached';
 
-export const WEATHER_TIMEOUT = 8 * SECOND;
+const WEATHER_TIMEOUT = 8 * SECOND;
 
 const answerSchema = z.object({
   current: z.object({ temperature_2m: z.number(), weather_code: z.number() }),

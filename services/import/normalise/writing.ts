@@ -11,7 +11,7 @@ import type { Roster } from './roster';
 import { longText, shortText } from './text';
 
 /** The record's own date, or the file's where it has none. */
-export function dated(job: Job, type: RecordType, time: Instant | null | undefined): Instant {
+function dated(job: Job, type: RecordType, time: Instant | null | undefined): Instant {
   if (typeof time === 'number') return time;
   job.findings.repaired(type, 'importing.repaired.noDate');
   return job.fileTime;

@@ -19,7 +19,7 @@ export function localStamp(ms: number): string | null {
 let months: { language: string; format: Intl.DateTimeFormat } | undefined;
 
 /** The name of a month from 1 to 12. */
-export function monthName(month: number): string {
+function monthName(month: number): string {
   if (months?.language !== i18n.language) {
     const format = new Intl.DateTimeFormat(i18n.language, { month: 'long', timeZone: 'UTC' });
     months = { language: i18n.language, format };
