@@ -78,7 +78,7 @@ export async function arrive({ page, stop, find, tap, choose }, settings) {
   await tap(t('common.done'));
 }
 
-/** Between them, the parts open every screen, sheet and dialog that a browser can show. */
+/** Between them, the parts open every route, with its sheets and main dialogs. */
 export const TOUR = {
   async fronting({ stop, find, tab, tap, reach, overlay }) {
     await tab('home');
