@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 
 import { strToU8, zipSync } from 'fflate';
@@ -16,6 +15,7 @@ import {
   shown,
   test,
 } from './support/app';
+import { inventedExport } from './support/invented-export';
 
 const sample = (name) => `fixtures/imports/${name}`;
 const SIMPLY_PLURAL = sample('simply-plural/export-2026.json');
@@ -189,11 +189,7 @@ test('a file that cannot be used says why', async ({ page }) => {
 
 test('a large import can be cancelled, and the crisis button works during it', async ({ page }) => {
   test.slow();
-  const large = execFileSync(
-    process.execPath,
-    ['scripts/make-system.mjs', '--size', 'large', '--format', 'simply-plural'],
-    { maxBuffer: 2 ** 27 },
-  );
+  const large = inventedExport('large');
   await openAtFirstLaunch(page);
   await pick(page, fileOf(large));
   await expect(shown(page, '100,000 new')).toBeVisible({ timeout: 120_000 });

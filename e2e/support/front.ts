@@ -1,6 +1,5 @@
-import { execFileSync } from 'node:child_process';
-
 import { button, createMembers, expect, heading, launch, openTab } from './app';
+import { inventedExport } from './invented-export';
 
 export const chip = (page, start = '') => button(page, new RegExp(`^Fronting: ${start}`));
 export const tile = (page, name) => button(page, new RegExp(`^${name}(, (Primary|Co-front))?$`));
@@ -14,19 +13,7 @@ export async function startWith(page, ...names) {
 
 /** A new install that has imported an invented system, on Home. */
 export async function startWithSystem(page, size) {
-  const until = new Date().toISOString();
-  const args = [
-    'scripts/make-system.mjs',
-    '--size',
-    size,
-    '--format',
-    'simply-plural',
-    '--seed',
-    '1',
-    '--until',
-    until,
-  ];
-  const buffer = execFileSync(process.execPath, args, { maxBuffer: 2 ** 28 });
+  const buffer = inventedExport(size, { seed: 1, until: new Date().toISOString() });
   await launch(page, /^Import from another app/);
   const choosing = page.waitForEvent('filechooser');
   await button(page, 'Choose a file').click();
