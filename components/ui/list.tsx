@@ -10,7 +10,7 @@ import { Stack } from './stack';
 import { useContentPadding } from './use-content-padding';
 
 // FlashList would otherwise keep the old first row in view and hide a new one above it.
-const ANCHORED_TO_TOP = { disabled: true };
+export const ANCHORED_TO_TOP = { disabled: true };
 
 type Props<Item> = Omit<FlashListProps<Item>, 'ListHeaderComponent' | 'ListEmptyComponent'> & {
   /** Where the items come from, for the spinner, a failure and further pages. */

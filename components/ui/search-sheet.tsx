@@ -8,10 +8,9 @@ import { useLayout } from '@/hooks/use-layout';
 import { searchMatcher } from '@/utils/text';
 
 import { AppText } from './app-text';
+import { ANCHORED_TO_TOP } from './list';
 import { SearchField } from './search-field';
 import { Sheet } from './sheet';
-
-const ANCHORED_TO_TOP = { disabled: true };
 
 type Props<Item> = {
   title: string;
