@@ -1,5 +1,6 @@
 const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
+const reactNative = require('eslint-plugin-react-native');
 
 const TESTS = ['**/*.test.{ts,tsx}', 'testing/**', 'e2e/**'];
 const NODE_ONLY = ['scripts/**', 'plugins/**', '**/*.node.ts', '*.config.{js,ts}'];
@@ -9,9 +10,10 @@ const LAYERS = [
   ['app'],
   ['components'],
   ['hooks'],
+  ['store'],
   ['services/import', 'services/export'],
-  ['services/*.ts', 'services/!(import|export|database|device)/**'],
-  ['services/database', 'services/device'],
+  ['services/!(import|export|database|device)/**'],
+  ['services/database', 'services/device', 'services/*.ts'],
   ['widgets'],
   ['utils', 'constants', 'types', 'locales'],
 ];
@@ -90,13 +92,36 @@ const LITERAL_WORDS = [
   .concat('JSXText[value=/[A-Za-z]/]')
   .map((selector) => ({ selector, message: 'Put these words in locales/, and use t().' }));
 
+// React and React Native, other packages, components, the rest of the app, then neighbours.
+const IMPORT_ORDER = {
+  groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+  pathGroups: [
+    { pattern: '{react,react-native}', group: 'external', position: 'before' },
+    { pattern: '@/{app,components}/**', group: 'internal', position: 'before' },
+    { pattern: '@/assets/**', group: 'internal', position: 'after' },
+    { pattern: '@/**', group: 'internal' },
+  ],
+  pathGroupsExcludedImportTypes: [],
+  distinctGroup: false,
+  'newlines-between': 'always',
+  alphabetize: { order: 'asc' },
+};
+
+// What a component depends on is read first: no hook comes after a handler.
+const CALLS_HOOK = ':has(CallExpression[callee.name=/^use[A-Z]/])';
+const HOOKS_FIRST = {
+  selector: `FunctionDeclaration[id.name=/^[A-Z]/] > BlockStatement > :matches(FunctionDeclaration, VariableDeclaration[declarations.0.init.type="ArrowFunctionExpression"]) ~ :matches(VariableDeclaration, ExpressionStatement)${CALLS_HOOK}`,
+  message: 'Call hooks at the top of a component, before its handlers.',
+};
+
 module.exports = defineConfig([
   { ignores: ['dist', 'ios', 'android', '.expo', 'test-results', 'fixtures'] },
   expo,
   {
     settings: { 'import/ignore': ['node_modules'] },
-    // The type checker covers these, and far faster.
     rules: {
+      'import/order': ['error', IMPORT_ORDER],
+      // The type checker covers these, and far faster.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
@@ -167,7 +192,7 @@ module.exports = defineConfig([
     paths: [COVERS_CRISIS_BUTTON],
     patterns: [DEVICE_MODULES, DATABASE],
   }),
-  restrictImports(['hooks/**'], {
+  restrictImports(['hooks/**', 'store/**'], {
     paths: [COVERS_CRISIS_BUTTON],
     patterns: [DEVICE_MODULES, { ...DATABASE, regex: '^(drizzle-orm|@/services/database/schema)' }],
   }),
@@ -185,8 +210,12 @@ module.exports = defineConfig([
     ['services/database/**', 'services/device/**'],
   ),
   {
-    files: ['{app,components,hooks,widgets}/**/*.{ts,tsx}'],
+    files: ['{app,components,hooks,store,widgets}/**/*.{ts,tsx}'],
     ignores: TESTS,
-    rules: { 'no-restricted-syntax': ['error', ...UNFIT_FOR_PHONES, ...LITERAL_WORDS] },
+    plugins: { 'react-native': reactNative },
+    rules: {
+      'no-restricted-syntax': ['error', ...UNFIT_FOR_PHONES, ...LITERAL_WORDS, HOOKS_FIRST],
+      'react-native/no-unused-styles': 'error',
+    },
   },
 ]);

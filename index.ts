@@ -3,10 +3,10 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
 import { AppRoot } from '@/app/app-root';
-import { loadWidgetCard } from '@/hooks/follow-on-device';
-import { backUpIfDue } from '@/services/backup.service';
+import { backUpIfDue } from '@/services/backups/backup.service';
 import { startBackupTask } from '@/services/device/backup-task';
 import { frontDisplay } from '@/services/device/front-display';
+import { loadWidgetCard } from '@/store/follow-on-device';
 
 registerRootComponent(AppRoot);
 startBackupTask(backUpIfDue);

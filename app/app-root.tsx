@@ -1,5 +1,5 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -7,13 +7,13 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { CrisisButton } from '@/components/crisis/crisis-button';
 import { AwayCurtain } from '@/components/lock/away-curtain';
 import { LockGate } from '@/components/lock/lock-gate';
-import { Coverable } from '@/components/ui/coverable';
-import { ThemeRoot } from '@/components/ui/theme-root';
-import { ToastHost } from '@/components/ui/toast-host';
-import { queryClient } from '@/hooks/query-cache';
-import { useCrisis } from '@/hooks/use-crisis';
+import { Coverable } from '@/components/ui/overlays/coverable';
+import { ToastHost } from '@/components/ui/overlays/toast-host';
+import { ThemeRoot } from '@/components/ui/screens/theme-root';
 import { useIsLocked } from '@/hooks/use-lock';
 import { i18n } from '@/locales/i18n';
+import { useCrisis } from '@/store/crisis';
+import { queryClient } from '@/store/query-cache';
 
 import { CrisisOverlay } from './crisis/crisis-overlay';
 import { CrashGuard } from './startup/crash-guard';

@@ -1,6 +1,7 @@
 import { expect, setTextSize, test } from './support/app';
 import { axeFaults, crisisButtonFaults, layoutFaults, settle } from './support/screen-checks';
-import { arrive, createWalker, TOUR } from './support/tour';
+import * as TOUR from './tour/parts';
+import { arrive, createWalker } from './tour/walker';
 
 // Set PICTURES to a folder to get a screenshot of every stop.
 const PICTURES = process.env.PICTURES;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { getCurrentFront } from '@/services/front.service';
+import { getCurrentFront } from '@/services/front/front.service';
 import type { MemberSummary } from '@/types/model';
 
 import { useData } from './use-data';

@@ -1,5 +1,5 @@
-import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useEffectEvent } from 'react';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 
 import { onBackButton } from '@/services/device/back-button';
 

@@ -2,15 +2,15 @@ import { create } from 'zustand';
 
 import { MINUTE } from '@/constants/time';
 import { i18n } from '@/locales/i18n';
-import { listNextEvents } from '@/services/calendar.service';
 import { calendarReader } from '@/services/device/calendar-reader';
+import { listNextEvents } from '@/services/home-cards/calendar.service';
+import { changeSettings, useSettings } from '@/store/settings';
+import { showToast } from '@/store/toasts';
 import type { CalendarEvent, PhoneCalendar } from '@/types/calendar';
 
 import type { Data } from './use-data';
 import { useDeviceQuery } from './use-device-query';
 import { askPermission } from './use-permission';
-import { changeSettings, useSettings } from './use-settings';
-import { showToast } from './toasts';
 
 /** Whether the calendar is off because the phone refused it, which Settings then explains. */
 export const useCalendarRefusal = create(() => ({ isRefused: false }));

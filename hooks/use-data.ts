@@ -1,11 +1,11 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import type { Context } from '@/services/device/context';
+import type { Context } from '@/services/context';
+import { contextFor, keyFor } from '@/store/query-cache';
+import type { Service } from '@/store/run-service';
 import type { Page } from '@/types/page';
 
-import { contextFor, keyFor } from './query-cache';
-import type { Service } from './run-service';
 import { useScreenActive } from './use-screen-active';
 
 export type Data<T> = {

@@ -1,8 +1,8 @@
 import { focusManager, useQuery } from '@tanstack/react-query';
 
 import { onPresenceChange } from '@/services/device/presence';
+import { keyFor } from '@/store/query-cache';
 
-import { keyFor } from './query-cache';
 import type { Data } from './use-data';
 import { useIsLocked } from './use-lock';
 import { useScreenActive } from './use-screen-active';

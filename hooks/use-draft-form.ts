@@ -1,13 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { i18n } from '@/locales/i18n';
-
-import type { Outcome } from './run-service';
-import { readDraft, writeDraft } from './use-draft';
-import { showToast } from './toasts';
+import { readDraft, writeDraft } from '@/store/drafts';
+import type { Outcome } from '@/store/run-service';
+import { showToast } from '@/store/toasts';
 
 type Options<Values extends FieldValues> = {
   /** `kind:id`, or `kind:new`. */

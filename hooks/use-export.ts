@@ -3,10 +3,9 @@ import { useEffect, useRef, useState } from 'react';
 import { i18n } from '@/locales/i18n';
 import { shareFile } from '@/services/device/share-file';
 import { type ExportKind, shareExport } from '@/services/export/share-export';
+import { attempt } from '@/store/run-service';
+import { showToast } from '@/store/toasts';
 import { AppError } from '@/utils/app-error';
-
-import { attempt } from './run-service';
-import { showToast } from './toasts';
 
 export type Exporter = {
   /** The export that is being made, if any. */

@@ -1,15 +1,7 @@
-import { deviceCountry, deviceUses24HourClock } from '@/services/device/region';
-import { type Formatter, formatterFor, setRegion } from '@/utils/formatter';
-
-import { useSettings } from './use-settings';
-
-setRegion({ country: deviceCountry(), uses24HourClock: deviceUses24HourClock() });
-
-/** For text that is made outside any screen. */
-export function currentFormat(): Formatter {
-  return formatterFor(useSettings.getState().language);
-}
+import { formatterInLanguage } from '@/store/format';
+import { useSettings } from '@/store/settings';
+import type { Formatter } from '@/utils/formatter';
 
 export function useFormat(): Formatter {
-  return formatterFor(useSettings((settings) => settings.language));
+  return formatterInLanguage(useSettings((settings) => settings.language));
 }

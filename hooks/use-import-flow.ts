@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { ImportFlow, type ImportStep } from './import-flow';
+import { ImportFlow, type ImportStep } from '@/store/import-flow';
 
 /** A flow that lasts as long as the screen. Leaving stops its work and removes its file. */
 export function useImportFlow(isFirstLaunch: boolean): ImportFlow {

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { type KeptCopies, listKeptCopies } from '@/services/backup.service';
-import { inFileTurn } from '@/services/file-turns';
+import { type KeptCopies, listKeptCopies } from '@/services/backups/backup.service';
+import { inFileTurn } from '@/services/backups/file-turns';
+import { currentContext } from '@/store/connection';
+import { useSettings } from '@/store/settings';
 
-import { currentContext } from './use-connection';
 import type { Data } from './use-data';
-import { useSettings } from './use-settings';
 
 function listOnceSettled(): Promise<KeptCopies> {
   const context = currentContext();

@@ -8,10 +8,9 @@ import {
   onPresenceChange,
   readClocks,
 } from '@/services/device/presence';
-import { wasAwayTooLong } from '@/services/lock.service';
-
-import { useCrisis } from './use-crisis';
-import { changeSettings, useSettings } from './use-settings';
+import { wasAwayTooLong } from '@/services/settings/lock.service';
+import { useCrisis } from '@/store/crisis';
+import { changeSettings, useSettings } from '@/store/settings';
 
 type Lock = {
   /** The owner has been recognised, and the app has not been away for long since. */

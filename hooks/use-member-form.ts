@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import { MAX_LENGTH } from '@/constants/limits';
-import { checkFieldName, type MemberProfile, saveMember } from '@/services/member.service';
+import { checkFieldName, type MemberProfile, saveMember } from '@/services/members/member.service';
+import { run } from '@/store/run-service';
 import { colorCode, requiredText, withRule } from '@/utils/form-rules';
 
-import { run } from './run-service';
 import { type DraftForm, useDraftForm } from './use-draft-form';
 
 const schema = z.object({

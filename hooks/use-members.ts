@@ -1,4 +1,4 @@
-import { type ListedMember, listMembers } from '@/services/member-list.service';
+import { type ListedMember, listMembers } from '@/services/members/member-list.service';
 
 import { type Data, useData } from './use-data';
 

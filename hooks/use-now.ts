@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { SECOND } from '@/constants/time';
+import { onPresenceChange } from '@/services/device/presence';
 import type { Instant } from '@/types/model';
 
 import { useScreenActive } from './use-screen-active';
@@ -15,11 +15,11 @@ export function useNow(intervalMs = 15 * SECOND): Instant {
     if (!isActive) return undefined;
     const tick = (): void => setNow(Date.now());
     const timer = setInterval(tick, intervalMs);
-    const subscription = AppState.addEventListener('change', tick);
+    const stopListening = onPresenceChange(tick);
     tick();
     return () => {
       clearInterval(timer);
-      subscription.remove();
+      stopListening();
     };
   }, [isActive, intervalMs]);
   return now;

@@ -3,9 +3,9 @@ import { frontDisplay } from '@/services/device/front-display';
 import type { PermissionState } from '@/services/device/permission';
 import { reminderScheduler } from '@/services/device/reminder-scheduler';
 import { weatherSource } from '@/services/device/weather-source';
+import { catchUpDevice } from '@/store/follow-on-device';
+import { keyFor, queryClient } from '@/store/query-cache';
 
-import { catchUpDevice } from './follow-on-device';
-import { keyFor, queryClient } from './query-cache';
 import { useDeviceQuery } from './use-device-query';
 
 const FACILITIES = {

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
-import { listRecentFronterIds } from '@/services/front.service';
+import { onPresenceChange } from '@/services/device/presence';
+import { listRecentFronterIds } from '@/services/front/front.service';
+import { attempt } from '@/store/run-service';
 
-import { attempt } from './run-service';
 import { useScreenActive } from './use-screen-active';
 
 /**
@@ -21,11 +21,7 @@ export function useRecentFronters(): string[] | undefined {
         setMemberIds(outcome.ok ? outcome.value : []),
       );
     read();
-    const subscription = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && read(),
-    );
-    return () => subscription.remove();
+    return onPresenceChange((isHere) => isHere && read());
   }, [isActive]);
   return memberIds;
 }

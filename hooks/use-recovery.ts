@@ -3,12 +3,11 @@ import { useQuery } from '@tanstack/react-query';
 import { listCopies } from '@/services/database/copies';
 import type { DataHome } from '@/services/device/data-home';
 import { closeContext, createAppHome } from '@/services/device/open-context';
+import type { Outcome } from '@/store/run-service';
+import { connect } from '@/store/start-app';
+import { showToast } from '@/store/toasts';
 import type { SavedCopy } from '@/types/backup';
 import { describeError } from '@/utils/app-error';
-
-import type { Outcome } from './run-service';
-import { connect } from './start-app';
-import { showToast } from './toasts';
 
 /** Backups and snapshots, newest first, read without the database. Undefined until known. */
 export function useCopiesOnDevice(): SavedCopy[] | undefined {

@@ -1,5 +1,5 @@
-import { NavigationContext } from '@react-navigation/native';
 import { useContext, useSyncExternalStore } from 'react';
+import { NavigationContext } from '@react-navigation/native';
 
 /** False on a screen that another one hides. Unlike `useIsFocused`, it works outside navigation. */
 export function useScreenActive(): boolean {

@@ -1,6 +1,10 @@
 import { MINUTE } from '@/constants/time';
-import type { Context } from '@/services/device/context';
-import { getFrontPatterns, getFrontTotals, getMemberFrontSummary } from '@/services/stats.service';
+import type { Context } from '@/services/context';
+import {
+  getFrontPatterns,
+  getFrontTotals,
+  getMemberFrontSummary,
+} from '@/services/stats/stats.service';
 import type { Instant } from '@/types/model';
 import type { FrontPatterns, FrontTotals, MemberFrontSummary, StatsQuery } from '@/types/stats';
 import { type RangeChoice, rangeOf } from '@/utils/stats-ranges';

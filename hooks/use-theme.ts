@@ -1,11 +1,10 @@
-import { loadAsync } from 'expo-font';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { type TextStyle, useColorScheme, useWindowDimensions, type ViewStyle } from 'react-native';
+import { loadAsync } from 'expo-font';
 
 import { CARD_SHADOW, COLOR_SETS, type ColorSet, DYSLEXIC_FONT } from '@/constants/theme';
 import { ownTextScale } from '@/services/device/text-scale';
-
-import { useSettings } from './use-settings';
+import { useSettings } from '@/store/settings';
 
 export type Theme = {
   colors: ColorSet;

@@ -1,5 +1,5 @@
-import type { Context } from '@/services/device/context';
-import { getHistoryPage } from '@/services/history.service';
+import type { Context } from '@/services/context';
+import { getHistoryPage } from '@/services/history/history.service';
 import type { HistoryDay, HistoryFilter } from '@/types/front';
 import type { Instant } from '@/types/model';
 import type { Page } from '@/types/page';

@@ -1,19 +1,16 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { SECOND } from '@/constants/time';
 import { i18n } from '@/locales/i18n';
-import { backUpIfDue } from '@/services/backup.service';
-import type { Context } from '@/services/device/context';
-import {
-  keepRememberingSettings,
-  keepStatisticsReady,
-  tidyAtLaunch,
-} from '@/services/upkeep.service';
+import { backUpIfDue } from '@/services/backups/backup.service';
+import { tidyAtLaunch } from '@/services/backups/tidy-at-launch';
+import type { Context } from '@/services/context';
+import { onPresenceChange } from '@/services/device/presence';
+import { keepRememberingSettings } from '@/services/settings/remember-settings';
+import { keepStatisticsReady } from '@/services/stats/keep-ready';
+import { useConnection } from '@/store/connection';
+import { showToast } from '@/store/toasts';
 import { describeError } from '@/utils/app-error';
-
-import { useConnection } from './use-connection';
-import { showToast } from './toasts';
 
 /** Most visits are one tap, which should not have to wait for a backup. */
 const BACKUP_DELAY = 3 * SECOND;
@@ -45,11 +42,11 @@ function keepBackingUp(context: Context): () => void {
   }
 
   checkSoon();
-  const returns = AppState.addEventListener('change', (state) => state === 'active' && checkSoon());
+  const stopListening = onPresenceChange((isHere) => isHere && checkSoon());
   return () => {
     mayTell = false;
     clearTimeout(timer);
-    returns.remove();
+    stopListening();
   };
 }
 

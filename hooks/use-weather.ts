@@ -1,10 +1,14 @@
 import { MINUTE } from '@/constants/time';
 import type { PermissionState } from '@/services/device/permission';
 import { weatherSource } from '@/services/device/weather-source';
-import { getStoredWeather, refreshWeather, setWeatherEnabled } from '@/services/weather.service';
+import {
+  getStoredWeather,
+  refreshWeather,
+  setWeatherEnabled,
+} from '@/services/home-cards/weather.service';
+import { attempt, run } from '@/store/run-service';
 import type { WeatherReading } from '@/types/weather';
 
-import { attempt, run } from './run-service';
 import { useData } from './use-data';
 import { useDeviceQuery } from './use-device-query';
 import { askPermission, usePermission } from './use-permission';

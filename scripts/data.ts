@@ -6,15 +6,15 @@ import { parseArgs } from 'node:util';
 import { parseISO } from 'date-fns/parseISO';
 
 import { i18n } from '@/locales/i18n';
-import type { Context } from '@/services/device/context';
+import type { Context } from '@/services/context';
 import { openNodeContext } from '@/services/device/open-context.node';
 import { fileFromPath } from '@/services/device/picked-file.node';
 import { exportFull } from '@/services/export/full-export';
 import { pluralPortJson } from '@/services/export/pluralport';
 import { planImport, prepareImport, runImport } from '@/services/import/import.service';
 import { readFile, unattended } from '@/services/import/read-file';
-import { listMembers } from '@/services/member-list.service';
-import { getFrontTotals } from '@/services/stats.service';
+import { listMembers } from '@/services/members/member-list.service';
+import { getFrontTotals } from '@/services/stats/stats.service';
 import { AppError, describeError } from '@/utils/app-error';
 
 const OPTIONS = {

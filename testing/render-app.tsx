@@ -1,16 +1,16 @@
 import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { AppRoot } from '@/app/app-root';
-import { useDeviceTrouble } from '@/hooks/follow-on-device';
-import { queryClient } from '@/hooks/query-cache';
 import { useCalendarRefusal } from '@/hooks/use-calendar';
-import { useConnection } from '@/hooks/use-connection';
-import { useCrisis } from '@/hooks/use-crisis';
 import { useLock } from '@/hooks/use-lock';
-import { useSettings } from '@/hooks/use-settings';
-import { useShownToast } from '@/hooks/toasts';
 import { openContext } from '@/services/device/open-context';
-import { updateSettings } from '@/services/settings.service';
+import { updateSettings } from '@/services/settings/settings.service';
+import { useConnection } from '@/store/connection';
+import { useCrisis } from '@/store/crisis';
+import { useDeviceTrouble } from '@/store/follow-on-device';
+import { queryClient } from '@/store/query-cache';
+import { useSettings } from '@/store/settings';
+import { useShownToast } from '@/store/toasts';
 
 import { createTestContext } from './context';
 import { resetPhone } from './phone';

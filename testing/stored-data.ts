@@ -3,7 +3,7 @@ import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { TABLE_NAMES } from '@/services/database/table-use';
-import { storePhoto } from '@/services/photo.service';
+import { storePhoto } from '@/services/members/photo.service';
 
 /** Every row of every table, and the bytes of each member's photo: what the user has. */
 export async function readEverything({ db, files }) {

@@ -1,7 +1,13 @@
+import type { ComponentType } from 'react';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { TimeRange } from './model';
+import type { CareRoutes } from './routes/care';
+import type { HistoryRoutes } from './routes/history';
+import type { MembersRoutes } from './routes/members';
+import type { SettingsRoutes } from './routes/settings';
+import type { TogetherRoutes } from './routes/together';
+import type { TransferRoutes } from './routes/transfer';
 
 export type TabRoutes = {
   Home: undefined;
@@ -11,46 +17,19 @@ export type TabRoutes = {
   More: undefined;
 };
 
-export type StackRoutes = {
-  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-
-  MemberProfile: { memberId: string };
-  MemberEditor: { memberId?: string; isCustomFront?: boolean } | undefined;
-
-  MemberHistory: { memberId: string; range?: TimeRange };
-
-  Groups: undefined;
-  Group: { groupId: string };
-  GroupEditor: { groupId?: string; parentId?: string } | undefined;
-
-  Notes: { unreadFor: string } | undefined;
-  NoteEditor: { noteId: string } | undefined;
-  Channels: undefined;
-  Channel: { channelId: string };
-  Journal: undefined;
-  JournalEntry: { entryId: string };
-  JournalEditor: { entryId: string } | undefined;
-  Polls: undefined;
-  Poll: { pollId: string };
-  PollEditor: { pollId: string } | undefined;
-
-  SafetyPlan: undefined;
-  Grounding: undefined;
-
-  Reminders: undefined;
-
-  Settings: undefined;
-  About: undefined;
-
-  Import: { firstLaunch?: boolean } | undefined;
-
-  Export: undefined;
-
-  Backups: undefined;
-  DeleteAll: undefined;
-};
+export type StackRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & HistoryRoutes &
+  MembersRoutes &
+  TogetherRoutes &
+  CareRoutes &
+  SettingsRoutes &
+  TransferRoutes;
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+/** Each screen is behind a function, so that its code is not loaded before it is first opened. */
+export type ScreensOf<Routes> = {
+  [Name in keyof Routes & keyof StackRoutes]: () => ComponentType<ScreenProps<Name>>;
+};
 
 declare global {
   namespace ReactNavigation {

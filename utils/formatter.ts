@@ -1,5 +1,5 @@
-import { isSameYear } from 'date-fns/isSameYear';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
 
 import { DAY, HOUR, MINUTE } from '@/constants/time';
 import { i18n } from '@/locales/i18n';

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { Circle, HStack, Image, Spacer, Text, VStack } from '@expo/ui/swift-ui';
 import {
   activityBackgroundTint,
@@ -10,7 +11,6 @@ import {
   padding,
 } from '@expo/ui/swift-ui/modifiers';
 import type { LiveActivityEnvironment, LiveActivityLayout, WidgetEnvironment } from 'expo-widgets';
-import type { ReactElement } from 'react';
 
 import type { IosProps } from './ios-props';
 

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Conversation } from '@/components/chat/conversation';
 import { TextSheet } from '@/components/together/text-sheet';
-import { IconButton } from '@/components/ui/icon-button';
-import { ScreenFrame } from '@/components/ui/screen-frame';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { ScreenFrame } from '@/components/ui/screens/screen-frame';
 import { MAX_LENGTH } from '@/constants/limits';
-import { run } from '@/hooks/run-service';
 import { useData } from '@/hooks/use-data';
 import { useOpenOverlay } from '@/hooks/use-overlay';
-import { deleteChannel, getChannel, saveChannel } from '@/services/chat.service';
+import { deleteChannel, getChannel, saveChannel } from '@/services/together/chat.service';
+import { run } from '@/store/run-service';
 import type { ScreenProps } from '@/types/navigation';
 import { allowedLength } from '@/utils/length-rules';
 

@@ -2,18 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextSheet } from '@/components/together/text-sheet';
-import { Card } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
-import { List } from '@/components/ui/list';
-import { Row } from '@/components/ui/row';
-import { ScreenFrame } from '@/components/ui/screen-frame';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { Row } from '@/components/ui/controls/row';
+import { EmptyState } from '@/components/ui/display/empty-state';
+import { Card } from '@/components/ui/layout/card';
+import { List } from '@/components/ui/screens/list';
+import { ScreenFrame } from '@/components/ui/screens/screen-frame';
 import { MAX_LENGTH } from '@/constants/limits';
-import { type Outcome, run } from '@/hooks/run-service';
 import { useData } from '@/hooks/use-data';
 import { useFormat } from '@/hooks/use-format';
 import { useOpenOverlay } from '@/hooks/use-overlay';
-import { listChannels, saveChannel } from '@/services/chat.service';
+import { listChannels, saveChannel } from '@/services/together/chat.service';
+import { type Outcome, run } from '@/store/run-service';
 import type { ScreenProps } from '@/types/navigation';
 
 export function ChannelsScreen({ navigation }: ScreenProps<'Channels'>): ReactElement {

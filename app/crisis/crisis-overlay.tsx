@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { OverlayHost } from '@/components/ui/overlay-host';
+import { OverlayHost } from '@/components/ui/overlays/overlay-host';
 import { GoBackContext, useBackButton } from '@/hooks/use-back';
-import { type CrisisPage, showCrisisPage } from '@/hooks/use-crisis';
 import { useIsLocked } from '@/hooks/use-lock';
+import { type CrisisPage, showCrisisPage } from '@/store/crisis';
 
+import { CrisisScreen } from './crisis-screen';
 import { GroundingScreen } from '../grounding/grounding-screen';
 import { SafetyPlanScreen } from '../safety-plan/safety-plan-screen';
-import { CrisisScreen } from './crisis-screen';
 
 const PAGES = { lines: CrisisScreen, grounding: GroundingScreen, safetyPlan: SafetyPlanScreen };
 
@@ -17,8 +17,11 @@ export function CrisisOverlay({ page }: { page: CrisisPage }): ReactElement {
   // The lock can fall while the safety plan is open.
   const shown = isLocked && page === 'safetyPlan' ? 'lines' : page;
   const Page = PAGES[shown];
-  const goBack = (): void => showCrisisPage(shown === 'lines' ? null : 'lines');
   useBackButton(goBack);
+
+  function goBack(): void {
+    showCrisisPage(shown === 'lines' ? null : 'lines');
+  }
 
   // The key closes any sheet when the page changes or the lock falls.
   return (

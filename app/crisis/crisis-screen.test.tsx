@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
-import { getCrisisMessage, saveCrisisMessage } from '@/services/crisis-message.service';
+import { getCrisisMessage, saveCrisisMessage } from '@/services/care/crisis-message.service';
 import { control, createAppContext, press, renderApp, text } from '@/testing/render-app';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));

@@ -5,16 +5,16 @@ import { EmergencyCard } from '@/components/crisis/emergency-card';
 import { LineCard } from '@/components/crisis/line-card';
 import { MessageCard } from '@/components/crisis/message-card';
 import { CountryRow } from '@/components/settings/country-row';
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
-import { Screen } from '@/components/ui/screen';
-import { Section } from '@/components/ui/section';
-import { Stack } from '@/components/ui/stack';
-import { useConnection } from '@/hooks/use-connection';
-import { showCrisisPage } from '@/hooks/use-crisis';
+import { Button } from '@/components/ui/controls/button';
+import { AppText } from '@/components/ui/display/app-text';
+import { Notice } from '@/components/ui/display/notice';
+import { Section } from '@/components/ui/layout/section';
+import { Stack } from '@/components/ui/layout/stack';
+import { Screen } from '@/components/ui/screens/screen';
 import { useIsLocked } from '@/hooks/use-lock';
-import { changeSettings, useSettings } from '@/hooks/use-settings';
+import { useConnection } from '@/store/connection';
+import { showCrisisPage } from '@/store/crisis';
+import { changeSettings, useSettings } from '@/store/settings';
 import { emergencyNumberIn, linesIn } from '@/utils/crisis-contact';
 
 /** Everything here comes from memory and the bundle, so it works offline and with no database. */

@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { CountryRow } from '@/components/settings/country-row';
 import { LanguageChoices } from '@/components/settings/language-choices';
 import { MemberWordForm } from '@/components/settings/member-word-form';
-import { AppMark } from '@/components/ui/app-mark';
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
-import { Row } from '@/components/ui/row';
-import { Screen } from '@/components/ui/screen';
-import { Section } from '@/components/ui/section';
-import { Stack } from '@/components/ui/stack';
+import { Button } from '@/components/ui/controls/button';
+import { Row } from '@/components/ui/controls/row';
+import { AppMark } from '@/components/ui/display/app-mark';
+import { AppText } from '@/components/ui/display/app-text';
+import { Notice } from '@/components/ui/display/notice';
+import { Section } from '@/components/ui/layout/section';
+import { Stack } from '@/components/ui/layout/stack';
+import { Screen } from '@/components/ui/screens/screen';
 import { useLayout } from '@/hooks/use-layout';
-import { changeSettings, useSettings } from '@/hooks/use-settings';
+import { changeSettings, useSettings } from '@/store/settings';
 import type { StackRoutes } from '@/types/navigation';
 
 /** The screen that opens over Home when first launch ends. */

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { type Exercise, EXERCISE_ICONS } from '@/components/grounding/exercises';
 import { PacedBreathing } from '@/components/grounding/paced-breathing';
 import { SteppedExercise } from '@/components/grounding/stepped-exercise';
-import { AppText } from '@/components/ui/app-text';
-import { Row } from '@/components/ui/row';
-import { Screen } from '@/components/ui/screen';
-import { ScreenFrame } from '@/components/ui/screen-frame';
-import { Section } from '@/components/ui/section';
+import { Row } from '@/components/ui/controls/row';
+import { AppText } from '@/components/ui/display/app-text';
+import { Section } from '@/components/ui/layout/section';
+import { Screen } from '@/components/ui/screens/screen';
+import { ScreenFrame } from '@/components/ui/screens/screen-frame';
 
 const EXERCISES = Object.keys(EXERCISE_ICONS) as Exercise[];
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GroupForm } from '@/components/groups/group-form';
 import { WithRecord } from '@/components/together/with-record';
-import { getGroup } from '@/services/group.service';
+import { getGroup } from '@/services/members/group.service';
 import type { ScreenProps } from '@/types/navigation';
 
 export function GroupEditorScreen({ route }: ScreenProps<'GroupEditor'>): ReactElement {

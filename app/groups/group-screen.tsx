@@ -5,10 +5,10 @@ import { GroupMembers } from '@/components/groups/group-members';
 import { GroupOverview } from '@/components/groups/group-overview';
 import { useConfirmDelete } from '@/components/together/use-confirm-delete';
 import { WithRecord } from '@/components/together/with-record';
-import { IconButton } from '@/components/ui/icon-button';
-import { ScreenFrame } from '@/components/ui/screen-frame';
-import { run } from '@/hooks/run-service';
-import { deleteGroup, getGroup } from '@/services/group.service';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { ScreenFrame } from '@/components/ui/screens/screen-frame';
+import { deleteGroup, getGroup } from '@/services/members/group.service';
+import { run } from '@/store/run-service';
 import type { ScreenProps } from '@/types/navigation';
 import { pathLabel } from '@/utils/group-tree';
 

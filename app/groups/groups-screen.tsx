@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupRow } from '@/components/groups/group-row';
-import { EmptyState } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
-import { List } from '@/components/ui/list';
-import { ScreenFrame } from '@/components/ui/screen-frame';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { EmptyState } from '@/components/ui/display/empty-state';
+import { List } from '@/components/ui/screens/list';
+import { ScreenFrame } from '@/components/ui/screens/screen-frame';
 import { useData } from '@/hooks/use-data';
-import { listGroups } from '@/services/group.service';
+import { listGroups } from '@/services/members/group.service';
 import type { ScreenProps } from '@/types/navigation';
 
 export function GroupsScreen({ navigation }: ScreenProps<'Groups'>): ReactElement {

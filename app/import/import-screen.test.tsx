@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { chooseFile } from '@/services/device/choose-file';
 import { fileFromBytes } from '@/services/device/picked-file';
-import { getSettings, updateSettings } from '@/services/settings.service';
+import { getSettings, updateSettings } from '@/services/settings/settings.service';
 import { addMember, createTestContext } from '@/testing/context';
 import { toBytes } from '@/testing/import-files';
 import { exported } from '@/testing/import-samples';

@@ -8,8 +8,8 @@ import { StartStep } from '@/components/import/start-step';
 import { Summary } from '@/components/import/summary';
 import { SystemStep } from '@/components/import/system-step';
 import { WorkingStep } from '@/components/import/working-step';
-import { Screen } from '@/components/ui/screen';
-import { useDialog } from '@/components/ui/use-dialog';
+import { useDialog } from '@/components/ui/overlays/use-dialog';
+import { Screen } from '@/components/ui/screens/screen';
 import { useImportFlow, useImportStep } from '@/hooks/use-import-flow';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -19,10 +19,11 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
   const flow = useImportFlow(route.params?.firstLaunch ?? false);
   const step = useImportStep(flow);
   const holdsFile = step.name !== 'start' && step.name !== 'done';
-  const pickFile = (): void => void flow.pickFile();
 
   // A stray swipe must not throw away a preview or stop an import.
   useEffect(() => navigation.setOptions({ gestureEnabled: !holdsFile }), [navigation, holdsFile]);
+
+  const pickFile = (): void => void flow.pickFile();
 
   async function stepBack(): Promise<void> {
     const hasMatches =

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { JournalForm } from '@/components/journal/journal-form';
 import { WithRecord } from '@/components/together/with-record';
-import { getJournalEntry } from '@/services/journal.service';
+import { getJournalEntry } from '@/services/together/journal.service';
 import type { ScreenProps } from '@/types/navigation';
 
 export function JournalEditorScreen({ route }: ScreenProps<'JournalEditor'>): ReactElement {

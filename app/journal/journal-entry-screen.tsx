@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Byline } from '@/components/together/byline';
 import { useConfirmDelete } from '@/components/together/use-confirm-delete';
 import { WithRecord } from '@/components/together/with-record';
-import { AppText } from '@/components/ui/app-text';
-import { Card } from '@/components/ui/card';
-import { IconButton } from '@/components/ui/icon-button';
-import { Screen } from '@/components/ui/screen';
-import { run } from '@/hooks/run-service';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { AppText } from '@/components/ui/display/app-text';
+import { Card } from '@/components/ui/layout/card';
+import { Screen } from '@/components/ui/screens/screen';
 import { useFormat } from '@/hooks/use-format';
-import { deleteJournalEntry, getJournalEntry } from '@/services/journal.service';
+import { deleteJournalEntry, getJournalEntry } from '@/services/together/journal.service';
+import { run } from '@/store/run-service';
 import type { ScreenProps } from '@/types/navigation';
 
 export function JournalEntryScreen({

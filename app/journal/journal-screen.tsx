@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { JournalCard } from '@/components/journal/journal-card';
-import { EmptyState } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
-import { List } from '@/components/ui/list';
-import { ScreenFrame } from '@/components/ui/screen-frame';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { EmptyState } from '@/components/ui/display/empty-state';
+import { List } from '@/components/ui/screens/list';
+import { ScreenFrame } from '@/components/ui/screens/screen-frame';
 import { usePagedData } from '@/hooks/use-data';
-import { listJournal } from '@/services/journal.service';
+import { listJournal } from '@/services/together/journal.service';
 import type { ScreenProps } from '@/types/navigation';
 
 export function JournalScreen({ navigation }: ScreenProps<'Journal'>): ReactElement {

@@ -1,18 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { MemberForm } from '@/components/members/member-form';
-import { Button } from '@/components/ui/button';
-import { DraftNotice } from '@/components/ui/draft-notice';
-import { Loaded } from '@/components/ui/loaded';
-import { Notice } from '@/components/ui/notice';
-import { Screen } from '@/components/ui/screen';
+import { Button } from '@/components/ui/controls/button';
+import { DraftNotice } from '@/components/ui/display/draft-notice';
+import { Notice } from '@/components/ui/display/notice';
+import { Loaded } from '@/components/ui/screens/loaded';
+import { Screen } from '@/components/ui/screens/screen';
 import { paletteColor } from '@/constants/palette';
 import { useData } from '@/hooks/use-data';
 import { type MemberFormStart, useMemberForm } from '@/hooks/use-member-form';
 import { useMembers } from '@/hooks/use-members';
-import { getMemberProfile } from '@/services/member.service';
+import { getMemberProfile } from '@/services/members/member.service';
 import type { ScreenProps } from '@/types/navigation';
 
 function Editor({ title, start }: { title: string; start: MemberFormStart }): ReactElement {

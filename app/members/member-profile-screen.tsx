@@ -5,13 +5,13 @@ import { ProfileActions } from '@/components/members/profile-actions';
 import { ProfileCard } from '@/components/members/profile-card';
 import { ProfileDetails } from '@/components/members/profile-details';
 import { MemberFrontSummary } from '@/components/stats/member-front-summary';
-import { IconButton } from '@/components/ui/icon-button';
-import { Loaded } from '@/components/ui/loaded';
-import { Notice } from '@/components/ui/notice';
-import { Row } from '@/components/ui/row';
-import { Screen } from '@/components/ui/screen';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { Row } from '@/components/ui/controls/row';
+import { Notice } from '@/components/ui/display/notice';
+import { Loaded } from '@/components/ui/screens/loaded';
+import { Screen } from '@/components/ui/screens/screen';
 import { useData } from '@/hooks/use-data';
-import { getMemberProfile } from '@/services/member.service';
+import { getMemberProfile } from '@/services/members/member.service';
 import type { ScreenProps } from '@/types/navigation';
 
 export function MemberProfileScreen({

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NoteForm } from '@/components/notes/note-form';
 import { WithRecord } from '@/components/together/with-record';
-import { getNote } from '@/services/note.service';
+import { getNote } from '@/services/together/note.service';
 import type { ScreenProps } from '@/types/navigation';
 
 export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>): ReactElement {

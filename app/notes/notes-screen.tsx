@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { MemberPicker } from '@/components/members/member-picker';
 import { NoteCard } from '@/components/notes/note-card';
 import { NoteFilters } from '@/components/notes/note-filters';
-import { EmptyState } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
-import { List } from '@/components/ui/list';
-import { ScreenFrame } from '@/components/ui/screen-frame';
-import { run } from '@/hooks/run-service';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { EmptyState } from '@/components/ui/display/empty-state';
+import { List } from '@/components/ui/screens/list';
+import { ScreenFrame } from '@/components/ui/screens/screen-frame';
 import { useActingMember } from '@/hooks/use-acting-member';
 import { usePagedData } from '@/hooks/use-data';
 import { useOpenOverlay } from '@/hooks/use-overlay';
-import { listNotes, setNoteRead } from '@/services/note.service';
+import { listNotes, setNoteRead } from '@/services/together/note.service';
+import { run } from '@/store/run-service';
 import type { ScreenProps } from '@/types/navigation';
 
 export function NotesScreen({ navigation, route }: ScreenProps<'Notes'>): ReactElement {

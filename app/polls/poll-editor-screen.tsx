@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PollForm } from '@/components/polls/poll-form';
 import { WithRecord } from '@/components/together/with-record';
-import { getPoll } from '@/services/poll.service';
+import { getPoll } from '@/services/together/poll.service';
 import type { ScreenProps } from '@/types/navigation';
 
 export function PollEditorScreen({ route }: ScreenProps<'PollEditor'>): ReactElement {

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Ballot } from '@/components/polls/ballot';
 import { useConfirmDelete } from '@/components/together/use-confirm-delete';
 import { WithRecord } from '@/components/together/with-record';
-import { IconButton } from '@/components/ui/icon-button';
-import { ScreenFrame } from '@/components/ui/screen-frame';
-import { run } from '@/hooks/run-service';
-import { deletePoll, getPoll } from '@/services/poll.service';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { ScreenFrame } from '@/components/ui/screens/screen-frame';
+import { deletePoll, getPoll } from '@/services/together/poll.service';
+import { run } from '@/store/run-service';
 import type { ScreenProps } from '@/types/navigation';
 
 export function PollScreen({ navigation, route }: ScreenProps<'Poll'>): ReactElement {

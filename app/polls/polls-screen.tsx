@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
-import { List } from '@/components/ui/list';
-import { Row } from '@/components/ui/row';
-import { ScreenFrame } from '@/components/ui/screen-frame';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { Row } from '@/components/ui/controls/row';
+import { EmptyState } from '@/components/ui/display/empty-state';
+import { Card } from '@/components/ui/layout/card';
+import { List } from '@/components/ui/screens/list';
+import { ScreenFrame } from '@/components/ui/screens/screen-frame';
 import { usePagedData } from '@/hooks/use-data';
 import { useFormat } from '@/hooks/use-format';
-import { listPolls, type PollSummary } from '@/services/poll.service';
+import { listPolls, type PollSummary } from '@/services/together/poll.service';
 import type { ScreenProps } from '@/types/navigation';
 
 export function PollsScreen({ navigation }: ScreenProps<'Polls'>): ReactElement {

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { MINUTE } from '@/constants/time';
-import { switchFront } from '@/services/front.service';
-import { listReminders, saveReminder } from '@/services/reminder.service';
+import { listReminders, saveReminder } from '@/services/care/reminder.service';
+import { switchFront } from '@/services/front/front.service';
 import { addMember } from '@/testing/context';
 import { phone, setAppState } from '@/testing/phone';
 import { control, createAppContext, press, renderApp, text } from '@/testing/render-app';

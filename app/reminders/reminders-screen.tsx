@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { DeliveryNotice } from '@/components/reminders/delivery-notice';
 import { ReminderRow } from '@/components/reminders/reminder-row';
 import { ReminderSheet } from '@/components/reminders/reminder-sheet';
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
-import { Loaded } from '@/components/ui/loaded';
-import { Screen } from '@/components/ui/screen';
-import { Section } from '@/components/ui/section';
+import { Button } from '@/components/ui/controls/button';
+import { EmptyState } from '@/components/ui/display/empty-state';
+import { Section } from '@/components/ui/layout/section';
+import { Loaded } from '@/components/ui/screens/loaded';
+import { Screen } from '@/components/ui/screens/screen';
 import { useData } from '@/hooks/use-data';
 import { useOpenOverlay } from '@/hooks/use-overlay';
-import { listReminders } from '@/services/reminder.service';
+import { listReminders } from '@/services/care/reminder.service';
 import type { Reminder } from '@/types/model';
 
 export function RemindersScreen(): ReactElement {

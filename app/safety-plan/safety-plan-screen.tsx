@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SafetySection } from '@/components/safety-plan/safety-section';
-import { AppText } from '@/components/ui/app-text';
-import { Loaded } from '@/components/ui/loaded';
-import { Notice } from '@/components/ui/notice';
-import { Screen } from '@/components/ui/screen';
+import { AppText } from '@/components/ui/display/app-text';
+import { Notice } from '@/components/ui/display/notice';
+import { Loaded } from '@/components/ui/screens/loaded';
+import { Screen } from '@/components/ui/screens/screen';
 import { useData } from '@/hooks/use-data';
-import { getSafetySections } from '@/services/safety-plan.service';
+import { getSafetySections } from '@/services/care/safety-plan.service';
 
 /** The crisis screen also shows this, outside navigation, so it uses none. */
 export function SafetyPlanScreen(): ReactElement {

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import FONT_LICENCE from '@/assets/fonts/license.json';
-import { AppMark } from '@/components/ui/app-mark';
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Screen } from '@/components/ui/screen';
-import { SectionTitle } from '@/components/ui/section-title';
-import { Sheet } from '@/components/ui/sheet';
+import { Button } from '@/components/ui/controls/button';
+import { AppMark } from '@/components/ui/display/app-mark';
+import { AppText } from '@/components/ui/display/app-text';
+import { Card } from '@/components/ui/layout/card';
+import { SectionTitle } from '@/components/ui/layout/section-title';
+import { Sheet } from '@/components/ui/overlays/sheet';
+import { Screen } from '@/components/ui/screens/screen';
 import { APP } from '@/constants/app';
 import { useOpenOverlay } from '@/hooks/use-overlay';
+import FONT_LICENCE from '@/assets/fonts/license.json';
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation();

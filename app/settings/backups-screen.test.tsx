@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { backUpNow, listKeptCopies } from '@/services/backup.service';
+import { backUpNow, listKeptCopies } from '@/services/backups/backup.service';
 import { addMember } from '@/testing/context';
 import { control, createAppContext, press, renderApp, text } from '@/testing/render-app';
 import { filesUnder, memberNames, readEverything } from '@/testing/stored-data';

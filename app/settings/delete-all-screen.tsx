@@ -2,16 +2,16 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExportRow } from '@/components/backups/export-row';
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Screen } from '@/components/ui/screen';
-import { Section } from '@/components/ui/section';
-import { TextField } from '@/components/ui/text-field';
-import { run } from '@/hooks/run-service';
-import { showToast } from '@/hooks/toasts';
+import { Button } from '@/components/ui/controls/button';
+import { AppText } from '@/components/ui/display/app-text';
+import { TextField } from '@/components/ui/fields/text-field';
+import { Card } from '@/components/ui/layout/card';
+import { Section } from '@/components/ui/layout/section';
+import { Screen } from '@/components/ui/screens/screen';
 import { i18n } from '@/locales/i18n';
-import { deleteAllData } from '@/services/wipe.service';
+import { deleteAllData } from '@/services/backups/wipe.service';
+import { run } from '@/store/run-service';
+import { showToast } from '@/store/toasts';
 
 /** The same in every language. */
 const CONFIRMING_WORD = 'DELETE';

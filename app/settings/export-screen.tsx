@@ -2,15 +2,15 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExportButton } from '@/components/export/export-button';
-import { AppText } from '@/components/ui/app-text';
-import { Card } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
-import { Screen } from '@/components/ui/screen';
-import { SectionTitle } from '@/components/ui/section-title';
-import { Segmented } from '@/components/ui/segmented';
+import { Segmented } from '@/components/ui/controls/segmented';
+import { AppText } from '@/components/ui/display/app-text';
+import { Notice } from '@/components/ui/display/notice';
+import { Card } from '@/components/ui/layout/card';
+import { SectionTitle } from '@/components/ui/layout/section-title';
+import { Screen } from '@/components/ui/screens/screen';
 import { useExport } from '@/hooks/use-export';
 import { useFormat } from '@/hooks/use-format';
-import { useSettings } from '@/hooks/use-settings';
+import { useSettings } from '@/store/settings';
 
 const CONTAINERS = { zip: 'pluralPortZip', json: 'pluralPortJson' } as const;
 type Container = keyof typeof CONTAINERS;

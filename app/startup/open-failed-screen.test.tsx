@@ -4,13 +4,13 @@ import { join } from 'node:path';
 import { render } from '@testing-library/react-native';
 
 import { AppRoot } from '@/app/app-root';
-import { useSettings } from '@/hooks/use-settings';
-import { backUpNow } from '@/services/backup.service';
+import { backUpNow } from '@/services/backups/backup.service';
 import { openContextIn } from '@/services/device/data-home';
 import { createAppHome, openContext } from '@/services/device/open-context';
 import { createNodeHome } from '@/services/device/open-context.node';
-import { updateSettings } from '@/services/settings.service';
-import { rememberSettings } from '@/services/upkeep.service';
+import { rememberSettings } from '@/services/settings/remember-settings';
+import { updateSettings } from '@/services/settings/settings.service';
+import { useSettings } from '@/store/settings';
 import { addMember, scratchFolder } from '@/testing/context';
 import { control, press, text } from '@/testing/render-app';
 import { memberNames } from '@/testing/stored-data';

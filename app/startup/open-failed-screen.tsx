@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { CopySection } from '@/components/backups/copy-section';
 import { useRestorer } from '@/components/backups/use-restorer';
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Notice } from '@/components/ui/notice';
-import { Row } from '@/components/ui/row';
-import { Screen } from '@/components/ui/screen';
-import { Section } from '@/components/ui/section';
-import { useDialog } from '@/components/ui/use-dialog';
-import { connect } from '@/hooks/start-app';
+import { Button } from '@/components/ui/controls/button';
+import { Row } from '@/components/ui/controls/row';
+import { AppText } from '@/components/ui/display/app-text';
+import { Notice } from '@/components/ui/display/notice';
+import { Card } from '@/components/ui/layout/card';
+import { Section } from '@/components/ui/layout/section';
+import { useDialog } from '@/components/ui/overlays/use-dialog';
+import { Screen } from '@/components/ui/screens/screen';
 import { recover, useCopiesOnDevice } from '@/hooks/use-recovery';
-import { recoverFromCopy, startAgain } from '@/services/recovery.service';
+import { recoverFromCopy, startAgain } from '@/services/backups/recovery.service';
+import { connect } from '@/store/start-app';
 import { describeError, isDamage } from '@/utils/app-error';
 
 /** Nothing is restored or started afresh unless the user asks, and nothing here shows their data. */

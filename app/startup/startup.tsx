@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { FirstLaunch, type FirstMove } from '@/app/first-launch/first-launch';
 import { Navigator } from '@/app/navigator';
-import { EmptyState } from '@/components/ui/empty-state';
-import { OverlayHost } from '@/components/ui/overlay-host';
-import { Screen } from '@/components/ui/screen';
-import { startApp } from '@/hooks/start-app';
-import { useConnection } from '@/hooks/use-connection';
-import { useSettings } from '@/hooks/use-settings';
+import { EmptyState } from '@/components/ui/display/empty-state';
+import { OverlayHost } from '@/components/ui/overlays/overlay-host';
+import { Screen } from '@/components/ui/screens/screen';
 import { useUpkeep } from '@/hooks/use-upkeep';
+import { useConnection } from '@/store/connection';
+import { useSettings } from '@/store/settings';
+import { startApp } from '@/store/start-app';
 
 import { OpenFailedScreen } from './open-failed-screen';
 

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import { NewEntrySheet } from '@/components/front/new-entry-sheet';
 import { Timeline } from '@/components/history/timeline';
 import { StatisticsView } from '@/components/stats/statistics-view';
-import { IconButton } from '@/components/ui/icon-button';
-import { ScreenFrame } from '@/components/ui/screen-frame';
-import { Segmented } from '@/components/ui/segmented';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { Segmented } from '@/components/ui/controls/segmented';
+import { ScreenFrame } from '@/components/ui/screens/screen-frame';
 import { SPACE } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { useOpenOverlay } from '@/hooks/use-overlay';

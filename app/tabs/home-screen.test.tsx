@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { HOUR } from '@/constants/time';
-import { switchFront } from '@/services/front.service';
+import { switchFront } from '@/services/front/front.service';
 import { addMember } from '@/testing/context';
 import { storedEntries, storeEntry } from '@/testing/front';
 import { control, createAppContext, press, renderApp, text } from '@/testing/render-app';

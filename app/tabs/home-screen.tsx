@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import { CardShelf } from '@/components/home/card-shelf';
 import { FrontPanel } from '@/components/home/front-panel';
@@ -8,7 +8,7 @@ import { FrontRoles } from '@/components/home/front-roles';
 import { HomeCards } from '@/components/home/home-cards';
 import { MemberGrid } from '@/components/home/member-grid';
 import { UnreadNotesButton } from '@/components/notes/unread-notes-button';
-import { ScreenFrame } from '@/components/ui/screen-frame';
+import { ScreenFrame } from '@/components/ui/screens/screen-frame';
 import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useMembers } from '@/hooks/use-members';

@@ -1,15 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { MemberRow } from '@/components/members/member-row';
-import { Chip } from '@/components/ui/chip';
-import { EmptyState } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
-import { List } from '@/components/ui/list';
-import { ScreenFrame } from '@/components/ui/screen-frame';
-import { SearchField } from '@/components/ui/search-field';
-import { Stack } from '@/components/ui/stack';
+import { Chip } from '@/components/ui/controls/chip';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { EmptyState } from '@/components/ui/display/empty-state';
+import { SearchField } from '@/components/ui/fields/search-field';
+import { Stack } from '@/components/ui/layout/stack';
+import { List } from '@/components/ui/screens/list';
+import { ScreenFrame } from '@/components/ui/screens/screen-frame';
 import { useMembers } from '@/hooks/use-members';
 import type { MemberSummary } from '@/types/model';
 import { searchMatcher } from '@/utils/text';

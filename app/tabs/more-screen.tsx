@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/row';
-import { Screen } from '@/components/ui/screen';
-import { Section } from '@/components/ui/section';
+import { Row } from '@/components/ui/controls/row';
+import { Section } from '@/components/ui/layout/section';
+import { Screen } from '@/components/ui/screens/screen';
 
 export function MoreScreen(): ReactElement {
   const { t } = useTranslation();

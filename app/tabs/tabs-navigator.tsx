@@ -1,8 +1,8 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { TabBar } from '@/components/navigation/tab-bar';
-import { Coverable } from '@/components/ui/coverable';
+import { Coverable } from '@/components/ui/overlays/coverable';
 import { useScreenActive } from '@/hooks/use-screen-active';
 import type { TabRoutes } from '@/types/navigation';
 

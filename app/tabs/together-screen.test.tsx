@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { listMessages, saveChannel } from '@/services/chat.service';
 import { notes } from '@/services/database/schema';
-import { switchFront } from '@/services/front.service';
-import { getNote } from '@/services/note.service';
-import { getPoll, savePoll } from '@/services/poll.service';
+import { switchFront } from '@/services/front/front.service';
+import { listMessages, saveChannel } from '@/services/together/chat.service';
+import { getNote } from '@/services/together/note.service';
+import { getPoll, savePoll } from '@/services/together/poll.service';
 import { addMember } from '@/testing/context';
 import { control, createAppContext, press, renderApp, text } from '@/testing/render-app';
 

@@ -1,12 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { UnreadNotesCard } from '@/components/notes/unread-notes-card';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Row } from '@/components/ui/row';
-import { Screen } from '@/components/ui/screen';
-import { Section } from '@/components/ui/section';
+import { Row } from '@/components/ui/controls/row';
+import { IconTile } from '@/components/ui/display/icon-tile';
+import { Section } from '@/components/ui/layout/section';
+import { Screen } from '@/components/ui/screens/screen';
 
 const PLACES = [
   { route: 'Notes', topic: 'notes', icon: 'mail-outline' },

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/row';
+import { Row } from '@/components/ui/controls/row';
 import { useFormat } from '@/hooks/use-format';
-import { useSettings } from '@/hooks/use-settings';
+import { useSettings } from '@/store/settings';
 
 export function BackupsRow(): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/row';
+import { Row } from '@/components/ui/controls/row';
 
 export function DeleteAllRow(): ReactElement {
   const { t } = useTranslation();

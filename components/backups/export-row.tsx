@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/row';
+import { Row } from '@/components/ui/controls/row';
 import { useFormat } from '@/hooks/use-format';
-import { useSettings } from '@/hooks/use-settings';
+import { useSettings } from '@/store/settings';
 
 /** The way to an export, saying when the last one was. */
 export function ExportRow(): ReactElement {

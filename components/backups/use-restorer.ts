@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDialog } from '@/components/ui/use-dialog';
-import type { Outcome } from '@/hooks/run-service';
+import { useDialog } from '@/components/ui/overlays/use-dialog';
 import { useFormat } from '@/hooks/use-format';
-import { showToast } from '@/hooks/toasts';
 import { i18n } from '@/locales/i18n';
-import type { RestoreResult } from '@/services/restore.service';
+import type { RestoreResult } from '@/services/backups/restore.service';
+import type { Outcome } from '@/store/run-service';
+import { showToast } from '@/store/toasts';
 import type { SavedCopy } from '@/types/backup';
 
 export type Restorer = {

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { HOUR } from '@/constants/time';
-import { getSettings } from '@/services/settings.service';
+import { getSettings } from '@/services/settings/settings.service';
 import { passTime, phone, setAppState } from '@/testing/phone';
 import { control, createAppContext, press, renderApp, text } from '@/testing/render-app';
 

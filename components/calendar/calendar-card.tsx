@@ -1,14 +1,14 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 
-import { Loaded } from '@/components/ui/loaded';
-import { Row } from '@/components/ui/row';
-import { Section } from '@/components/ui/section';
+import { Row } from '@/components/ui/controls/row';
+import { Section } from '@/components/ui/layout/section';
+import { Loaded } from '@/components/ui/screens/loaded';
 import { useNextEvents } from '@/hooks/use-calendar';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
-import { useSettings } from '@/hooks/use-settings';
+import { useSettings } from '@/store/settings';
 import type { CalendarEvent } from '@/types/calendar';
 
 function NextEvents(): ReactElement | null {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PickerSheet } from '@/components/ui/picker-sheet';
-import { Row } from '@/components/ui/row';
+import { Row } from '@/components/ui/controls/row';
+import { PickerSheet } from '@/components/ui/overlays/picker-sheet';
 import { useCalendars } from '@/hooks/use-calendar';
 import { useOpenOverlay } from '@/hooks/use-overlay';
-import { changeSettings, useSettings } from '@/hooks/use-settings';
-import { shownCalendarIds } from '@/services/calendar.service';
+import { shownCalendarIds } from '@/services/home-cards/calendar.service';
+import { changeSettings, useSettings } from '@/store/settings';
 
 export function CalendarChoiceRow(): ReactElement {
   const { t } = useTranslation();

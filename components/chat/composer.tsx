@@ -1,20 +1,20 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActingChip } from '@/components/together/acting-chip';
-import { IconButton } from '@/components/ui/icon-button';
-import { Stack } from '@/components/ui/stack';
-import { TextField } from '@/components/ui/text-field';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { TextField } from '@/components/ui/fields/text-field';
+import { Stack } from '@/components/ui/layout/stack';
 import { MAX_LENGTH } from '@/constants/limits';
 import { CRISIS_BUTTON, RADIUS, SPACE } from '@/constants/theme';
-import { attempt } from '@/hooks/run-service';
 import { useActingMember } from '@/hooks/use-acting-member';
-import { readDraft, useDraftText } from '@/hooks/use-draft';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
-import { postMessage } from '@/services/chat.service';
+import { postMessage } from '@/services/together/chat.service';
+import { readDraft, useDraftText } from '@/store/drafts';
+import { attempt } from '@/store/run-service';
 
 const MOST_LINES = 4;
 

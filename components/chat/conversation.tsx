@@ -1,17 +1,17 @@
+import { type ReactElement, useEffect, useRef } from 'react';
+import { type NativeScrollEvent, StyleSheet } from 'react-native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns/isSameDay';
-import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type NativeScrollEvent, StyleSheet } from 'react-native';
 
-import { EmptyState } from '@/components/ui/empty-state';
-import { List } from '@/components/ui/list';
-import { Stack } from '@/components/ui/stack';
+import { EmptyState } from '@/components/ui/display/empty-state';
+import { Stack } from '@/components/ui/layout/stack';
+import { List } from '@/components/ui/screens/list';
 import { SPACE, TOUCH_SIZE } from '@/constants/theme';
 import { MINUTE } from '@/constants/time';
 import { usePagedData } from '@/hooks/use-data';
 import { useNow } from '@/hooks/use-now';
-import { listMessages } from '@/services/chat.service';
+import { listMessages } from '@/services/together/chat.service';
 import type { ChatMessage } from '@/types/model';
 
 import { Composer } from './composer';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { TextSheet } from '@/components/together/text-sheet';
 import { MAX_LENGTH } from '@/constants/limits';
-import { run } from '@/hooks/run-service';
-import { deleteMessage, editMessage } from '@/services/chat.service';
+import { deleteMessage, editMessage } from '@/services/together/chat.service';
+import { run } from '@/store/run-service';
 import type { ChatMessage } from '@/types/model';
 import { allowedLength } from '@/utils/length-rules';
 

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
-import { Button, type ButtonVariant } from '@/components/ui/button';
-import { Stack } from '@/components/ui/stack';
+import { Button, type ButtonVariant } from '@/components/ui/controls/button';
+import { AppText } from '@/components/ui/display/app-text';
+import { Stack } from '@/components/ui/layout/stack';
 import { useAlert } from '@/hooks/use-alert';
-import { useCrisis } from '@/hooks/use-crisis';
 import { composeText, startCall } from '@/services/device/dialer';
+import { useCrisis } from '@/store/crisis';
 import type { CrisisLine } from '@/types/crisis';
 import { textBody } from '@/utils/crisis-contact';
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '@/components/ui/icon';
-import { Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/controls/touchable';
+import { Icon } from '@/components/ui/display/icon';
 import { CRISIS_BUTTON, FLOATING_SHADOW } from '@/constants/theme';
-import { showCrisisPage, useCrisis } from '@/hooks/use-crisis';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
+import { showCrisisPage, useCrisis } from '@/store/crisis';
 
 function openHelp(): void {
   Keyboard.dismiss();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
-import { Card } from '@/components/ui/card';
-import { Stack } from '@/components/ui/stack';
+import { AppText } from '@/components/ui/display/app-text';
+import { Card } from '@/components/ui/layout/card';
+import { Stack } from '@/components/ui/layout/stack';
 import { useTheme } from '@/hooks/use-theme';
 
 import { ContactButtons } from './contact-buttons';

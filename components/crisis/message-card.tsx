@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { SectionTitle } from '@/components/ui/section-title';
-import { Stack } from '@/components/ui/stack';
-import { useCrisis } from '@/hooks/use-crisis';
+import { Button } from '@/components/ui/controls/button';
+import { AppText } from '@/components/ui/display/app-text';
+import { Card } from '@/components/ui/layout/card';
+import { SectionTitle } from '@/components/ui/layout/section-title';
+import { Stack } from '@/components/ui/layout/stack';
 import { useOpenOverlay } from '@/hooks/use-overlay';
+import { useCrisis } from '@/store/crisis';
 
 import { MessageSheet } from './message-sheet';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
-import { Button, type ButtonVariant } from '@/components/ui/button';
-import { ProgressBar } from '@/components/ui/progress-bar';
-import { Stack } from '@/components/ui/stack';
+import { Button, type ButtonVariant } from '@/components/ui/controls/button';
+import { AppText } from '@/components/ui/display/app-text';
+import { ProgressBar } from '@/components/ui/display/progress-bar';
+import { Stack } from '@/components/ui/layout/stack';
 import type { Exporter } from '@/hooks/use-export';
 import type { ExportKind } from '@/services/export/share-export';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/ui/chip';
-import { Stack } from '@/components/ui/stack';
+import { Chip } from '@/components/ui/controls/chip';
+import { Stack } from '@/components/ui/layout/stack';
 
 type Props = { name: string; onRemove: () => void };
 

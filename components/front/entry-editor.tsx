@@ -1,17 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { DraftNotice } from '@/components/ui/draft-notice';
-import { Stack } from '@/components/ui/stack';
-import { offerUndo } from '@/hooks/front-actions';
-import { type Outcome, run } from '@/hooks/run-service';
+import { Button } from '@/components/ui/controls/button';
+import { DraftNotice } from '@/components/ui/display/draft-notice';
+import { Stack } from '@/components/ui/layout/stack';
 import { changedFields, useDraftForm } from '@/hooks/use-draft-form';
 import { useMemberNames } from '@/hooks/use-member-names';
 import { useCloseOverlay } from '@/hooks/use-overlay';
 import { announce } from '@/services/device/screen-reader';
-import { deleteEntry } from '@/services/front-entry.service';
-import { endFront } from '@/services/front.service';
+import { deleteEntry } from '@/services/front/front-entry.service';
+import { endFront } from '@/services/front/front.service';
+import { offerUndo } from '@/store/front-actions';
+import { type Outcome, run } from '@/store/run-service';
 import type { ShownEntry } from '@/types/front';
 
 import { entrySchema, type EntryValues, toValues } from './entry-schema';

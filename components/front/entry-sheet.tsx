@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Loaded } from '@/components/ui/loaded';
-import { Notice } from '@/components/ui/notice';
-import { Sheet } from '@/components/ui/sheet';
+import { Notice } from '@/components/ui/display/notice';
+import { Sheet } from '@/components/ui/overlays/sheet';
+import { Loaded } from '@/components/ui/screens/loaded';
 import { useData } from '@/hooks/use-data';
-import { getEntry } from '@/services/front-entry.service';
+import { getEntry } from '@/services/front/front-entry.service';
 
 import { EntryEditor } from './entry-editor';
 

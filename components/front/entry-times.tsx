@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { DateTimeField } from '@/components/ui/date-time-field';
-import { Field } from '@/components/ui/field';
-import { Stack } from '@/components/ui/stack';
+import { Button } from '@/components/ui/controls/button';
+import { DateTimeField } from '@/components/ui/fields/date-time-field';
+import { Field } from '@/components/ui/fields/field';
+import { Stack } from '@/components/ui/layout/stack';
 import type { Instant } from '@/types/model';
 
 import type { EntryValues } from './entry-schema';

@@ -3,7 +3,7 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MemberField } from '@/components/members/member-field';
-import { Segmented } from '@/components/ui/segmented';
+import { Segmented } from '@/components/ui/controls/segmented';
 
 import type { EntryValues } from './entry-schema';
 import { type Role, roleOf } from './role';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormTextField } from '@/components/ui/form-text-field';
+import { FormTextField } from '@/components/ui/fields/form-text-field';
 import { MAX_LENGTH } from '@/constants/limits';
 
 import type { EntryValues } from './entry-schema';

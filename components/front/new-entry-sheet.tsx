@@ -1,16 +1,16 @@
-import { startOfMinute } from 'date-fns/startOfMinute';
 import { type ReactElement, useState } from 'react';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { DraftNotice } from '@/components/ui/draft-notice';
-import { Sheet } from '@/components/ui/sheet';
+import { Button } from '@/components/ui/controls/button';
+import { DraftNotice } from '@/components/ui/display/draft-notice';
+import { Sheet } from '@/components/ui/overlays/sheet';
 import { HOUR } from '@/constants/time';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useFormat } from '@/hooks/use-format';
 import { useMembers } from '@/hooks/use-members';
 import { useCloseOverlay } from '@/hooks/use-overlay';
-import { showToast } from '@/hooks/toasts';
+import { showToast } from '@/store/toasts';
 import type { Instant } from '@/types/model';
 
 import { entrySchema, type EntryValues } from './entry-schema';

@@ -1,4 +1,4 @@
-import type { IconName } from '@/components/ui/icon';
+import type { IconName } from '@/components/ui/display/icon';
 
 export type Role = 'primary' | 'coFront';
 

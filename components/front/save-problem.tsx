@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type Control, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui/notice';
+import { Notice } from '@/components/ui/display/notice';
 
 import type { EntryValues } from './entry-schema';
 

@@ -1,8 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 
-import { useDialog } from '@/components/ui/use-dialog';
-import { attempt, type Outcome } from '@/hooks/run-service';
+import { useDialog } from '@/components/ui/overlays/use-dialog';
 import { useFormat } from '@/hooks/use-format';
 import { useMemberNames } from '@/hooks/use-member-names';
 import {
@@ -11,7 +10,8 @@ import {
   type EntryChanges,
   findDisplaced,
   findNeighbourMoves,
-} from '@/services/front-entry.service';
+} from '@/services/front/front-entry.service';
+import { attempt, type Outcome } from '@/store/run-service';
 import type { EntryFields, NeighbourMove } from '@/types/front';
 
 /** The question was left unanswered: nothing is saved, and there is nothing to report. */

@@ -8,8 +8,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { AppText } from '@/components/ui/app-text';
-import { Icon } from '@/components/ui/icon';
+import { AppText } from '@/components/ui/display/app-text';
+import { Icon } from '@/components/ui/display/icon';
 import { SECOND } from '@/constants/time';
 import { useTheme } from '@/hooks/use-theme';
 import type { Breath } from '@/utils/breathing';

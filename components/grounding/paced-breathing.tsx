@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { ScrollContent } from '@/components/ui/scroll-content';
+import { Button } from '@/components/ui/controls/button';
+import { AppText } from '@/components/ui/display/app-text';
+import { Card } from '@/components/ui/layout/card';
+import { ScrollContent } from '@/components/ui/screens/scroll-content';
 import { SPACE } from '@/constants/theme';
 import { SECOND } from '@/constants/time';
 import { announce } from '@/services/device/screen-reader';

@@ -1,12 +1,12 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type ScrollView, StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
-import { ScrollContent } from '@/components/ui/scroll-content';
+import { Button } from '@/components/ui/controls/button';
+import { AppText } from '@/components/ui/display/app-text';
+import { IconTile } from '@/components/ui/display/icon-tile';
+import { Card } from '@/components/ui/layout/card';
+import { ScrollContent } from '@/components/ui/screens/scroll-content';
 import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';

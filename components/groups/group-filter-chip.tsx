@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/ui/chip';
+import { Chip } from '@/components/ui/controls/chip';
 import { useData } from '@/hooks/use-data';
 import { useOpenOverlay } from '@/hooks/use-overlay';
-import { listGroups } from '@/services/group.service';
+import { listGroups } from '@/services/members/group.service';
 
 import { GroupPicker } from './group-picker';
 

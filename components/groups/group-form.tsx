@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { EditorFrame } from '@/components/together/editor-frame';
-import { FormColorField } from '@/components/ui/form-color-field';
-import { FormTextField } from '@/components/ui/form-text-field';
-import { SelectField } from '@/components/ui/select-field';
+import { FormColorField } from '@/components/ui/fields/form-color-field';
+import { FormTextField } from '@/components/ui/fields/form-text-field';
+import { SelectField } from '@/components/ui/fields/select-field';
 import { MAX_LENGTH } from '@/constants/limits';
 import { PALETTE } from '@/constants/palette';
-import { run } from '@/hooks/run-service';
 import { useData } from '@/hooks/use-data';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useOpenOverlay } from '@/hooks/use-overlay';
-import { groupColor, listGroups, saveGroup } from '@/services/group.service';
+import { groupColor, listGroups, saveGroup } from '@/services/members/group.service';
+import { run } from '@/store/run-service';
 import { requiredText, withRule } from '@/utils/form-rules';
 import { pathLabel, type PlacedGroup } from '@/utils/group-tree';
 

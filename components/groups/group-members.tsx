@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { MemberAvatar } from '@/components/members/member-avatar';
 import { MemberPicker } from '@/components/members/member-picker';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
-import { List } from '@/components/ui/list';
-import { Row } from '@/components/ui/row';
-import { SectionTitle } from '@/components/ui/section-title';
-import { run } from '@/hooks/run-service';
+import { Button } from '@/components/ui/controls/button';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { Row } from '@/components/ui/controls/row';
+import { EmptyState } from '@/components/ui/display/empty-state';
+import { Card } from '@/components/ui/layout/card';
+import { SectionTitle } from '@/components/ui/layout/section-title';
+import { List } from '@/components/ui/screens/list';
 import { useMembers } from '@/hooks/use-members';
 import { useOpenOverlay } from '@/hooks/use-overlay';
-import { removeFromGroup, setGroupMembers } from '@/services/group.service';
+import { removeFromGroup, setGroupMembers } from '@/services/members/group.service';
+import { run } from '@/store/run-service';
 import type { PlacedGroup } from '@/utils/group-tree';
 
 type Props = { group: PlacedGroup; header: ReactNode };

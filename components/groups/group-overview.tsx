@@ -1,14 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
-import { Card } from '@/components/ui/card';
-import { ColorDot } from '@/components/ui/color-dot';
-import { Row } from '@/components/ui/row';
-import { Section } from '@/components/ui/section';
+import { Row } from '@/components/ui/controls/row';
+import { AppText } from '@/components/ui/display/app-text';
+import { ColorDot } from '@/components/ui/display/color-dot';
+import { Card } from '@/components/ui/layout/card';
+import { Section } from '@/components/ui/layout/section';
 import { useData } from '@/hooks/use-data';
-import { listGroups } from '@/services/group.service';
+import { listGroups } from '@/services/members/group.service';
 import type { ScreenProps } from '@/types/navigation';
 import type { PlacedGroup } from '@/utils/group-tree';
 

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ColorDot } from '@/components/ui/color-dot';
-import { type PickerOption, PickerSheet, type Picking } from '@/components/ui/picker-sheet';
+import { ColorDot } from '@/components/ui/display/color-dot';
+import {
+  type PickerOption,
+  PickerSheet,
+  type Picking,
+} from '@/components/ui/overlays/picker-sheet';
 import { useData } from '@/hooks/use-data';
-import { listGroups } from '@/services/group.service';
+import { listGroups } from '@/services/members/group.service';
 import { branchOf, pathLabel } from '@/utils/group-tree';
 
 type Props = {

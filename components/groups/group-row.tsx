@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/card';
-import { ColorDot } from '@/components/ui/color-dot';
-import { Row } from '@/components/ui/row';
+import { Row } from '@/components/ui/controls/row';
+import { ColorDot } from '@/components/ui/display/color-dot';
+import { Card } from '@/components/ui/layout/card';
 import { SPACE } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import type { PlacedGroup } from '@/utils/group-tree';

@@ -1,9 +1,9 @@
-import { setHours } from 'date-fns/setHours';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { setHours } from 'date-fns/setHours';
 import Svg, { Path } from 'react-native-svg';
 
-import { AppText } from '@/components/ui/app-text';
+import { AppText } from '@/components/ui/display/app-text';
 import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';

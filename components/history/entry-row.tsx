@@ -1,15 +1,15 @@
-import { isSameYear } from 'date-fns/isSameYear';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { isSameYear } from 'date-fns/isSameYear';
+import { useTranslation } from 'react-i18next';
 
 import { EntrySheet } from '@/components/front/entry-sheet';
 import { ROLE_ICONS, roleOf } from '@/components/front/role';
 import { MemberAvatar } from '@/components/members/member-avatar';
-import { AppText } from '@/components/ui/app-text';
-import { Badge } from '@/components/ui/badge';
-import { Stack } from '@/components/ui/stack';
-import { Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/controls/touchable';
+import { AppText } from '@/components/ui/display/app-text';
+import { Badge } from '@/components/ui/display/badge';
+import { Stack } from '@/components/ui/layout/stack';
 import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';

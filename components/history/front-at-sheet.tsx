@@ -1,20 +1,20 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import { NewEntrySheet } from '@/components/front/new-entry-sheet';
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { DateTimeField } from '@/components/ui/date-time-field';
-import { Loaded } from '@/components/ui/loaded';
-import { Notice } from '@/components/ui/notice';
-import { Sheet } from '@/components/ui/sheet';
+import { Button } from '@/components/ui/controls/button';
+import { AppText } from '@/components/ui/display/app-text';
+import { Notice } from '@/components/ui/display/notice';
+import { DateTimeField } from '@/components/ui/fields/date-time-field';
+import { Sheet } from '@/components/ui/overlays/sheet';
+import { Loaded } from '@/components/ui/screens/loaded';
 import { SPACE } from '@/constants/theme';
 import { useData } from '@/hooks/use-data';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
 import { useCloseOverlay, useOpenOverlay } from '@/hooks/use-overlay';
-import { getFrontAt } from '@/services/history.service';
+import { getFrontAt } from '@/services/history/history.service';
 import type { Instant } from '@/types/model';
 import { dayAround } from '@/utils/history-days';
 

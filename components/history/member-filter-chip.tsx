@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MemberPicker } from '@/components/members/member-picker';
-import { Chip } from '@/components/ui/chip';
+import { Chip } from '@/components/ui/controls/chip';
 import { useOpenOverlay } from '@/hooks/use-overlay';
-import type { ListedMember } from '@/services/member-list.service';
+import type { ListedMember } from '@/services/members/member-list.service';
 
 type Props = { member: ListedMember | undefined; onChange: (memberId: string | null) => void };
 

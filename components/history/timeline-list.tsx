@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import { List } from '@/components/ui/list';
-import { Loaded } from '@/components/ui/loaded';
-import { Notice } from '@/components/ui/notice';
+import { Notice } from '@/components/ui/display/notice';
+import { List } from '@/components/ui/screens/list';
+import { Loaded } from '@/components/ui/screens/loaded';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import { EntrySheet } from '@/components/front/entry-sheet';
 import { ROLE_ICONS, roleOf } from '@/components/front/role';
 import { MemberAvatar } from '@/components/members/member-avatar';
-import { AppText } from '@/components/ui/app-text';
-import { Icon } from '@/components/ui/icon';
-import { Stack } from '@/components/ui/stack';
-import { Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/controls/touchable';
+import { AppText } from '@/components/ui/display/app-text';
+import { Icon } from '@/components/ui/display/icon';
+import { Stack } from '@/components/ui/layout/stack';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';

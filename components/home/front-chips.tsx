@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
+import { AppText } from '@/components/ui/display/app-text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { useNow } from '@/hooks/use-now';

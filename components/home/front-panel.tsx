@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import { MemberPicker } from '@/components/members/member-picker';
-import { Card } from '@/components/ui/card';
-import { Loaded } from '@/components/ui/loaded';
-import { Stack } from '@/components/ui/stack';
+import { Card } from '@/components/ui/layout/card';
+import { Stack } from '@/components/ui/layout/stack';
+import { Loaded } from '@/components/ui/screens/loaded';
 import { SPACE } from '@/constants/theme';
-import { endEveryFront, holdMember } from '@/hooks/front-actions';
 import { useData } from '@/hooks/use-data';
 import { useMembers } from '@/hooks/use-members';
 import { useOpenOverlay } from '@/hooks/use-overlay';
-import { getCurrentFront } from '@/services/front.service';
+import { getCurrentFront } from '@/services/front/front.service';
+import { endEveryFront, holdMember } from '@/store/front-actions';
 
 import { FrontChips } from './front-chips';
 import { PanelAction } from './panel-action';

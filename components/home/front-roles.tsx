@@ -2,7 +2,7 @@ import { createContext, type ReactElement, type ReactNode, useContext } from 're
 
 import { type Role, roleOf } from '@/components/front/role';
 import { useData } from '@/hooks/use-data';
-import { getCurrentFront } from '@/services/front.service';
+import { getCurrentFront } from '@/services/front/front.service';
 
 const RolesContext = createContext<ReadonlyMap<string, Role>>(new Map());
 

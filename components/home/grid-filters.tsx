@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { AppliedFilter } from '@/components/front/applied-filter';
 import { GroupPicker } from '@/components/groups/group-picker';
-import { IconButton } from '@/components/ui/icon-button';
-import { SearchField } from '@/components/ui/search-field';
-import { Stack } from '@/components/ui/stack';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { SearchField } from '@/components/ui/fields/search-field';
+import { Stack } from '@/components/ui/layout/stack';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import type { PlacedGroup } from '@/utils/group-tree';
 

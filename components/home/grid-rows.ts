@@ -1,4 +1,4 @@
-import type { ListedMember } from '@/services/member-list.service';
+import type { ListedMember } from '@/services/members/member-list.service';
 import { searchMatcher } from '@/utils/text';
 
 /** Past this many members the grid is longer than a screen or so, and gets ways to narrow it. */

@@ -1,18 +1,18 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
-import { EmptyState } from '@/components/ui/empty-state';
-import { List } from '@/components/ui/list';
-import { SectionTitle } from '@/components/ui/section-title';
-import { Stack } from '@/components/ui/stack';
+import { AppText } from '@/components/ui/display/app-text';
+import { EmptyState } from '@/components/ui/display/empty-state';
+import { SectionTitle } from '@/components/ui/layout/section-title';
+import { Stack } from '@/components/ui/layout/stack';
+import { List } from '@/components/ui/screens/list';
 import { SPACE } from '@/constants/theme';
 import { useData } from '@/hooks/use-data';
 import { useLayout } from '@/hooks/use-layout';
 import { useMembers } from '@/hooks/use-members';
 import { useRecentFronters } from '@/hooks/use-recent-fronters';
-import { listGroups } from '@/services/group.service';
+import { listGroups } from '@/services/members/group.service';
 import { membersOfBranch } from '@/utils/group-tree';
 
 import { CustomFrontsHeading } from './custom-fronts-heading';

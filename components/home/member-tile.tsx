@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import { type Role, ROLE_ICONS } from '@/components/front/role';
 import { MemberAvatar } from '@/components/members/member-avatar';
-import { AppText } from '@/components/ui/app-text';
-import { Icon } from '@/components/ui/icon';
-import { Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/controls/touchable';
+import { AppText } from '@/components/ui/display/app-text';
+import { Icon } from '@/components/ui/display/icon';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { holdMember, tapMember } from '@/hooks/front-actions';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
-import type { ListedMember } from '@/services/member-list.service';
+import type { ListedMember } from '@/services/members/member-list.service';
+import { holdMember, tapMember } from '@/store/front-actions';
 import { edgeOn, inkOn, withOpacity } from '@/utils/color';
 
 import { useFrontRole } from './front-roles';

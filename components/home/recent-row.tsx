@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SectionTitle } from '@/components/ui/section-title';
-import { Sideways } from '@/components/ui/sideways';
-import { Stack } from '@/components/ui/stack';
-import type { ListedMember } from '@/services/member-list.service';
+import { SectionTitle } from '@/components/ui/layout/section-title';
+import { Sideways } from '@/components/ui/layout/sideways';
+import { Stack } from '@/components/ui/layout/stack';
+import type { ListedMember } from '@/services/members/member-list.service';
 
 import { MemberTile } from './member-tile';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
-import type { ListedMember } from '@/services/member-list.service';
+import type { ListedMember } from '@/services/members/member-list.service';
 
 import { MemberTile } from './member-tile';
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDialog } from '@/components/ui/use-dialog';
+import { useDialog } from '@/components/ui/overlays/use-dialog';
 import { MINUTE } from '@/constants/time';
-import { describeChange, undoChange } from '@/hooks/front-actions';
 import { useData } from '@/hooks/use-data';
 import { useFormat } from '@/hooks/use-format';
 import { useMembers } from '@/hooks/use-members';
-import { getUndoableChange } from '@/services/front.service';
+import { getUndoableChange } from '@/services/front/front.service';
+import { describeChange, undoChange } from '@/store/front-actions';
 import type { FrontChange } from '@/types/front';
 
 import { PanelAction } from './panel-action';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import type { IconName } from '@/components/ui/icon';
-import { Row } from '@/components/ui/row';
-import { Section } from '@/components/ui/section';
+import { Row } from '@/components/ui/controls/row';
+import type { IconName } from '@/components/ui/display/icon';
+import { Section } from '@/components/ui/layout/section';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import { type Finding, RECORD_TYPES, type RecordType } from '@/services/import/findings';
 import type { Counts } from '@/services/import/preview';

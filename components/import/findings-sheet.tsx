@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
-import { Sheet } from '@/components/ui/sheet';
-import { Stack } from '@/components/ui/stack';
+import { AppText } from '@/components/ui/display/app-text';
+import { Stack } from '@/components/ui/layout/stack';
+import { Sheet } from '@/components/ui/overlays/sheet';
 import { useFormat } from '@/hooks/use-format';
 import type { Finding } from '@/services/import/findings';
 

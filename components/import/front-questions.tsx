@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ImportFlow, PreviewStep } from '@/hooks/import-flow';
 import { useFormat } from '@/hooks/use-format';
 import type { Fronter } from '@/services/import/preview';
+import type { ImportFlow, PreviewStep } from '@/store/import-flow';
 
 import { Question } from './question';
 

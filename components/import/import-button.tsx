@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
-import { Stack } from '@/components/ui/stack';
-import { useDialog } from '@/components/ui/use-dialog';
-import { type ImportFlow, type PreviewStep, removesRecords } from '@/hooks/import-flow';
+import { Button } from '@/components/ui/controls/button';
+import { AppText } from '@/components/ui/display/app-text';
+import { Notice } from '@/components/ui/display/notice';
+import { Stack } from '@/components/ui/layout/stack';
+import { useDialog } from '@/components/ui/overlays/use-dialog';
 import { useFormat } from '@/hooks/use-format';
 import { RECORD_TYPES } from '@/services/import/findings';
+import { type ImportFlow, type PreviewStep, removesRecords } from '@/store/import-flow';
 
 type Props = { flow: ImportFlow; step: PreviewStep };
 

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import { MemberAvatar } from '@/components/members/member-avatar';
 import { MemberPicker } from '@/components/members/member-picker';
-import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/row';
-import { Stack } from '@/components/ui/stack';
+import { Button } from '@/components/ui/controls/button';
+import { Row } from '@/components/ui/controls/row';
+import { Stack } from '@/components/ui/layout/stack';
 import { SPACE } from '@/constants/theme';
-import type { ImportFlow } from '@/hooks/import-flow';
 import { useLayout } from '@/hooks/use-layout';
 import { useMembers } from '@/hooks/use-members';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import type { MemberOutcome } from '@/services/import/preview';
+import type { ImportFlow } from '@/store/import-flow';
 
 type Props = {
   flow: ImportFlow;

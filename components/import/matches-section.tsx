@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/row';
-import { Section } from '@/components/ui/section';
-import type { ImportFlow, PreviewStep } from '@/hooks/import-flow';
+import { Row } from '@/components/ui/controls/row';
+import { Section } from '@/components/ui/layout/section';
 import { useFormat } from '@/hooks/use-format';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import type { MemberOutcome } from '@/services/import/preview';
+import type { ImportFlow, PreviewStep } from '@/store/import-flow';
 
 import { MatchRow } from './match-row';
 import { MatchesSheet } from './matches-sheet';

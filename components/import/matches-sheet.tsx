@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { SearchSheet } from '@/components/ui/search-sheet';
-import type { ImportFlow } from '@/hooks/import-flow';
+import { SearchSheet } from '@/components/ui/overlays/search-sheet';
 import { useImportStep } from '@/hooks/use-import-flow';
 import type { MemberOutcome } from '@/services/import/preview';
+import type { ImportFlow } from '@/store/import-flow';
 import { compareText } from '@/utils/text';
 
 import { MatchRow } from './match-row';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui/notice';
-import type { ImportFlow, PreviewStep } from '@/hooks/import-flow';
+import { Notice } from '@/components/ui/display/notice';
 import { useMembers } from '@/hooks/use-members';
+import type { ImportFlow, PreviewStep } from '@/store/import-flow';
 
 import { CountsSection } from './counts-section';
 import { FindingsSection } from './findings-section';

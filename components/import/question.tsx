@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
-import { ChoiceRow } from '@/components/ui/choice-row';
-import { Section } from '@/components/ui/section';
-import { Stack } from '@/components/ui/stack';
+import { ChoiceRow } from '@/components/ui/controls/choice-row';
+import { AppText } from '@/components/ui/display/app-text';
+import { Section } from '@/components/ui/layout/section';
+import { Stack } from '@/components/ui/layout/stack';
 import { SPACE } from '@/constants/theme';
 
 type Props<Value> = {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
+import { Button } from '@/components/ui/controls/button';
+import { AppText } from '@/components/ui/display/app-text';
+import { Notice } from '@/components/ui/display/notice';
 
 import { KnownApps } from './known-apps';
 import { StepCard } from './step-card';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import { MemberAvatar } from '@/components/members/member-avatar';
-import { Badge } from '@/components/ui/badge';
-import { Stack } from '@/components/ui/stack';
+import { Badge } from '@/components/ui/display/badge';
+import { Stack } from '@/components/ui/layout/stack';
 import { APP_NAMES } from '@/constants/import-apps';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';

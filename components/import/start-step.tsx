@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
-import { Stack } from '@/components/ui/stack';
+import { Button } from '@/components/ui/controls/button';
+import { AppText } from '@/components/ui/display/app-text';
+import { Icon } from '@/components/ui/display/icon';
+import { Stack } from '@/components/ui/layout/stack';
 
 import { AddPhotos } from './add-photos';
 import { KnownApps } from './known-apps';

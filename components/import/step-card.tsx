@@ -1,11 +1,11 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
-import { Card } from '@/components/ui/card';
-import type { IconName } from '@/components/ui/icon';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Stack } from '@/components/ui/stack';
+import { AppText } from '@/components/ui/display/app-text';
+import type { IconName } from '@/components/ui/display/icon';
+import { IconTile } from '@/components/ui/display/icon-tile';
+import { Card } from '@/components/ui/layout/card';
+import { Stack } from '@/components/ui/layout/stack';
 import { SPACE } from '@/constants/theme';
 import { announce } from '@/services/device/screen-reader';
 

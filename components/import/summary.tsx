@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { Stack } from '@/components/ui/stack';
-import { useDialog } from '@/components/ui/use-dialog';
+import { Button } from '@/components/ui/controls/button';
+import { AppText } from '@/components/ui/display/app-text';
+import { Stack } from '@/components/ui/layout/stack';
+import { useDialog } from '@/components/ui/overlays/use-dialog';
 import type { ImportResult } from '@/services/import/preview';
 import { byRecordType } from '@/services/import/tally';
 

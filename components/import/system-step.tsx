@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/row';
-import { Section } from '@/components/ui/section';
+import { Row } from '@/components/ui/controls/row';
+import { Section } from '@/components/ui/layout/section';
 
 import { StepCard } from './step-card';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { ProgressBar } from '@/components/ui/progress-bar';
+import { Button } from '@/components/ui/controls/button';
+import { ProgressBar } from '@/components/ui/display/progress-bar';
 
 import { StepCard } from './step-card';
 

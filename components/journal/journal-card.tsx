@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { Byline } from '@/components/together/byline';
-import { AppText } from '@/components/ui/app-text';
-import { Card } from '@/components/ui/card';
-import { Stack } from '@/components/ui/stack';
-import { Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/controls/touchable';
+import { AppText } from '@/components/ui/display/app-text';
+import { Card } from '@/components/ui/layout/card';
+import { Stack } from '@/components/ui/layout/stack';
 import { useFormat } from '@/hooks/use-format';
 import { useMemberNames } from '@/hooks/use-member-names';
-import type { JournalSummary } from '@/services/journal.service';
+import type { JournalSummary } from '@/services/together/journal.service';
 
 type Props = { entry: JournalSummary; onPress: () => void };
 

@@ -5,11 +5,11 @@ import { z } from 'zod';
 
 import { AuthorField, authorRule } from '@/components/together/author-field';
 import { EditorFrame } from '@/components/together/editor-frame';
-import { DateTimeField } from '@/components/ui/date-time-field';
-import { FormTextField } from '@/components/ui/form-text-field';
-import { run } from '@/hooks/run-service';
+import { DateTimeField } from '@/components/ui/fields/date-time-field';
+import { FormTextField } from '@/components/ui/fields/form-text-field';
 import { useDraftForm } from '@/hooks/use-draft-form';
-import { checkJournalText, saveJournalEntry } from '@/services/journal.service';
+import { checkJournalText, saveJournalEntry } from '@/services/together/journal.service';
+import { run } from '@/store/run-service';
 import type { JournalEntry } from '@/types/model';
 import { withRule } from '@/utils/form-rules';
 

@@ -1,16 +1,16 @@
+import { BackHandler } from 'react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
-import { BackHandler } from 'react-native';
 
 import { HOUR, MINUTE, SECOND } from '@/constants/time';
-import { useConnection } from '@/hooks/use-connection';
 import { useLock } from '@/hooks/use-lock';
-import { useSettings } from '@/hooks/use-settings';
-import { showToast } from '@/hooks/toasts';
-import { saveCrisisMessage } from '@/services/crisis-message.service';
+import { saveCrisisMessage } from '@/services/care/crisis-message.service';
 import { writeLastSettings } from '@/services/database/last-settings';
 import { createAppHome } from '@/services/device/open-context';
-import { getSettings } from '@/services/settings.service';
+import { getSettings } from '@/services/settings/settings.service';
+import { useConnection } from '@/store/connection';
+import { useSettings } from '@/store/settings';
+import { showToast } from '@/store/toasts';
 import { passTime, phone, pressBack, setAppState } from '@/testing/phone';
 import { control, createAppContext, press, renderApp, text } from '@/testing/render-app';
 

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Coverable } from '@/components/ui/coverable';
+import { Coverable } from '@/components/ui/overlays/coverable';
 import { useIsLocked } from '@/hooks/use-lock';
 
 import { LockScreen } from './lock-screen';

@@ -1,14 +1,14 @@
 import { type ReactElement, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Notice } from '@/components/ui/notice';
-import { Screen } from '@/components/ui/screen';
-import { Stack } from '@/components/ui/stack';
+import { Button } from '@/components/ui/controls/button';
+import { AppText } from '@/components/ui/display/app-text';
+import { IconTile } from '@/components/ui/display/icon-tile';
+import { Notice } from '@/components/ui/display/notice';
+import { Card } from '@/components/ui/layout/card';
+import { Stack } from '@/components/ui/layout/stack';
+import { Screen } from '@/components/ui/screens/screen';
 import { SPACE } from '@/constants/theme';
 import { useBackButton } from '@/hooks/use-back';
 import { promptOnce, unlock, useLock } from '@/hooks/use-lock';

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { type Control, useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { FormTextField } from '@/components/ui/form-text-field';
-import { IconButton } from '@/components/ui/icon-button';
-import { SectionTitle } from '@/components/ui/section-title';
-import { Stack } from '@/components/ui/stack';
+import { Button } from '@/components/ui/controls/button';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { FormTextField } from '@/components/ui/fields/form-text-field';
+import { Card } from '@/components/ui/layout/card';
+import { SectionTitle } from '@/components/ui/layout/section-title';
+import { Stack } from '@/components/ui/layout/stack';
 import { SPACE } from '@/constants/theme';
 import type { MemberFormValues } from '@/hooks/use-member-form';
 

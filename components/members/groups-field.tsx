@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupPicker } from '@/components/groups/group-picker';
-import { SelectField } from '@/components/ui/select-field';
+import { SelectField } from '@/components/ui/fields/select-field';
 import { useData } from '@/hooks/use-data';
 import { useOpenOverlay } from '@/hooks/use-overlay';
-import { listGroups } from '@/services/group.service';
+import { listGroups } from '@/services/members/group.service';
 
 type Props = { value: string[]; onChange: (groupIds: string[]) => void };
 

@@ -1,9 +1,9 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Image } from 'expo-image';
 
-import { AppText } from '@/components/ui/app-text';
-import { Icon } from '@/components/ui/icon';
+import { AppText } from '@/components/ui/display/app-text';
+import { Icon } from '@/components/ui/display/icon';
 import { usePhotoAddress } from '@/hooks/use-photo-address';
 import { useTheme } from '@/hooks/use-theme';
 import type { MemberSummary } from '@/types/model';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { FieldProps } from '@/components/ui/field';
-import { SelectField } from '@/components/ui/select-field';
+import type { FieldProps } from '@/components/ui/fields/field';
+import { SelectField } from '@/components/ui/fields/select-field';
 import { useMembers } from '@/hooks/use-members';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/card';
-import { FormColorField } from '@/components/ui/form-color-field';
-import { FormTextField } from '@/components/ui/form-text-field';
-import { Section } from '@/components/ui/section';
-import { ToggleRow } from '@/components/ui/toggle-row';
+import { ToggleRow } from '@/components/ui/controls/toggle-row';
+import { FormColorField } from '@/components/ui/fields/form-color-field';
+import { FormTextField } from '@/components/ui/fields/form-text-field';
+import { Card } from '@/components/ui/layout/card';
+import { Section } from '@/components/ui/layout/section';
 import { MAX_LENGTH } from '@/constants/limits';
 import type { MemberFormValues } from '@/hooks/use-member-form';
 

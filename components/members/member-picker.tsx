@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type PickerOption, PickerSheet, type Picking } from '@/components/ui/picker-sheet';
+import {
+  type PickerOption,
+  PickerSheet,
+  type Picking,
+} from '@/components/ui/overlays/picker-sheet';
 import { useMembers } from '@/hooks/use-members';
-import type { ListedMember } from '@/services/member-list.service';
+import type { ListedMember } from '@/services/members/member-list.service';
 
 import { MemberAvatar } from './member-avatar';
 

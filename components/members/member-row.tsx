@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/row';
+import { Row } from '@/components/ui/controls/row';
+import { Icon } from '@/components/ui/display/icon';
+import { Card } from '@/components/ui/layout/card';
 import type { MemberSummary } from '@/types/model';
 
 import { MemberAvatar } from './member-avatar';

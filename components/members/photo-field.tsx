@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { Stack } from '@/components/ui/stack';
-import { run } from '@/hooks/run-service';
+import { Button } from '@/components/ui/controls/button';
+import { Stack } from '@/components/ui/layout/stack';
 import type { MemberFormValues } from '@/hooks/use-member-form';
 import { useTheme } from '@/hooks/use-theme';
 import { pickPhoto } from '@/services/device/photo-picker';
-import { storePhoto } from '@/services/photo.service';
+import { storePhoto } from '@/services/members/photo.service';
+import { run } from '@/store/run-service';
 import { AppError } from '@/utils/app-error';
 import { typedColor } from '@/utils/color';
 

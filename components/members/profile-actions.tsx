@@ -1,15 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/row';
-import { Section } from '@/components/ui/section';
-import { useDialog } from '@/components/ui/use-dialog';
-import { run } from '@/hooks/run-service';
+import { Row } from '@/components/ui/controls/row';
+import { Section } from '@/components/ui/layout/section';
+import { useDialog } from '@/components/ui/overlays/use-dialog';
 import { useMembers } from '@/hooks/use-members';
 import { useOpenOverlay } from '@/hooks/use-overlay';
-import { countFrontEntries, deleteMember, mergeMembers } from '@/services/member-removal.service';
-import { setArchived } from '@/services/member.service';
+import {
+  countFrontEntries,
+  deleteMember,
+  mergeMembers,
+} from '@/services/members/member-removal.service';
+import { setArchived } from '@/services/members/member.service';
+import { run } from '@/store/run-service';
 import type { Member } from '@/types/model';
 
 import { MemberPicker } from './member-picker';

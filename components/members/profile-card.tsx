@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
-import { Badge } from '@/components/ui/badge';
-import { Card } from '@/components/ui/card';
-import { Stack } from '@/components/ui/stack';
+import { AppText } from '@/components/ui/display/app-text';
+import { Badge } from '@/components/ui/display/badge';
+import { Card } from '@/components/ui/layout/card';
+import { Stack } from '@/components/ui/layout/stack';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useData } from '@/hooks/use-data';
 import { useTheme } from '@/hooks/use-theme';
-import { listGroups } from '@/services/group.service';
-import type { MemberProfile } from '@/services/member.service';
+import { listGroups } from '@/services/members/group.service';
+import type { MemberProfile } from '@/services/members/member.service';
 import { withOpacity } from '@/utils/color';
 
 import { MemberAvatar } from './member-avatar';

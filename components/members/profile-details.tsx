@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
-import { Card } from '@/components/ui/card';
-import { Stack } from '@/components/ui/stack';
+import { AppText } from '@/components/ui/display/app-text';
+import { Card } from '@/components/ui/layout/card';
+import { Stack } from '@/components/ui/layout/stack';
 import type { Member } from '@/types/model';
 
 /** What helps comes first: it is what someone looks for in a hard moment. */

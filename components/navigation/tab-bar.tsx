@@ -1,11 +1,11 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
-import { Icon } from '@/components/ui/icon';
-import { Touchable } from '@/components/ui/touchable';
+import { Touchable } from '@/components/ui/controls/touchable';
+import { AppText } from '@/components/ui/display/app-text';
+import { Icon } from '@/components/ui/display/icon';
 import { CONTENT_WIDTH, RADIUS, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';

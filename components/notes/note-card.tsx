@@ -1,20 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
 import { Byline } from '@/components/together/byline';
 import { useConfirmDelete } from '@/components/together/use-confirm-delete';
-import { AppText } from '@/components/ui/app-text';
-import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { IconButton } from '@/components/ui/icon-button';
-import { Stack } from '@/components/ui/stack';
-import { run } from '@/hooks/run-service';
+import { Button } from '@/components/ui/controls/button';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { AppText } from '@/components/ui/display/app-text';
+import { Badge } from '@/components/ui/display/badge';
+import { Card } from '@/components/ui/layout/card';
+import { Stack } from '@/components/ui/layout/stack';
 import { useFormat } from '@/hooks/use-format';
 import { useMemberNames } from '@/hooks/use-member-names';
-import { type BoardNote, deleteNote, setNotePinned } from '@/services/note.service';
+import { type BoardNote, deleteNote, setNotePinned } from '@/services/together/note.service';
+import { run } from '@/store/run-service';
 
 type Props = { note: BoardNote; readerId: string | null; onSetRead: (isRead: boolean) => void };
 

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActingChip } from '@/components/together/acting-chip';
-import { Chip } from '@/components/ui/chip';
-import { Stack } from '@/components/ui/stack';
-import { useDialog } from '@/components/ui/use-dialog';
-import { run } from '@/hooks/run-service';
+import { Chip } from '@/components/ui/controls/chip';
+import { Stack } from '@/components/ui/layout/stack';
+import { useDialog } from '@/components/ui/overlays/use-dialog';
 import { useMemberNames } from '@/hooks/use-member-names';
-import { markAllNotesRead, type NoteFilter } from '@/services/note.service';
+import { markAllNotesRead, type NoteFilter } from '@/services/together/note.service';
+import { run } from '@/store/run-service';
 
 type Props = NoteFilter & {
   onReader: (memberId: string | null) => void;

@@ -1,12 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/row';
-import { Section } from '@/components/ui/section';
+import { Row } from '@/components/ui/controls/row';
+import { Section } from '@/components/ui/layout/section';
 import { useData } from '@/hooks/use-data';
 import { useMemberNames } from '@/hooks/use-member-names';
-import { countUnreadOfFronters } from '@/services/note.service';
+import { countUnreadOfFronters } from '@/services/together/note.service';
 
 /** Tells whoever is fronting that notes are waiting for them. Otherwise it draws nothing. */
 export function UnreadNotesCard(): ReactElement | null {

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { MemberPicker } from '@/components/members/member-picker';
 import { ActingChip } from '@/components/together/acting-chip';
-import { AppText } from '@/components/ui/app-text';
-import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { ScrollContent } from '@/components/ui/scroll-content';
-import { Stack } from '@/components/ui/stack';
-import { run } from '@/hooks/run-service';
+import { Button } from '@/components/ui/controls/button';
+import { AppText } from '@/components/ui/display/app-text';
+import { Badge } from '@/components/ui/display/badge';
+import { Card } from '@/components/ui/layout/card';
+import { Stack } from '@/components/ui/layout/stack';
+import { ScrollContent } from '@/components/ui/screens/scroll-content';
 import { useActingMember } from '@/hooks/use-acting-member';
 import { useFormat } from '@/hooks/use-format';
 import { useOpenOverlay } from '@/hooks/use-overlay';
-import { castVote, setPollClosed } from '@/services/poll.service';
+import { castVote, setPollClosed } from '@/services/together/poll.service';
+import { run } from '@/store/run-service';
 import type { MemberSummary, Poll } from '@/types/model';
 
 import { OptionCard } from './option-card';

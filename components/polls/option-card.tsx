@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
-import { Card } from '@/components/ui/card';
-import { ChoiceRow } from '@/components/ui/choice-row';
-import { ProgressBar } from '@/components/ui/progress-bar';
-import { Row } from '@/components/ui/row';
-import { Stack } from '@/components/ui/stack';
+import { ChoiceRow } from '@/components/ui/controls/choice-row';
+import { Row } from '@/components/ui/controls/row';
+import { AppText } from '@/components/ui/display/app-text';
+import { ProgressBar } from '@/components/ui/display/progress-bar';
+import { Card } from '@/components/ui/layout/card';
+import { Stack } from '@/components/ui/layout/stack';
 import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useMemberNames } from '@/hooks/use-member-names';

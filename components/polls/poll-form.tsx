@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { EditorFrame } from '@/components/together/editor-frame';
-import { Button } from '@/components/ui/button';
-import { FormTextField } from '@/components/ui/form-text-field';
-import { IconButton } from '@/components/ui/icon-button';
-import { useDialog } from '@/components/ui/use-dialog';
-import { run } from '@/hooks/run-service';
+import { Button } from '@/components/ui/controls/button';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { FormTextField } from '@/components/ui/fields/form-text-field';
+import { useDialog } from '@/components/ui/overlays/use-dialog';
 import { useDraftForm } from '@/hooks/use-draft-form';
-import { type OptionInput, optionLimits, savePoll } from '@/services/poll.service';
+import { type OptionInput, optionLimits, savePoll } from '@/services/together/poll.service';
+import { run } from '@/store/run-service';
 import type { Poll } from '@/types/model';
 import { requiredText } from '@/utils/form-rules';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RefusalNotice } from '@/components/settings/refusal-notice';
-import { Notice } from '@/components/ui/notice';
-import { useDeviceTrouble } from '@/hooks/follow-on-device';
+import { Notice } from '@/components/ui/display/notice';
 import { askPermission, usePermission } from '@/hooks/use-permission';
 import { openAlarmSettings } from '@/services/device/system-settings';
+import { useDeviceTrouble } from '@/store/follow-on-device';
 import type { Reminder } from '@/types/model';
 import { countRepeats, MAX_REPEATS } from '@/utils/reminder-times';
 

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { Stack } from '@/components/ui/stack';
-import { ToggleRow } from '@/components/ui/toggle-row';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { ToggleRow } from '@/components/ui/controls/toggle-row';
+import { Stack } from '@/components/ui/layout/stack';
 import { SPACE } from '@/constants/theme';
-import { run } from '@/hooks/run-service';
 import { useFormat } from '@/hooks/use-format';
 import { askPermission } from '@/hooks/use-permission';
-import { saveReminder } from '@/services/reminder.service';
+import { saveReminder } from '@/services/care/reminder.service';
+import { run } from '@/store/run-service';
 import type { Reminder } from '@/types/model';
 import { repeatsOf, sampleInstant } from '@/utils/reminder-times';
 

@@ -1,21 +1,21 @@
+import type { ReactElement } from 'react';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { lightFormat } from 'date-fns/lightFormat';
-import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { Chip } from '@/components/ui/chip';
-import { DateTimeField } from '@/components/ui/date-time-field';
-import { Field } from '@/components/ui/field';
-import { Notice } from '@/components/ui/notice';
-import { Sheet } from '@/components/ui/sheet';
-import { Stack } from '@/components/ui/stack';
-import { attempt, run } from '@/hooks/run-service';
+import { Button } from '@/components/ui/controls/button';
+import { Chip } from '@/components/ui/controls/chip';
+import { Notice } from '@/components/ui/display/notice';
+import { DateTimeField } from '@/components/ui/fields/date-time-field';
+import { Field } from '@/components/ui/fields/field';
+import { Stack } from '@/components/ui/layout/stack';
+import { Sheet } from '@/components/ui/overlays/sheet';
 import { useCloseOverlay } from '@/hooks/use-overlay';
 import { askPermission } from '@/hooks/use-permission';
-import { showToast } from '@/hooks/toasts';
-import { deleteReminder, saveReminder } from '@/services/reminder.service';
+import { deleteReminder, saveReminder } from '@/services/care/reminder.service';
+import { attempt, run } from '@/store/run-service';
+import { showToast } from '@/store/toasts';
 import type { Reminder } from '@/types/model';
 import { reminderSchema, sampleInstant, EVERY_WEEKDAY } from '@/utils/reminder-times';
 

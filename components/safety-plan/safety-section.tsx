@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import { TextSheet } from '@/components/together/text-sheet';
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Divider } from '@/components/ui/divider';
-import { Icon, type IconName } from '@/components/ui/icon';
-import { IconTile } from '@/components/ui/icon-tile';
-import { Stack } from '@/components/ui/stack';
-import { Touchable } from '@/components/ui/touchable';
+import { Button } from '@/components/ui/controls/button';
+import { Touchable } from '@/components/ui/controls/touchable';
+import { AppText } from '@/components/ui/display/app-text';
+import { Icon, type IconName } from '@/components/ui/display/icon';
+import { IconTile } from '@/components/ui/display/icon-tile';
+import { Card } from '@/components/ui/layout/card';
+import { Divider } from '@/components/ui/layout/divider';
+import { Stack } from '@/components/ui/layout/stack';
 import { SPACE } from '@/constants/theme';
-import { run } from '@/hooks/run-service';
 import { useLayout } from '@/hooks/use-layout';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import {
@@ -20,7 +19,8 @@ import {
   deleteSafetyItem,
   editSafetyItem,
   type SafetyItem,
-} from '@/services/safety-plan.service';
+} from '@/services/care/safety-plan.service';
+import { run } from '@/store/run-service';
 import type { SafetySectionKey } from '@/types/model';
 
 const ICONS: Record<SafetySectionKey, IconName> = {

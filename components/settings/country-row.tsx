@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PickerSheet } from '@/components/ui/picker-sheet';
-import { Row } from '@/components/ui/row';
+import { Row } from '@/components/ui/controls/row';
+import { PickerSheet } from '@/components/ui/overlays/picker-sheet';
 import { useOpenOverlay } from '@/hooks/use-overlay';
-import { useSettings } from '@/hooks/use-settings';
+import { useSettings } from '@/store/settings';
 import { countryName, listCountries } from '@/utils/countries';
 
 type Props = { country: string; onChange: (country: string) => void };

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CalendarChoiceRow } from '@/components/calendar/calendar-choice-row';
-import { Section } from '@/components/ui/section';
-import { ToggleRow } from '@/components/ui/toggle-row';
+import { ToggleRow } from '@/components/ui/controls/toggle-row';
+import { Section } from '@/components/ui/layout/section';
 import { turnCalendar, useCalendarRefusal } from '@/hooks/use-calendar';
 import { askPermission, usePermission } from '@/hooks/use-permission';
-import { useSettings } from '@/hooks/use-settings';
 import { turnWeather } from '@/hooks/use-weather';
+import { useSettings } from '@/store/settings';
 
 import { RefusalNotice } from './refusal-notice';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceRow } from '@/components/ui/choice-row';
-import { Section } from '@/components/ui/section';
+import { ChoiceRow } from '@/components/ui/controls/choice-row';
+import { Section } from '@/components/ui/layout/section';
 import { LANGUAGE_NAMES } from '@/constants/languages';
-import { changeSettings, useSettings } from '@/hooks/use-settings';
+import { changeSettings, useSettings } from '@/store/settings';
 import { LANGUAGES } from '@/types/settings';
 
 export function LanguageChoices(): ReactElement {

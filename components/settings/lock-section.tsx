@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui/notice';
-import { Section } from '@/components/ui/section';
-import { ToggleRow } from '@/components/ui/toggle-row';
+import { ToggleRow } from '@/components/ui/controls/toggle-row';
+import { Notice } from '@/components/ui/display/notice';
+import { Section } from '@/components/ui/layout/section';
 import { useDeviceQuery } from '@/hooks/use-device-query';
 import { turnLockOn } from '@/hooks/use-lock';
-import { changeSettings, useSettings } from '@/hooks/use-settings';
 import { deviceLock } from '@/services/device/device-lock';
+import { changeSettings, useSettings } from '@/store/settings';
 
 const checkPasscode = (): Promise<boolean> => deviceLock.hasPasscode();
 

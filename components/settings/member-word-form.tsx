@@ -1,17 +1,17 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { ChoiceRow } from '@/components/ui/choice-row';
-import { FormTextField } from '@/components/ui/form-text-field';
-import { Section } from '@/components/ui/section';
+import { Button } from '@/components/ui/controls/button';
+import { ChoiceRow } from '@/components/ui/controls/choice-row';
+import { AppText } from '@/components/ui/display/app-text';
+import { FormTextField } from '@/components/ui/fields/form-text-field';
+import { Card } from '@/components/ui/layout/card';
+import { Section } from '@/components/ui/layout/section';
 import { MAX_LENGTH } from '@/constants/limits';
-import { changeSettings, useSettings } from '@/hooks/use-settings';
+import { changeSettings, useSettings } from '@/store/settings';
 import { MEMBER_WORDS, type Settings } from '@/types/settings';
 import { requiredText } from '@/utils/form-rules';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Section } from '@/components/ui/section';
-import { ToggleRow } from '@/components/ui/toggle-row';
-import { changeSettings, useSettings } from '@/hooks/use-settings';
+import { ToggleRow } from '@/components/ui/controls/toggle-row';
+import { Section } from '@/components/ui/layout/section';
+import { changeSettings, useSettings } from '@/store/settings';
 
 export function ReadingSection(): ReactElement {
   const { t } = useTranslation();

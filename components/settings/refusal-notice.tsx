@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/ui/notice';
+import { Notice } from '@/components/ui/display/notice';
 import { openSystemSettings } from '@/services/device/system-settings';
 
 type Props = {

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Section } from '@/components/ui/section';
-import { ToggleRow } from '@/components/ui/toggle-row';
-import { useDeviceTrouble } from '@/hooks/follow-on-device';
+import { ToggleRow } from '@/components/ui/controls/toggle-row';
+import { Section } from '@/components/ui/layout/section';
 import { askPermission, usePermission } from '@/hooks/use-permission';
-import { changeSettings, useSettings } from '@/hooks/use-settings';
+import { useDeviceTrouble } from '@/store/follow-on-device';
+import { changeSettings, useSettings } from '@/store/settings';
 
 import { RefusalNotice } from './refusal-notice';
 

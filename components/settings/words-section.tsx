@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PickerSheet } from '@/components/ui/picker-sheet';
-import { Row } from '@/components/ui/row';
-import { Section } from '@/components/ui/section';
-import { Sheet } from '@/components/ui/sheet';
+import { Row } from '@/components/ui/controls/row';
+import { Section } from '@/components/ui/layout/section';
+import { PickerSheet } from '@/components/ui/overlays/picker-sheet';
+import { Sheet } from '@/components/ui/overlays/sheet';
 import { LANGUAGE_NAMES } from '@/constants/languages';
 import { useCloseOverlay, useOpenOverlay } from '@/hooks/use-overlay';
-import { changeSettings, useSettings } from '@/hooks/use-settings';
+import { changeSettings, useSettings } from '@/store/settings';
 import { LANGUAGES } from '@/types/settings';
 
 import { CountryRow } from './country-row';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/app-text';
+import { AppText } from '@/components/ui/display/app-text';
 
 /** The room that a line of labels takes at their largest. */
 export const AXIS_HEIGHT = 22;

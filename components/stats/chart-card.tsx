@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { AppText } from '@/components/ui/app-text';
-import { Card } from '@/components/ui/card';
-import { Stack } from '@/components/ui/stack';
+import { AppText } from '@/components/ui/display/app-text';
+import { Card } from '@/components/ui/layout/card';
+import { Stack } from '@/components/ui/layout/stack';
 
 type Props = { title: string; hint?: string; children?: ReactNode };
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Loaded } from '@/components/ui/loaded';
+import { Loaded } from '@/components/ui/screens/loaded';
 import { type Report, usePatterns } from '@/hooks/use-stats';
 
 import { HoursCard } from './hours-card';

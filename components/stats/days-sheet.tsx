@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { DateTimeField } from '@/components/ui/date-time-field';
-import { Sheet } from '@/components/ui/sheet';
+import { Button } from '@/components/ui/controls/button';
+import { DateTimeField } from '@/components/ui/fields/date-time-field';
+import { Sheet } from '@/components/ui/overlays/sheet';
 import { useCloseOverlay } from '@/hooks/use-overlay';
 import type { TimeRange } from '@/types/model';
 import { dayAround } from '@/utils/history-days';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 import Svg, { Line, Path } from 'react-native-svg';
 
-import { AppText } from '@/components/ui/app-text';
-import { Stack } from '@/components/ui/stack';
+import { AppText } from '@/components/ui/display/app-text';
+import { Stack } from '@/components/ui/layout/stack';
 import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useTheme } from '@/hooks/use-theme';

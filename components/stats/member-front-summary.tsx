@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Loaded } from '@/components/ui/loaded';
-import { Row } from '@/components/ui/row';
-import { Section } from '@/components/ui/section';
+import { Row } from '@/components/ui/controls/row';
+import { Section } from '@/components/ui/layout/section';
+import { Loaded } from '@/components/ui/screens/loaded';
 import { useFormat } from '@/hooks/use-format';
 import { useMemberFrontSummary } from '@/hooks/use-stats';
 import type { MemberFrontSummary as Summary } from '@/types/stats';

@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
-import { Button } from '@/components/ui/button';
-import { Segmented } from '@/components/ui/segmented';
+import { Button } from '@/components/ui/controls/button';
+import { Segmented } from '@/components/ui/controls/segmented';
+import { AppText } from '@/components/ui/display/app-text';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import { type Report, usePatterns } from '@/hooks/use-stats';
 import { withOwnSeries } from '@/utils/stats-series';

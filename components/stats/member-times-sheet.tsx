@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import { SearchSheet } from '@/components/ui/search-sheet';
+import { SearchSheet } from '@/components/ui/overlays/search-sheet';
 import { SPACE } from '@/constants/theme';
 import { useCloseOverlay } from '@/hooks/use-overlay';
 import { type Report, usePatterns } from '@/hooks/use-stats';

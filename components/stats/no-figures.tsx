@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/empty-state';
+import { EmptyState } from '@/components/ui/display/empty-state';
 import type { StatsFilter } from '@/hooks/use-stats';
 
 type Props = { filter: StatsFilter; onChange: (changes: Partial<StatsFilter>) => void };

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/app-text';
-import { IconButton } from '@/components/ui/icon-button';
-import { Stack } from '@/components/ui/stack';
+import { IconButton } from '@/components/ui/controls/icon-button';
+import { AppText } from '@/components/ui/display/app-text';
+import { Stack } from '@/components/ui/layout/stack';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';

@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/ui/chip';
-import { PickerSheet } from '@/components/ui/picker-sheet';
-import { Stack } from '@/components/ui/stack';
+import { Chip } from '@/components/ui/controls/chip';
+import { Stack } from '@/components/ui/layout/stack';
+import { PickerSheet } from '@/components/ui/overlays/picker-sheet';
 import { SPACE } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { useOpenOverlay } from '@/hooks/use-overlay';
@@ -29,16 +29,17 @@ export function RangeChips({ value, shown, onChange }: Props): ReactElement {
   const { isCramped } = useLayout();
   const current = typeof value === 'string' ? value : 'custom';
   const label = t('stats.range.label');
-  const labelOf = (option: Option): string =>
-    option === 'today' || option === 'yesterday'
-      ? t(`common.${option}`)
-      : t(`stats.range.${option}`);
 
   // The later choices lie beyond the edge, and "Show all time" picks one from outside the row.
   const row = useRef<ScrollView>(null);
   useEffect(() => {
     if (OPTIONS.indexOf(current) > OPTIONS.length / 2) row.current?.scrollToEnd();
   }, [current]);
+
+  const labelOf = (option: Option): string =>
+    option === 'today' || option === 'yesterday'
+      ? t(`common.${option}`)
+      : t(`stats.range.${option}`);
 
   function choose(option: Option): void {
     if (option !== 'custom') return onChange(option);

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 import Svg, { Path } from 'react-native-svg';
 
 import { MemberAvatar } from '@/components/members/member-avatar';
-import { AppText } from '@/components/ui/app-text';
+import { AppText } from '@/components/ui/display/app-text';
 import { useFormat } from '@/hooks/use-format';
 import { useTheme } from '@/hooks/use-theme';
 import type { MemberTotal } from '@/types/stats';

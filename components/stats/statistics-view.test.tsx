@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { HOUR } from '@/constants/time';
-import { deleteMember } from '@/services/member-removal.service';
+import { deleteMember } from '@/services/members/member-removal.service';
 import { addMember } from '@/testing/context';
 import { storeEntry } from '@/testing/front';
 import { control, createAppContext, press, renderApp, text } from '@/testing/render-app';

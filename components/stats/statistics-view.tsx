@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupFilterChip } from '@/components/groups/group-filter-chip';
-import { Chip } from '@/components/ui/chip';
-import { Loaded } from '@/components/ui/loaded';
-import { ScrollContent } from '@/components/ui/scroll-content';
-import { Stack } from '@/components/ui/stack';
+import { Chip } from '@/components/ui/controls/chip';
+import { Stack } from '@/components/ui/layout/stack';
+import { Loaded } from '@/components/ui/screens/loaded';
+import { ScrollContent } from '@/components/ui/screens/scroll-content';
 import { useMembers } from '@/hooks/use-members';
 import { type Report, type StatsFilter, useReport } from '@/hooks/use-stats';
 
@@ -23,11 +23,11 @@ export function StatisticsView(): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState(FIRST_FILTER);
   const [measure, setMeasure] = useState<Measure>('share');
-  const change = (changes: Partial<StatsFilter>): void =>
-    setFilter((before) => ({ ...before, ...changes }));
   const query = useReport(filter);
   const members = useMembers();
   const { withoutCustomFronts } = filter;
+  const change = (changes: Partial<StatsFilter>): void =>
+    setFilter((before) => ({ ...before, ...changes }));
 
   function figures(report: Report): ReactElement {
     if (report.totals.members.length === 0)

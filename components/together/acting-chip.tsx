@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MemberAvatar } from '@/components/members/member-avatar';
 import { type MemberChoices, MemberPicker } from '@/components/members/member-picker';
-import { Chip } from '@/components/ui/chip';
+import { Chip } from '@/components/ui/controls/chip';
 import { useMembers } from '@/hooks/use-members';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 

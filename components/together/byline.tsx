@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { MemberAvatar } from '@/components/members/member-avatar';
-import { AppText } from '@/components/ui/app-text';
-import { Stack } from '@/components/ui/stack';
+import { AppText } from '@/components/ui/display/app-text';
+import { Stack } from '@/components/ui/layout/stack';
 import { useLayout } from '@/hooks/use-layout';
 import { useMemberNames } from '@/hooks/use-member-names';
 import { useMembers } from '@/hooks/use-members';

@@ -2,13 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { DraftNotice } from '@/components/ui/draft-notice';
-import { Screen } from '@/components/ui/screen';
-import type { Outcome } from '@/hooks/run-service';
+import { Button } from '@/components/ui/controls/button';
+import { DraftNotice } from '@/components/ui/display/draft-notice';
+import { Card } from '@/components/ui/layout/card';
+import { Screen } from '@/components/ui/screens/screen';
 import { useGoBack } from '@/hooks/use-back';
 import type { DraftForm } from '@/hooks/use-draft-form';
+import type { Outcome } from '@/store/run-service';
 
 type Props<Values extends FieldValues> = {
   title: string;

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '@/components/ui/button';
-import { DraftNotice } from '@/components/ui/draft-notice';
-import { FormTextField } from '@/components/ui/form-text-field';
-import { Sheet } from '@/components/ui/sheet';
-import type { TextFieldProps } from '@/components/ui/text-field';
-import type { Outcome } from '@/hooks/run-service';
+import { Button } from '@/components/ui/controls/button';
+import { DraftNotice } from '@/components/ui/display/draft-notice';
+import { FormTextField } from '@/components/ui/fields/form-text-field';
+import type { TextFieldProps } from '@/components/ui/fields/text-field';
+import { Sheet } from '@/components/ui/overlays/sheet';
 import { useDraftForm } from '@/hooks/use-draft-form';
 import { useCloseOverlay } from '@/hooks/use-overlay';
+import type { Outcome } from '@/store/run-service';
 import { requiredText } from '@/utils/form-rules';
 
 import { useConfirmDelete } from './use-confirm-delete';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDialog } from '@/components/ui/use-dialog';
-import type { Outcome } from '@/hooks/run-service';
+import { useDialog } from '@/components/ui/overlays/use-dialog';
+import type { Outcome } from '@/store/run-service';
 
 type Deletion = {
   title: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Loaded } from '@/components/ui/loaded';
-import { Screen } from '@/components/ui/screen';
-import type { Service } from '@/hooks/run-service';
+import { Loaded } from '@/components/ui/screens/loaded';
+import { Screen } from '@/components/ui/screens/screen';
 import { useData } from '@/hooks/use-data';
+import type { Service } from '@/store/run-service';
 
 type Props<Stored> = {
   /** Of the screen that stands in while the record loads or is missing. */

@@ -1,5 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, PixelRatio, StyleSheet } from 'react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { control, createAppContext, press, renderApp, text } from '@/testing/render-app';
 

@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { DAY } from '@/constants/time';
-import { getSettings } from '@/services/settings.service';
-import { getStoredWeather } from '@/services/weather.service';
+import { getStoredWeather } from '@/services/home-cards/weather.service';
+import { getSettings } from '@/services/settings/settings.service';
 import { passTime, phone, setAppState } from '@/testing/phone';
 import { control, createAppContext, press, renderApp, text } from '@/testing/render-app';
 

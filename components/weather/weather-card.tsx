@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/ui/card';
-import { Icon, type IconName } from '@/components/ui/icon';
-import { Row } from '@/components/ui/row';
+import { Row } from '@/components/ui/controls/row';
+import { Icon, type IconName } from '@/components/ui/display/icon';
+import { Card } from '@/components/ui/layout/card';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
-import { useSettings } from '@/hooks/use-settings';
 import { useWeather } from '@/hooks/use-weather';
 import { weatherSource } from '@/services/device/weather-source';
+import { useSettings } from '@/store/settings';
 import { type Sky, skyOf, wholeDegrees } from '@/utils/sky';
 
 const ICONS: Record<Sky, IconName> = {

@@ -4,15 +4,15 @@
  */
 import { readFile, rm, writeFile } from 'node:fs/promises';
 
-import { backUpNow } from '@/services/backup.service';
+import { backUpNow } from '@/services/backups/backup.service';
+import type { Context } from '@/services/context';
 import MIGRATIONS from '@/services/database/migrations/bundle.json';
 import { TABLE_NAMES } from '@/services/database/table-use';
-import type { Context } from '@/services/device/context';
 import { openNodeContext } from '@/services/device/open-context.node';
 import { exportFull } from '@/services/export/full-export';
-import { writeLocalState } from '@/services/local-state.service';
-import { storeShrunkPhoto } from '@/services/photo.service';
-import { updateSettings } from '@/services/settings.service';
+import { storeShrunkPhoto } from '@/services/members/photo.service';
+import { writeLocalState } from '@/services/settings/local-state.service';
+import { updateSettings } from '@/services/settings/settings.service';
 
 import { addEveryKindOfRecord, MADE_AT } from './records';
 

@@ -3,7 +3,7 @@ import { defineTask } from 'expo-task-manager';
 
 import { HOUR, MINUTE } from '@/constants/time';
 
-import type { Context } from './context';
+import type { Context } from '../context';
 import { openContext } from './open-context';
 
 const TASK_NAME = 'weekly-backup';

@@ -1,5 +1,5 @@
-import { listEvents } from 'expo-calendar';
 import { PermissionsAndroid } from 'react-native';
+import { listEvents } from 'expo-calendar';
 
 import { setTimeZone } from '@/testing/time-zone';
 

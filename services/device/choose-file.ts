@@ -1,6 +1,6 @@
+import { Platform } from 'react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode, Paths } from 'expo-file-system';
-import { Platform } from 'react-native';
 
 import { MEGABYTE } from '@/constants/file-limits';
 import { nextTurn } from '@/utils/next-turn';

@@ -4,7 +4,7 @@ import type { Driver } from '@/services/database/driver';
 import { readLastSettings } from '@/services/database/last-settings';
 import { AppError } from '@/utils/app-error';
 
-import type { Context } from './context';
+import type { Context } from '../context';
 
 /** Where a platform keeps the data: all that can be reached while the database will not open. */
 export interface DataHome extends Omit<Context, 'db'> {

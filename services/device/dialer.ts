@@ -1,5 +1,5 @@
-import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
+import { openURL } from 'expo-linking';
 
 import { callUrl, textUrl } from '@/utils/crisis-contact';
 

@@ -6,7 +6,7 @@ import { openNodeDriver } from '@/services/database/better-sqlite.node';
 import type { Driver } from '@/services/database/driver';
 import { createIdSource } from '@/utils/ids';
 
-import type { Context } from './context';
+import type { Context } from '../context';
 import { type DataHome, openContextIn } from './data-home';
 import { createDiskFiles } from './disk-files.node';
 

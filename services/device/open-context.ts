@@ -4,7 +4,7 @@ import { openExpoDriver } from '@/services/database/expo-sqlite';
 import { createIdSource } from '@/utils/ids';
 
 import { appFiles } from './app-files';
-import type { Context } from './context';
+import type { Context } from '../context';
 import { type DataHome, openContextIn } from './data-home';
 import { shrinkImage } from './shrink-image';
 

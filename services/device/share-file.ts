@@ -1,5 +1,5 @@
-import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { shareAsync } from 'expo-sharing';
 
 import type { ShareFile } from './share-file.types';
 

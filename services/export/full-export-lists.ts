@@ -2,7 +2,7 @@
 import { type Scan, scanTable } from '@/services/database/bulk';
 import type { Session } from '@/services/database/database';
 import type { SqlValue } from '@/services/database/driver';
-import { TABLE_OF } from '@/services/import-links.service';
+import { TABLE_OF } from '@/services/records/import-links.service';
 import type { Collection, ImportLink } from '@/types/import-link';
 import { addToGroup } from '@/utils/group-by';
 import type { Pace } from '@/utils/pace';

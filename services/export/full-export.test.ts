@@ -1,6 +1,6 @@
 import { MAX_BYTES } from '@/constants/file-limits';
-import { moveMemberLinks } from '@/services/import-links.service';
-import { getSettings, updateSettings } from '@/services/settings.service';
+import { moveMemberLinks } from '@/services/records/import-links.service';
+import { getSettings, updateSettings } from '@/services/settings/settings.service';
 import { addMember, createTestContext } from '@/testing/context';
 import { exported, importContent } from '@/testing/import-samples';
 import { add, addedInAll, reasons, richSource, runSql, stored } from '@/testing/import-sources';

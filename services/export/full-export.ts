@@ -1,10 +1,10 @@
 import { EXPORT_FORMAT } from '@/constants/export-format';
 import { MAX_BYTES } from '@/constants/file-limits';
+import type { Context } from '@/services/context';
 import type { Session } from '@/services/database/database';
 import { crisisMessage, safetyPlan } from '@/services/database/schema';
-import type { Context } from '@/services/device/context';
 import { FOLDERS } from '@/services/device/file-store';
-import { readSettings } from '@/services/settings.service';
+import { readSettings } from '@/services/settings/settings.service';
 import { portableSettingsSchema } from '@/types/settings';
 import { AppError } from '@/utils/app-error';
 import { toBase64 } from '@/utils/base64';

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 import { MINUTE } from '@/constants/time';
-import { getSettings } from '@/services/settings.service';
+import { getSettings } from '@/services/settings/settings.service';
 import { addMember, createTestContext } from '@/testing/context';
 import { filesUnder, givePhoto } from '@/testing/stored-data';
 import { Cancelled } from '@/utils/pace';

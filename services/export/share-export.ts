@@ -2,11 +2,11 @@ import { lightFormat } from 'date-fns/lightFormat';
 
 import { APP } from '@/constants/app';
 import { MINUTE } from '@/constants/time';
-import type { Context } from '@/services/device/context';
+import { inFileTurn } from '@/services/backups/file-turns';
+import type { Context } from '@/services/context';
 import { FOLDERS } from '@/services/device/file-store';
 import type { ShareFile } from '@/services/device/share-file.types';
-import { inFileTurn } from '@/services/file-turns';
-import { updateSettings } from '@/services/settings.service';
+import { updateSettings } from '@/services/settings/settings.service';
 import { Pace, type TaskOptions } from '@/utils/pace';
 
 import { exportFull } from './full-export';

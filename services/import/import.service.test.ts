@@ -1,8 +1,8 @@
 import { MAX_BYTES } from '@/constants/file-limits';
-import { switchFront } from '@/services/front.service';
-import { writeLocalState } from '@/services/local-state.service';
-import { getSettings, updateSettings } from '@/services/settings.service';
-import { listSnapshots } from '@/services/snapshot.service';
+import { listSnapshots } from '@/services/backups/snapshot.service';
+import { switchFront } from '@/services/front/front.service';
+import { writeLocalState } from '@/services/settings/local-state.service';
+import { getSettings, updateSettings } from '@/services/settings/settings.service';
 import { addMember, createTestContext } from '@/testing/context';
 import { sampleBytes } from '@/testing/import-files';
 import { importContent, inPlainTerms } from '@/testing/import-samples';

@@ -2,10 +2,10 @@
  * An import, after `readFile`: `prepareImport` once, `planImport` for the preview and again for
  * each choice, then `runImport`. Every step gives the screen its turns and can be cancelled.
  */
-import type { Context } from '@/services/device/context';
-import { removeUnusedPhotos } from '@/services/photo.service';
-import { restoreSnapshot, takeSnapshot } from '@/services/snapshot.service';
-import { clearRecords, PERSONAL_TABLES } from '@/services/wipe.service';
+import { restoreSnapshot, takeSnapshot } from '@/services/backups/snapshot.service';
+import { clearRecords, PERSONAL_TABLES } from '@/services/backups/wipe.service';
+import type { Context } from '@/services/context';
+import { removeUnusedPhotos } from '@/services/members/photo.service';
 import { AppError } from '@/utils/app-error';
 import { Pace, type TaskOptions } from '@/utils/pace';
 

@@ -1,7 +1,7 @@
 /** What people really do with their files over time, through the readers and the merge together. */
 import { pluralPortZip } from '@/services/export/pluralport';
-import { switchFront } from '@/services/front.service';
-import { deleteMember, mergeMembers } from '@/services/member-removal.service';
+import { switchFront } from '@/services/front/front.service';
+import { deleteMember, mergeMembers } from '@/services/members/member-removal.service';
 import { addMember, createTestContext } from '@/testing/context';
 import { readContent, zipOf } from '@/testing/import-files';
 import { importContent } from '@/testing/import-samples';

@@ -1,4 +1,4 @@
-import type { Context } from '@/services/device/context';
+import type { Context } from '@/services/context';
 
 /** Whether anyone who came from Simply Plural has no photo, so that its photo zip could add one. */
 export async function awaitsPhotoStep({ db }: Context): Promise<boolean> {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { clearRecords } from '@/services/wipe.service';
+import { clearRecords } from '@/services/backups/wipe.service';
 import { arbitrarySource } from '@/testing/arbitrary-sources';
 import { createTestContext } from '@/testing/context';
 import { readContent } from '@/testing/import-files';
@@ -11,7 +11,9 @@ import { readEverything } from '@/testing/stored-data';
 import { runImport } from './import.service';
 
 // Snapshots have tests of their own, and would take most of the time here.
-jest.mock('@/services/snapshot.service', () => ({ takeSnapshot: async () => ({ id: 'none' }) }));
+jest.mock('@/services/backups/snapshot.service', () => ({
+  takeSnapshot: async () => ({ id: 'none' }),
+}));
 
 const RUNS = { seed: 20_270_106, numRuns: 60 };
 const KEEP = { front: 'keep-here' };

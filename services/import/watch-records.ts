@@ -1,5 +1,5 @@
 import type { Database } from '@/services/database/database';
-import { TABLE_OF } from '@/services/import-links.service';
+import { TABLE_OF } from '@/services/records/import-links.service';
 
 // What users record. Settings, unsent text and anything derived are no part of a plan.
 const RECORD_TABLES = [

@@ -3,7 +3,7 @@ import type { Instant, TimeRange } from '@/types/model';
 import { readColumns } from '../database/columns';
 import type { Session } from '../database/database';
 import type { SqlValue } from '../database/driver';
-import { rowidsAcross } from '../front-rows';
+import { rowidsAcross } from '../front/front-rows';
 
 /** Entries packed small, each with the same place in the last three lists. */
 export type Entries = {

@@ -1,12 +1,11 @@
 import type { Instant, TimeRange } from '@/types/model';
 import { Pace } from '@/utils/pace';
 
-import type { Database, Session } from '../database/database';
-
 import { pagesOf } from './blocks';
 import { type Entries, readBegunIn } from './entries';
 import { findUnkept, keep, readKept } from './kept';
 import type { Selection } from './selection';
+import type { Database, Session } from '../database/database';
 
 // A page is the entries that begin in one block, kept as one value, which is read many times
 // faster than their rows.

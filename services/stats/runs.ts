@@ -1,10 +1,9 @@
 import type { Instant } from '@/types/model';
 
-import type { Session } from '../database/database';
-
 import { type Entries, readBegunBefore } from './entries';
 import { readThroughPages } from './pages';
 import type { Selection } from './selection';
+import type { Session } from '../database/database';
 
 /**
  * Unbroken fronts, clipped to the range, in the order that they start. One that only touches the

@@ -2,7 +2,7 @@ import type { Instant, TimeRange } from '@/types/model';
 import type { StatsQuery } from '@/types/stats';
 
 import type { Session } from '../database/database';
-import { readGroupMemberIds } from '../group.service';
+import { readGroupMemberIds } from '../members/group.service';
 
 /** Whose entries count: only these members', or all but theirs. */
 type Scope = { kind: 'only' | 'except'; memberIds: string[] };

@@ -7,6 +7,9 @@ import { countDirectly, pairKey, sumByClock } from '@/testing/direct-count';
 import { importContent } from '@/testing/import-samples';
 import { setTimeZone } from '@/testing/time-zone';
 
+import { getFrontPatterns, getFrontTotals, prepareStatistics } from './stats.service';
+import { restoreSnapshot, takeSnapshot } from '../backups/snapshot.service';
+import { clearRecords } from '../backups/wipe.service';
 import { frontEntries, members } from '../database/schema';
 import {
   endAllFronts,
@@ -14,12 +17,9 @@ import {
   switchFront,
   toggleCoFront,
   undoFrontChange,
-} from '../front.service';
-import { deleteMember, mergeMembers } from '../member-removal.service';
-import { setArchived } from '../member.service';
-import { restoreSnapshot, takeSnapshot } from '../snapshot.service';
-import { getFrontPatterns, getFrontTotals, prepareStatistics } from '../stats.service';
-import { clearRecords } from '../wipe.service';
+} from '../front/front.service';
+import { deleteMember, mergeMembers } from '../members/member-removal.service';
+import { setArchived } from '../members/member.service';
 
 const NAMES = [...'ABCDEFGHI'];
 const GROUP = ['A', 'B', 'C'];

@@ -1,13 +1,12 @@
 import type { Instant, TimeRange } from '@/types/model';
 import type { FrontTotals, StatsQuery } from '@/types/stats';
 
-import type { Session } from '../database/database';
-
 import { tileRange } from './blocks';
 import { keep, readKept } from './kept';
 import { readRuns } from './runs';
 import { readSelection } from './selection';
 import { addTallies, longestFirst, type Tally, tallyRuns } from './tally';
+import type { Session } from '../database/database';
 
 function toTotals(tally: Tally, range: TimeRange, now: Instant): FrontTotals {
   const { switches, trackedMs, memberIds, durations } = tally;

@@ -3,11 +3,11 @@ import { cpSync, existsSync, readFileSync } from 'node:fs';
 
 import Sqlite from 'better-sqlite3';
 
-import { backUpNow } from '@/services/backup.service';
+import { backUpNow } from '@/services/backups/backup.service';
 import { isIntact, listCopies } from '@/services/database/copies';
-import { removeUnusedPhotos } from '@/services/photo.service';
-import { updateSettings } from '@/services/settings.service';
-import { rememberSettings } from '@/services/upkeep.service';
+import { removeUnusedPhotos } from '@/services/members/photo.service';
+import { rememberSettings } from '@/services/settings/remember-settings';
+import { updateSettings } from '@/services/settings/settings.service';
 import { addMember, scratchFolder } from '@/testing/context';
 import { addHistory, givePhoto } from '@/testing/stored-data';
 

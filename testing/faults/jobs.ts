@@ -1,13 +1,13 @@
-import { backUpNow, listKeptCopies } from '@/services/backup.service';
+import { backUpNow, listKeptCopies } from '@/services/backups/backup.service';
+import { restoreSnapshot } from '@/services/backups/restore.service';
+import { deleteAllData } from '@/services/backups/wipe.service';
 import MIGRATIONS from '@/services/database/migrations/bundle.json';
 import { openContextIn } from '@/services/device/data-home';
 import { createNodeHome } from '@/services/device/open-context.node';
 import { fileFromBytes } from '@/services/device/picked-file';
-import { switchFront } from '@/services/front.service';
+import { switchFront } from '@/services/front/front.service';
 import { planImport, prepareImport, runImport } from '@/services/import/import.service';
 import { readFile, unattended } from '@/services/import/read-file';
-import { restoreSnapshot } from '@/services/restore.service';
-import { deleteAllData } from '@/services/wipe.service';
 import { createIdSource } from '@/utils/ids';
 
 export const NOW = Date.parse('2026-12-01T12:00:00Z');

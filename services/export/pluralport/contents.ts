@@ -1,10 +1,10 @@
 import { asc } from 'drizzle-orm';
 
+import type { Context } from '@/services/context';
 import type { Session } from '@/services/database/database';
 import { groupMembers, groups, members } from '@/services/database/schema';
-import type { Context } from '@/services/device/context';
 import { FOLDERS } from '@/services/device/file-store';
-import { readLocalState, writeLocalState } from '@/services/local-state.service';
+import { readLocalState, writeLocalState } from '@/services/settings/local-state.service';
 import type { Group, Instant, Member } from '@/types/model';
 import type { Pace } from '@/utils/pace';
 

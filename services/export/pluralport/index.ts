@@ -2,7 +2,7 @@ import { strToU8 } from 'fflate';
 
 import { MAX_BYTES, MEGABYTE } from '@/constants/file-limits';
 import { i18n } from '@/locales/i18n';
-import type { Context } from '@/services/device/context';
+import type { Context } from '@/services/context';
 import { AppError } from '@/utils/app-error';
 import { toBase64 } from '@/utils/base64';
 import { Pace, type TaskOptions } from '@/utils/pace';

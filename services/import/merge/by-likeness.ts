@@ -1,7 +1,7 @@
 /** Pass 2 for the records that match when they are alike in every way that counts. */
 import type { Scan } from '@/services/database/bulk';
 import type { SqlValue } from '@/services/database/driver';
-import { TABLE_OF } from '@/services/import-links.service';
+import { TABLE_OF } from '@/services/records/import-links.service';
 import type { Collection } from '@/types/import-link';
 import { addToGroup } from '@/utils/group-by';
 

@@ -1,5 +1,5 @@
 import { inJsonChunks } from '@/services/database/bulk';
-import { TABLE_OF } from '@/services/import-links.service';
+import { TABLE_OF } from '@/services/records/import-links.service';
 import { type Collection, OWN_SOURCE } from '@/types/import-link';
 
 import type { CarriedLinks, Incoming, Keyed } from '../incoming';

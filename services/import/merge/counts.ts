@@ -1,5 +1,5 @@
 import type { Session } from '@/services/database/database';
-import { TABLE_OF } from '@/services/import-links.service';
+import { TABLE_OF } from '@/services/records/import-links.service';
 import { COLLECTIONS } from '@/types/import-link';
 import type { TimeRange } from '@/types/model';
 import type { Pace } from '@/utils/pace';

@@ -1,4 +1,4 @@
-import { switchFront } from '@/services/front.service';
+import { switchFront } from '@/services/front/front.service';
 import { addMember, createTestContext } from '@/testing/context';
 import {
   add,

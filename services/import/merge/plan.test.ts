@@ -1,4 +1,4 @@
-import { moveMemberLinks } from '@/services/import-links.service';
+import { moveMemberLinks } from '@/services/records/import-links.service';
 import { addMember, createTestContext } from '@/testing/context';
 import {
   add,

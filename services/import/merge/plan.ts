@@ -1,5 +1,5 @@
 import type { Session } from '@/services/database/database';
-import { readSettings } from '@/services/settings.service';
+import { readSettings } from '@/services/settings/settings.service';
 import { type Collection, COLLECTIONS } from '@/types/import-link';
 import { AppError } from '@/utils/app-error';
 import type { Pace } from '@/utils/pace';

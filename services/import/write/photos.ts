@@ -1,7 +1,7 @@
 import { strFromU8 } from 'fflate';
 
-import type { Context } from '@/services/device/context';
-import { storePhoto, storeShrunkPhoto } from '@/services/photo.service';
+import type { Context } from '@/services/context';
+import { storePhoto, storeShrunkPhoto } from '@/services/members/photo.service';
 import { AppError } from '@/utils/app-error';
 import type { Pace } from '@/utils/pace';
 

@@ -1,9 +1,9 @@
 import type { BulkRow } from '@/services/database/bulk';
 import { crisisMessage, ONLY_ROW, safetyPlan } from '@/services/database/schema';
-import { writeSettings } from '@/services/settings.service';
+import { writeSettings } from '@/services/settings/settings.service';
 
-import type { PhotoOwner } from '../merge/photos';
 import type { Writer } from './writer';
+import type { PhotoOwner } from '../merge/photos';
 
 export type StoredPhotos = Map<PhotoOwner, string>;
 

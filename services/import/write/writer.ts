@@ -1,6 +1,6 @@
 import { type BulkRow, inJsonChunks, insertFromJson } from '@/services/database/bulk';
 import type { Session } from '@/services/database/database';
-import { TABLE_OF } from '@/services/import-links.service';
+import { TABLE_OF } from '@/services/records/import-links.service';
 import { type Collection, COLLECTIONS, OWN_SOURCE } from '@/types/import-link';
 import type { Pace } from '@/utils/pace';
 

@@ -1,10 +1,10 @@
 import type { Pace } from '@/utils/pace';
 
+import { splitFrontMatter } from './front-matter';
 import { createSourceData } from '../../source-data';
 import { asId, asList, asRows, asText, labelled, type Row } from '../../values';
 import { indexBy } from '../common/lookups';
 import { Translation } from '../common/translation';
-import { splitFrontMatter } from './front-matter';
 
 const MENTION = /@<([mstj]):([^<>\n]{1,200})>/g;
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;

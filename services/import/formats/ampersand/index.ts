@@ -1,5 +1,10 @@
 import type { Pace } from '@/utils/pace';
 
+import { AmpersandFile } from './ampersand-file';
+import { containerOf, readTables } from './archive';
+import { readProfiles } from './profiles';
+import { mapEntries } from './stored-values';
+import { readWriting } from './writing';
 import type { Format } from '../../format';
 import type { SourceData, SourceInterval } from '../../source-data';
 import {
@@ -15,11 +20,6 @@ import {
   sortedBy,
 } from '../../values';
 import { endOrOpen, localStamp } from '../common/dates';
-import { AmpersandFile } from './ampersand-file';
-import { containerOf, readTables } from './archive';
-import { readProfiles } from './profiles';
-import { mapEntries } from './stored-values';
-import { readWriting } from './writing';
 
 const KNOWN_TABLES =
   /^(__.*|members|systems?|tags|customFields|frontingEntries|journalPosts|boardMessages|notes|assets|reminders|filterQueries)$/;

@@ -1,3 +1,5 @@
+import type { AmpersandFile } from './ampersand-file';
+import { mapEntries, storedPhoto } from './stored-values';
 import type { SourceGroup } from '../../source-data';
 import {
   asColor,
@@ -12,8 +14,6 @@ import {
 } from '../../values';
 import { reportNoPhoto } from '../common/bundle';
 import { fieldReader } from '../common/fields';
-import type { AmpersandFile } from './ampersand-file';
-import { mapEntries, storedPhoto } from './stored-values';
 
 const readColor = (row: Row): string | null => asColor(row.color, { alpha: 'last' });
 

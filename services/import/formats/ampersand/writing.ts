@@ -1,3 +1,4 @@
+import type { AmpersandFile } from './ampersand-file';
 import type { SourceJournalEntry, SourcePoll } from '../../source-data';
 import {
   asId,
@@ -14,7 +15,6 @@ import {
   type Row,
   sortedBy,
 } from '../../values';
-import type { AmpersandFile } from './ampersand-file';
 
 /** Before 0.3.0 a post had one `member`. */
 function authorsOf(post: Row, file: AmpersandFile): { first?: string; closingLine: string | null } {

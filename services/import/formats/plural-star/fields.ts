@@ -1,7 +1,7 @@
+import { plainText } from './text';
 import { asText, fieldText, isRow, type Row } from '../../values';
 import { cutStamp, type DatePrecision, dateRange, localStamp } from '../common/dates';
 import { embeddedJson } from '../common/embedded-json';
-import { plainText } from './text';
 
 const DATE_TYPES: unknown[] = ['date', 'monthYear', 'month', 'year', 'monthDay', 'timestamp'];
 

@@ -1,6 +1,6 @@
+import { plainText } from './text';
 import { asRow, asText, asTexts, asTime, isRow, joinLines, type Row, sortedBy } from '../../values';
 import type { Translation } from '../common/translation';
-import { plainText } from './text';
 
 const keysOf = (tier: string): Record<keyof typeof PRIMARY_KEYS, string> => ({
   members: `${tier}Ids`,

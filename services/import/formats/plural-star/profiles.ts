@@ -1,3 +1,5 @@
+import { valueText } from './fields';
+import { plainText } from './text';
 import type { ZipPlace } from '../../format';
 import type { SourcePhoto } from '../../source-data';
 import {
@@ -17,8 +19,6 @@ import {
 import { bundledPhoto, isLink, reportNoPhoto } from '../common/bundle';
 import { fieldReader } from '../common/fields';
 import type { Translation } from '../common/translation';
-import { valueText } from './fields';
-import { plainText } from './text';
 
 function readPhoto(
   member: Row,

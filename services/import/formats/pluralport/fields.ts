@@ -1,5 +1,6 @@
 import { APP } from '@/constants/app';
 
+import { extension } from './extensions';
 import type { SourceMember } from '../../source-data';
 import {
   asNumber,
@@ -16,7 +17,6 @@ import { fieldReader } from '../common/fields';
 import { referrersBy } from '../common/lookups';
 import type { Translation } from '../common/translation';
 import { unwrapValue } from '../sheaf/profiles';
-import { extension } from './extensions';
 
 function valueText(value: unknown, definition: Row): string | null {
   const { start, end } = asRow(value);

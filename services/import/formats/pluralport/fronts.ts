@@ -1,13 +1,13 @@
 import type { Instant } from '@/types/model';
 
+import { extension, prismModules } from './extensions';
+import type { Terms } from './terms';
 import { asId, asRows, asText, asTime, joinLines, joinList, type Row } from '../../values';
 import { endOrOpen } from '../common/dates';
 import { entryId } from '../common/entry-id';
 import { idsAt } from '../common/lookups';
 import type { Translation } from '../common/translation';
 import { addSleep } from '../prism/fronts';
-import { extension, prismModules } from './extensions';
-import type { Terms } from './terms';
 
 const CO_FRONT_ROLES: unknown[] = [
   'co_front',

@@ -1,5 +1,8 @@
 import { APP } from '@/constants/app';
 
+import { extension } from './extensions';
+import { profileFieldReader } from './fields';
+import type { Terms } from './terms';
 import type { ZipPlace } from '../../format';
 import type { SourceGroup, SourcePhoto } from '../../source-data';
 import {
@@ -21,9 +24,6 @@ import { bundledPhoto, isLink, reportNoPhoto } from '../common/bundle';
 import { idsAt, indexBy, referrersBy } from '../common/lookups';
 import type { Translation } from '../common/translation';
 import { nameAndDisplayName } from '../pluralspace/profiles';
-import { extension } from './extensions';
-import { profileFieldReader } from './fields';
-import type { Terms } from './terms';
 
 function photoOf(asset: Row, place: ZipPlace | null): SourcePhoto | null | undefined {
   const isInlineUri = /^data:/i.test(asText(asset.uri) ?? '');

@@ -1,3 +1,4 @@
+import { extension, prismModules } from './extensions';
 import { type SourceJournalEntry, UNKNOWN_MEMBER } from '../../source-data';
 import {
   asId,
@@ -16,7 +17,6 @@ import { memberFinder } from '../pluralspace/member-names';
 import { namedVotePoll } from '../pluralspace/writing';
 import { addPrismPolls } from '../prism/writing';
 import { addScratchpad, sheafPoll } from '../sheaf/writing';
-import { extension, prismModules } from './extensions';
 
 function toJournalEntry(note: Row, file: Translation): SourceJournalEntry {
   if (note.visibility === 'private') file.opensPrivateWriting();

@@ -1,5 +1,6 @@
 import { addToGroup } from '@/utils/group-by';
 
+import type { FindMember } from './member-names';
 import type { ZipPlace } from '../../format';
 import type { SourceField, SourceGroup, SourcePhoto } from '../../source-data';
 import { asColor, asId, asRows, asText, asTexts, asTime, type Row } from '../../values';
@@ -7,7 +8,6 @@ import { bundledPhoto, reportNoPhoto } from '../common/bundle';
 import { fieldReader, type StoredValue } from '../common/fields';
 import { idsAt } from '../common/lookups';
 import type { Translation } from '../common/translation';
-import type { FindMember } from './member-names';
 
 /** Values stand both on the member, which is surer, and by name on the definition. */
 function memberFieldReader(

@@ -1,3 +1,4 @@
+import type { FindMember } from './member-names';
 import { type SourceJournalEntry, type SourcePoll, UNKNOWN_MEMBER } from '../../source-data';
 import {
   asId,
@@ -14,7 +15,6 @@ import {
 import { chosenDate } from '../common/dates';
 import { idsAt } from '../common/lookups';
 import type { Translation } from '../common/translation';
-import type { FindMember } from './member-names';
 
 /** Also reads PluralPort's polls, which no specification covers and which differ only in names. */
 export function namedVotePoll(poll: Row, file: Translation, findMember: FindMember): SourcePoll {

@@ -5,13 +5,13 @@ import { type CrisisMessage, SAFETY_SECTIONS, type SafetyPlan } from '@/types/mo
 import { type PortableSettings, portableSettingsSchema } from '@/types/settings';
 import type { Pace } from '@/utils/pace';
 
+import { ensure, listOf, row, text, time, unlessUnfit } from './fields';
+import { readRecordLists, type RecordLists } from './records';
 import { unreadable } from '../../file/unreadable';
 import { Findings } from '../../findings';
 import type { Format } from '../../format';
 import type { CarriedLinks, Incoming, IncomingRecords } from '../../incoming';
 import { asList, asRow, asTime, type Row } from '../../values';
-import { ensure, listOf, row, text, time, unlessUnfit } from './fields';
-import { readRecordLists, type RecordLists } from './records';
 
 function readSafetyPlan(plan: Row): SafetyPlan {
   const sections = listOf(plan.sections, row).map((section) => {

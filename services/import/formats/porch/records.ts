@@ -2,6 +2,7 @@ import { PALETTE } from '@/constants/palette';
 import type { Collection } from '@/types/import-link';
 import type { Pace } from '@/utils/pace';
 
+import { ensure, flag, integer, listOf, optional, RecordList, row, text, time } from './fields';
 import type { Findings } from '../../findings';
 import type {
   IncomingEntry,
@@ -12,7 +13,6 @@ import type {
 } from '../../incoming';
 import { linkParents } from '../../normalise/groups';
 import { base64Photo, type Row } from '../../values';
-import { ensure, flag, integer, listOf, optional, RecordList, row, text, time } from './fields';
 
 type Job = { json: Row; findings: Findings; pace: Pace };
 type Members = RecordList<IncomingMember>;

@@ -4,10 +4,10 @@ import { strFromU8, strToU8 } from 'fflate';
 import type { PickedFile } from '@/services/device/picked-file';
 import type { Pace } from '@/utils/pace';
 
+import { decryptGcm, TAG_BYTES } from './gcm-in-pieces';
 import { parseJson } from '../../file/json';
 import { checkSize, unreadable } from '../../file/unreadable';
 import type { Reading } from '../../format';
-import { decryptGcm, TAG_BYTES } from './gcm-in-pieces';
 
 /** Where each part of the header starts. Numbers are 32 bits, big-endian. */
 const AT = { scrypt: 6, salt: 18, nonce: 50, length: 62, sealed: 66 };

@@ -1,3 +1,4 @@
+import { textWithNames } from './text';
 import type { SourceField } from '../../source-data';
 import {
   asId,
@@ -17,7 +18,6 @@ import { embeddedJson } from '../common/embedded-json';
 import { fieldReader } from '../common/fields';
 import { indexBy, referrersBy } from '../common/lookups';
 import type { Translation } from '../common/translation';
-import { textWithNames } from './text';
 
 // Prism writes these as their positions.
 const OLD_TYPES = ['text', 'color', 'date'];

@@ -1,5 +1,6 @@
 import type { ParseKeys } from 'i18next';
 
+import { textWithNames } from './text';
 import { UNKNOWN_MEMBER } from '../../source-data';
 import { asId, asNumber, asRows, asTexts, asTime, joinLines, type Row } from '../../values';
 import { endOrOpen } from '../common/dates';
@@ -7,7 +8,6 @@ import { embeddedJson } from '../common/embedded-json';
 import { entryId } from '../common/entry-id';
 import { indexBy } from '../common/lookups';
 import type { Translation } from '../common/translation';
-import { textWithNames } from './text';
 
 const ASLEEP = 'prism:asleep';
 const SLEEP_TYPE = 1;

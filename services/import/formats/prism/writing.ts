@@ -1,3 +1,4 @@
+import { textWithNames } from './text';
 import {
   asId,
   asRows,
@@ -14,7 +15,6 @@ import {
 } from '../../values';
 import { referrersBy } from '../common/lookups';
 import type { Translation } from '../common/translation';
-import { textWithNames } from './text';
 
 function optionLabel(option: Row, file: Translation): string | null {
   const label = textWithNames(option.text, file);

@@ -1,8 +1,8 @@
+import { readColor } from './color';
+import type { Dump } from './dump';
 import type { SourceField } from '../../source-data';
 import { asId, asNumeral, asRow, asText, fieldText, isRow, type Row, sortedBy } from '../../values';
 import { cutStamp, type DatePrecision } from '../common/dates';
-import { readColor } from './color';
-import type { Dump } from './dump';
 
 const COLOR_TYPE = 1;
 /** Every date type holds a whole date and time, whatever part of it the app showed. */

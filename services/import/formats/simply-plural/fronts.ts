@@ -1,8 +1,8 @@
 import type { Pace } from '@/utils/pace';
 
+import type { Dump } from './dump';
 import type { SourceComment, SourceData, SourceInterval } from '../../source-data';
 import { asId, asNumeral, asRows, asText, asTime, type Row } from '../../values';
-import type { Dump } from './dump';
 
 /** Before this version of the app, who was fronting stood in `fronters` and not in the history. */
 const FIRST_VERSION_WITH_LIVE_ROWS = 149;

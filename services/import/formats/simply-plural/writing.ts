@@ -1,8 +1,8 @@
 import type { Pace } from '@/utils/pace';
 
+import { type Dump, timeInId } from './dump';
 import type { SourceJournalEntry, SourceNote } from '../../source-data';
 import { asId, asTexts, asTime, joinParagraphs } from '../../values';
-import { type Dump, timeInId } from './dump';
 
 /** What Simply Plural calls notes are one member's own writing. */
 export function readJournal(dump: Dump, pace: Pace): Promise<SourceJournalEntry[]> {

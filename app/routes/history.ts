@@ -1,0 +1,8 @@
+import type { ScreensOf } from '@/types/navigation';
+import type { HistoryRoutes } from '@/types/routes/history';
+
+import { MemberHistoryScreen } from '../history/member-history-screen';
+
+export const HISTORY_SCREENS: ScreensOf<HistoryRoutes> = {
+  MemberHistory: () => MemberHistoryScreen,
+};

@@ -1,0 +1,62 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+
+import { SPACE } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
+import { searchMatcher } from '@/utils/text';
+
+import { Sheet } from './sheet';
+import { AppText } from '../display/app-text';
+import { SearchField } from '../fields/search-field';
+import { ANCHORED_TO_TOP } from '../screens/list';
+
+type Props<Item> = {
+  title: string;
+  items: Item[];
+  keyOf: (item: Item) => string;
+  /** What the search looks through. */
+  textsOf: (item: Item) => (string | null)[];
+  row: (item: Item) => ReactElement;
+};
+
+/** A tall sheet with a search field over a list of any length. */
+export function SearchSheet<Item>({
+  title,
+  items,
+  keyOf,
+  textsOf,
+  row,
+}: Props<Item>): ReactElement {
+  const { t } = useTranslation();
+  const { bottomClearance } = useLayout();
+  const [search, setSearch] = useState('');
+  const matches = searchMatcher(search);
+  return (
+    <Sheet tall title={title}>
+      <View style={styles.search}>
+        <SearchField label={t('common.search')} value={search} onChange={setSearch} />
+      </View>
+      <FlashList
+        data={items.filter((item) => matches(...textsOf(item)))}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => row(item)}
+        ListEmptyComponent={
+          <AppText tone="muted" centered style={styles.nothing}>
+            {t('common.noMatches')}
+          </AppText>
+        }
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={ANCHORED_TO_TOP}
+        contentContainerStyle={{ paddingBottom: bottomClearance }}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACE.lg },
+  nothing: { padding: SPACE.xl },
+});

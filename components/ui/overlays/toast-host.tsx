@@ -1,0 +1,72 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CONTENT_WIDTH, FLOATING_SHADOW, SPACE } from '@/constants/theme';
+import { SECOND } from '@/constants/time';
+import { useTheme } from '@/hooks/use-theme';
+import { hideToast, useShownToast } from '@/store/toasts';
+
+import { Button } from '../controls/button';
+import { IconButton } from '../controls/icon-button';
+import { AppText } from '../display/app-text';
+import { Card } from '../layout/card';
+import { Stack } from '../layout/stack';
+
+export function ToastHost(): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { top, left, right } = useSafeAreaInsets();
+  const toast = useShownToast((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast || toast.isError) return undefined;
+    const timer = setTimeout(hideToast, (toast.action ? 12 : 4) * SECOND);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, isError, action } = toast;
+  const act = (): void => {
+    hideToast();
+    action?.onPress();
+  };
+  // It lies over Back. One that only informs lets a tap through, as a phone's own toasts do.
+  const isPassing = !isError && !action;
+  const border = { borderColor: isError ? colors.danger : colors.outline };
+  return (
+    <View testID="toast" style={[styles.place, { top, left, right }]}>
+      <Card flush style={[styles.toast, border, isPassing && styles.onlyControls]}>
+        <Stack wrap grow gap="sm" style={[styles.words, isPassing && styles.untouchable]}>
+          <AppText size={14} tone={isError ? 'danger' : 'text'}>
+            {message}
+          </AppText>
+          {action && <Button small variant="secondary" label={action.label} onPress={act} />}
+        </Stack>
+        <IconButton variant="plain" icon="close" label={t('common.close')} onPress={hideToast} />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: {
+    position: 'absolute',
+    margin: SPACE.sm,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    padding: SPACE.sm,
+    paddingLeft: SPACE.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    boxShadow: FLOATING_SHADOW,
+  },
+  onlyControls: { pointerEvents: 'box-none' },
+  untouchable: { pointerEvents: 'none' },
+  words: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,17 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { StatusBar } from 'expo-status-bar';
+
+import { ChosenThemeContext, useChosenTheme } from '@/hooks/use-theme';
+import { setWindowColor } from '@/services/device/window';
+
+export function ThemeRoot({ children }: { children: ReactNode }): ReactElement {
+  const theme = useChosenTheme();
+  const windowColor = theme.colors.screen[1];
+  useEffect(() => setWindowColor(windowColor), [windowColor]);
+  return (
+    <ChosenThemeContext value={theme}>
+      <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+      {children}
+    </ChosenThemeContext>
+  );
+}

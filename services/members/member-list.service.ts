@@ -1,0 +1,60 @@
+import type { MemberSummary } from '@/types/model';
+import { textOrder } from '@/utils/text';
+
+import type { Context } from '../context';
+import { readColumns } from '../database/columns';
+
+export type ListedMember = MemberSummary & {
+  /** The name, with the pronouns where someone else has the same name. */
+  label: string;
+};
+
+type Text = string | null;
+type Columns = [string[], string[], Text[], string[], Text[], number[], number[], number[]];
+
+const COLUMNS = [
+  'id',
+  'name',
+  'pronouns',
+  'color',
+  'photo_uri',
+  'archived',
+  'favorite',
+  'is_custom_front',
+];
+
+/** Everyone, archived and custom fronts too, by name in the app's language. */
+export async function listMembers({ db }: Context): Promise<ListedMember[]> {
+  // SQLite reads these from `members_listed`, whose order leaves the slow collator little to do.
+  const [ids, names, pronouns, colors, photos, archived, favorite, custom] = await db.read(
+    (session) => readColumns<Columns>(session, COLUMNS, 'members'),
+  );
+  const members = ids.map((id, at) => ({
+    id,
+    name: names[at]!,
+    label: names[at]!,
+    pronouns: pronouns[at] as Text,
+    color: colors[at]!,
+    photoUri: photos[at] as Text,
+    archived: archived[at] === 1,
+    favorite: favorite[at] === 1,
+    isCustomFront: custom[at] === 1,
+  }));
+  const compare = textOrder();
+  members.sort((a, b) => compare(a.name, b.name));
+  labelNamesakes(members);
+  return members;
+}
+
+/** Sorting has put namesakes side by side. */
+function labelNamesakes(members: ListedMember[]): void {
+  for (let at = 1; at < members.length; at++) {
+    const one = members[at - 1]!;
+    const other = members[at]!;
+    if (one.name.length !== other.name.length) continue;
+    if (one.name.toLowerCase() !== other.name.toLowerCase()) continue;
+    for (const namesake of [one, other]) {
+      if (namesake.pronouns) namesake.label = `${namesake.name} (${namesake.pronouns})`;
+    }
+  }
+}

@@ -1,0 +1,5 @@
+export type CareRoutes = {
+  SafetyPlan: undefined;
+  Grounding: undefined;
+  Reminders: undefined;
+};

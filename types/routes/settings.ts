@@ -1,0 +1,6 @@
+export type SettingsRoutes = {
+  Settings: undefined;
+  About: undefined;
+  Backups: undefined;
+  DeleteAll: undefined;
+};

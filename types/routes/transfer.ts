@@ -1,0 +1,4 @@
+export type TransferRoutes = {
+  Import: { firstLaunch?: boolean } | undefined;
+  Export: undefined;
+};
