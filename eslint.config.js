@@ -23,7 +23,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   from: LAYERS.slice(0, index + 1)
     .flat()
     .map(asGlob),
-  message: 'Imports only point down the layers in docs/architecture.md.',
+  message: 'Imports only point down the layers in docs/maintainers/architecture.md.',
 }));
 
 const DEVICE_MODULES = {

@@ -16,7 +16,8 @@ module.exports = {
       displayName: 'rules',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      transform: { '\\.[jt]sx?$': expo.transform['\\.[jt]sx?$'] },
+      // Far quicker than Babel, which only the screens' React Native code needs.
+      transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
       transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULES})/)`],
     },
     {

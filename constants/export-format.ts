@@ -1,2 +1,2 @@
-/** How our own full export names itself. docs/export-format.md describes it. */
-export const EXPORT_FORMAT = { format: 'porch', version: 1 } as const;
+/** How our own full export names itself. docs/maintainers/export-format.md describes it. */
+export const EXPORT_FORMAT = { format: 'porch', version: 2 } as const;

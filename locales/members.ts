@@ -34,6 +34,7 @@ export const members = defineMessages({
     field: {
       name: 'Name',
       pronouns: 'Pronouns',
+      emoji: 'Emoji',
       roles: 'Roles',
       rolesHint: 'Put a comma between roles.',
       description: 'Description',
@@ -117,6 +118,7 @@ export const members = defineMessages({
     field: {
       name: 'Nombre',
       pronouns: 'Pronombres',
+      emoji: 'Emoji',
       roles: 'Roles',
       rolesHint: 'Separa los roles con comas.',
       description: 'Descripción',
@@ -202,6 +204,7 @@ export const members = defineMessages({
     field: {
       name: 'Name',
       pronouns: 'Pronomen',
+      emoji: 'Emoji',
       roles: 'Rollen',
       rolesHint: 'Trenne Rollen mit Kommas.',
       description: 'Beschreibung',
@@ -286,6 +289,7 @@ export const members = defineMessages({
     field: {
       name: 'Nom',
       pronouns: 'Pronoms',
+      emoji: 'Emoji',
       roles: 'Rôles',
       rolesHint: 'Sépare les rôles par des virgules.',
       description: 'Description',
@@ -371,6 +375,7 @@ export const members = defineMessages({
     field: {
       name: 'Nome',
       pronouns: 'Pronomes',
+      emoji: 'Emoji',
       roles: 'Papéis',
       rolesHint: 'Separe os papéis com vírgulas.',
       description: 'Descrição',

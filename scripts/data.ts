@@ -1,4 +1,4 @@
-/** Runs the app's own services from Node on a SQLite file. See docs/data-command.md. */
+/** Runs the app's own services from Node on a SQLite file. See docs/maintainers/data-command.md. */
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { parseArgs } from 'node:util';

@@ -16,6 +16,7 @@ export type Member = {
   photoUri: string | null;
   description: string | null;
   helps: string | null;
+  emoji: string | null;
   customFields: CustomField[];
   archived: boolean;
   favorite: boolean;
@@ -37,9 +38,12 @@ export type Group = {
   description: string | null;
   parentId: string | null;
   color: string | null;
+  emoji: string | null;
   memberIds: string[];
   order: number;
 };
+
+export type SystemProfile = Pick<Member, 'description' | 'photoUri'> & { name: string | null };
 
 export type FrontEntry = {
   id: string;
@@ -71,6 +75,8 @@ export type ChatMessage = {
   body: string;
   createdAt: Instant;
   editedAt: Instant | null;
+  /** The message that this one answers. */
+  replyToId: string | null;
 };
 
 export type JournalEntry = {
@@ -85,23 +91,11 @@ export type JournalEntry = {
 export type Poll = {
   id: string;
   question: string;
+  description: string | null;
   options: { id: string; label: string }[];
-  votes: { memberId: string; optionId: string }[];
+  votes: { memberId: string; optionId: string; comment: string | null }[];
   closed: boolean;
   createdAt: Instant;
-};
-
-export const SAFETY_SECTIONS = [
-  'warningSigns',
-  'copingSteps',
-  'peopleAndPlaces',
-  'reasons',
-  'safeEnvironment',
-] as const;
-export type SafetySectionKey = (typeof SAFETY_SECTIONS)[number];
-export type SafetyPlan = {
-  sections: { key: SafetySectionKey; items: string[] }[];
-  updatedAt: Instant;
 };
 
 export type CrisisMessage = { body: string; updatedAt: Instant };

@@ -21,7 +21,7 @@ import {
   type SafetyItem,
 } from '@/services/care/safety-plan.service';
 import { run } from '@/store/run-service';
-import type { SafetySectionKey } from '@/types/model';
+import type { SafetySectionKey } from '@/types/safety-plan';
 
 const ICONS: Record<SafetySectionKey, IconName> = {
   warningSigns: 'partly-sunny-outline',

@@ -1,7 +1,7 @@
 import { HOUR } from '@/constants/time';
 import type { Session } from '@/services/database/database';
 import * as schema from '@/services/database/schema';
-import { SAFETY_SECTIONS } from '@/types/model';
+import { SAFETY_SECTIONS } from '@/types/safety-plan';
 
 export const MADE_AT = Date.parse('2027-01-01T12:00:00Z');
 const ago = (hours: number): number => MADE_AT - hours * HOUR;

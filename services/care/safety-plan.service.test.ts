@@ -1,5 +1,5 @@
 import { createTestContext } from '@/testing/context';
-import { SAFETY_SECTIONS } from '@/types/model';
+import { SAFETY_SECTIONS } from '@/types/safety-plan';
 
 import {
   addSafetyItem,

@@ -1,4 +1,4 @@
-import { SAFETY_SECTIONS, type SafetyPlan, type SafetySectionKey } from '@/types/model';
+import { SAFETY_SECTIONS, type SafetyPlan, type SafetySectionKey } from '@/types/safety-plan';
 import { AppError } from '@/utils/app-error';
 import { requireText } from '@/utils/length-rules';
 

@@ -44,6 +44,8 @@ export interface Database {
   overwrite<T>(work: (driver: Driver) => Promise<T>): Promise<T>;
   /** Tells which tables each committed write changed. Returns how to stop listening. */
   onChange(listener: ChangeListener): () => void;
+  /** Grows with each committed write to one of these tables. */
+  countChanges(tables: string[]): number;
   close(): Promise<void>;
 }
 
@@ -80,6 +82,7 @@ export async function openDatabase(
   await migrate(driver, beforeMigrating);
 
   const listeners = new Set<ChangeListener>();
+  const changeCounts = new Map<string, number>();
   const queue = createQueue();
   let statements = new Set<string>();
   const session = createSession(driver, (sql) => statements.add(sql));
@@ -97,6 +100,7 @@ export async function openDatabase(
 
   function announce(tables: string[]): void {
     const changed = new Set(tables);
+    for (const table of changed) changeCounts.set(table, (changeCounts.get(table) ?? 0) + 1);
     if (changed.size > 0) listeners.forEach((listener) => listener(changed));
   }
 
@@ -139,6 +143,7 @@ export async function openDatabase(
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    countChanges: (tables) => tables.reduce((sum, name) => sum + (changeCounts.get(name) ?? 0), 0),
     close: () => enqueue(() => driver.close()),
   };
   return database;

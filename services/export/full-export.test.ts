@@ -33,19 +33,19 @@ describe('the full export', () => {
     const fields = (list) => Object.keys(file[list][0]).join(' ');
     expect(file).toMatchObject({
       format: 'porch',
-      version: 1,
+      version: 2,
       exportedAt: '2026-12-01T12:00:00.000Z',
     });
     expect(fields('members')).toBe(
-      'id name pronouns roles color description helps customFields archived favorite ' +
-        'isCustomFront createdAt importSource externalId photoBase64',
+      'id name pronouns color archived favorite isCustomFront createdAt importSource ' +
+        'externalId roles customFields description helps emoji photoBase64',
     );
-    expect(fields('groups')).toBe('id name description parentId color order memberIds');
+    expect(fields('groups')).toBe('id name description parentId color order emoji memberIds');
     expect(fields('frontEntries')).toBe('id memberId startAt endAt isPrimary status notes');
     expect(fields('notes')).toBe('id authorId toMemberId body pinned createdAt readBy');
-    expect(fields('chatMessages')).toBe('id channelId memberId body createdAt editedAt');
-    expect(fields('journalEntries')).toBe('id title body memberId createdAt updatedAt');
-    expect(fields('polls')).toBe('id question closed createdAt options votes');
+    expect(fields('chatMessages')).toBe('id channelId memberId createdAt editedAt body replyToId');
+    expect(fields('journalEntries')).toBe('id memberId createdAt updatedAt title body');
+    expect(fields('polls')).toBe('id question closed createdAt description options votes');
     expect(JSON.stringify(file)).not.toMatch(/biometricLock|WhileLocked|photos\//);
   });
 
@@ -161,7 +161,7 @@ describe('importing it', () => {
   });
 
   it.each([
-    ['unknownVersion', { version: 2 }],
+    ['unknownVersion', { version: 3 }],
     ['damaged', { members: undefined }],
     ['damaged', { frontEntries: {} }],
   ])('refuses it whole as %s with %j', async (cause, change) => {

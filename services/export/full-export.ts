@@ -2,15 +2,21 @@ import { EXPORT_FORMAT } from '@/constants/export-format';
 import { MAX_BYTES } from '@/constants/file-limits';
 import type { Context } from '@/services/context';
 import type { Session } from '@/services/database/database';
-import { crisisMessage, safetyPlan } from '@/services/database/schema';
-import { FOLDERS } from '@/services/device/file-store';
+import { type FileStore, FOLDERS } from '@/services/device/file-store';
+import { SINGLE_RECORD_NAMES, SINGLE_RECORDS } from '@/services/records/registry';
 import { readSettings } from '@/services/settings/settings.service';
 import { portableSettingsSchema } from '@/types/settings';
 import { AppError } from '@/utils/app-error';
 import { toBase64 } from '@/utils/base64';
 import { Pace, type TaskOptions } from '@/utils/pace';
 
-import { type Exported, isoTime, LISTS, readImportLinks } from './full-export-lists';
+import {
+  type Exported,
+  isoTime,
+  LISTS,
+  readImportLinks,
+  readSingleRecord,
+} from './full-export-lists';
 
 export type FullExportOptions = TaskOptions & {
   /** The way out for a system whose photos would make the file too large to be read back. */
@@ -24,18 +30,26 @@ type Content = { members: Exported[]; rest: Uint8Array[] };
 const READING = 0.5;
 const encoder = new TextEncoder();
 
-async function readPersonalParts(session: Session): Promise<Exported> {
-  const [plan] = await session.orm.select().from(safetyPlan);
-  const [message] = await session.orm.select().from(crisisMessage);
-  return {
-    safetyPlan: plan ? { sections: plan.sections, updatedAt: isoTime(plan.updatedAt) } : null,
-    crisisMessage: message ? { body: message.body, updatedAt: isoTime(message.updatedAt) } : null,
-    settings: portableSettingsSchema.parse(await readSettings(session)),
-  };
+async function readPersonalParts(session: Session, files: FileStore | null): Promise<Exported> {
+  const parts: Exported = {};
+  for (const name of SINGLE_RECORD_NAMES) {
+    const record = await readSingleRecord(session, SINGLE_RECORDS[name]);
+    if (record && 'photoUri' in record) {
+      const photo = await files?.read(String(record.photoUri)).catch(() => null);
+      record.photoBase64 = photo ? toBase64(photo) : null;
+      delete record.photoUri;
+    }
+    parts[name] = record;
+  }
+  return { ...parts, settings: portableSettingsSchema.parse(await readSettings(session)) };
 }
 
 /** Reads every record in one turn with the database, so that the file shows one moment. */
-async function readContent(session: Session, pace: Pace): Promise<Content> {
+async function readContent(
+  session: Session,
+  photos: FileStore | null,
+  pace: Pace,
+): Promise<Content> {
   const content: Content = { members: [], rest: [] };
   let sizeBytes = 0;
   const add = (text: string): void => {
@@ -55,7 +69,7 @@ async function readContent(session: Session, pace: Pace): Promise<Content> {
     await readList(session, addPage, pace);
     pace.progress((READING * (index + 1)) / lists.length);
   }
-  add(`],\n${JSON.stringify(await readPersonalParts(session)).slice(1)}\n`);
+  add(`],\n${JSON.stringify(await readPersonalParts(session, photos)).slice(1)}\n`);
   return content;
 }
 
@@ -72,7 +86,9 @@ export async function* exportFull(
   options: FullExportOptions = {},
 ): AsyncGenerator<Uint8Array> {
   const pace = new Pace(options);
-  const { members, rest } = await db.read((session) => readContent(session, pace));
+  const { members, rest } = await db.read((session) =>
+    readContent(session, options.withoutPhotos ? null : files, pace),
+  );
   const stored = options.withoutPhotos ? [] : await files.list(FOLDERS.photos);
   const photoSizes = new Map(
     stored.map((file) => [`${FOLDERS.photos}/${file.name}`, file.sizeBytes]),

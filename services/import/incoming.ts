@@ -1,13 +1,8 @@
 /** A file's records once they are fit to be stored: what the merge compares and the writer writes. */
+import type * as schema from '@/services/database/schema';
 import type { Collection, ImportLink } from '@/types/import-link';
-import type {
-  ChatChannel,
-  CrisisMessage,
-  Instant,
-  Member,
-  Reminder,
-  SafetyPlan,
-} from '@/types/model';
+import type { CrisisMessage, Instant } from '@/types/model';
+import type { SafetyPlan } from '@/types/safety-plan';
 import type { PortableSettings } from '@/types/settings';
 
 import type { Finding } from './findings';
@@ -19,71 +14,55 @@ type Index = number;
 /** `key` is the external id in the record's link, unique within its list. */
 export type Keyed = { key: string };
 
-export type IncomingMember = Keyed &
-  Omit<Member, 'id' | 'photoUri'> & { photo: SourcePhoto | null };
+type NameOnImport<Key> = Key extends 'id'
+  ? never
+  : Key extends 'externalId'
+    ? Key
+    : Key extends `${infer Name}${'Id' | 'Uri'}`
+      ? Name
+      : Key;
+type ValueOnImport<Key, Value> = Key extends 'photoUri'
+  ? SourcePhoto | null
+  : NameOnImport<Key> extends Key
+    ? Value
+    : Index | Extract<Value, null>;
 
-export type IncomingGroup = Keyed & {
-  name: string;
-  description: string | null;
-  color: string | null;
-  order: number;
-  parent: Index | null;
-  members: Index[];
+/**
+ * A table's row under each field's `incomingName`: `memberId` is `member`, a place in the list of
+ * members, and `photoUri` is `photo`. So a new column fails to compile until it is given a value.
+ */
+type Imported<Table extends { $inferSelect: object }, Row = Table['$inferSelect']> = {
+  [Key in keyof Row as NameOnImport<Key>]: ValueOnImport<Key, Row[Key]>;
 };
 
-export type IncomingEntry = Keyed & {
-  member: Index;
-  startAt: Instant;
-  endAt: Instant | null;
-  isPrimary: boolean;
-  status: string | null;
-  notes: string | null;
-};
-
-export type IncomingNote = Keyed & {
-  author: Index | null;
-  to: Index | null;
-  body: string;
-  pinned: boolean;
-  readBy: Index[];
-  createdAt: Instant;
-};
-
-export type IncomingMessage = Keyed & {
-  channel: Index;
-  author: Index | null;
-  body: string;
-  createdAt: Instant;
-  editedAt: Instant | null;
-};
-
-export type IncomingJournalEntry = Keyed & {
-  author: Index | null;
-  title: string;
-  body: string;
-  createdAt: Instant;
-  updatedAt: Instant;
-};
-
-export type IncomingPoll = Keyed & {
-  question: string;
-  /** Only our own export has ids worth keeping. */
-  options: { id: string | null; label: string }[];
-  votes: { member: Index; option: Index }[];
-  closed: boolean;
-  createdAt: Instant;
-};
+export type IncomingMember = Keyed & Imported<typeof schema.members>;
+export type IncomingGroup = Keyed & Imported<typeof schema.groups> & { members: Index[] };
+export type IncomingEntry = Keyed & Imported<typeof schema.frontEntries>;
+export type IncomingNote = Keyed & Imported<typeof schema.notes> & { readBy: Index[] };
+export type IncomingMessage = Keyed & Imported<typeof schema.chatMessages>;
+export type IncomingJournalEntry = Keyed & Imported<typeof schema.journalEntries>;
+export type IncomingPoll = Keyed &
+  Imported<typeof schema.polls> & {
+    /** Only our own export has ids worth keeping. */
+    options: ({ id: string | null } & Omit<
+      Imported<typeof schema.pollOptions>,
+      'poll' | 'order'
+    >)[];
+    /** A vote's `option` is a place in this poll's options. */
+    votes: Omit<Imported<typeof schema.pollVotes>, 'poll'>[];
+  };
+export type IncomingSystemProfile = Imported<typeof schema.systemProfile>;
 
 export type IncomingRecords = {
   members: IncomingMember[];
   groups: IncomingGroup[];
   frontEntries: IncomingEntry[];
   notes: IncomingNote[];
-  chatChannels: (Keyed & Omit<ChatChannel, 'id'>)[];
+  chatChannels: (Keyed & Imported<typeof schema.chatChannels>)[];
   chatMessages: IncomingMessage[];
   journalEntries: IncomingJournalEntry[];
   polls: IncomingPoll[];
-  reminders: (Keyed & Omit<Reminder, 'id'>)[];
+  reminders: (Keyed & Imported<typeof schema.reminders>)[];
 };
 
 /** Links that our own export brings along: one source's keys for records of one list. */
@@ -108,6 +87,7 @@ export type Incoming = IncomingRecords & {
   /** When the file was exported, or else the latest time in it. */
   fileTime: Instant;
   marksCustomFronts: boolean;
+  systemProfile: IncomingSystemProfile | null;
   /** Photos for whoever has the member's key and no photo yet. */
   photoStep: (Keyed & { photo: SourcePhoto })[] | null;
   own: OwnParts | null;

@@ -2,10 +2,10 @@ import { eq } from 'drizzle-orm';
 
 import type { Instant, Member } from '@/types/model';
 import { AppError } from '@/utils/app-error';
-import { mergeProfiles } from '@/utils/merge-profiles';
 
 import type { Context } from '../context';
 import { readMember } from './member.service';
+import { mergeProfiles } from './merge-profiles';
 import { removeUnusedPhotos } from './photo.service';
 import { takeSnapshot } from '../backups/snapshot.service';
 import type { Session } from '../database/database';
@@ -13,18 +13,9 @@ import { members } from '../database/schema';
 import { forgetDraftsOf, redirectDrafts } from '../drafts/draft.service';
 import { endOpenEntry, readCurrentFront } from '../front/front.service';
 import { moveMemberLinks } from '../records/import-links.service';
+import { findColumns, RECORDS } from '../records/registry';
 
-/** Every column that names a member. A test holds this list to the schema. */
-export const MEMBER_COLUMNS = [
-  ['chat_messages', 'member_id'],
-  ['front_entries', 'member_id'],
-  ['group_members', 'member_id'],
-  ['journal_entries', 'member_id'],
-  ['note_reads', 'member_id'],
-  ['notes', 'author_id'],
-  ['notes', 'to_member_id'],
-  ['poll_votes', 'member_id'],
-] as const;
+const MEMBER_COLUMNS = findColumns(({ target }) => target === RECORDS.members.table);
 
 export async function countFrontEntries({ db }: Context, memberId: string): Promise<number> {
   const [row] = await db.read(({ rows }) =>
@@ -74,7 +65,7 @@ export async function mergeMembers(
     await leaveOneFronting(session, [fromId, intoId], context.now());
     await moveMemberLinks(session, fromId, intoId);
     await redirectDrafts(session, fromId, intoId);
-    for (const [table, column] of MEMBER_COLUMNS) {
+    for (const { table, column } of MEMBER_COLUMNS) {
       // Where both have a vote, a read mark or a place in a group, that of the one who stays wins.
       await session.rows(`UPDATE OR IGNORE ${table} SET ${column} = ? WHERE ${column} = ?`, [
         intoId,

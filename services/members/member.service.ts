@@ -52,7 +52,10 @@ export function checkFieldName({ key, value }: MemberInput['customFields'][numbe
 function tidy({
   groupIds: _,
   ...input
-}: MemberInput): Omit<Member, 'id' | 'archived' | 'createdAt' | 'importSource' | 'externalId'> {
+}: MemberInput): Omit<
+  Member,
+  'id' | 'archived' | 'createdAt' | 'importSource' | 'externalId' | 'emoji'
+> {
   input.customFields.forEach(checkFieldName);
   return {
     ...input,

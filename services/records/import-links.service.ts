@@ -1,19 +1,6 @@
-import { type Collection, OWN_SOURCE } from '@/types/import-link';
+import { OWN_SOURCE } from '@/types/import-link';
 
 import type { Session } from '../database/database';
-
-/** The table that the `record_id` of each type of link points into. */
-export const TABLE_OF: Record<Collection, string> = {
-  members: 'members',
-  groups: 'groups',
-  frontEntries: 'front_entries',
-  notes: 'notes',
-  chatChannels: 'chat_channels',
-  chatMessages: 'chat_messages',
-  journalEntries: 'journal_entries',
-  polls: 'polls',
-  reminders: 'reminders',
-};
 
 /**
  * For merging two members: files that knew `fromId`, our own earlier exports among them, will

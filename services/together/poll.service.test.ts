@@ -33,7 +33,7 @@ test('each member has one vote, which can be changed or taken back until it clos
   await castVote(context, id, ash, rice);
   await castVote(context, id, bo, soup);
   await castVote(context, id, bo, null);
-  expect(await votes()).toEqual([{ memberId: ash, optionId: rice }]);
+  expect(await votes()).toEqual([{ memberId: ash, optionId: rice, comment: null }]);
 
   await setPollClosed(context, id, true);
   await expect(castVote(context, id, bo, soup)).rejects.toThrow('polls.errors.closed');
@@ -49,7 +49,7 @@ test('refuses a custom front and another poll’s option, keeping the earlier vo
   await castVote(context, id, ash, soup);
   await expect(castVote(context, id, asleep, soup)).rejects.toThrow('polls.errors.customFront');
   await expect(castVote(context, id, ash, foreign.id)).rejects.toThrow('common.errors.notFound');
-  expect(await votes()).toEqual([{ memberId: ash, optionId: soup }]);
+  expect(await votes()).toEqual([{ memberId: ash, optionId: soup, comment: null }]);
 });
 
 test('an edit keeps the votes of the options that stay', async () => {
@@ -60,7 +60,7 @@ test('an edit keeps the votes of the options that stay', async () => {
   expect(await getPoll(context, id)).toMatchObject({
     question: 'Lunch?',
     options: [{ label: 'Toast' }, { id: rice, label: 'Fried rice' }],
-    votes: [{ memberId: bo, optionId: rice }],
+    votes: [{ memberId: bo, optionId: rice, comment: null }],
   });
 });
 

@@ -46,7 +46,11 @@ async function readPoll({ orm }: Session, id: string): Promise<Poll> {
     .where(eq(pollOptions.pollId, id))
     .orderBy(pollOptions.order);
   const votes = await orm
-    .select({ memberId: pollVotes.memberId, optionId: pollVotes.optionId })
+    .select({
+      memberId: pollVotes.memberId,
+      optionId: pollVotes.optionId,
+      comment: pollVotes.comment,
+    })
     .from(pollVotes)
     .where(eq(pollVotes.pollId, id));
   return { ...poll, options, votes };

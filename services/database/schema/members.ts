@@ -28,6 +28,7 @@ export const members = sqliteTable(
     customFields: text({ mode: 'json' }).$type<CustomField[]>().notNull().default([]),
     description: text(),
     helps: text(),
+    emoji: text(),
   },
   (table) => [
     // All that a list shows, nearly in its order, so that a launch reads no profile.
@@ -53,6 +54,7 @@ export const groups = sqliteTable(
     parentId: text().references((): AnySQLiteColumn => groups.id, { onDelete: 'set null' }),
     color: text(),
     order: integer().notNull(),
+    emoji: text(),
   },
   (table) => [index('groups_by_parent').on(table.parentId)],
 );
@@ -72,3 +74,11 @@ export const groupMembers = sqliteTable(
     index('group_members_by_member').on(table.memberId),
   ],
 );
+
+/** The system as a whole. It has one row, with the id `ONLY_ROW`, or none. */
+export const systemProfile = sqliteTable('system_profile', {
+  id: integer().primaryKey(),
+  name: text(),
+  description: text(),
+  photoUri: text(),
+});

@@ -1,6 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { SafetyPlan } from '@/types/model';
+import type { SafetyPlan } from '@/types/safety-plan';
 
 /** The id of the only row in a table that holds one record. */
 export const ONLY_ROW = 1;

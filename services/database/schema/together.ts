@@ -1,4 +1,12 @@
-import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import {
+  type AnySQLiteColumn,
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+} from 'drizzle-orm/sqlite-core';
 
 import { members } from './members';
 
@@ -44,8 +52,15 @@ export const chatMessages = sqliteTable(
     createdAt: integer().notNull(),
     editedAt: integer(),
     body: text().notNull(),
+    replyToId: text().references((): AnySQLiteColumn => chatMessages.id, KEPT),
   },
-  (table) => [index('chat_messages_by_channel').on(table.channelId, table.createdAt)],
+  (table) => [
+    index('chat_messages_by_channel').on(table.channelId, table.createdAt),
+    // Without it, each deleted message would be looked for in all the others.
+    index('chat_messages_replies')
+      .on(table.replyToId)
+      .where(sql`reply_to_id IS NOT NULL`),
+  ],
 );
 
 export const journalEntries = sqliteTable(
@@ -66,6 +81,7 @@ export const polls = sqliteTable('polls', {
   question: text().notNull(),
   closed: integer({ mode: 'boolean' }).notNull().default(false),
   createdAt: integer().notNull(),
+  description: text(),
 });
 
 export const pollOptions = sqliteTable(
@@ -93,6 +109,7 @@ export const pollVotes = sqliteTable(
     optionId: text()
       .notNull()
       .references(() => pollOptions.id, REMOVED),
+    comment: text(),
   },
   (table) => [
     primaryKey({ columns: [table.pollId, table.memberId] }),

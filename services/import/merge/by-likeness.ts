@@ -1,7 +1,7 @@
 /** Pass 2 for the records that match when they are alike in every way that counts. */
 import type { Scan } from '@/services/database/bulk';
 import type { SqlValue } from '@/services/database/driver';
-import { TABLE_OF } from '@/services/records/import-links.service';
+import { RECORDS } from '@/services/records/registry';
 import type { Collection } from '@/types/import-link';
 import { addToGroup } from '@/utils/group-by';
 
@@ -42,7 +42,7 @@ async function matchAlike<C extends Collection, Row extends [string, ...SqlValue
   likeness: Likeness<Row, IncomingRecords[C][number]>,
 ): Promise<void> {
   const free = new Unclaimed(await matches.claimed(here.pace));
-  await here.each<Row>({ ...likeness, table: TABLE_OF[collection] }, (row) =>
+  await here.each<Row>({ ...likeness, table: RECORDS[collection].table }, (row) =>
     free.offer(row[0], likeness.ofRow(row)),
   );
   await here.pace.each<IncomingRecords[C][number]>(incoming[collection], (record, index) => {
@@ -56,7 +56,7 @@ export async function isWorthMatching(
   collection: Collection,
   matches: Matches,
 ): Promise<boolean> {
-  return matches.hasUnmatched() && here.hasAny(TABLE_OF[collection]);
+  return matches.hasUnmatched() && here.hasAny(RECORDS[collection].table);
 }
 
 const WRITING_COLUMNS = {
@@ -90,7 +90,7 @@ async function matchWriting(
       return looks(author, time, title, body);
     },
     ofRecord(record) {
-      const author = all.members.idHere(record.author);
+      const author = all.members.idHere('author' in record ? record.author : record.member);
       if (author === undefined || !timesHere.has(record.createdAt)) return null;
       return looks(author, record.createdAt, 'title' in record ? record.title : '', record.body);
     },

@@ -1,5 +1,5 @@
 import { inJsonChunks } from '@/services/database/bulk';
-import { TABLE_OF } from '@/services/records/import-links.service';
+import { RECORDS } from '@/services/records/registry';
 import { type Collection, OWN_SOURCE } from '@/types/import-link';
 
 import type { CarriedLinks, Incoming, Keyed } from '../incoming';
@@ -13,7 +13,7 @@ export async function followLinks(
   records: readonly Keyed[],
 ): Promise<Matches> {
   const matches = new Matches(records.length);
-  const table = TABLE_OF[collection];
+  const table = RECORDS[collection].table;
   if (records.length === 0 || !(await here.hasAny(table))) return matches;
 
   const byLink = `(SELECT record.id FROM import_links link JOIN "${table}" record

@@ -1,5 +1,5 @@
 import type { Session } from '@/services/database/database';
-import { TABLE_OF } from '@/services/records/import-links.service';
+import { RECORDS } from '@/services/records/registry';
 import { COLLECTIONS } from '@/types/import-link';
 import type { TimeRange } from '@/types/model';
 import type { Pace } from '@/utils/pace';
@@ -19,7 +19,7 @@ const MEMBERS_WHERE: Partial<Record<RecordType, string>> = {
 /** How many records of each type are here now. */
 export async function countHere(session: Session): Promise<Tally> {
   const selects = RECORD_TYPES.map((type) => {
-    const table = type === 'customFronts' || type === 'photos' ? 'members' : TABLE_OF[type];
+    const table = type === 'customFronts' || type === 'photos' ? 'members' : RECORDS[type].table;
     const where = MEMBERS_WHERE[type];
     return `(SELECT count(*) FROM "${table}"${where ? ` WHERE ${where}` : ''})`;
   });

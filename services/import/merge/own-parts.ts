@@ -1,9 +1,9 @@
-import type { SafetyPlan } from '@/types/model';
+import type { SafetyPlan } from '@/types/safety-plan';
 
-import type { OwnParts } from '../incoming';
+import type { Incoming, OwnParts } from '../incoming';
 import type { Here } from './here';
 
-export type PersonalParts = Omit<OwnParts, 'links'>;
+export type PersonalParts = Omit<OwnParts, 'links'> & Pick<Incoming, 'systemProfile'>;
 
 const isBlankPlan = (sections: SafetyPlan['sections']): boolean =>
   sections.every(({ items }) => items.length === 0);
@@ -11,10 +11,11 @@ const isBlankPlan = (sections: SafetyPlan['sections']): boolean =>
 /** Our own export brings its safety plan and crisis message where those are empty here. */
 export async function planPersonalParts(
   here: Here,
-  own: OwnParts | null,
+  { own, ...incoming }: Incoming,
   restoresSettings: boolean,
 ): Promise<PersonalParts> {
-  if (!own) return { safetyPlan: null, crisisMessage: null, settings: null };
+  const systemProfile = (await here.hasAny('system_profile')) ? null : incoming.systemProfile;
+  if (!own) return { systemProfile, safetyPlan: null, crisisMessage: null, settings: null };
   const { safetyPlan, crisisMessage, settings } = own;
   const [plan] = await here.rows<[string]>('SELECT sections FROM safety_plan');
   const [message] = await here.rows<[string]>('SELECT body FROM crisis_message');
@@ -25,6 +26,7 @@ export async function planPersonalParts(
       !isBlankPlan(safetyPlan?.sections ?? []));
   const bringsMessage = !message || (!message[0].trim() && Boolean(crisisMessage?.body.trim()));
   return {
+    systemProfile,
     safetyPlan: bringsPlan ? safetyPlan : null,
     crisisMessage: bringsMessage ? crisisMessage : null,
     settings: restoresSettings ? settings : null,

@@ -7,8 +7,9 @@ import type { SourcePhoto } from '../source-data';
 import { followLinks } from './by-link';
 import type { Here, Matches } from './here';
 
-/** A new member's place in the file, or the id of a member here. */
-export type PhotoOwner = number | string;
+export const THE_SYSTEM = Symbol('the system');
+/** A new member's place in the file, the id of a member here, or the system's own profile. */
+export type PhotoOwner = number | string | typeof THE_SYSTEM;
 export type PhotoPlan = { toStore: Map<PhotoOwner, SourcePhoto>; alreadyHere: number };
 
 /** Who each photo of Simply Plural's photo step belongs to, if anyone. */
@@ -31,6 +32,7 @@ export async function planPhotos(
   incoming: Incoming,
   members: Matches,
   findings: Findings,
+  systemPhoto: SourcePhoto | null | undefined,
 ): Promise<PhotoPlan> {
   const plan: PhotoPlan = { toStore: new Map(), alreadyHere: 0 };
   const rows = await here.rows<[string]>('SELECT id FROM members WHERE photo_uri IS NOT NULL');
@@ -44,6 +46,7 @@ export async function planPhotos(
     else findings.skipped('photos', 'importing.skipped.photoTooLarge');
   }
 
+  if (systemPhoto) give(THE_SYSTEM, systemPhoto);
   await here.pace.each(incoming.members, ({ photo, name }, place) => {
     if (!photo) return;
     const id = members.ids[place];

@@ -46,13 +46,13 @@ export async function workOutPlan(
   await matchByLikeness(here, incoming, matches);
   const coverage = await matchEntries(here, incoming.frontEntries, entries, members);
   const front = await planFront(here, { incoming, entries, members, coverage, choices, findings });
-  const photos = await planPhotos(here, incoming, members, findings);
   await reportTextLeftBehind(here, incoming, matches, findings);
 
   const present = await countHere(session);
   const isEmptyHere = Object.values(present).every((count) => count === 0);
   const isFirstLaunch = isEmptyHere && !(await readSettings(session)).firstLaunchDone;
-  const personal = await planPersonalParts(here, incoming.own, replaces || isFirstLaunch);
+  const personal = await planPersonalParts(here, incoming, replaces || isFirstLaunch);
+  const photos = await planPhotos(here, incoming, members, findings, personal.systemProfile?.photo);
 
   const decisions = { matches, front, photos, missingLinks, personal };
   const preview: ImportPreview = {

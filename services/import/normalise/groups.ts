@@ -64,6 +64,7 @@ export async function normaliseGroups(job: Job, roster: Roster): Promise<Incomin
         longText(group.description),
       ]),
       color: group.color ?? null,
+      emoji: null,
       order: groups.length,
       parent: null,
       members,

@@ -50,6 +50,7 @@ export async function normalise(data: SourceData, now: Instant, pace: Pace): Pro
     producer: data.producer,
     fileTime: job.fileTime,
     marksCustomFronts: data.marksCustomFronts,
+    systemProfile: null,
     ...records,
     photoStep:
       data.photoStep?.map(({ member, photo }) => ({ key: idKey(data, member) ?? member, photo })) ??

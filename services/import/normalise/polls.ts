@@ -19,7 +19,7 @@ function votesOf({ findings }: Job, roster: Roster, poll: SourcePoll): IncomingP
     else if (chosen.has(member)) findings.skipped(null, 'importing.skipped.extraVote');
     else chosen.set(member, option);
   }
-  return [...chosen].map(([member, option]) => ({ member, option }));
+  return [...chosen].map(([member, option]) => ({ member, option, comment: null }));
 }
 
 export async function normalisePolls(job: Job, roster: Roster): Promise<IncomingPoll[]> {
@@ -41,6 +41,7 @@ export async function normalisePolls(job: Job, roster: Roster): Promise<Incoming
     polls.push({
       key,
       question: named(poll.question),
+      description: null,
       options: poll.options.map(({ label }) => ({ id: null, label: named(label) })),
       votes: votesOf(job, roster, poll),
       closed: Boolean(poll.closed) || closesAt <= now,

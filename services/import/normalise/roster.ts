@@ -125,6 +125,7 @@ export class Roster {
       photo: member.photo ?? null,
       description: longText(member.description),
       helps: longText(member.helps),
+      emoji: null,
       customFields: customFieldsOf(member, fullName),
       archived: Boolean(member.archived || member.deleted),
       favorite: Boolean(member.favorite),

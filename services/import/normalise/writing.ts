@@ -35,7 +35,7 @@ export async function normaliseNotes(job: Job, roster: Roster): Promise<Incoming
     notes.push({
       key,
       author,
-      to,
+      toMember: to,
       body,
       pinned: Boolean(note.pinned),
       readBy: readers.filter((reader) => reader !== null),
@@ -61,7 +61,7 @@ export async function normaliseJournal(
     const createdAt = dated(job, 'journalEntries', entry.createdAt ?? entry.updatedAt);
     journal.push({
       key,
-      author: roster.find(entry.member),
+      member: roster.find(entry.member),
       title: shortText(entry.title) ?? '',
       body: longText(entry.body) ?? '',
       createdAt,
@@ -99,17 +99,18 @@ export async function normaliseChat(job: Job, roster: Roster): Promise<Chat> {
       return findings.skipped('chatMessages', 'importing.skipped.noChannel');
     const body = longText(message.body);
     if (body === null) return findings.skipped('chatMessages', 'importing.skipped.noText');
-    const author = roster.findNamed(message.member);
+    const member = roster.findNamed(message.member);
     const key = keys.keyFor(message);
     if (key === null) return;
     const createdAt = dated(job, 'chatMessages', message.createdAt);
     chatMessages.push({
       key,
       channel,
-      author,
+      member,
       body,
       createdAt,
       editedAt: message.editedAt ?? null,
+      replyTo: null,
     });
   });
   return { chatChannels, chatMessages };

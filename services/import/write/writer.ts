@@ -1,10 +1,12 @@
 import { type BulkRow, inJsonChunks, insertFromJson } from '@/services/database/bulk';
 import type { Session } from '@/services/database/database';
-import { TABLE_OF } from '@/services/records/import-links.service';
+import type { Field } from '@/services/records/fields';
+import { collectionOf, RECORDS } from '@/services/records/registry';
 import { type Collection, COLLECTIONS, OWN_SOURCE } from '@/types/import-link';
 import type { Pace } from '@/utils/pace';
 
 import type { Incoming, Keyed } from '../incoming';
+import { columnList, PartRows, rowMaker } from './rows';
 import type { Decisions } from '../merge/decisions';
 
 // A link that is in the way is one whose record was deleted, or one that the user has re-pointed.
@@ -15,6 +17,7 @@ const WRITE_LINKS = `REPLACE INTO import_links (source, record_type, external_id
 export class Writer {
   /** The id that each record has here once the import is done. Null for one that is left out. */
   private readonly ids = {} as Record<Collection, (string | null)[]>;
+  private readonly idsFor = (field: Field): (string | null)[] => this.ids[collectionOf(field)!];
   private itemsDone = 0;
   private readonly itemsInAll: number;
 
@@ -57,30 +60,42 @@ export class Writer {
     return this.decisions.matches[collection].ids[index] === null;
   }
 
-  /** Inserts the new records of a list. The first column, the id, is given to `toRow`. */
+  /** Inserts the new records of a list, each as `adjust` gives it. */
   insertNew<C extends Collection>(
     collection: C,
-    columns: string,
-    toRow: (record: Incoming[C][number], id: string, index: number) => BulkRow,
+    adjust?: (record: Incoming[C][number], index: number) => object,
   ): Promise<void> {
+    const { table, fields } = RECORDS[collection];
     const ids = this.ids[collection];
     const matched = this.decisions.matches[collection].ids;
-    const sql = insertFromJson(TABLE_OF[collection], columns);
+    const toRow = rowMaker(fields, this.idsFor);
+    const sql = insertFromJson(table, columnList(['id'], fields));
     return this.send<Incoming[C][number]>(sql, [], this.incoming[collection], (record, index) => {
       const id = ids[index];
-      return id && matched[index] === null ? toRow(record, id, index) : null;
+      return id && matched[index] === null ? toRow([id], adjust?.(record, index) ?? record) : null;
     });
   }
 
-  /** Inserts rows that belong to records, such as votes. Of two for one place the first stands. */
-  insertParts(table: string, columns: string, rows: BulkRow[]): Promise<void> {
-    const sql = insertFromJson(table, columns, 'INSERT OR IGNORE');
-    return inJsonChunks(
-      rows,
-      (row) => row,
-      (json) => this.session.rows(sql, [json]),
-      this.pace,
-    );
+  /**
+   * Inserts the lists inside records, such as votes: those of new records, or the items that
+   * `isWanted` picks. Of two rows for one place the first stands.
+   */
+  async insertParts(
+    collection: Collection,
+    isWanted = (index: number, _item: unknown): boolean => this.isNew(collection, index),
+  ): Promise<void> {
+    const parts = Object.values(RECORDS[collection].parts);
+    if (parts.length === 0) return;
+    const rows = new PartRows(parts, this.idsFor, this.newId);
+    await this.pace.each<object>(this.incoming[collection], (record, index) => {
+      const id = this.idOf(collection, index);
+      if (id) rows.add(id, record, (item) => isWanted(index, item));
+    });
+    for (const { table, columns, list } of rows.byTable) {
+      const sql = insertFromJson(table, columns, 'INSERT OR IGNORE');
+      const send = (json: string): Promise<unknown> => this.session.rows(sql, [json]);
+      await inJsonChunks(list, (row) => row, send, this.pace);
+    }
   }
 
   async writeLinks(): Promise<void> {

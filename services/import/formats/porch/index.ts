@@ -1,39 +1,26 @@
-/** Our own full export: checked, and otherwise taken as written. See docs/export-format.md. */
+/** Our own full export: checked, and otherwise taken as written. See docs/maintainers/export-format.md. */
 import { EXPORT_FORMAT } from '@/constants/export-format';
+import { SINGLE_RECORDS } from '@/services/records/registry';
 import { type Collection, COLLECTIONS, OWN_SOURCE } from '@/types/import-link';
-import { type CrisisMessage, SAFETY_SECTIONS, type SafetyPlan } from '@/types/model';
-import { type PortableSettings, portableSettingsSchema } from '@/types/settings';
+import { portableSettingsSchema } from '@/types/settings';
 import type { Pace } from '@/utils/pace';
 
-import { ensure, listOf, row, text, time, unlessUnfit } from './fields';
-import { readRecordLists, type RecordLists } from './records';
+import { RecordReader } from './records';
 import { unreadable } from '../../file/unreadable';
 import { Findings } from '../../findings';
 import type { Format } from '../../format';
-import type { CarriedLinks, Incoming, IncomingRecords } from '../../incoming';
+import type { CarriedLinks, Incoming } from '../../incoming';
 import { asList, asRow, asTime, type Row } from '../../values';
 
-function readSafetyPlan(plan: Row): SafetyPlan {
-  const sections = listOf(plan.sections, row).map((section) => {
-    const key = SAFETY_SECTIONS.find((known) => known === section.key);
-    ensure(key !== undefined);
-    return { key, items: listOf(section.items, text) };
-  });
-  return { sections, updatedAt: time(plan.updatedAt) };
-}
-
-function readCrisisMessage(message: Row): CrisisMessage {
-  return { body: text(message.body), updatedAt: time(message.updatedAt) };
-}
-
-function readSettings(settings: Row): PortableSettings {
-  const parsed = portableSettingsSchema.safeParse(settings);
-  ensure(parsed.success);
-  return parsed.data;
-}
+/** Version 2 only added to version 1. */
+const READABLE_VERSIONS: unknown[] = [1, EXPORT_FORMAT.version];
 
 /** A link to a record that is not in the file says nothing, so it is left out without a word. */
-async function readLinks(value: unknown, lists: RecordLists, pace: Pace): Promise<CarriedLinks[]> {
+async function readLinks(
+  value: unknown,
+  reader: RecordReader,
+  pace: Pace,
+): Promise<CarriedLinks[]> {
   const bySourceOf = new Map<unknown, Map<string, CarriedLinks>>(
     COLLECTIONS.map((collection) => [collection, new Map()]),
   );
@@ -42,8 +29,8 @@ async function readLinks(value: unknown, lists: RecordLists, pace: Pace): Promis
     const bySource = bySourceOf.get(recordType);
     if (!bySource || typeof source !== 'string' || typeof key !== 'string') return;
     const collection = recordType as Collection;
-    const record = lists[collection].find(recordId);
-    if (record === null) return;
+    const record = reader.placeOf(collection, recordId);
+    if (record === undefined) return;
     if (!bySource.has(source)) bySource.set(source, { source, collection, links: [] });
     bySource.get(source)?.links.push({ key, record });
   });
@@ -51,24 +38,20 @@ async function readLinks(value: unknown, lists: RecordLists, pace: Pace): Promis
 }
 
 async function readExport(json: Row, pace: Pace): Promise<Incoming> {
-  if (json.version !== EXPORT_FORMAT.version) throw unreadable('unknownVersion', { app: 'Porch' });
+  if (!READABLE_VERSIONS.includes(json.version))
+    throw unreadable('unknownVersion', { app: 'Porch' });
   const fileTime = asTime(json.exportedAt);
   // Read as empty, a list that is not one would wipe its records under Replace.
   const hasLists = COLLECTIONS.every((name) => Array.isArray(json[name] ?? []));
   if (fileTime === null || !json.members || !hasLists) throw unreadable('damaged');
 
   const findings = new Findings();
-  function single<T>(value: unknown, read: (value: Row) => T): T | null {
-    if (value === null || value === undefined) return null;
-    const part = unlessUnfit(value, read);
-    if (part === null) findings.skipped(null, 'importing.skipped.unreadable');
-    return part;
-  }
-
-  const lists = await readRecordLists({ json, findings, pace });
-  const records = Object.fromEntries(COLLECTIONS.map((name) => [name, lists[name].records]));
+  const reader = new RecordReader(findings, pace);
+  const settings = portableSettingsSchema.nullish().safeParse(json.settings);
+  if (!settings.success) findings.skipped(null, 'importing.skipped.unreadable');
   return {
-    ...(records as IncomingRecords),
+    ...(await reader.readLists(json)),
+    systemProfile: reader.readSingle(SINGLE_RECORDS.systemProfile, json.systemProfile),
     format: EXPORT_FORMAT.format,
     source: OWN_SOURCE,
     producer: null,
@@ -76,10 +59,10 @@ async function readExport(json: Row, pace: Pace): Promise<Incoming> {
     marksCustomFronts: true,
     photoStep: null,
     own: {
-      links: await readLinks(json.importLinks, lists, pace),
-      safetyPlan: single(json.safetyPlan, readSafetyPlan),
-      crisisMessage: single(json.crisisMessage, readCrisisMessage),
-      settings: single(json.settings, readSettings),
+      links: await readLinks(json.importLinks, reader, pace),
+      safetyPlan: reader.readSingle(SINGLE_RECORDS.safetyPlan, json.safetyPlan),
+      crisisMessage: reader.readSingle(SINGLE_RECORDS.crisisMessage, json.crisisMessage),
+      settings: settings.data ?? null,
     },
     findings: findings.list(),
   };

@@ -1,0 +1,67 @@
+/** Turns incoming records into rows, by the registry's fields. */
+import type { BulkRow } from '@/services/database/bulk';
+import type { Field } from '@/services/records/fields';
+import type { Part } from '@/services/records/registry';
+
+/** The ids, by place, of the list that a reference points into. */
+export type IdsFor = (reference: Field) => (string | null)[];
+type Values = Record<string, unknown>;
+
+export function columnList(first: string[], fields: Field[]): string {
+  return [...first, ...fields.map(({ column }) => column)].join(', ');
+}
+
+/** The result adds a record's fields to the start of a row. A photo is read from `photoUri`. */
+export function rowMaker(
+  fields: Field[],
+  idsFor: IdsFor,
+): (start: BulkRow, record: object) => BulkRow {
+  const readers = fields.map((field): ((record: Values) => unknown) => {
+    const { kind, name, incomingName } = field;
+    if (kind === 'photo') return (record) => record[name];
+    if (kind === 'json') return (record) => JSON.stringify(record[incomingName]);
+    if (kind === 'reference') return (record) => idsFor(field)[record[incomingName] as number];
+    return (record) => record[incomingName];
+  });
+  return (row, record) => {
+    for (const read of readers) row.push((read(record as Values) ?? null) as BulkRow[number]);
+    return row;
+  };
+}
+
+/** Collects the rows for the parts of one kind of record. */
+export class PartRows {
+  readonly byTable: { table: string; columns: string; list: BulkRow[] }[];
+  /** The ids of the present record's own items, which its later parts may refer to. */
+  private readonly itemIds = new Map<string | null, string[]>();
+  private readonly makers: ReturnType<typeof rowMaker>[];
+
+  constructor(
+    private readonly parts: Part[],
+    idsFor: IdsFor,
+    private readonly newId: () => string,
+  ) {
+    this.byTable = parts.map(({ table, owner, position, fields }) => ({
+      table,
+      columns: columnList([], [owner, ...(position ? [position] : []), ...fields]),
+      list: [],
+    }));
+    this.makers = parts.map(({ fields }) =>
+      rowMaker(fields, (field) => this.itemIds.get(field.target) ?? idsFor(field)),
+    );
+  }
+
+  add(ownerId: string, record: object, isWanted: (item: unknown) => boolean): void {
+    this.parts.forEach(({ table, incomingName, position, fields, isBare }, index) => {
+      const ids: string[] = [];
+      this.itemIds.set(table, ids);
+      ((record as Values)[incomingName] as unknown[]).forEach((item, place) => {
+        if (!isWanted(item)) return;
+        const values = isBare ? { [fields[0]!.incomingName]: item } : { ...(item as Values) };
+        if ('id' in values) ids[place] = (values.id ??= this.newId()) as string;
+        const start = position ? [ownerId, place] : [ownerId];
+        this.byTable[index]!.list.push(this.makers[index]!(start, values));
+      });
+    });
+  }
+}
