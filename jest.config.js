@@ -1,7 +1,7 @@
 const expo = require('jest-expo/jest-preset');
 
 // Packages that ship only as ES modules, so Jest has to transform them.
-const ES_MODULES = '@noble|@scure|@formatjs';
+const ES_MODULES = '@noble|@scure|@formatjs|@zip.js|age-encryption|uuid';
 const common = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(dist|ios|android)/'],
