@@ -14,6 +14,7 @@ export { importFlow } from './import-flow';
 export { importing } from './importing';
 export { journal } from './journal';
 export { lock } from './lock';
+export { markdown } from './markdown';
 export { members } from './members';
 export { navigation } from './navigation';
 export { notes } from './notes';

@@ -12,3 +12,10 @@ export const PRESS_ON_SPACE = {
 
 /** A browser scrolls even an `overflow: hidden` box to show what has the focus. */
 export const NEVER_SCROLLED = { overflowX: 'clip', overflowY: 'clip' };
+
+/** A browser gives Enter only to links that have an address, and those inside text have none. */
+export const PRESS_ON_ENTER = {
+  onKeyDown({ key, currentTarget: link }: KeyboardEvent<HTMLElement>): void {
+    if (key === 'Enter') link.click();
+  },
+};

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/display/app-text';
+import { ColorDot } from '@/components/ui/display/color-dot';
+import { Stack } from '@/components/ui/layout/stack';
+import { useFormat } from '@/hooks/use-format';
+import { describeFieldDate } from '@/utils/field-dates';
+
+import { Markdown } from './markdown';
+
+/** A custom field has no type, so its value says whether it is a date, a colour or writing. */
+export function FieldValue({ field }: { field: { key: string; value: string } }): ReactElement {
+  const date = describeFieldDate(field, useFormat());
+  if (date) return <AppText>{date}</AppText>;
+  if (!/^#[0-9a-f]{6}$/i.test(field.value)) return <Markdown text={field.value} />;
+  return (
+    <Stack row gap="sm">
+      <ColorDot color={field.value} size={20} />
+      <AppText>{field.value}</AppText>
+    </Stack>
+  );
+}
