@@ -5,10 +5,12 @@ import type { MemberSummary } from '@/types/model';
 
 import { useData } from './use-data';
 
-/** The first member who is fronting, or else a custom front. */
-export function useFronter(): MemberSummary | undefined {
-  const fronters = useData(getCurrentFront).data?.map(({ member }) => member);
-  return fronters?.find((member) => !member.isCustomFront) ?? fronters?.[0];
+/** The first member who is fronting, or else a custom front, or null. Undefined until known. */
+export function useFronter(): MemberSummary | null | undefined {
+  const { data, error } = useData(getCurrentFront);
+  if (!data) return error ? null : undefined;
+  const fronters = data.map(({ member }) => member);
+  return fronters.find((member) => !member.isCustomFront) ?? fronters[0] ?? null;
 }
 
 type Options = { initialId?: string; membersOnly?: boolean };

@@ -62,11 +62,6 @@ export const common = defineMessages({
       couldNotLoad: 'This could not be loaded.',
       badColor: 'Write a colour as six digits, like #8b5cf6.',
     },
-    draft: {
-      kept: 'Not saved yet. What you typed is kept for next time.',
-      restored: 'These changes were typed earlier and are not saved yet.',
-      discard: 'Discard changes',
-    },
     color: {
       label: 'Colour',
       code: 'Colour code',
@@ -146,11 +141,6 @@ export const common = defineMessages({
         'Estos datos se guardaron con una versión más nueva de Porch. Actualiza la app para abrirlos.',
       couldNotLoad: 'No se pudo cargar.',
       badColor: 'Escribe el color con seis dígitos, como #8b5cf6.',
-    },
-    draft: {
-      kept: 'Aún no se guardó. Lo que escribiste se conserva para la próxima vez.',
-      restored: 'Estos cambios se escribieron antes y aún no están guardados.',
-      discard: 'Descartar cambios',
     },
     color: {
       label: 'Color',
@@ -232,11 +222,6 @@ export const common = defineMessages({
       couldNotLoad: 'Das konnte nicht geladen werden.',
       badColor: 'Gib die Farbe sechsstellig an, etwa #8b5cf6.',
     },
-    draft: {
-      kept: 'Noch nicht gespeichert. Deine Eingaben bleiben fürs nächste Mal erhalten.',
-      restored: 'Diese Änderungen wurden vorher eingegeben und sind noch nicht gespeichert.',
-      discard: 'Änderungen verwerfen',
-    },
     color: {
       label: 'Farbe',
       code: 'Farbcode',
@@ -317,11 +302,6 @@ export const common = defineMessages({
       couldNotLoad: 'Le chargement a échoué.',
       badColor: 'Écris la couleur sur six caractères, comme #8b5cf6.',
     },
-    draft: {
-      kept: 'Pas encore enregistré. Ta saisie est gardée pour la prochaine fois.',
-      restored: 'Ces modifications ont été saisies plus tôt et ne sont pas encore enregistrées.',
-      discard: 'Abandonner les modifications',
-    },
     color: {
       label: 'Couleur',
       code: 'Code couleur',
@@ -400,11 +380,6 @@ export const common = defineMessages({
         'Estes dados foram salvos por uma versão mais nova do Porch. Atualize o app para abri-los.',
       couldNotLoad: 'Não foi possível carregar.',
       badColor: 'Escreva a cor com seis dígitos, como #8b5cf6.',
-    },
-    draft: {
-      kept: 'Ainda não foi salvo. O que você digitou fica guardado para a próxima vez.',
-      restored: 'Estas alterações foram digitadas antes e ainda não foram salvas.',
-      discard: 'Descartar alterações',
     },
     color: {
       label: 'Cor',

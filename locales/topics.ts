@@ -3,6 +3,7 @@ export { calendar } from './calendar';
 export { chat } from './chat';
 export { common } from './common';
 export { crisis } from './crisis';
+export { drafts } from './drafts';
 export { exporting } from './exporting';
 export { formatNotes } from './format-notes';
 export { formats } from './formats';

@@ -1,6 +1,7 @@
 import type { ScreensOf } from '@/types/navigation';
 import type { TogetherRoutes } from '@/types/routes/together';
 
+import { CatchUpScreen } from '../catch-up/catch-up-screen';
 import { ChannelScreen } from '../chat/channel-screen';
 import { ChannelsScreen } from '../chat/channels-screen';
 import { JournalEditorScreen } from '../journal/journal-editor-screen';
@@ -11,6 +12,7 @@ import { NotesScreen } from '../notes/notes-screen';
 import { PollEditorScreen } from '../polls/poll-editor-screen';
 import { PollScreen } from '../polls/poll-screen';
 import { PollsScreen } from '../polls/polls-screen';
+import { SearchScreen } from '../search/search-screen';
 
 export const TOGETHER_SCREENS: ScreensOf<TogetherRoutes> = {
   Notes: () => NotesScreen,
@@ -23,4 +25,6 @@ export const TOGETHER_SCREENS: ScreensOf<TogetherRoutes> = {
   Polls: () => PollsScreen,
   Poll: () => PollScreen,
   PollEditor: () => PollEditorScreen,
+  Search: () => SearchScreen,
+  CatchUp: () => CatchUpScreen,
 };

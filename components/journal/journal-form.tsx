@@ -3,7 +3,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { AuthorField, authorRule } from '@/components/together/author-field';
+import { AuthorField } from '@/components/together/author-field';
 import { EditorFrame } from '@/components/together/editor-frame';
 import { DateTimeField } from '@/components/ui/fields/date-time-field';
 import { FormTextField } from '@/components/ui/fields/form-text-field';
@@ -14,23 +14,36 @@ import type { JournalEntry } from '@/types/model';
 import { withRule } from '@/utils/form-rules';
 
 const schema = withRule(
-  z.object({ title: z.string(), body: z.string(), memberId: authorRule, createdAt: z.number() }),
+  z.object({
+    title: z.string(),
+    body: z.string(),
+    memberId: z.string().nullable(),
+    createdAt: z.number(),
+  }),
   checkJournalText,
   ['body'],
 );
 
-export function JournalForm({ entry }: { entry: JournalEntry | null }): ReactElement {
+type Props = { entry: JournalEntry | null; authorId: string | null };
+
+export function JournalForm({ entry, authorId }: Props): ReactElement {
   const { t } = useTranslation();
   const [openedAt] = useState(Date.now);
+  const picked = entry ? 'choice' : 'suggested';
   const draft = useDraftForm({
     draftKey: `journal:${entry?.id ?? 'new'}`,
     schema,
-    keepsWhole: !entry,
     stored: {
       title: entry?.title ?? '',
       body: entry?.body ?? '',
-      memberId: entry?.memberId,
+      memberId: authorId,
       createdAt: entry?.createdAt ?? openedAt,
+    },
+    fields: {
+      title: { kind: 'line', label: t('journal.entryTitle') },
+      body: { kind: 'text', label: t('journal.body') },
+      memberId: { kind: picked, label: t('notes.from') },
+      createdAt: { kind: picked, label: t('journal.date') },
     },
   });
   const { control } = draft.form;
@@ -39,9 +52,7 @@ export function JournalForm({ entry }: { entry: JournalEntry | null }): ReactEle
     <EditorFrame
       title={t(entry ? 'journal.edit' : 'journal.new')}
       draft={draft}
-      save={({ memberId = null, ...values }) =>
-        run(saveJournalEntry, entry?.id ?? null, { ...values, memberId })
-      }
+      save={(values) => run(saveJournalEntry, entry?.id ?? null, values)}
     >
       <FormTextField control={control} name="title" label={t('journal.entryTitle')} />
       <FormTextField control={control} name="body" label={t('journal.body')} multiline lines={8} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { MemberField } from '@/components/members/member-field';
-import { AuthorField, authorRule } from '@/components/together/author-field';
+import { AuthorField } from '@/components/together/author-field';
 import { EditorFrame } from '@/components/together/editor-frame';
 import { FormTextField } from '@/components/ui/fields/form-text-field';
 import { MAX_LENGTH } from '@/constants/limits';
@@ -15,20 +15,27 @@ import type { Note } from '@/types/model';
 import { requiredText } from '@/utils/form-rules';
 import { allowedLength } from '@/utils/length-rules';
 
-export function NoteForm({ note }: { note: Note | null }): ReactElement {
+type Props = Pick<Note, 'authorId' | 'toMemberId'> & { note: Note | null };
+
+export function NoteForm({ note, authorId, toMemberId }: Props): ReactElement {
   const { t } = useTranslation();
+  const picked = note ? 'choice' : 'suggested';
+  // A note begun from a profile has its own draft, so words meant for one never open for another.
+  const isFromProfile = !note && toMemberId !== null;
   const draft = useDraftForm({
-    draftKey: `note:${note?.id ?? 'new'}`,
+    draftKey: isFromProfile ? `note-to:${toMemberId}` : `note:${note?.id ?? 'new'}`,
     schema: z.object({
       body: requiredText(MAX_LENGTH.note, note?.body),
-      authorId: authorRule,
+      authorId: z.string().nullable(),
       toMemberId: z.string().nullable(),
     }),
-    stored: {
-      body: note?.body ?? '',
-      authorId: note?.authorId,
-      toMemberId: note?.toMemberId ?? null,
+    stored: { body: note?.body ?? '', authorId, toMemberId },
+    fields: {
+      body: { kind: 'text', label: t('notes.body') },
+      toMemberId: { kind: picked, label: t('notes.to') },
+      authorId: { kind: picked, label: t('notes.from') },
     },
+    chosen: isFromProfile ? ['toMemberId'] : [],
   });
   const { control } = draft.form;
 
@@ -36,9 +43,7 @@ export function NoteForm({ note }: { note: Note | null }): ReactElement {
     <EditorFrame
       title={t(note ? 'notes.edit' : 'notes.new')}
       draft={draft}
-      save={({ authorId = null, ...values }) =>
-        run(saveNote, note?.id ?? null, { ...values, authorId })
-      }
+      save={(values) => run(saveNote, note?.id ?? null, values)}
     >
       <FormTextField
         control={control}

@@ -40,7 +40,12 @@ export function TextSheet({
   const close = useCloseOverlay();
   const confirmDelete = useConfirmDelete();
   const schema = z.object({ text: requiredText(field.max, stored) });
-  const draft = useDraftForm({ draftKey, schema, stored: { text: stored } });
+  const draft = useDraftForm({
+    draftKey,
+    schema,
+    stored: { text: stored },
+    fields: { text: { kind: field.multiline ? 'text' : 'line', label: field.label } },
+  });
 
   async function submit(): Promise<void> {
     if ((await draft.submit(({ text }) => save(text)))?.ok) close();

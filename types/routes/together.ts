@@ -1,12 +1,17 @@
+import type { Instant } from '../model';
+
 export type TogetherRoutes = {
-  Notes: { unreadFor: string } | undefined;
-  NoteEditor: { noteId: string } | undefined;
+  /** The whole board, what waits for one reader, one member's notes, or a single note. */
+  Notes: { unreadFor?: string; fromId?: string; toId?: string; noteId?: string } | undefined;
+  NoteEditor: { noteId?: string; toMemberId?: string } | undefined;
   Channels: undefined;
-  Channel: { channelId: string };
-  Journal: undefined;
+  Channel: { channelId: string; messageId?: string };
+  Journal: { authorId: string } | undefined;
   JournalEntry: { entryId: string };
   JournalEditor: { entryId: string } | undefined;
   Polls: undefined;
-  Poll: { pollId: string };
+  Poll: { pollId: string; voterId?: string };
   PollEditor: { pollId: string } | undefined;
+  Search: { text: string } | undefined;
+  CatchUp: { memberId?: string; since?: Instant } | undefined;
 };
