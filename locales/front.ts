@@ -71,6 +71,7 @@ export const front = defineMessages({
       make: 'Take this time out of theirs',
       keep: 'Keep both',
     },
+    notSure: { name: 'Not sure who', short: 'Not sure' },
     filterByGroup: 'Filter by group',
   },
   es: {
@@ -143,6 +144,7 @@ export const front = defineMessages({
       make: 'Restar este tiempo de esos registros',
       keep: 'Conservar ambos',
     },
+    notSure: { name: 'No sabemos quién', short: 'No sabemos' },
     filterByGroup: 'Filtrar por grupo',
   },
   de: {
@@ -216,6 +218,7 @@ export const front = defineMessages({
       make: 'Diese Zeit dort herausnehmen',
       keep: 'Beides behalten',
     },
+    notSure: { name: 'Unklar, wer', short: 'Unklar' },
     filterByGroup: 'Nach Gruppe filtern',
   },
   fr: {
@@ -288,6 +291,7 @@ export const front = defineMessages({
       make: 'Retirer ce temps de ces entrées',
       keep: 'Garder les deux',
     },
+    notSure: { name: 'On ne sait pas qui', short: 'Incertain' },
     filterByGroup: 'Filtrer par groupe',
   },
   'pt-BR': {
@@ -360,6 +364,7 @@ export const front = defineMessages({
       make: 'Tirar este tempo desses registros',
       keep: 'Manter os dois',
     },
+    notSure: { name: 'Não sabemos quem', short: 'Não sabemos' },
     filterByGroup: 'Filtrar por grupo',
   },
 });

@@ -20,16 +20,16 @@ import { EntryWords } from './entry-words';
 import { SaveProblem } from './save-problem';
 import { useEntrySaving } from './use-entry-saving';
 
-type Props = { memberId?: string; startAt?: Instant };
+type Props = { memberId?: string; startAt?: Instant; endAt?: Instant };
 
 /** An hour from the given start, or else the hour just past. */
-function suggestedEntry({ memberId = '', startAt }: Props): EntryValues {
+function suggestedEntry({ memberId = '', startAt, endAt }: Props): EntryValues {
   const now = startOfMinute(Date.now()).getTime();
   const start = startAt !== undefined && startAt < now ? startAt : now - HOUR;
   return {
     memberId,
     startAt: start,
-    endAt: Math.min(start + HOUR, now),
+    endAt: Math.min(endAt ?? start + HOUR, now),
     isPrimary: true,
     status: '',
     notes: '',

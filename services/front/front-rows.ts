@@ -1,6 +1,7 @@
 import { DAY } from '@/constants/time';
 import type { ShownEntry } from '@/types/front';
 import type { Instant } from '@/types/model';
+import { shownName } from '@/utils/not-sure';
 
 import type { Session } from '../database/database';
 import type { SqlValue } from '../database/driver';
@@ -8,33 +9,37 @@ import { IS_LONG_ENTRY } from '../database/schema';
 
 type Text = string | null;
 type EntryColumns = [string, string, number, number | null, number, Text, Text];
-type MemberColumns = [string, Text, string, Text, number, number, number];
+type MemberColumns = [string, Text, string, Text, Text, number, number, number];
 
 // CROSS JOIN makes SQLite find the entries first and look up only their members.
 const SELECT_SHOWN = `
   SELECT e.id, e.member_id, e.start_at, e.end_at, e.is_primary, e.status, e.notes,
-    m.name, m.pronouns, m.color, m.photo_uri, m.archived, m.favorite, m.is_custom_front
+    m.name, m.pronouns, m.color, m.photo_uri, m.emoji, m.archived, m.favorite, m.is_custom_front
   FROM front_entries e CROSS JOIN members m ON m.id = e.member_id`;
 
 function toShownEntry(row: [...EntryColumns, ...MemberColumns]): ShownEntry {
+  const [id, memberId, startAt, endAt, isPrimary, status, notes, ...member] = row;
+  const [name, pronouns, color, photoUri, emoji, archived, favorite, isCustomFront] = member;
+  const summary = {
+    id: memberId,
+    name: shownName(memberId, name),
+    pronouns,
+    color,
+    photoUri,
+    emoji,
+    archived: archived === 1,
+    favorite: favorite === 1,
+    isCustomFront: isCustomFront === 1,
+  };
   return {
-    id: row[0],
-    memberId: row[1],
-    startAt: row[2],
-    endAt: row[3],
-    isPrimary: row[4] === 1,
-    status: row[5],
-    notes: row[6],
-    member: {
-      id: row[1],
-      name: row[7],
-      pronouns: row[8],
-      color: row[9],
-      photoUri: row[10],
-      archived: row[11] === 1,
-      favorite: row[12] === 1,
-      isCustomFront: row[13] === 1,
-    },
+    id,
+    memberId,
+    startAt,
+    endAt,
+    isPrimary: isPrimary === 1,
+    status,
+    notes,
+    member: summary,
   };
 }
 
@@ -66,6 +71,21 @@ export function rowidsAcross(at: Instant): { sql: string; params: SqlValue[] } {
 export function readEntriesAcross(session: Session, at: Instant): Promise<ShownEntry[]> {
   const { sql, params } = rowidsAcross(at);
   return readShownEntries(session, `WHERE e.rowid IN (${sql})`, params);
+}
+
+/** The entries that share at least an instant with `from` to `to`, their own end included. */
+export function readEntriesWithin(
+  session: Session,
+  from: Instant,
+  to: Instant,
+): Promise<ShownEntry[]> {
+  const { sql, params } = rowidsAcross(from - 1);
+  return readShownEntries(
+    session,
+    `WHERE e.rowid IN (${sql}
+       UNION ALL SELECT rowid FROM front_entries WHERE start_at BETWEEN ? AND ?)`,
+    [...params, from - 1, to],
+  );
 }
 
 /** Primary first, then in the order that they came. */
