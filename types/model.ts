@@ -30,7 +30,8 @@ export type Member = {
 export type MemberSummary = Pick<
   Member,
   'id' | 'name' | 'pronouns' | 'color' | 'photoUri' | 'archived' | 'favorite' | 'isCustomFront'
->;
+> &
+  Partial<Pick<Member, 'emoji'>>;
 
 export type Group = {
   id: string;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { cutText, searchMatcher, splitCharacters, textLength } from './text';
+import { cutText, searchMatcher, textLength } from './text';
 
 test.each([
   ['ash', 'Ａｓｈ'],
@@ -15,11 +15,14 @@ test.each([
   expect(searchMatcher(search)('Wren')).toBe(false);
 });
 
-test.each(['🏳️‍🌈', '🐈‍⬛', '🇧🇷', '👍🏽', 'e\u0301'])('a cut never splits %s', (character) => {
-  const text = `ab${character}${character}`;
-  expect(cutText(text, 1 + textLength(character))).toBe('ab');
-  expect(cutText(text, 2 + textLength(character))).toBe(`ab${character}`);
-});
+test.each(['🏳️‍🌈', '🐈‍⬛', '🇧🇷', '👍🏽', 'e\u0301', '\u1112\u1161\u11ab'])(
+  'a cut never splits %s',
+  (character) => {
+    const text = `ab${character}${character}`;
+    expect(cutText(text, 1 + textLength(character))).toBe('ab');
+    expect(cutText(text, 2 + textLength(character))).toBe(`ab${character}`);
+  },
+);
 
 test('a cut is the longest run of whole characters that fits', () => {
   const pieces = fc.array(fc.constantFrom('a', 'é', '🌙', '🏳️‍🌈', '🇧🇷', '👍🏽'), { maxLength: 20 });
@@ -28,7 +31,7 @@ test('a cut is the longest run of whole characters that fits', () => {
       const fitting = characters.filter(
         (_, i) => textLength(characters.slice(0, i + 1).join('')) <= max,
       );
-      expect(splitCharacters(cutText(characters.join(''), max))).toEqual(fitting);
+      expect(cutText(characters.join(''), max)).toBe(fitting.join(''));
     }),
     { seed: 1 },
   );

@@ -1,3 +1,5 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
 import { i18n } from '@/locales/i18n';
 
 /** Length as the limits count it: an emoji is not two. */
@@ -5,23 +7,10 @@ export function textLength(text: string): number {
   return Array.from(text).length;
 }
 
-// What belongs to the character before it: accents, joiners, skin tones and emoji tags.
-const CONTINUES = /[\p{M}\u200d\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]/u;
-const FLAG_HALF = /[\u{1f1e6}-\u{1f1ff}]/u;
-
-/** Splits text into the characters that a reader sees. Hermes has no `Intl.Segmenter`. */
-export function splitCharacters(text: string): string[] {
-  const characters: string[] = [];
-  for (const point of text) {
-    const last = characters.at(-1);
-    const completesFlag = last?.length === 2 && FLAG_HALF.test(last) && FLAG_HALF.test(point);
-    if (last && (CONTINUES.test(point) || last.endsWith('\u200d') || completesFlag)) {
-      characters[characters.length - 1] = last + point;
-    } else {
-      characters.push(point);
-    }
-  }
-  return characters;
+/** The first character as a reader sees it: a flag or a family emoji is one. */
+export function firstCharacter(text: string): string {
+  const [first = ''] = splitGraphemes(text);
+  return first;
 }
 
 /** Cuts to at most `max` code points, never inside a character. */
@@ -29,7 +18,7 @@ export function cutText(text: string, max: number): string {
   if (text.length <= max) return text;
   let kept = '';
   let length = 0;
-  for (const character of splitCharacters(text.slice(0, 2 * max + 2))) {
+  for (const character of splitGraphemes(text.slice(0, 2 * max + 2))) {
     length += textLength(character);
     if (length > max) break;
     kept += character;

@@ -8,17 +8,22 @@ import { usePhotoAddress } from '@/hooks/use-photo-address';
 import { useTheme } from '@/hooks/use-theme';
 import type { MemberSummary } from '@/types/model';
 import { inkOn } from '@/utils/color';
-import { splitCharacters } from '@/utils/text';
+import { firstCharacter } from '@/utils/text';
 
 type Props = {
   /** Missing for writing whose author was deleted. */
-  member: Pick<MemberSummary, 'name' | 'color' | 'photoUri'> | null | undefined;
+  member: Pick<MemberSummary, 'name' | 'color' | 'photoUri' | 'emoji'> | null | undefined;
   size?: number;
 };
 
 function initialOf(name: string): string {
   const fromFirstLetter = name.replace(/^[^\p{L}\p{N}]+(?=[\p{L}\p{N}])/u, '');
-  return splitCharacters(fromFirstLetter.slice(0, 16))[0]?.toUpperCase() ?? '';
+  return firstCharacter(fromFirstLetter).toUpperCase();
+}
+
+/** Other apps also allow words here, such as a Discord `:name:`, which would not fit. */
+function signOf(emoji: string | null | undefined): string | null {
+  return emoji && /^(?:[^\0-\x7f]|.\ufe0f)/.test(emoji) ? firstCharacter(emoji) : null;
 }
 
 function Photo({ path }: { path: string }): ReactElement {
@@ -34,18 +39,24 @@ function Photo({ path }: { path: string }): ReactElement {
   );
 }
 
-/** A photo ringed in the member's colour, or their initial on it. */
+/** A photo ringed in the member's colour, or their emoji or initial on it. */
 export function MemberAvatar({ member, size = 40 }: Props): ReactElement {
   const { colors } = useTheme();
   const color = member?.color ?? colors.inset;
+  const sign = signOf(member?.emoji);
   return (
     <View
       aria-hidden
       style={[styles.circle, { width: size, height: size, backgroundColor: color }]}
     >
-      {member?.name ? (
-        <AppText variant="heading" size={size * 0.42} maxScale={1} color={inkOn(color)}>
-          {initialOf(member.name)}
+      {sign || member?.name ? (
+        <AppText
+          variant="heading"
+          size={size * (sign ? 0.5 : 0.42)}
+          maxScale={1}
+          color={inkOn(color)}
+        >
+          {sign ?? initialOf(member?.name ?? '')}
         </AppText>
       ) : (
         <Icon name="person-outline" size={size / 2} color={inkOn(color)} />

@@ -10,7 +10,7 @@ export type ListedMember = MemberSummary & {
 };
 
 type Text = string | null;
-type Columns = [string[], string[], Text[], string[], Text[], number[], number[], number[]];
+type Columns = [string[], string[], Text[], string[], Text[], number[], number[], number[], Text[]];
 
 const COLUMNS = [
   'id',
@@ -21,12 +21,13 @@ const COLUMNS = [
   'archived',
   'favorite',
   'is_custom_front',
+  'emoji',
 ];
 
 /** Everyone, archived and custom fronts too, by name in the app's language. */
 export async function listMembers({ db }: Context): Promise<ListedMember[]> {
   // SQLite reads these from `members_listed`, whose order leaves the slow collator little to do.
-  const [ids, names, pronouns, colors, photos, archived, favorite, custom] = await db.read(
+  const [ids, names, pronouns, colors, photos, archived, favorite, custom, emoji] = await db.read(
     (session) => readColumns<Columns>(session, COLUMNS, 'members'),
   );
   const members = ids.map((id, at) => ({
@@ -39,6 +40,7 @@ export async function listMembers({ db }: Context): Promise<ListedMember[]> {
     archived: archived[at] === 1,
     favorite: favorite[at] === 1,
     isCustomFront: custom[at] === 1,
+    emoji: emoji[at] as Text,
   }));
   const compare = textOrder();
   members.sort((a, b) => compare(a.name, b.name));

@@ -41,6 +41,7 @@ export const members = sqliteTable(
       table.archived,
       table.favorite,
       table.isCustomFront,
+      table.emoji,
     ),
   ],
 );
