@@ -13,7 +13,8 @@ export const backups = defineMessages({
         'This device’s storage refused that, so nothing was saved. It may be full: free some space and try again.',
     },
     title: 'Backups',
-    about: 'Porch makes a backup every week, photos included, and keeps the newest four.',
+    about:
+      'Porch makes a backup every week, photos included, and keeps the newest four. It also keeps the last two that you make yourself.',
     goWithTheApp:
       'Backups are kept inside the app. If it is removed or this device is lost, they go too. An export can be kept somewhere else.',
     outside: 'Outside the app',
@@ -35,7 +36,10 @@ export const backups = defineMessages({
       migration: 'Before an app update',
       deletion: 'Before deleting a profile',
       merge: 'Before merging two profiles',
-      backup: 'Backup',
+      backup: 'Weekly backup',
+      manual: 'Made by you',
+      groupMerge: 'Before merging two groups',
+      joinOverlaps: 'Before joining overlapping entries',
     },
     megabytes: '{{size}} MB',
     damagedKept: 'Damaged data ({{size}}) is kept aside on this device until you delete all data.',
@@ -75,6 +79,8 @@ export const backups = defineMessages({
       done: 'All data was deleted.',
     },
     savedHint: 'Tap one to restore it.',
+    beforeImportFrom: 'Before an import from {{app}}',
+    roomTaken: 'All copies together take {{size}} on this device.',
   },
   es: {
     errors: {
@@ -88,7 +94,8 @@ export const backups = defineMessages({
         'El almacenamiento del dispositivo lo rechazó, así que no se guardó nada. Puede que esté lleno: libera espacio e inténtalo de nuevo.',
     },
     title: 'Copias de seguridad',
-    about: 'Porch hace una copia cada semana, con las fotos, y guarda las cuatro más recientes.',
+    about:
+      'Porch hace una copia cada semana, con las fotos, y guarda las cuatro más recientes. También guarda las dos últimas que hagas tú.',
     goWithTheApp:
       'Las copias se guardan dentro de la app. Si la eliminas o pierdes el dispositivo, se pierden también. Una exportación se puede guardar en otro lugar.',
     outside: 'Fuera de la app',
@@ -110,7 +117,10 @@ export const backups = defineMessages({
       migration: 'Antes de actualizar la app',
       deletion: 'Antes de eliminar un perfil',
       merge: 'Antes de fusionar dos perfiles',
-      backup: 'Copia de seguridad',
+      backup: 'Copia semanal',
+      manual: 'Hecha por ti',
+      groupMerge: 'Antes de fusionar dos grupos',
+      joinOverlaps: 'Antes de unir registros solapados',
     },
     megabytes: '{{size}} MB',
     damagedKept:
@@ -153,6 +163,8 @@ export const backups = defineMessages({
       done: 'Se eliminaron todos los datos.',
     },
     savedHint: 'Toca una para restaurarla.',
+    beforeImportFrom: 'Antes de importar de {{app}}',
+    roomTaken: 'Todas las copias ocupan {{size}} en este dispositivo.',
   },
   de: {
     errors: {
@@ -167,7 +179,8 @@ export const backups = defineMessages({
         'Der Speicher des Geräts hat das abgelehnt, deshalb wurde nichts gespeichert. Vielleicht ist er voll: Schaffe Platz und versuche es erneut.',
     },
     title: 'Sicherungen',
-    about: 'Porch legt jede Woche eine Sicherung samt Fotos an und behält die neuesten vier.',
+    about:
+      'Porch legt jede Woche eine Sicherung samt Fotos an und behält die neuesten vier. Dazu bleiben die letzten zwei, die du selbst anlegst.',
     goWithTheApp:
       'Sicherungen liegen in der App. Wird sie entfernt oder geht das Gerät verloren, sind sie auch weg. Einen Export kannst du woanders aufbewahren.',
     outside: 'Außerhalb der App',
@@ -189,7 +202,10 @@ export const backups = defineMessages({
       migration: 'Vor einem App-Update',
       deletion: 'Vor dem Löschen eines Profils',
       merge: 'Vor dem Zusammenführen zweier Profile',
-      backup: 'Sicherung',
+      backup: 'Wöchentliche Sicherung',
+      manual: 'Von dir angelegt',
+      groupMerge: 'Vor dem Zusammenführen zweier Gruppen',
+      joinOverlaps: 'Vor dem Verbinden überlappender Einträge',
     },
     megabytes: '{{size}} MB',
     damagedKept:
@@ -231,6 +247,8 @@ export const backups = defineMessages({
       done: 'Alle Daten wurden gelöscht.',
     },
     savedHint: 'Tippe auf eine, um sie wiederherzustellen.',
+    beforeImportFrom: 'Vor einem Import aus {{app}}',
+    roomTaken: 'Alle Kopien zusammen belegen {{size}} auf diesem Gerät.',
   },
   fr: {
     errors: {
@@ -245,7 +263,7 @@ export const backups = defineMessages({
     },
     title: 'Sauvegardes',
     about:
-      'Porch fait une sauvegarde chaque semaine, photos comprises, et garde les quatre plus récentes.',
+      'Porch fait une sauvegarde chaque semaine, photos comprises, et garde les quatre plus récentes, ainsi que les deux dernières que tu fais toi-même.',
     goWithTheApp:
       'Les sauvegardes restent dans l’appli. Si elle est supprimée ou si l’appareil est perdu, elles disparaissent aussi. Un export peut être conservé ailleurs.',
     outside: 'Hors de l’appli',
@@ -267,7 +285,10 @@ export const backups = defineMessages({
       migration: 'Avant une mise à jour',
       deletion: 'Avant la suppression d’un profil',
       merge: 'Avant la fusion de deux profils',
-      backup: 'Sauvegarde',
+      backup: 'Sauvegarde hebdomadaire',
+      manual: 'Faite par toi',
+      groupMerge: 'Avant la fusion de deux groupes',
+      joinOverlaps: 'Avant de réunir des entrées qui se chevauchent',
     },
     megabytes: '{{size}} Mo',
     damagedKept:
@@ -310,6 +331,8 @@ export const backups = defineMessages({
       done: 'Toutes les données ont été supprimées.',
     },
     savedHint: 'Touche une sauvegarde pour la restaurer.',
+    beforeImportFrom: 'Avant un import depuis {{app}}',
+    roomTaken: 'Toutes les copies occupent {{size}} sur cet appareil.',
   },
   'pt-BR': {
     errors: {
@@ -323,7 +346,8 @@ export const backups = defineMessages({
         'O armazenamento do aparelho recusou isso, então nada foi salvo. Ele pode estar cheio: libere espaço e tente de novo.',
     },
     title: 'Backups',
-    about: 'O Porch faz um backup por semana, com as fotos, e guarda os quatro mais recentes.',
+    about:
+      'O Porch faz um backup por semana, com as fotos, e guarda os quatro mais recentes. Também guarda os dois últimos que você fizer.',
     goWithTheApp:
       'Os backups ficam dentro do app. Se ele for removido ou o aparelho se perder, eles se vão junto. Uma exportação pode ser guardada em outro lugar.',
     outside: 'Fora do app',
@@ -345,7 +369,10 @@ export const backups = defineMessages({
       migration: 'Antes de atualizar o app',
       deletion: 'Antes de excluir um perfil',
       merge: 'Antes de mesclar dois perfis',
-      backup: 'Backup',
+      backup: 'Backup semanal',
+      manual: 'Feito por você',
+      groupMerge: 'Antes de mesclar dois grupos',
+      joinOverlaps: 'Antes de unir registros sobrepostos',
     },
     megabytes: '{{size}} MB',
     damagedKept:
@@ -388,5 +415,7 @@ export const backups = defineMessages({
       done: 'Todos os dados foram excluídos.',
     },
     savedHint: 'Toque em um backup para restaurá-lo.',
+    beforeImportFrom: 'Antes de importar do {{app}}',
+    roomTaken: 'Todas as cópias ocupam {{size}} neste aparelho.',
   },
 });

@@ -1,6 +1,6 @@
 import { act, waitFor } from '@testing-library/react-native';
 
-import { restoreSnapshot, takeSnapshot } from '@/services/backups/snapshot.service';
+import { restoreSnapshot } from '@/services/backups/restore.service';
 import { deleteAllData } from '@/services/backups/wipe.service';
 import { saveReminder } from '@/services/care/reminder.service';
 import { openContext } from '@/services/device/open-context';
@@ -14,6 +14,7 @@ import { getSettings, updateSettings } from '@/services/settings/settings.servic
 import { addMember } from '@/testing/context';
 import { phone, setAppState } from '@/testing/phone';
 import { control, createAppContext, press, renderApp, text } from '@/testing/render-app';
+import { takeSnapshot } from '@/testing/snapshots';
 
 import { loadWidgetCard } from './follow-on-device';
 

@@ -52,7 +52,7 @@ export function BackupsScreen(): ReactElement {
         <ExportRow />
       </Section>
       <Loaded query={kept}>
-        {({ backups, snapshots, damagedBytes }) => (
+        {({ backups, snapshots, totalBytes, damagedBytes }) => (
           <>
             <CopySection
               title={t('backups.saved')}
@@ -68,6 +68,11 @@ export function BackupsScreen(): ReactElement {
               restorer={restorer}
               disabled={isBackingUp}
             />
+            {totalBytes > 0 && (
+              <AppText tone="muted">
+                {t('backups.roomTaken', { size: describeSize(totalBytes, format) })}
+              </AppText>
+            )}
             {damagedBytes > 0 && (
               <Notice
                 message={t('backups.damagedKept', { size: describeSize(damagedBytes, format) })}

@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/controls/row';
 import { Section } from '@/components/ui/layout/section';
 import { useFormat } from '@/hooks/use-format';
 import { useTheme } from '@/hooks/use-theme';
-import type { SavedCopy } from '@/types/backup';
+import { isBackup, type SavedCopy } from '@/types/backup';
 
 import { describeSize } from './describe-size';
 import type { Restorer } from './use-restorer';
@@ -31,14 +31,21 @@ export function CopySection({
   const { colors } = useTheme();
   if (copies.length === 0) return null;
 
+  function describe({ reason, source, sizeBytes }: SavedCopy): string {
+    const why = source
+      ? t('backups.beforeImportFrom', { app: source.appName })
+      : t(`backups.reasons.${reason}`);
+    return [why, source?.fileName, describeSize(sizeBytes, format)].filter(Boolean).join(' · ');
+  }
+
   return (
     <Section {...section}>
       {copies.map((copy) => (
         <Row
           key={copy.id}
-          icon={copy.reason === 'backup' ? 'archive-outline' : 'time-outline'}
+          icon={isBackup(copy) ? 'archive-outline' : 'time-outline'}
           label={format.dateTime(copy.createdAt)}
-          detail={`${t(`backups.reasons.${copy.reason}`)} · ${describeSize(copy.sizeBytes, format)}`}
+          detail={describe(copy)}
           trailing={
             restorer.restoringId === copy.id ? (
               <ActivityIndicator aria-label={t('backups.restore.working')} color={colors.accent} />

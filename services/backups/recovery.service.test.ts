@@ -2,13 +2,13 @@ import { readFileSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { addMember, scratchFolder } from '@/testing/context';
+import { takeSnapshot } from '@/testing/snapshots';
 import { addHistory, filesUnder, fingerprint, givePhoto, memberNames } from '@/testing/stored-data';
 import { describeError } from '@/utils/app-error';
 
 import { backUpIfDue, backUpNow, listKeptCopies } from './backup.service';
 import { recoverFromCopy, startAgain } from './recovery.service';
 import { restoreSnapshot } from './restore.service';
-import { takeSnapshot } from './snapshot.service';
 import { deleteAllData } from './wipe.service';
 import { openContextIn } from '../device/data-home';
 import { createNodeHome } from '../device/open-context.node';

@@ -1,10 +1,10 @@
 import { addMember, createTestContext } from '@/testing/context';
+import { listSnapshots, takeSnapshot } from '@/testing/snapshots';
 import { filesUnder, fingerprint, givePhoto, memberNames } from '@/testing/stored-data';
 import { describeError } from '@/utils/app-error';
 
 import { backUpNow } from './backup.service';
 import { restoreSnapshot } from './restore.service';
-import { listSnapshots, takeSnapshot } from './snapshot.service';
 import { TABLE_NAMES } from '../database/table-use';
 import { removeUnusedPhotos } from '../members/photo.service';
 import { getSettings, updateSettings } from '../settings/settings.service';

@@ -1,31 +1,70 @@
-import type { SavedCopy, SnapshotReason } from '@/types/backup';
+import { type ImportSource, isBackup, type SavedCopy, type SnapshotReason } from '@/types/backup';
 
 import type { Context } from '../context';
 import { inFileTurn } from './file-turns';
-import { addCopy, listCopies, pruneCopies } from '../database/copies';
+import {
+  addCopy,
+  type CopyLabel,
+  listCopies,
+  pendingCopyIds,
+  pruneCopies,
+} from '../database/copies';
 
 export { restoreSnapshot } from './restore.service';
 
 /**
  * Saves everything as it is now, for a caller whose turn with the files it is.
- * An older copy goes only after the new one has been checked.
+ * Older copies stay until the caller prunes them.
  */
-export async function saveCopy(context: Context, reason: SavedCopy['reason']): Promise<SavedCopy> {
-  const { db, files } = context;
+export async function saveCopy(
+  { db, files, now }: Context,
+  label: Omit<CopyLabel, 'createdAt'>,
+): Promise<SavedCopy> {
   try {
-    return await addCopy(files, { reason, createdAt: context.now() }, db.withDriver);
-  } finally {
-    // After a failure there is no copy too many, and this only frees what was half made.
+    return await addCopy(files, { ...label, createdAt: now() }, db.withDriver);
+  } catch (error) {
+    // There is no copy too many, so this only frees what was half made.
     await pruneCopies(files).catch(() => undefined);
+    throw error;
   }
 }
 
-/** Call it before the `write` that it guards, not inside. If it fails, do not go on. */
-export function takeSnapshot(context: Context, reason: SnapshotReason): Promise<SavedCopy> {
-  return inFileTurn(context.files, () => saveCopy(context, reason));
+/**
+ * Takes a snapshot, then makes the change, which must store all of its work or none. If the change
+ * throws, the snapshot is removed and no older one has gone. Never call it inside a `write`.
+ */
+export async function withSnapshot<T>(
+  context: Context,
+  label: { reason: SnapshotReason; source?: ImportSource },
+  change: (snapshot: SavedCopy) => Promise<T>,
+): Promise<T> {
+  const { files } = context;
+  const snapshot = await inFileTurn(files, async () => {
+    const copy = await saveCopy(context, label);
+    pendingCopyIds(files).add(copy.id);
+    return copy;
+  });
+  let isNeeded = false;
+  try {
+    const result = await change(snapshot);
+    isNeeded = true;
+    return result;
+  } finally {
+    // A failure to tidy up must not hide how the change went.
+    await inFileTurn(files, async () => {
+      pendingCopyIds(files).delete(snapshot.id);
+      if (!isNeeded) await files.remove(snapshot.fileUri);
+      await pruneCopies(files);
+    }).catch(() => undefined);
+  }
 }
 
-/** Newest first. */
+/** Being replaced by `withSnapshot`. */
+export function takeSnapshot(context: Context, reason: SnapshotReason): Promise<SavedCopy> {
+  return withSnapshot(context, { reason }, async (snapshot) => snapshot);
+}
+
+/** Being replaced by `listSnapshots` of testing/snapshots. */
 export async function listSnapshots({ files }: Pick<Context, 'files'>): Promise<SavedCopy[]> {
-  return (await listCopies(files)).filter(({ reason }) => reason !== 'backup');
+  return (await listCopies(files)).filter((copy) => !isBackup(copy));
 }

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
 import { addMember, createTestContext } from '@/testing/context';
+import { takeSnapshot } from '@/testing/snapshots';
 import {
   addHistory,
   filesUnder,
@@ -12,7 +13,6 @@ import {
 import { DEFAULT_SETTINGS } from '@/types/settings';
 
 import { backUpNow } from './backup.service';
-import { takeSnapshot } from './snapshot.service';
 import { tidyAtLaunch } from './tidy-at-launch';
 import { clearRecords, deleteAllData, PERSONAL_TABLES } from './wipe.service';
 import { TABLE_NAMES } from '../database/table-use';

@@ -1,26 +1,47 @@
 import { type FileStore, FOLDERS } from '@/services/device/file-store';
-import { type SavedCopy, SNAPSHOT_REASONS } from '@/types/backup';
+import {
+  BACKUP_REASONS,
+  type ImportSource,
+  type SavedCopy,
+  SNAPSHOT_REASONS,
+} from '@/types/backup';
 import { AppError } from '@/utils/app-error';
 
 import { keepPhotos, prunePhotos } from './copy-photos';
+import { worthKeeping } from './copy-retention';
 import { type Connection, type Driver, FILE_SUFFIXES, withConnection } from './driver';
 import { readPhotosInUse } from './photo-use';
 
 // Backups and snapshots as files. They can be listed and checked while the database will not
-// open. docs/backups.md describes the layout.
+// open. docs/maintainers/backups.md describes the layout.
 
-const KEPT_BACKUPS = 4;
-const KEPT_SNAPSHOTS = 5;
 const CHECKSUM_DIGITS = 16;
 const UNFINISHED_PATH = `${FOLDERS.backups}/unfinished.db`;
+// A file's name is users' text, so it is kept in a file beside the copy and never in a path.
+const SOURCE_SUFFIX = '.source.json';
 const FILE_NAME = new RegExp(
-  `^((\\d+)_(\\d+)_(backup|${SNAPSHOT_REASONS.join('|')})_[0-9a-f]+)\\.db$`,
+  `^((\\d+)_(\\d+)_(${[...BACKUP_REASONS, ...SNAPSHOT_REASONS].join('|')})_[0-9a-f]+)\\.db$`,
 );
 
-type Label = Pick<SavedCopy, 'reason' | 'createdAt'>;
+export type CopyLabel = Pick<SavedCopy, 'reason' | 'createdAt' | 'source'>;
 type LendDriver = <T>(work: (driver: Driver) => Promise<T>) => Promise<T>;
 
 const serialOf = (copy?: SavedCopy): number => (copy ? parseInt(copy.id, 10) : 0);
+
+const sourcePath = (id: string): string => `${FOLDERS.backups}/${id}${SOURCE_SUFFIX}`;
+
+const pending = new WeakMap<FileStore, Set<string>>();
+
+/** Snapshots whose change is still running. Pruning neither counts nor removes them. */
+export function pendingCopyIds(files: FileStore): Set<string> {
+  const ids = pending.get(files) ?? new Set();
+  pending.set(files, ids);
+  return ids;
+}
+
+async function readSource(files: FileStore, id: string): Promise<ImportSource> {
+  return JSON.parse(new TextDecoder().decode(await files.read(sourcePath(id)))) as ImportSource;
+}
 
 async function checksum(files: FileStore, path: string): Promise<string> {
   return (await files.checksum(path)).slice(0, CHECKSUM_DIGITS);
@@ -32,8 +53,11 @@ export async function listCopies(files: FileStore): Promise<SavedCopy[]> {
   for (const { name, sizeBytes } of await files.list(FOLDERS.backups)) {
     const [, id, , time, reason] = FILE_NAME.exec(name) ?? [];
     if (!id) continue;
-    const label = { reason, createdAt: Number(time) } as Label;
-    copies.push({ id, ...label, fileUri: `${FOLDERS.backups}/${name}`, sizeBytes });
+    const label = { reason, createdAt: Number(time) } as CopyLabel;
+    // Release 1 noted no source, and a copy is as good without one.
+    const source =
+      reason === 'import' ? await readSource(files, id).catch(() => undefined) : undefined;
+    copies.push({ id, ...label, source, fileUri: `${FOLDERS.backups}/${name}`, sizeBytes });
   }
   return copies.sort((a, b) => serialOf(b) - serialOf(a));
 }
@@ -60,7 +84,7 @@ async function check(copy: Connection): Promise<void> {
  */
 export async function addCopy(
   files: FileStore,
-  label: Label,
+  label: CopyLabel,
   lend: LendDriver,
 ): Promise<SavedCopy> {
   const unfinished = { files, path: UNFINISHED_PATH };
@@ -80,6 +104,9 @@ export async function addCopy(
     const digits = await checksum(files, UNFINISHED_PATH);
     const id = [serial, Math.max(0, label.createdAt), label.reason, digits].join('_');
     await keepPhotos(files, id, photos);
+    if (label.source) {
+      await files.write(sourcePath(id), new TextEncoder().encode(JSON.stringify(label.source)));
+    }
     await files.move(UNFINISHED_PATH, `${FOLDERS.backups}/${id}.db`);
     return await findCopy(files, id);
   } catch (error) {
@@ -94,26 +121,21 @@ export async function findCopy(files: FileStore, id: string): Promise<SavedCopy>
   return copy;
 }
 
-function worthKeeping(copies: SavedCopy[]): SavedCopy[] {
-  const backups = copies.filter(({ reason }) => reason === 'backup');
-  const snapshots = copies.filter(({ reason }) => reason !== 'backup');
-  // Deleting a handful of members must not push out the way back from an import.
-  const isNewestOfItsKind = (copy: SavedCopy): boolean =>
-    snapshots.find(({ reason }) => reason === copy.reason) === copy;
-  return [
-    ...backups.slice(0, KEPT_BACKUPS),
-    ...snapshots.filter((copy, index) => index < KEPT_SNAPSHOTS || isNewestOfItsKind(copy)),
-  ];
-}
-
 /** Removes the oldest copies, the photos that only they held, and what a crash left half made. */
 export async function pruneCopies(files: FileStore): Promise<void> {
   const copies = await listCopies(files);
-  const kept = worthKeeping(copies);
+  const isPending = ({ id }: SavedCopy): boolean => pendingCopyIds(files).has(id);
+  const kept = [
+    ...copies.filter(isPending),
+    ...worthKeeping(copies.filter((copy) => !isPending(copy))),
+  ];
+  const keptIds = kept.map(({ id }) => id);
   for (const copy of copies) if (!kept.includes(copy)) await files.remove(copy.fileUri);
   await removeDatabaseFile(files, UNFINISHED_PATH);
-  await prunePhotos(
-    files,
-    kept.map(({ id }) => id),
-  );
+  for (const name of await files.names(FOLDERS.backups)) {
+    if (name.endsWith(SOURCE_SUFFIX) && !keptIds.includes(name.replace(SOURCE_SUFFIX, ''))) {
+      await files.remove(`${FOLDERS.backups}/${name}`);
+    }
+  }
+  await prunePhotos(files, keptIds);
 }

@@ -45,6 +45,11 @@ export async function bringBackPhotos(files: FileStore, paths: string[]): Promis
   return paths.filter((path) => !present.has(nameOf(path)));
 }
 
+/** The room that the copies' photos take. */
+export async function measureSpares(files: FileStore): Promise<number> {
+  return (await files.list(SPARES)).reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+}
+
 async function readList(files: FileStore, id: string): Promise<string[]> {
   return JSON.parse(new TextDecoder().decode(await files.read(listPath(id)))) as string[];
 }
