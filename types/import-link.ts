@@ -22,3 +22,15 @@ export type ImportLink = {
   externalId: string;
   recordId: string;
 };
+
+/** How a link came about. Stored, so the numbers never change. */
+export const LINK_OUTCOME = {
+  /** The record was here already. */
+  found: 0,
+  brought: 1,
+  /** A front entry that came over running, so that any end it has is Porch's. */
+  broughtRunning: 2,
+  /** A later file no longer had the record, and the user has been told. */
+  goneFromFile: 3,
+} as const;
+export type LinkOutcome = (typeof LINK_OUTCOME)[keyof typeof LINK_OUTCOME];

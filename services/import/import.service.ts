@@ -116,7 +116,7 @@ function commit(
 export async function runImport(
   context: Context,
   shown: ImportPlan,
-  task: TaskOptions = {},
+  task: TaskOptions & { fileName?: string } = {},
 ): Promise<ImportResult> {
   const plan = await renewed(context, shown, task);
   const { preview, choices, decisions } = plan;
@@ -158,6 +158,7 @@ export async function runImport(
     format: preview.format,
     added: { ...added, photos: photos.size },
     alreadyHere: byRecordType((type) => preview.counts[type].alreadyHere),
+    differencesTaken: 0,
     findings: findings.list(),
     snapshotId: snapshot && (changesRecords || photos.size > 0) ? snapshot.id : null,
     recordedSince,

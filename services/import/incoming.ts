@@ -65,15 +65,22 @@ export type IncomingRecords = {
   reminders: (Keyed & Imported<typeof schema.reminders>)[];
 };
 
+type StoredLink = typeof schema.importLinks.$inferSelect;
+/** What a link remembers besides its record. */
+export type LinkMemory = Omit<StoredLink, keyof ImportLink>;
+export type ImportedFile = typeof schema.importFiles.$inferSelect;
+
 /** Links that our own export brings along: one source's keys for records of one list. */
 export type CarriedLinks = Pick<ImportLink, 'source'> & {
   collection: Collection;
-  links: (Keyed & { record: Index })[];
+  /** One whose record was deleted has no place in the list, only the id that it had. */
+  links: (Keyed & Partial<LinkMemory> & { record: Index | null; recordId?: string })[];
 };
 
 /** What only our own full export has. */
 export type OwnParts = {
   links: CarriedLinks[];
+  importedFiles?: ImportedFile[];
   safetyPlan: SafetyPlan | null;
   crisisMessage: CrisisMessage | null;
   settings: PortableSettings | null;
@@ -87,6 +94,10 @@ export type Incoming = IncomingRecords & {
   /** When the file was exported, or else the latest time in it. */
   fileTime: Instant;
   marksCustomFronts: boolean;
+  /** The file does not say when it was exported. */
+  isUndated?: boolean;
+  /** Its ids only tie its own records together, so keys are made of content. */
+  lacksLastingIds?: boolean;
   systemProfile: IncomingSystemProfile | null;
   /** Photos for whoever has the member's key and no photo yet. */
   photoStep: (Keyed & { photo: SourcePhoto })[] | null;

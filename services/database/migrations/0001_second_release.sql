@@ -1,3 +1,12 @@
+CREATE TABLE `import_files` (
+	`source` text NOT NULL,
+	`fingerprint` integer NOT NULL,
+	`origin` integer NOT NULL,
+	`file_time` integer NOT NULL,
+	`profile_version` text,
+	PRIMARY KEY(`source`, `fingerprint`)
+);
+--> statement-breakpoint
 CREATE TABLE `system_profile` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`name` text,
@@ -8,6 +17,10 @@ CREATE TABLE `system_profile` (
 DROP INDEX `members_listed`;--> statement-breakpoint
 ALTER TABLE `members` ADD `emoji` text;--> statement-breakpoint
 CREATE INDEX `members_listed` ON `members` (name COLLATE NOCASE,`id`,`pronouns`,`color`,`photo_uri`,`archived`,`favorite`,`is_custom_front`,`emoji`);--> statement-breakpoint
+ALTER TABLE `import_links` ADD `origin` integer;--> statement-breakpoint
+ALTER TABLE `import_links` ADD `outcome` integer;--> statement-breakpoint
+ALTER TABLE `import_links` ADD `version` text;--> statement-breakpoint
+ALTER TABLE `import_links` ADD `guessed_end` integer;--> statement-breakpoint
 ALTER TABLE `groups` ADD `emoji` text;--> statement-breakpoint
 ALTER TABLE `chat_messages` ADD `reply_to_id` text REFERENCES chat_messages(id) ON DELETE set null;--> statement-breakpoint
 CREATE INDEX `chat_messages_replies` ON `chat_messages` (`reply_to_id`) WHERE reply_to_id IS NOT NULL;--> statement-breakpoint

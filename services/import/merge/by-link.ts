@@ -59,7 +59,7 @@ export async function matchByLink(
     await here.pace.each(carried.links, (link, index) => {
       const id = ids[index] ?? null;
       if (id === null) missing.push(link);
-      else matches.ids[link.record] ??= id;
+      else if (link.record !== null) matches.ids[link.record] ??= id;
     });
     if (missing.length > 0) missingLinks.push({ ...carried, links: missing });
   }

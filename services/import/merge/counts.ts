@@ -35,6 +35,8 @@ export function countOutcomes(
   const counts = byRecordType<Counts>(() => ({
     new: 0,
     alreadyHere: 0,
+    deletedHere: 0,
+    leftOut: 0,
     skipped: 0,
     notBroughtOver: 0,
   }));

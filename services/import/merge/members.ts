@@ -14,7 +14,7 @@ async function readMembers(here: Here): Promise<Map<string | null, MemberHere>> 
   await here.each<MemberRow>(
     { table: 'members', columns: 'id, name, pronouns, is_custom_front' },
     ([id, name, pronouns, isCustomFront]) =>
-      members.set(id, { id, name, pronouns, isCustomFront: isCustomFront === 1 }),
+      members.set(id, { id, name, pronouns, isCustomFront: isCustomFront === 1, archived: false }),
   );
   return members;
 }
@@ -73,6 +73,9 @@ export async function matchMembers(
       ...{ index, name, pronouns, color, isCustomFront, target },
       matchedBy: target && 'link',
       hasNamesake: false,
+      needsChecking: null,
+      staysOut: null,
+      moves: null,
     };
     if (!target) namesakesOf(member).inFile.push(outcome);
     return outcome;

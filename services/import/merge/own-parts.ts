@@ -3,7 +3,8 @@ import type { SafetyPlan } from '@/types/safety-plan';
 import type { Incoming, OwnParts } from '../incoming';
 import type { Here } from './here';
 
-export type PersonalParts = Omit<OwnParts, 'links'> & Pick<Incoming, 'systemProfile'>;
+export type PersonalParts = Omit<OwnParts, 'links' | 'importedFiles'> &
+  Pick<Incoming, 'systemProfile'>;
 
 const isBlankPlan = (sections: SafetyPlan['sections']): boolean =>
   sections.every(({ items }) => items.length === 0);
