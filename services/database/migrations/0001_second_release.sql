@@ -23,6 +23,8 @@ ALTER TABLE `import_links` ADD `version` text;--> statement-breakpoint
 ALTER TABLE `import_links` ADD `guessed_end` integer;--> statement-breakpoint
 ALTER TABLE `groups` ADD `emoji` text;--> statement-breakpoint
 ALTER TABLE `chat_messages` ADD `reply_to_id` text REFERENCES chat_messages(id) ON DELETE set null;--> statement-breakpoint
+CREATE INDEX `chat_messages_by_date` ON `chat_messages` (`created_at`);--> statement-breakpoint
 CREATE INDEX `chat_messages_replies` ON `chat_messages` (`reply_to_id`) WHERE reply_to_id IS NOT NULL;--> statement-breakpoint
 ALTER TABLE `poll_votes` ADD `comment` text;--> statement-breakpoint
-ALTER TABLE `polls` ADD `description` text;
+ALTER TABLE `polls` ADD `description` text;--> statement-breakpoint
+CREATE INDEX `notes_by_date` ON `notes` (`created_at`);

@@ -14,14 +14,18 @@ import { members } from './members';
 const KEPT = { onDelete: 'set null' } as const;
 const REMOVED = { onDelete: 'cascade' } as const;
 
-export const notes = sqliteTable('notes', {
-  id: text().primaryKey(),
-  authorId: text().references(() => members.id, KEPT),
-  toMemberId: text().references(() => members.id, KEPT),
-  body: text().notNull(),
-  pinned: integer({ mode: 'boolean' }).notNull().default(false),
-  createdAt: integer().notNull(),
-});
+export const notes = sqliteTable(
+  'notes',
+  {
+    id: text().primaryKey(),
+    authorId: text().references(() => members.id, KEPT),
+    toMemberId: text().references(() => members.id, KEPT),
+    body: text().notNull(),
+    pinned: integer({ mode: 'boolean' }).notNull().default(false),
+    createdAt: integer().notNull(),
+  },
+  (table) => [index('notes_by_date').on(table.createdAt)],
+);
 
 export const noteReads = sqliteTable(
   'note_reads',
@@ -56,6 +60,7 @@ export const chatMessages = sqliteTable(
   },
   (table) => [
     index('chat_messages_by_channel').on(table.channelId, table.createdAt),
+    index('chat_messages_by_date').on(table.createdAt),
     // Without it, each deleted message would be looked for in all the others.
     index('chat_messages_replies')
       .on(table.replyToId)
