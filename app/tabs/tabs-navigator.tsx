@@ -22,10 +22,10 @@ export function TabsNavigator(): ReactElement {
         tabBar={(props) => <TabBar {...props} />}
       >
         <Tabs.Screen name="Home" component={HomeScreen} />
-        <Tabs.Screen name="Members" component={MembersScreen} />
-        <Tabs.Screen name="History" component={HistoryScreen} />
-        <Tabs.Screen name="Together" component={TogetherScreen} />
-        <Tabs.Screen name="More" component={MoreScreen} />
+        <Tabs.Screen name="Members" getComponent={() => MembersScreen} />
+        <Tabs.Screen name="History" getComponent={() => HistoryScreen} />
+        <Tabs.Screen name="Together" getComponent={() => TogetherScreen} />
+        <Tabs.Screen name="More" getComponent={() => MoreScreen} />
       </Tabs.Navigator>
     </Coverable>
   );

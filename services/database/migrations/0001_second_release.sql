@@ -1,3 +1,7 @@
+DROP TRIGGER IF EXISTS `front_tallies_on_insert`;--> statement-breakpoint
+DROP TRIGGER IF EXISTS `front_tallies_on_update`;--> statement-breakpoint
+DROP TRIGGER IF EXISTS `front_tallies_on_delete`;--> statement-breakpoint
+DROP TABLE IF EXISTS `front_tallies`;--> statement-breakpoint
 CREATE TABLE `import_files` (
 	`source` text NOT NULL,
 	`fingerprint` integer NOT NULL,
