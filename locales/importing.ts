@@ -1,29 +1,12 @@
 import { defineMessages } from './messages';
 
+/** What the preview says of the repairs and the merge, which are the same for every app's file. */
 export const importing = defineMessages({
   en: {
     names: {
       unnamed: 'Unnamed',
       unknownMember: 'Unknown {{member}}',
       asleep: 'Asleep',
-    },
-    fields: {
-      fullName: 'Full name',
-      displayName: 'Display name',
-      birthday: 'Birthday',
-      age: 'Age',
-      tags: 'Tags',
-      proxyTags: 'Proxy tags',
-    },
-    labels: {
-      mood: 'Mood',
-      location: 'Location',
-      energy: 'Energy',
-      presence: 'Presence',
-      image: '[image]',
-      file: '[file]',
-      abstain: 'Abstain',
-      veto: 'Veto',
     },
     types: {
       members: '{{Members}}',
@@ -61,6 +44,7 @@ export const importing = defineMessages({
       voteForNothing: 'Votes for an option that was removed',
       extraVote: 'Further votes by the same person in one poll',
       photoOfMatched: 'Photos of profiles that are already here and stay as they are',
+      sameReminderTime: 'Reminders with the same time and days as another',
     },
     repaired: {
       unnamed: 'Empty names that became “Unnamed”',
@@ -74,24 +58,9 @@ export const importing = defineMessages({
       noDate: 'Writing with no date, given the date of the file',
       lostRecipient: 'Notes to someone who is not in the file, now to everyone',
       futureEnd: 'Front entries that ended in the future, cut back to the file’s time',
+      replyToNothing: 'Replies to a message that is not in the file, kept as ordinary messages',
     },
     left: {
-      systemProfile: 'The system’s own profile',
-      linkedImages: 'Pictures that are only a link, which Porch never fetches',
-      banners: 'Banners and other pictures',
-      emoji: 'Emoji of profiles and groups',
-      friends: 'Friends',
-      privacy: 'Privacy and sharing settings',
-      reminders: 'Reminders',
-      habits: 'Habits',
-      relationships: 'Relationships',
-      attachments: 'Attachments',
-      reactions: 'Reactions to messages',
-      replyLinks: 'Links from replies to their messages',
-      chatCategories: 'Chat categories',
-      channelDescriptions: 'Descriptions of channels',
-      voteComments: 'Comments on votes',
-      other: 'Other data that Porch has no place for',
       textOfMatchedProfile: 'Details of profiles that are already here and stay as they are',
       textOfMatchedEntry:
         'Statuses and notes of front entries that are already here and stay as they are',
@@ -103,6 +72,8 @@ export const importing = defineMessages({
         'Someone in this file is here as a profile with no name of its own, which stays as it is. To bring their own profile over, add them as new.',
       lostCharacters:
         'Some characters in this file cannot be read and will show as �. If it was saved again in an editor, use the original file.',
+      remindersOff:
+        'Reminders come over switched off, with their times only. You can switch them on under Reminders.',
     },
     errors: {
       cancelled: 'Cancelled. Nothing was changed.',
@@ -121,24 +92,6 @@ export const importing = defineMessages({
       unnamed: 'Sin nombre',
       unknownMember: '{{Member}} sin perfil',
       asleep: 'Durmiendo',
-    },
-    fields: {
-      fullName: 'Nombre completo',
-      displayName: 'Nombre visible',
-      birthday: 'Cumpleaños',
-      age: 'Edad',
-      tags: 'Etiquetas',
-      proxyTags: 'Etiquetas de proxy',
-    },
-    labels: {
-      mood: 'Ánimo',
-      location: 'Lugar',
-      energy: 'Energía',
-      presence: 'Presencia',
-      image: '[imagen]',
-      file: '[archivo]',
-      abstain: 'Abstención',
-      veto: 'Veto',
     },
     types: {
       members: '{{Members}}',
@@ -176,6 +129,7 @@ export const importing = defineMessages({
       voteForNothing: 'Votos por una opción eliminada',
       extraVote: 'Votos adicionales de la misma persona en una encuesta',
       photoOfMatched: 'Fotos de perfiles que ya están aquí y no cambian',
+      sameReminderTime: 'Recordatorios con la misma hora y los mismos días que otro',
     },
     repaired: {
       unnamed: 'Nombres vacíos que pasan a ser «Sin nombre»',
@@ -192,24 +146,10 @@ export const importing = defineMessages({
       lostRecipient: 'Notas para alguien que no está en el archivo, ahora para todo el sistema',
       futureEnd:
         'Registros de frente que terminaban en el futuro, recortados a la fecha del archivo',
+      replyToNothing:
+        'Respuestas a un mensaje que no está en el archivo, guardadas como mensajes normales',
     },
     left: {
-      systemProfile: 'El perfil del sistema',
-      linkedImages: 'Imágenes que son solo un enlace, que Porch nunca descarga',
-      banners: 'Banners y otras imágenes',
-      emoji: 'Emojis de perfiles y grupos',
-      friends: 'Amistades',
-      privacy: 'Ajustes de privacidad y de uso compartido',
-      reminders: 'Recordatorios',
-      habits: 'Hábitos',
-      relationships: 'Relaciones',
-      attachments: 'Archivos adjuntos',
-      reactions: 'Reacciones a mensajes',
-      replyLinks: 'Enlaces de las respuestas a sus mensajes',
-      chatCategories: 'Categorías del chat',
-      channelDescriptions: 'Descripciones de canales',
-      voteComments: 'Comentarios de los votos',
-      other: 'Otros datos que no tienen lugar en Porch',
       textOfMatchedProfile: 'Detalles de perfiles que ya están aquí y no cambian',
       textOfMatchedEntry: 'Estados y notas de registros de frente que ya están aquí y no cambian',
     },
@@ -220,6 +160,8 @@ export const importing = defineMessages({
         'Alguien de este archivo está aquí como un perfil sin nombre propio, que no cambia. Para traer su perfil, elige «$t(importFlow.match.addAsNew)».',
       lostCharacters:
         'Algunos caracteres de este archivo no se pueden leer y se verán como �. Si se volvió a guardar con un editor, usa el archivo original.',
+      remindersOff:
+        'Los recordatorios llegan desactivados y solo con sus horas. Puedes activarlos en Recordatorios.',
     },
     errors: {
       cancelled: 'Cancelado. No se cambió nada.',
@@ -238,24 +180,6 @@ export const importing = defineMessages({
       unnamed: 'Ohne Namen',
       unknownMember: '{{Member}} ohne Profil',
       asleep: 'Schlaf',
-    },
-    fields: {
-      fullName: 'Vollständiger Name',
-      displayName: 'Anzeigename',
-      birthday: 'Geburtstag',
-      age: 'Alter',
-      tags: 'Tags',
-      proxyTags: 'Proxy-Tags',
-    },
-    labels: {
-      mood: 'Stimmung',
-      location: 'Ort',
-      energy: 'Energie',
-      presence: 'Präsenz',
-      image: '[Bild]',
-      file: '[Datei]',
-      abstain: 'Enthaltung',
-      veto: 'Veto',
     },
     types: {
       members: '{{Members}}',
@@ -293,6 +217,7 @@ export const importing = defineMessages({
       voteForNothing: 'Stimmen für eine entfernte Option',
       extraVote: 'Weitere Stimmen derselben Person in einer Umfrage',
       photoOfMatched: 'Fotos von Profilen, die schon hier sind und unverändert bleiben',
+      sameReminderTime: 'Erinnerungen mit derselben Uhrzeit und denselben Tagen wie eine andere',
     },
     repaired: {
       unnamed: 'Leere Namen, die zu „Ohne Namen“ wurden',
@@ -307,24 +232,10 @@ export const importing = defineMessages({
       noDate: 'Texte ohne Datum, die das Datum der Datei erhalten',
       lostRecipient: 'Notizen an eine Person, die nicht in der Datei steht, jetzt an alle',
       futureEnd: 'Front-Einträge mit Ende in der Zukunft, auf den Zeitpunkt der Datei gekürzt',
+      replyToNothing:
+        'Antworten auf eine Nachricht, die nicht in der Datei ist, als normale Nachrichten übernommen',
     },
     left: {
-      systemProfile: 'Das Profil des Systems',
-      linkedImages: 'Bilder, die nur ein Link sind und die Porch nie abruft',
-      banners: 'Banner und andere Bilder',
-      emoji: 'Emojis von Profilen und Gruppen',
-      friends: 'Freundschaften',
-      privacy: 'Einstellungen zu Privatsphäre und Teilen',
-      reminders: 'Erinnerungen',
-      habits: 'Gewohnheiten',
-      relationships: 'Beziehungen',
-      attachments: 'Anhänge',
-      reactions: 'Reaktionen auf Nachrichten',
-      replyLinks: 'Verweise von Antworten auf ihre Nachrichten',
-      chatCategories: 'Chat-Kategorien',
-      channelDescriptions: 'Beschreibungen von Kanälen',
-      voteComments: 'Kommentare zu Stimmen',
-      other: 'Andere Daten, für die Porch keinen Platz hat',
       textOfMatchedProfile: 'Angaben zu Profilen, die schon hier sind und unverändert bleiben',
       textOfMatchedEntry:
         'Status und Notizen von Front-Einträgen, die schon hier sind und unverändert bleiben',
@@ -336,6 +247,8 @@ export const importing = defineMessages({
         'Jemand aus dieser Datei ist hier als Profil ohne eigenen Namen, das unverändert bleibt. Um das richtige Profil zu übernehmen, wähle „$t(importFlow.match.addAsNew)“.',
       lostCharacters:
         'Einige Zeichen in dieser Datei sind nicht lesbar und erscheinen als �. Wenn sie in einem Editor neu gespeichert wurde, nimm die Originaldatei.',
+      remindersOff:
+        'Erinnerungen werden ausgeschaltet und nur mit ihren Zeiten übernommen. Du kannst sie unter Erinnerungen einschalten.',
     },
     errors: {
       cancelled: 'Abgebrochen. Es wurde nichts geändert.',
@@ -354,24 +267,6 @@ export const importing = defineMessages({
       unnamed: 'Sans nom',
       unknownMember: '{{Member}} sans profil',
       asleep: 'Sommeil',
-    },
-    fields: {
-      fullName: 'Nom complet',
-      displayName: 'Nom affiché',
-      birthday: 'Anniversaire',
-      age: 'Âge',
-      tags: 'Étiquettes',
-      proxyTags: 'Balises de proxy',
-    },
-    labels: {
-      mood: 'Humeur',
-      location: 'Lieu',
-      energy: 'Énergie',
-      presence: 'Présence',
-      image: '[image]',
-      file: '[fichier]',
-      abstain: 'Abstention',
-      veto: 'Veto',
     },
     types: {
       members: '{{Members}}',
@@ -409,6 +304,7 @@ export const importing = defineMessages({
       voteForNothing: 'Votes pour une option supprimée',
       extraVote: 'Votes supplémentaires d’une même personne dans un sondage',
       photoOfMatched: 'Photos de profils déjà présents, qui restent inchangés',
+      sameReminderTime: 'Rappels à la même heure et aux mêmes jours qu’un autre',
     },
     repaired: {
       unnamed: 'Noms vides devenus « Sans nom »',
@@ -423,24 +319,9 @@ export const importing = defineMessages({
       noDate: 'Textes sans date, datés comme le fichier',
       lostRecipient: 'Notes pour une personne absente du fichier, désormais pour tout le monde',
       futureEnd: 'Entrées de front finissant dans le futur, ramenées à la date du fichier',
+      replyToNothing: 'Réponses à un message absent du fichier, gardées comme messages ordinaires',
     },
     left: {
-      systemProfile: 'Le profil du système',
-      linkedImages: 'Images qui ne sont qu’un lien, que Porch ne télécharge jamais',
-      banners: 'Bannières et autres images',
-      emoji: 'Émojis des profils et des groupes',
-      friends: 'Amitiés',
-      privacy: 'Réglages de confidentialité et de partage',
-      reminders: 'Rappels',
-      habits: 'Habitudes',
-      relationships: 'Relations',
-      attachments: 'Pièces jointes',
-      reactions: 'Réactions aux messages',
-      replyLinks: 'Liens des réponses vers leurs messages',
-      chatCategories: 'Catégories de discussion',
-      channelDescriptions: 'Descriptions des salons',
-      voteComments: 'Commentaires des votes',
-      other: 'Autres données sans équivalent dans Porch',
       textOfMatchedProfile: 'Détails de profils déjà présents, qui restent inchangés',
       textOfMatchedEntry:
         'Statuts et notes d’entrées de front déjà présentes, qui restent inchangées',
@@ -452,6 +333,8 @@ export const importing = defineMessages({
         'Une personne de ce fichier est ici sous un profil sans nom, qui reste inchangé. Pour importer son vrai profil, choisis « $t(importFlow.match.addAsNew) ».',
       lostCharacters:
         'Certains caractères de ce fichier sont illisibles et s’afficheront comme �. S’il a été réenregistré dans un éditeur, utilise le fichier d’origine.',
+      remindersOff:
+        'Les rappels arrivent désactivés, avec leurs horaires seulement. Tu peux les activer dans Rappels.',
     },
     errors: {
       cancelled: 'Annulé. Rien n’a été modifié.',
@@ -470,24 +353,6 @@ export const importing = defineMessages({
       unnamed: 'Sem nome',
       unknownMember: '{{Member}} sem perfil',
       asleep: 'Dormindo',
-    },
-    fields: {
-      fullName: 'Nome completo',
-      displayName: 'Nome de exibição',
-      birthday: 'Aniversário',
-      age: 'Idade',
-      tags: 'Tags',
-      proxyTags: 'Tags de proxy',
-    },
-    labels: {
-      mood: 'Humor',
-      location: 'Local',
-      energy: 'Energia',
-      presence: 'Presença',
-      image: '[imagem]',
-      file: '[arquivo]',
-      abstain: 'Abstenção',
-      veto: 'Veto',
     },
     types: {
       members: '{{Members}}',
@@ -525,6 +390,7 @@ export const importing = defineMessages({
       voteForNothing: 'Votos em uma opção removida',
       extraVote: 'Votos adicionais da mesma pessoa em uma enquete',
       photoOfMatched: 'Fotos de perfis que já estão aqui e ficam como estão',
+      sameReminderTime: 'Lembretes com o mesmo horário e os mesmos dias que outro',
     },
     repaired: {
       unnamed: 'Nomes vazios que viraram “Sem nome”',
@@ -539,24 +405,10 @@ export const importing = defineMessages({
       noDate: 'Textos sem data, que recebem a data do arquivo',
       lostRecipient: 'Recados para alguém que não está no arquivo, agora para todo mundo',
       futureEnd: 'Registros de front que terminavam no futuro, cortados na data do arquivo',
+      replyToNothing:
+        'Respostas a uma mensagem que não está no arquivo, mantidas como mensagens comuns',
     },
     left: {
-      systemProfile: 'O perfil do sistema',
-      linkedImages: 'Imagens que são só um link, que o Porch nunca baixa',
-      banners: 'Banners e outras imagens',
-      emoji: 'Emojis de perfis e grupos',
-      friends: 'Amizades',
-      privacy: 'Configurações de privacidade e compartilhamento',
-      reminders: 'Lembretes',
-      habits: 'Hábitos',
-      relationships: 'Relações',
-      attachments: 'Anexos',
-      reactions: 'Reações a mensagens',
-      replyLinks: 'Vínculos das respostas com suas mensagens',
-      chatCategories: 'Categorias do chat',
-      channelDescriptions: 'Descrições de canais',
-      voteComments: 'Comentários dos votos',
-      other: 'Outros dados que não têm lugar no Porch',
       textOfMatchedProfile: 'Detalhes de perfis que já estão aqui e ficam como estão',
       textOfMatchedEntry:
         'Status e notas de registros de front que já estão aqui e ficam como estão',
@@ -568,6 +420,8 @@ export const importing = defineMessages({
         'Alguém deste arquivo está aqui como um perfil sem nome próprio, que fica como está. Para trazer o perfil dessa pessoa, escolha “$t(importFlow.match.addAsNew)”.',
       lostCharacters:
         'Alguns caracteres deste arquivo não podem ser lidos e vão aparecer como �. Se ele foi salvo de novo em um editor, use o arquivo original.',
+      remindersOff:
+        'Os lembretes chegam desativados, só com os horários. Você pode ativá-los em Lembretes.',
     },
     errors: {
       cancelled: 'Cancelado. Nada foi alterado.',

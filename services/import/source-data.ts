@@ -42,6 +42,12 @@ export type SourcePhoto = {
 /** Blank values are left out later. */
 export type SourceField = { key: string; value: Maybe<string> };
 
+export type SourceSystem = {
+  name?: Maybe<string>;
+  description?: Maybe<string>;
+  photo?: Maybe<SourcePhoto>;
+};
+
 export type SourceMember = {
   id: Id;
   name: Maybe<string>;
@@ -51,6 +57,7 @@ export type SourceMember = {
   color?: Maybe<string>;
   description?: Maybe<string>;
   helps?: Maybe<string>;
+  emoji?: Maybe<string>;
   photo?: Maybe<SourcePhoto>;
   archived?: boolean;
   favorite?: boolean;
@@ -79,6 +86,7 @@ export type SourceGroup = {
   name: Maybe<string>;
   description?: Maybe<string>;
   color?: Maybe<string>;
+  emoji?: Maybe<string>;
   /** Null at the top. An id that names no group is reported, so don't pass on a word for "top". */
   parent?: Maybe<string>;
   members?: string[];
@@ -131,6 +139,8 @@ export type SourceTimedComment = {
   text: Maybe<string>;
   time: Instant | null;
   author?: Maybe<string>;
+  /** The text with its author's name, for an entry's notes, which have no author of their own. */
+  signedText?: Maybe<string>;
   reach: 'all-running' | 'first-running';
   /** What becomes of it when nobody was fronting. */
   otherwise: 'journal' | 'report';
@@ -159,6 +169,8 @@ export type SourceMessage = {
   body: Maybe<string>;
   createdAt: Instant | null;
   editedAt?: Maybe<Instant>;
+  /** The id of the message that it answers, which may come later in the list. */
+  replyTo?: Maybe<string>;
 };
 
 /** A missing member becomes no author. */
@@ -174,15 +186,21 @@ export type SourceJournalEntry = {
 export type SourcePoll = {
   id: Id;
   question: Maybe<string>;
+  description?: Maybe<string>;
+  /** From `pollWording`: what stands for the question in a key made of content. */
+  keyText?: Maybe<string>;
   /** An option's id only has to be unique within its poll. */
   options: { id: string; label: Maybe<string> }[];
   /** A member's first vote counts. Further ones, and those of dead ids, are reported. */
-  votes: { member: string | null; option: string | null }[];
+  votes: { member: string | null; option: string | null; comment?: Maybe<string> }[];
   closed?: boolean;
   /** The poll is closed if this has passed. */
   closesAt?: Maybe<Instant>;
   createdAt?: Maybe<Instant>;
 };
+
+/** From `addReminder`. It comes over switched off. */
+export type SourceReminder = { id: Id; time: string; weekdays: number[] };
 
 export type SourceData = {
   format: ForeignFormat;
@@ -201,6 +219,7 @@ export type SourceData = {
   systemId: string | null;
   /** Whether the format tells custom fronts from members. If not, either can match by name. */
   marksCustomFronts: boolean;
+  system: SourceSystem;
   members: SourceMember[];
   groups: SourceGroup[];
   intervals: SourceInterval[];
@@ -214,6 +233,7 @@ export type SourceData = {
   messages: SourceMessage[];
   journal: SourceJournalEntry[];
   polls: SourcePoll[];
+  reminders: SourceReminder[];
   /**
    * Simply Plural's photo step: photos by member id, for members of this file or of an earlier
    * import who have none. Null for other files. A photo zip alone fills no other list.
@@ -235,6 +255,7 @@ export function createSourceData(
     ids: 'lasting',
     systemId: null,
     marksCustomFronts: false,
+    system: {},
     members: [],
     groups: [],
     intervals: [],
@@ -247,6 +268,7 @@ export function createSourceData(
     messages: [],
     journal: [],
     polls: [],
+    reminders: [],
     photoStep: null,
     findings: new Findings(),
     ...known,

@@ -88,26 +88,6 @@ export function asTime(value: unknown): Instant | null {
   return seconds === null ? null : usableInstant(seconds * 1000 + Math.floor(nanoseconds / 1e6));
 }
 
-/** `#rrggbb` from six hex digits, with or without `#`; from three or eight only when allowed. */
-export function asColor(
-  value: unknown,
-  allowed: { short?: boolean; alpha?: 'first' | 'last' } = {},
-): string | null {
-  const digits = /^#?([0-9a-f]{3,8})$/.exec(asText(value)?.trim().toLowerCase() ?? '')?.[1] ?? '';
-  if (digits.length === 6) return `#${digits}`;
-  if (digits.length === 3 && allowed.short) return `#${digits.replace(/./g, '$&$&')}`;
-  if (digits.length !== 8 || !allowed.alpha) return null;
-  return `#${allowed.alpha === 'first' ? digits.slice(2) : digits.slice(0, 6)}`;
-}
-
-/** The date cut from the text, or `MM-DD` where the year is one that stands for "no year". */
-export function asBirthday(value: unknown): string | null {
-  const text = asText(value);
-  const date = /^(\d{4})-(\d\d-\d\d)/.exec(text ?? '');
-  if (!date) return text;
-  return ['0000', '0001', '0004'].includes(date[1] ?? '') ? (date[2] ?? null) : date[0];
-}
-
 type Part = string | null | undefined | false;
 
 /** Joins the parts that are not blank. Null when all are. */
@@ -119,19 +99,6 @@ export const joinList = (parts: readonly Part[]): string | null => joinText(part
 export const joinLines = (parts: readonly Part[]): string | null => joinText(parts, '\n');
 export const joinParagraphs = (parts: readonly Part[]): string | null => joinText(parts, '\n\n');
 
-/** The items of text such as "host, protector". */
-export function splitList(value: unknown): string[] {
-  const items = (asText(value) ?? '').split(',');
-  return items.map((item) => item.trim()).filter(Boolean);
-}
-
-/** A custom field's value as text: Yes or No, a list joined, any other object as JSON. */
-export function fieldText(value: unknown): string | null {
-  if (typeof value === 'boolean') return i18n.t(value ? 'common.yes' : 'common.no');
-  if (Array.isArray(value)) return joinList(value.map(fieldText));
-  return isRow(value) ? JSON.stringify(value) : asText(value);
-}
-
 // Translated once a language: a file can have several such lines in each of 100,000 entries.
 let colon: { language: string; text: string } | undefined;
 
@@ -142,28 +109,6 @@ export function labelled(label: string, value: string | null | undefined): strin
     colon = { language: i18n.language, text };
   }
   return value?.trim() ? label + colon.text + value : null;
-}
-
-/** A proxy tag as Discord bots show it. Null when both halves are empty. */
-export function proxyTag(prefix: unknown, suffix: unknown): string | null {
-  const before = asText(prefix) ?? '';
-  const after = asText(suffix) ?? '';
-  return before || after ? `${before}text${after}` : null;
-}
-
-/** From a list of `{ prefix, suffix }`. */
-export function asProxyTags(value: unknown): string[] {
-  const tags = asRows(value).map((tag) => proxyTag(tag.prefix, tag.suffix));
-  return tags.filter((tag) => tag !== null);
-}
-
-export function pollQuestion(title: unknown, detail: unknown, separator = '\n\n'): string | null {
-  return joinText([asText(title), asText(detail)], separator);
-}
-
-/** What a mention becomes, given the name that its id has in the file, if any. */
-export function mention(name: string | null | undefined): string {
-  return `@${name?.trim() || i18n.t('importing.names.unknownMember')}`;
 }
 
 /** A position or a code, as a number or as digits. */
@@ -183,11 +128,4 @@ export function base64Photo(text: string): SourcePhoto {
     sizeBytes: Math.floor(text.length * 0.75),
     read: (pace = new Pace()) => fromBase64(text, pace),
   };
-}
-
-/** A photo from a base64 data URI or bare base64. Null for anything else, such as a link. */
-export function asInlinePhoto(value: unknown): SourcePhoto | null {
-  if (typeof value !== 'string') return null;
-  const text = value.slice(/^data:[^,]{0,200};base64,/i.exec(value)?.[0].length ?? 0);
-  return /^[A-Za-z0-9+/=\s]{16,}$/.test(text.slice(0, 200)) ? base64Photo(text) : null;
 }

@@ -29,6 +29,8 @@ ALTER TABLE `groups` ADD `emoji` text;--> statement-breakpoint
 ALTER TABLE `chat_messages` ADD `reply_to_id` text REFERENCES chat_messages(id) ON DELETE set null;--> statement-breakpoint
 CREATE INDEX `chat_messages_by_date` ON `chat_messages` (`created_at`);--> statement-breakpoint
 CREATE INDEX `chat_messages_replies` ON `chat_messages` (`reply_to_id`) WHERE reply_to_id IS NOT NULL;--> statement-breakpoint
+ALTER TABLE `notes` ADD `settled` integer DEFAULT false NOT NULL;--> statement-breakpoint
+CREATE INDEX `notes_by_date` ON `notes` (`created_at`);--> statement-breakpoint
 ALTER TABLE `poll_votes` ADD `comment` text;--> statement-breakpoint
 ALTER TABLE `polls` ADD `description` text;--> statement-breakpoint
-CREATE INDEX `notes_by_date` ON `notes` (`created_at`);
+DELETE FROM `local_state` WHERE `key` = 'front.lastChange';

@@ -23,6 +23,8 @@ export const notes = sqliteTable(
     body: text().notNull(),
     pinned: integer({ mode: 'boolean' }).notNull().default(false),
     createdAt: integer().notNull(),
+    /** Its addressee had read it and was then deleted, so it waits for nobody. */
+    settled: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [index('notes_by_date').on(table.createdAt)],
 );

@@ -31,7 +31,7 @@ it('orders fields as the account does, and reports deleted and locked ones', asy
     ],
     proxyTags: ['m:text'],
   });
-  expect(findingCounts(data)).toEqual({ deletedField: 1, privateWriting: 1, notInFile: 1 });
+  expect(findingCounts(data)).toEqual({ deletedField: 1, privateWriting: 1, notInOctoconFile: 1 });
   expect(data.systemId).toBe('harbour');
 });
 
@@ -55,8 +55,7 @@ it('reads both kinds of poll from whatever the app stored', async () => {
     ['Yes', 'No', 'Abstain', 'Veto'],
     ['Soup'],
   ]);
-  expect(data.polls[2].votes).toEqual([{ member: '1', option: 'x' }]);
-  expect(findingCounts(data).voteComments).toBe(1);
+  expect(data.polls[2].votes).toEqual([{ member: '1', option: 'x', comment: 'Hot' }]);
 });
 
 describe('the file made for PluralKit', () => {

@@ -1,4 +1,4 @@
-import type { Findings } from '../findings';
+import { isPluralKitShaped, readPluralKitShape } from './pluralkit';
 import type { Format, Reading } from '../format';
 import {
   createSourceData,
@@ -17,23 +17,23 @@ import {
   asText,
   asTexts,
   asTime,
+  countFilled,
+  endOrOpen,
+  fieldReader,
   fieldText,
+  ForeignFile,
   isRow,
-  pollQuestion,
+  pollWording,
   type Row,
-} from '../values';
-import { endOrOpen } from './common/dates';
-import { fieldReader } from './common/fields';
-import { isPluralKitShaped, readPluralKitShape } from './pluralkit';
-import { countFilled, readRows } from './rows';
-import { yesNoBallot } from './yes-no-poll';
+  yesNoBallot,
+} from './toolkit';
 
 /** Gives the function that reads an alter's custom fields, which the account defines. */
-function createFieldReader(user: Row, findings: Findings): (alter: Row) => SourceField[] {
-  const readFields = fieldReader(asRows(user.fields), findings, {
+function createFieldReader(user: Row, file: ForeignFile): (alter: Row) => SourceField[] {
+  const readFields = fieldReader(asRows(user.fields), file.findings, {
     toText(value, definition) {
       const text = fieldText(value);
-      if (text && definition.locked === true) findings.notice('importing.notices.privateWriting');
+      if (text && definition.locked === true) file.opensPrivateWriting();
       return text;
     },
   });
@@ -65,7 +65,7 @@ function toInterval(front: Row): SourceInterval {
   };
 }
 
-function toPoll(poll: Row, findings: Findings): SourcePoll {
+function toPoll(poll: Row): SourcePoll {
   const stored = asRow(poll.data);
   const responses = asRows(stored.responses);
   const choices = asRows(stored.choices ?? stored.choice);
@@ -73,15 +73,15 @@ function toPoll(poll: Row, findings: Findings): SourcePoll {
   const votes = responses.map((response) => ({
     member: asId(response.alter_id),
     option: asId(isChoice ? response.choice_id : response.vote),
+    comment: asText(response.comment),
   }));
   const options = choices.map((choice, index) => ({
     id: asId(choice.id) ?? `#${index}`,
     label: asText(choice.name),
   }));
-  findings.notBroughtOver('importing.left.voteComments', countFilled(responses, 'comment'));
   return {
     id: asId(poll.id),
-    question: pollQuestion(poll.title, poll.description),
+    ...pollWording(asText(poll.title), asText(poll.description)),
     ...(isChoice
       ? { options, votes }
       : yesNoBallot(votes, { abstain: true, veto: stored.allow_veto === true })),
@@ -95,12 +95,14 @@ async function readFull(json: Row, { pace }: Reading): Promise<SourceData> {
   // Every account numbers its alters from 1.
   const systemId = asId(user.id);
   const data = createSourceData('octocon', { systemId, ids: systemId ? 'lasting' : 'file-only' });
+  const file = new ForeignFile(data, pace);
   const { findings } = data;
-  const alters = readRows(json.alters, findings, 'members');
-  const readFields = createFieldReader(user, findings);
+  const alters = file.rows(json.alters, 'members');
+  const readFields = createFieldReader(user, file);
 
+  data.system = { name: asText(user.username), description: asText(user.description) };
   data.members = await pace.map(alters, (alter) => toMember(alter, readFields(alter)));
-  data.groups = readRows(json.tags, findings, 'groups').map((tag) => ({
+  data.groups = await file.map(json.tags, 'groups', (tag) => ({
     id: asId(tag.id),
     name: asText(tag.name),
     description: asText(tag.description),
@@ -108,14 +110,12 @@ async function readFull(json: Row, { pace }: Reading): Promise<SourceData> {
     parent: asId(tag.parent_tag_id),
     members: asTexts(tag.alters),
   }));
-  data.intervals = await pace.map(readRows(json.fronts, findings, 'frontEntries'), toInterval);
-  data.polls = readRows(json.polls, findings, 'polls').map((poll) => toPoll(poll, findings));
+  data.intervals = await file.map(json.fronts, 'frontEntries', toInterval);
+  data.polls = await file.map(json.polls, 'polls', toPoll);
 
-  const hasProfile = countFilled([user], 'username', 'description', 'avatar_url');
-  const links = countFilled(alters, 'avatar_url');
-  findings.notBroughtOver('importing.left.systemProfile', hasProfile);
-  findings.notBroughtOver('importing.left.linkedImages', links, 'photos');
-  findings.notice('formats.octocon.notInFile');
+  const links = countFilled([user, ...alters], 'avatar_url');
+  findings.notBroughtOver('formatFindings.left.linkedImages', links, 'photos');
+  findings.notice('formatFindings.notices.notInOctoconFile');
   return data;
 }
 
@@ -140,7 +140,7 @@ function isForPluralKit(json: Row): boolean {
 async function read(json: Row, reading: Reading): Promise<SourceData> {
   if (isFull(json)) return readFull(json, reading);
   const data = await readPluralKitShape(json, reading, 'octocon');
-  data.findings.notice('formats.octocon.fullFileBringsMore');
+  data.findings.notice('formatFindings.notices.fullFileBringsMore');
   return data;
 }
 

@@ -46,7 +46,7 @@ it('trusts ids to last only when the system has one', async () => {
   expect(await read({ id: '' })).toMatchObject({ ids: 'file-only', systemId: null });
 });
 
-it('reports the profile and pictures, and takes no secret or privacy setting', async () => {
+it('reports pictures, and takes no secret or privacy setting', async () => {
   const data = await read({
     name: 'Us',
     webhook_url: 'https://example.com/secret',
@@ -57,7 +57,6 @@ it('reports the profile and pictures, and takes no secret or privacy setting', a
     groups: [{ id: 'ggggg', display_name: 'G', icon: 'c' }],
   });
   expect(findingCounts(data)).toEqual({
-    systemProfile: 1,
     linkedImages: 1,
     banners: 2,
     groupNames: 1,

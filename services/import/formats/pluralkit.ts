@@ -1,4 +1,3 @@
-import type { Findings } from '../findings';
 import type { Format, Reading } from '../format';
 import {
   createSourceData,
@@ -15,9 +14,10 @@ import {
   asText,
   asTexts,
   asTime,
+  countFilled,
+  ForeignFile,
   type Row,
-} from '../values';
-import { countFilled, readRows } from './rows';
+} from './toolkit';
 
 function toMember(member: Row): SourceMember {
   return {
@@ -55,17 +55,17 @@ function toGroup(group: Row, members: string[]): SourceGroup {
   };
 }
 
-function reportLeft(findings: Findings, system: Row, members: Row[], groups: Row[]): void {
-  const hasProfile = countFilled([system], 'name', 'description', 'tag', 'pronouns');
+function reportLeft({ findings }: ForeignFile, system: Row, members: Row[], groups: Row[]): void {
   const otherPictures =
-    countFilled([system, ...members, ...groups], 'banner') +
-    countFilled([system], 'avatar_url') +
-    countFilled(groups, 'icon');
-  const links = countFilled(members, 'avatar_url', 'webhook_avatar_url');
-  findings.notBroughtOver('importing.left.systemProfile', hasProfile);
-  findings.notBroughtOver('importing.left.linkedImages', links, 'photos');
-  findings.notBroughtOver('importing.left.banners', otherPictures);
-  findings.notBroughtOver('formats.pluralkit.groupNames', countFilled(groups, 'display_name'));
+    countFilled([system, ...members, ...groups], 'banner') + countFilled(groups, 'icon');
+  const links = countFilled([system, ...members], 'avatar_url', 'webhook_avatar_url');
+  findings.notBroughtOver(
+    'formatFindings.left.systemDetails',
+    countFilled([system], 'tag', 'pronouns'),
+  );
+  findings.notBroughtOver('formatFindings.left.linkedImages', links, 'photos');
+  findings.notBroughtOver('formatFindings.left.banners', otherPictures);
+  findings.notBroughtOver('formatFindings.left.groupNames', countFilled(groups, 'display_name'));
 }
 
 export function isPluralKitShaped(json: Row): boolean {
@@ -81,19 +81,21 @@ export async function readPluralKitShape(
   const systemId = asId(json.id);
   // Other apps write no system id, and may number members by their place in the list.
   const data = createSourceData(format, { systemId, ids: systemId ? 'lasting' : 'file-only' });
-  const members = readRows(json.members, data.findings, 'members');
-  const groups = readRows(json.groups, data.findings, 'groups');
+  const file = new ForeignFile(data, pace);
+  const members = file.rows(json.members, 'members');
+  const groups = file.rows(json.groups, 'groups');
   const memberIds = memberLookup(members);
 
+  data.system = { name: asText(json.name), description: asText(json.description) };
   data.members = await pace.map(members, toMember);
   data.groups = await pace.map(groups, (group) => toGroup(group, memberIds(group.members)));
   // The file is newest first, so of two switches in one millisecond the first listed is the later.
-  const switches = readRows(json.switches, data.findings, 'frontEntries').reverse();
+  const switches = file.rows(json.switches, 'frontEntries').reverse();
   data.switches = await pace.map(switches, (row) => ({
     at: asTime(row.timestamp),
     members: memberIds(row.members),
   }));
-  reportLeft(data.findings, json, members, groups);
+  reportLeft(file, json, members, groups);
   return data;
 }
 

@@ -29,7 +29,7 @@ it('counts pictures, but not the stock one, and says how little the file holds',
     linkedImages: 1,
     banners: 2,
     groupTags: 1,
-    holdsLittle: 1,
+    tupperboxHoldsLittle: 1,
   });
 });
 

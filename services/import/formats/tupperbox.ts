@@ -1,7 +1,17 @@
-import type { Format } from '../format';
+import type { Format, Reading } from '../format';
 import { createSourceData, type SourceData, type SourceMember } from '../source-data';
-import { asBirthday, asId, asList, asText, asTexts, asTime, proxyTag, type Row } from '../values';
-import { countFilled, readRows } from './rows';
+import {
+  asBirthday,
+  asId,
+  asList,
+  asText,
+  asTexts,
+  asTime,
+  countFilled,
+  ForeignFile,
+  proxyTag,
+  type Row,
+} from './toolkit';
 
 /** What old files give to everyone who had no picture. */
 const STOCK_PICTURE = 'https://i.imgur.com/ZpijZpg.png';
@@ -28,13 +38,14 @@ function toMember(tupper: Row): SourceMember {
   };
 }
 
-async function read(json: Row): Promise<SourceData> {
+async function read(json: Row, { pace }: Reading): Promise<SourceData> {
   const data = createSourceData('tupperbox');
+  const file = new ForeignFile(data, pace);
   const { findings } = data;
-  const tuppers = readRows(json.tuppers, findings, 'members');
-  const groups = readRows(json.groups, findings, 'groups');
+  const tuppers = file.rows(json.tuppers, 'members');
+  const groups = file.rows(json.groups, 'groups');
 
-  data.members = tuppers.map(toMember);
+  data.members = await pace.map(tuppers, toMember);
   data.groups = groups.map((group) => ({
     id: asId(group.id),
     name: asText(group.name),
@@ -43,11 +54,11 @@ async function read(json: Row): Promise<SourceData> {
 
   const withOwnPicture = tuppers.filter((tupper) => tupper.avatar_url !== STOCK_PICTURE);
   const links = countFilled(withOwnPicture, 'avatar_url', 'avatar');
-  findings.notBroughtOver('importing.left.linkedImages', links, 'photos');
-  findings.notBroughtOver('importing.left.banners', countFilled(tuppers, 'banner'));
-  findings.notBroughtOver('importing.left.banners', countFilled(groups, 'avatar'));
-  findings.notBroughtOver('formats.tupperbox.groupTags', countFilled(groups, 'tag'));
-  findings.notice('formats.tupperbox.holdsLittle');
+  findings.notBroughtOver('formatFindings.left.linkedImages', links, 'photos');
+  findings.notBroughtOver('formatFindings.left.banners', countFilled(tuppers, 'banner'));
+  findings.notBroughtOver('formatFindings.left.banners', countFilled(groups, 'avatar'));
+  findings.notBroughtOver('formatFindings.left.groupTags', countFilled(groups, 'tag'));
+  findings.notice('formatFindings.notices.tupperboxHoldsLittle');
   return data;
 }
 

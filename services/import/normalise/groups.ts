@@ -8,7 +8,7 @@ import { joinParagraphs, labelled } from '../values';
 import type { Job } from './job';
 import { contentKey, KeyMaker } from './keys';
 import type { Roster } from './roster';
-import { longText, repairName } from './text';
+import { longText, repairName, shortText } from './text';
 
 /**
  * Gives each group the parent that it asks for, in file order. One whose parent is missing
@@ -60,11 +60,11 @@ export async function normaliseGroups(job: Job, roster: Roster): Promise<Incomin
       key,
       name,
       description: joinParagraphs([
-        fullName && labelled(i18n.t('importing.fields.fullName'), fullName),
+        fullName && labelled(i18n.t('importedWords.fields.fullName'), fullName),
         longText(group.description),
       ]),
       color: group.color ?? null,
-      emoji: null,
+      emoji: shortText(group.emoji),
       order: groups.length,
       parent: null,
       members,

@@ -4,7 +4,7 @@ import type { Pace } from '@/utils/pace';
 
 import { Findings } from '../findings';
 import type { Incoming, IncomingRecords } from '../incoming';
-import type { SourceData } from '../source-data';
+import type { SourceData, SourceSystem } from '../source-data';
 import { normaliseEntries } from './entries';
 import { findFileTime } from './file-time';
 import { normaliseGroups } from './groups';
@@ -12,9 +12,17 @@ import type { Job } from './job';
 import { idKey } from './keys';
 import { hasLostCharacters } from './lost-characters';
 import { normalisePolls } from './polls';
+import { normaliseReminders } from './reminders';
 import { Roster } from './roster';
-import { storable } from './text';
+import { longText, shortText, storable } from './text';
 import { normaliseChat, normaliseJournal, normaliseNotes } from './writing';
+
+function systemProfileOf(system: SourceSystem): Incoming['systemProfile'] {
+  const name = shortText(system.name);
+  const description = longText(system.description);
+  const photo = system.photo ?? null;
+  return name || description || photo ? { name, description, photo } : null;
+}
 
 /** Applies every repair that formats have in common. It looks at nothing but the file and the clock. */
 export async function normalise(data: SourceData, now: Instant, pace: Pace): Promise<Incoming> {
@@ -39,7 +47,7 @@ export async function normalise(data: SourceData, now: Instant, pace: Pace): Pro
     ...chat,
     journalEntries,
     polls,
-    reminders: [],
+    reminders: normaliseReminders(job),
   };
   if (await hasLostCharacters(records, pace)) findings.notice('importing.notices.lostCharacters');
   pace.progress(1);
@@ -50,7 +58,7 @@ export async function normalise(data: SourceData, now: Instant, pace: Pace): Pro
     producer: data.producer,
     fileTime: job.fileTime,
     marksCustomFronts: data.marksCustomFronts,
-    systemProfile: null,
+    systemProfile: systemProfileOf(data.system),
     ...records,
     photoStep:
       data.photoStep?.map(({ member, photo }) => ({ key: idKey(data, member) ?? member, photo })) ??

@@ -17,12 +17,12 @@ function customFieldsOf(member: SourceMember, fullName: string | null): CustomFi
   const add = (label: string, text: string | null | undefined): void => {
     const value = longText(text);
     if (value === null) return;
-    const key = shortText(label) ?? i18n.t('importing.names.unnamed');
+    const key = shortText(label) ?? i18n.t('importedWords.names.unnamed');
     fields.push({ key, value, order: fields.length });
   };
   const addOurs = (name: OurField, text: string | null | undefined): void => {
     if (!text) return;
-    const label = i18n.t(`importing.fields.${name}`);
+    const label = i18n.t(`importedWords.fields.${name}`);
     if (!fields.some(({ key, value }) => key === label && value === text)) add(label, text);
   };
 
@@ -86,7 +86,7 @@ export class Roster {
     this.job.findings.repaired('members', 'importing.repaired.placeholder');
     // The key that the member would have, so one who came with an earlier file gets their history.
     const key = idKey(this.job.data, id) ?? contentKey('missing', id);
-    const name = i18n.t('importing.names.unknownMember');
+    const name = i18n.t('importedWords.names.unknownMember');
     const place = this.add({ id: null, name, archived: true }, key);
     this.placeholders.set(id, place);
     return place;
@@ -125,7 +125,7 @@ export class Roster {
       photo: member.photo ?? null,
       description: longText(member.description),
       helps: longText(member.helps),
-      emoji: null,
+      emoji: shortText(member.emoji),
       customFields: customFieldsOf(member, fullName),
       archived: Boolean(member.archived || member.deleted),
       favorite: Boolean(member.favorite),

@@ -40,7 +40,7 @@ export function repairName(
   const whole = shortText(given);
   if (!whole) {
     findings.repaired(type, 'importing.repaired.unnamed');
-    return { name: i18n.t('importing.names.unnamed'), fullName: null };
+    return { name: i18n.t('importedWords.names.unnamed'), fullName: null };
   }
   const name = fitted(whole, MAX_LENGTH.name);
   if (name === whole) return { name, fullName: null };

@@ -2,7 +2,12 @@ import { i18n } from '@/locales/i18n';
 import type { Instant } from '@/types/model';
 
 import type { RecordType } from '../findings';
-import type { IncomingJournalEntry, IncomingNote, IncomingRecords } from '../incoming';
+import type {
+  IncomingJournalEntry,
+  IncomingMessage,
+  IncomingNote,
+  IncomingRecords,
+} from '../incoming';
 import { comparable } from '../names';
 import type { SourceChannel, SourceJournalEntry, SourceMessage, SourceNote } from '../source-data';
 import type { Job } from './job';
@@ -38,6 +43,7 @@ export async function normaliseNotes(job: Job, roster: Roster): Promise<Incoming
       toMember: to,
       body,
       pinned: Boolean(note.pinned),
+      settled: false,
       readBy: readers.filter((reader) => reader !== null),
       createdAt: dated(job, 'notes', note.createdAt),
     });
@@ -73,6 +79,27 @@ export async function normaliseJournal(
 
 type Chat = Pick<IncomingRecords, 'chatChannels' | 'chatMessages'>;
 
+/** A reply can only answer another message of its own channel. */
+async function linkReplies(
+  { findings, pace }: Job,
+  messages: IncomingMessage[],
+  sourceIds: (string | null)[],
+  replies: [place: number, answered: string][],
+): Promise<void> {
+  if (replies.length === 0) return;
+  const places = new Map<string, number>();
+  await pace.each(messages, ({ channel }, place) => {
+    const key = `${channel} ${sourceIds[place]}`;
+    if (!places.has(key)) places.set(key, place);
+  });
+  await pace.each(replies, ([place, answered]) => {
+    const reply = messages[place]!;
+    const target = places.get(`${reply.channel} ${answered}`);
+    if (target !== undefined && target !== place) reply.replyTo = target;
+    else findings.repaired(null, 'importing.repaired.replyToNothing');
+  });
+}
+
 export async function normaliseChat(job: Job, roster: Roster): Promise<Chat> {
   const { data, findings, pace } = job;
   const { chatChannels, chatMessages }: Chat = { chatChannels: [], chatMessages: [] };
@@ -87,12 +114,14 @@ export async function normaliseChat(job: Job, roster: Roster): Promise<Chat> {
     const name = shortText(channel.name);
     if (name === null) findings.repaired('chatChannels', 'importing.repaired.unnamed');
     if (!places.has(channel.id)) places.set(channel.id, chatChannels.length);
-    chatChannels.push({ key, name: name ?? i18n.t('importing.names.unnamed') });
+    chatChannels.push({ key, name: name ?? i18n.t('importedWords.names.unnamed') });
   });
 
   const keys = new KeyMaker<SourceMessage>(data, 'chatMessages', findings, (message) =>
     contentKey(roster.keyAt(roster.findNamed(message.member)), message.createdAt, message.body),
   );
+  const replies: [place: number, answered: string][] = [];
+  const sourceIds: (string | null)[] = [];
   await pace.each(data.messages, (message) => {
     const channel = places.get(message.channel);
     if (channel === undefined)
@@ -103,6 +132,8 @@ export async function normaliseChat(job: Job, roster: Roster): Promise<Chat> {
     const key = keys.keyFor(message);
     if (key === null) return;
     const createdAt = dated(job, 'chatMessages', message.createdAt);
+    if (message.replyTo) replies.push([chatMessages.length, message.replyTo]);
+    sourceIds.push(message.id);
     chatMessages.push({
       key,
       channel,
@@ -113,5 +144,6 @@ export async function normaliseChat(job: Job, roster: Roster): Promise<Chat> {
       replyTo: null,
     });
   });
+  await linkReplies(job, chatMessages, sourceIds, replies);
   return { chatChannels, chatMessages };
 }

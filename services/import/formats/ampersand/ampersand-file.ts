@@ -1,16 +1,12 @@
 import type { Pace } from '@/utils/pace';
 
 import { splitFrontMatter } from './front-matter';
+import { withAmpersandMentions, withBlurAsSpoilers } from './markup';
 import { createSourceData } from '../../source-data';
-import { asId, asList, asRows, asText, labelled, type Row } from '../../values';
-import { indexBy } from '../common/lookups';
-import { Translation } from '../common/translation';
-
-const MENTION = /@<([mstj]):([^<>\n]{1,200})>/g;
-const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+import { asId, asList, asRows, asText, ForeignFile, indexBy, labelled, type Row } from '../toolkit';
 
 /** Ampersand's tables, and its Markdown with the names that mentions refer to. */
-export class AmpersandFile extends Translation {
+export class AmpersandFile extends ForeignFile {
   readonly members: Row[];
   readonly systems: Row[];
   readonly tags: Row[];
@@ -41,11 +37,12 @@ export class AmpersandFile extends Translation {
 
   /** Markdown without its front matter, and the value there of either spelling of a key. */
   markdown(stored: unknown, ...keys: string[]): { text: string; value: string | null } {
-    const { text, value } = splitFrontMatter(asText(stored) ?? '', ...keys);
-    return { text: this.withNames(text), value: value && this.withNames(value) };
+    const { text, value, hasOtherKeys } = splitFrontMatter(asText(stored) ?? '', ...keys);
+    if (hasOtherKeys) this.findings.notBroughtOver('formatFindings.left.textStyling');
+    return { text: this.withOurMarkup(text), value: value && this.withOurMarkup(value) };
   }
 
-  text(stored: unknown): string | null {
+  override text(stored: unknown): string | null {
     return this.markdown(stored).text || null;
   }
 
@@ -56,11 +53,7 @@ export class AmpersandFile extends Translation {
     );
   }
 
-  private withNames(text: string): string {
-    return text.replace(MENTION, (written, kind: string, target: string) => {
-      const name = this.titleOf(target) ?? (UUID.test(target) ? null : target);
-      if (name) return `@${name.trim()}`;
-      return kind === 'm' ? `@${this.nameOf(target)}` : written;
-    });
+  private withOurMarkup(text: string): string {
+    return withAmpersandMentions(withBlurAsSpoilers(text), this, (uuid) => this.titleOf(uuid));
   }
 }

@@ -8,7 +8,7 @@ import type { Pace } from '@/utils/pace';
 
 import { gunzip } from '../../file/inflate';
 import { unreadable } from '../../file/unreadable';
-import { asRow, asText, isRow, type Row } from '../../values';
+import { asRow, asText, isRow, type Row } from '../toolkit';
 
 const HEADER_BYTES = 10;
 const RECORDS_PER_BREATH = 200;
@@ -48,7 +48,7 @@ async function readRecords(bytes: Uint8Array, pace: Pace): Promise<Row> {
 function readSingleValue(bytes: Uint8Array): Row {
   const [value] = recordsIn(bytes);
   const dump = asRow(value);
-  if ('$types' in dump) throw new AppError('formatNotes.refusals.ampersandTooOld');
+  if ('$types' in dump) throw new AppError('formatFindings.refusals.ampersandTooOld');
   if (!isRow(dump.database)) throw unreadable('unknownApp');
   return dump.database;
 }

@@ -60,16 +60,17 @@ it('writes mentions as names', async () => {
   expect(data.groups).toEqual([]);
 });
 
-it('writes further votes and all reasons into the note', async () => {
+it('keeps a reason with its vote, and writes further votes into the note', async () => {
   const entries = [
     { choice: 'Tea', votes: [{ member: 'a' }, { member: 'b', reason: 'warm' }] },
     { choice: 'Juice', votes: [{ member: 'a' }, { member: 'gone' }] },
   ];
   const post = { uuid: 'p', title: 'Drink?', body: 'Pick', members: ['a', 'b'], isArchived: true };
   const { notes, polls } = await read({ members, boardMessages: [{ ...post, poll: { entries } }] });
+  expect(polls[0].votes).toContainEqual({ member: 'b', option: '0', comment: 'warm' });
   expect(notes[0]).toMatchObject({
     author: 'a',
-    body: 'Drink?\n\nPick\n\nBo: Tea (warm)\nAsh: Juice\n\nAlso written by: Bo',
+    body: 'Drink?\n\nPick\n\nAsh: Juice\n\nAlso written by: Bo',
   });
   expect(polls[0].closed).toBe(true);
   expect(polls[0].votes.map(({ member }) => member)).toEqual(['a', 'b', 'gone']);

@@ -15,11 +15,12 @@ import {
   asText,
   asTexts,
   asTime,
+  endOrOpen,
   joinLines,
+  localStamp,
   type Row,
   sortedBy,
-} from '../../values';
-import { endOrOpen, localStamp } from '../common/dates';
+} from '../toolkit';
 
 const KNOWN_TABLES =
   /^(__.*|members|systems?|tags|customFields|frontingEntries|journalPosts|boardMessages|notes|assets|reminders|filterQueries)$/;
@@ -32,7 +33,7 @@ function presenceLines(entry: Row, file: AmpersandFile): string[] {
   }));
   return sortedBy(readings, ({ time }) => time).flatMap(({ time, level }) => {
     const when = time === null ? '' : ` (${localStamp(time)})`;
-    return level ? [`${file.word('importing.labels.presence')} ${level}/10${when}`] : [];
+    return level ? [`${file.word('importedWords.labels.presence')} ${level}/10${when}`] : [];
   });
 }
 
@@ -52,7 +53,7 @@ function toInterval(entry: Row, file: AmpersandFile): SourceInterval {
       summary.value !== null && summary.value !== oldStatus && oldStatus,
       summary.text,
       file.text(entry.comment),
-      file.line('formatNotes.labels.influencing', influenced),
+      file.line('importedWords.labels.influencing', influenced),
       ...presenceLines(entry, file),
       ...file.comments(entry),
     ]),
@@ -60,15 +61,19 @@ function toInterval(entry: Row, file: AmpersandFile): SourceInterval {
 }
 
 function reportLeft(file: AmpersandFile): void {
-  const { tables, systems, findings } = file;
+  const { tables, systems } = file;
   const covered = [...file.members, ...systems, ...asRows(tables.journalPosts)];
-  const pictures = [...covered.filter((row) => row.cover), ...systems.filter((row) => row.image)];
-  if (systems.length === 1) findings.notBroughtOver('importing.left.systemProfile');
-  file.leave('importing.left.banners', pictures);
-  file.leave('formatNotes.left.pictureLibrary', tables.assets);
-  file.leave('importing.left.reminders', tables.reminders);
+  const pictures = covered.filter((row) => row.cover);
+  file.leave('formatFindings.left.banners', pictures);
+  file.leave('formatFindings.left.pictureLibrary', tables.assets);
+  // Its reminders are set off by a front, never by the clock.
+  file.findings.notBroughtOver(
+    'formatFindings.left.reminders',
+    asRows(tables.reminders).length,
+    'reminders',
+  );
   for (const [name, records] of Object.entries(tables)) {
-    if (!KNOWN_TABLES.test(name)) file.leave('importing.left.other', asList(records));
+    if (!KNOWN_TABLES.test(name)) file.leave('formatFindings.left.other', asList(records));
   }
 }
 

@@ -1,19 +1,19 @@
 import type { AmpersandFile } from './ampersand-file';
 import { mapEntries, storedPhoto } from './stored-values';
-import type { SourceGroup } from '../../source-data';
+import type { SourceGroup, SourcePhoto } from '../../source-data';
 import {
   asColor,
   asId,
   asText,
   asTexts,
   asTime,
+  fieldReader,
   fieldText,
+  reportNoPhoto,
   type Row,
   sortedBy,
   splitList,
-} from '../../values';
-import { reportNoPhoto } from '../common/bundle';
-import { fieldReader } from '../common/fields';
+} from '../toolkit';
 
 const readColor = (row: Row): string | null => asColor(row.color, { alpha: 'last' });
 
@@ -29,7 +29,27 @@ function readGroups(file: AmpersandFile): SourceGroup[] {
   }));
 }
 
+function readPhoto(row: Row, file: AmpersandFile): SourcePhoto | null {
+  if (!row.image) return null;
+  return storedPhoto(row.image) ?? reportNoPhoto(file.findings, row, 'missing');
+}
+
+/** The system that holds all the others, if one does, is the system as a whole. */
+function readSystem(file: AmpersandFile): void {
+  const [top, ...otherTops] = file.systems.filter((system) => !system.parent);
+  const whole = otherTops.length === 0 ? top : undefined;
+  const pictured = file.systems.filter((system) => system !== whole && system.image);
+  file.leave('formatFindings.left.banners', pictured);
+  if (!whole) return;
+  file.data.system = {
+    name: asText(whole.name),
+    description: file.text(whole.description),
+    photo: readPhoto(whole, file),
+  };
+}
+
 export async function readProfiles(file: AmpersandFile): Promise<void> {
+  readSystem(file);
   file.data.groups = readGroups(file);
   const groupIds = new Set(file.data.groups.map(({ id }) => id));
   const definitions = sortedBy(file.rows(file.tables.customFields), (field) => field.priority);
@@ -40,7 +60,6 @@ export async function readProfiles(file: AmpersandFile): Promise<void> {
 
   file.data.members = await file.pace.map(file.members, (member) => {
     const description = file.markdown(member.description, 'customName', 'custom-name');
-    const { image } = member;
     return {
       id: asId(member.uuid),
       name: asText(member.name),
@@ -48,7 +67,7 @@ export async function readProfiles(file: AmpersandFile): Promise<void> {
       description: description.text || null,
       roles: splitList(member.role),
       color: readColor(member),
-      photo: image ? (storedPhoto(image) ?? reportNoPhoto(file.findings, member, 'missing')) : null,
+      photo: readPhoto(member, file),
       archived: member.isArchived === true,
       favorite: member.isPinned === true,
       isCustomFront: member.isCustomFront === true || member.isDissociativeState === true,

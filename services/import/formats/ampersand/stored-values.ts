@@ -1,6 +1,6 @@
 /** Files and maps are written one way in JSON and another in MessagePack. */
 import type { SourcePhoto } from '../../source-data';
-import { asInlinePhoto, asList, asRow } from '../../values';
+import { asInlinePhoto, asList, asRow } from '../toolkit';
 
 export function mapEntries(stored: unknown): (readonly [unknown, unknown])[] {
   const map = asRow(stored);

@@ -14,12 +14,12 @@ import {
   labelled,
   type Row,
   sortedBy,
-} from '../../values';
+} from '../toolkit';
 
 /** Before 0.3.0 a post had one `member`. */
 function authorsOf(post: Row, file: AmpersandFile): { first?: string; closingLine: string | null } {
   const [first, ...others] = asTexts([post.members ?? post.member].flat());
-  return { first, closingLine: file.line('formatNotes.labels.alsoBy', file.namesOf(others)) };
+  return { first, closingLine: file.otherAuthors([file.namesOf(others)]) };
 }
 
 const dateOf = (post: Row): number | null => asTime(post.date) ?? asTime(post.dateCreated);
@@ -33,17 +33,17 @@ function toJournalEntry(post: Row, file: AmpersandFile): SourceJournalEntry {
     member: authors.first,
     title: asText(post.title),
     body: joinParagraphs([
-      file.line('formatNotes.labels.contentWarning', post.contentWarning),
+      file.line('importedWords.labels.contentWarning', post.contentWarning),
       file.text(post.subtitle),
       file.text(post.body),
       joinLines(file.comments(post)),
-      joinLines([authors.closingLine, file.line('importing.fields.tags', tags)]),
+      joinLines([authors.closingLine, file.line('importedWords.fields.tags', tags)]),
     ]),
     createdAt: dateOf(post),
   };
 }
 
-/** Our polls hold one vote a member and no reasons, so the rest is written out for the note. */
+/** Our polls hold one vote for each member, so other votes are written out for the note. */
 function readPoll(post: Row, file: AmpersandFile): { poll: SourcePoll; voteLines: string | null } {
   const choices = asRows(asRow(post.poll).entries);
   const votes: SourcePoll['votes'] = [];
@@ -55,8 +55,8 @@ function readPoll(post: Row, file: AmpersandFile): { poll: SourcePoll; voteLines
       const isFurther = file.isMember(member) && voted.has(member);
       const reason = file.text(vote.reason);
       voted.add(member);
-      if (!isFurther) votes.push({ member, option: `${index}` });
-      if (isFurther || reason) {
+      if (!isFurther) votes.push({ member, option: `${index}`, comment: reason });
+      if (isFurther || (reason && !file.isMember(member))) {
         const text = `${asText(choice.choice) ?? ''}${reason ? ` (${reason})` : ''}`;
         lines.push(labelled(file.nameOf(member), text));
       }

@@ -1,7 +1,16 @@
-import { plainText } from './text';
-import { asText, fieldText, isRow, type Row } from '../../values';
-import { cutStamp, type DatePrecision, dateRange, localStamp } from '../common/dates';
-import { embeddedJson } from '../common/embedded-json';
+import {
+  asText,
+  colorText,
+  cutStamp,
+  type DatePrecision,
+  dateRange,
+  embeddedJson,
+  fieldText,
+  type ForeignFile,
+  isRow,
+  localStamp,
+  type Row,
+} from '../toolkit';
 
 const DATE_TYPES: unknown[] = ['date', 'monthYear', 'month', 'year', 'monthDay', 'timestamp'];
 
@@ -24,8 +33,9 @@ function rangeText(value: unknown): string | null {
   return end === undefined || more.length > 0 ? text : dateRange(start.trim(), end.trim());
 }
 
-export function valueText(value: unknown, { type }: Row): string | null {
+export function valueText(value: unknown, { type }: Row, file: ForeignFile): string | null {
   if (type === 'dateRange') return rangeText(value);
   if (DATE_TYPES.includes(type)) return dateText(value, type as DatePrecision);
-  return plainText(fieldText(value));
+  const text = file.text(fieldText(value));
+  return text && type === 'color' ? colorText(text) : text;
 }

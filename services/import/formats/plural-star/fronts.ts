@@ -1,6 +1,14 @@
-import { plainText } from './text';
-import { asRow, asText, asTexts, asTime, isRow, joinLines, type Row, sortedBy } from '../../values';
-import type { Translation } from '../common/translation';
+import {
+  asRow,
+  asText,
+  asTexts,
+  asTime,
+  type ForeignFile,
+  isRow,
+  joinLines,
+  type Row,
+  sortedBy,
+} from '../toolkit';
 
 const keysOf = (tier: string): Record<keyof typeof PRIMARY_KEYS, string> => ({
   members: `${tier}Ids`,
@@ -27,13 +35,13 @@ const TIERS = [
 ] as const;
 type Tier = (typeof TIERS)[number];
 
-function detailsOf(row: Row, { keys }: Tier, file: Translation): string[] {
+function detailsOf(row: Row, { keys }: Tier, file: ForeignFile): string[] {
   const energy = asText(row[keys.energy]);
   return [
-    plainText(row[keys.note]),
-    file.line('importing.labels.mood', row[keys.mood]),
-    file.line('importing.labels.location', row[keys.location]),
-    file.line('importing.labels.energy', energy && `${energy}/10`),
+    file.text(row[keys.note]),
+    file.line('importedWords.labels.mood', row[keys.mood]),
+    file.line('importedWords.labels.location', row[keys.location]),
+    file.line('importedWords.labels.energy', energy && `${energy}/10`),
   ].filter((line) => line !== null);
 }
 
@@ -54,7 +62,7 @@ class LaterDetails {
   private readonly lines = new Map<string, Set<string>>();
   private readonly unplaced = new Set<string>();
 
-  constructor(private readonly file: Translation) {}
+  constructor(private readonly file: ForeignFile) {}
 
   add(row: Row, tier: Tier): void {
     const details = detailsOf(row, tier, this.file);
@@ -91,7 +99,7 @@ function idSource(): (row: Row, member: string) => string {
   };
 }
 
-export async function readFronts(json: Row, file: Translation): Promise<void> {
+export async function readFronts(json: Row, file: ForeignFile): Promise<void> {
   const history = file.rows(json.frontHistory, 'frontEntries');
   // A row of any other type logs an edit. It stays open for ever, but is no front.
   const isFront = (row: Row): boolean => (asText(row.changeType) ?? 'front') === 'front';
@@ -124,7 +132,7 @@ export async function readFronts(json: Row, file: Translation): Promise<void> {
         later.add(row, tier);
         continue;
       }
-      const heading = tier.name === 'coConscious' && file.word('formatNotes.labels.coConscious');
+      const heading = tier.name === 'coConscious' && file.word('importedWords.labels.coConscious');
       const notes = joinLines([heading, ...later.allOf(row, tier)]);
       const primary = tier.name === 'primary';
       for (const member of members) {

@@ -1,14 +1,22 @@
+import { readFronts } from './fronts';
+import { pluralStarMarkup } from './markup';
+import { readProfiles } from './profiles';
+import { readWriting } from './writing';
 import { readJsonEntry } from '../../file/json';
 import type { Zip } from '../../file/zip';
 import type { Format, Reading, ZipPlace } from '../../format';
 import { createSourceData, type SourceData } from '../../source-data';
-import { asId, asRow, asRows, asTime, isRow, type Row } from '../../values';
-import { readManifest } from '../common/bundle';
-import { Translation } from '../common/translation';
-import { countFilled } from '../rows';
-import { readFronts } from './fronts';
-import { readProfiles } from './profiles';
-import { readWriting } from './writing';
+import {
+  asId,
+  asRow,
+  asRows,
+  asTime,
+  countFilled,
+  ForeignFile,
+  isRow,
+  readManifest,
+  type Row,
+} from '../toolkit';
 
 /** The second is its name until April 2026. PluralSpace, in one word, is another app. */
 const APP_NAMES: unknown[] = ['Plural Star', 'Plural Space'];
@@ -18,7 +26,7 @@ function matches(json: Row): boolean {
   return APP_NAMES.includes(asRow(json._meta).app) || isJournalOnly;
 }
 
-function reportLeft(json: Row, file: Translation): void {
+function reportLeft(json: Row, file: ForeignFile): void {
   const { findings } = file;
   const system = asRow(json.system);
   const members = asRows(json.members);
@@ -26,17 +34,17 @@ function reportLeft(json: Row, file: Translation): void {
   const withBanner = members.filter(
     (member) => banners[asId(member.id) ?? ''] || member.banner || member.banner_media_path,
   );
-  const pictures = withBanner.length + countFilled([system], 'avatar', 'banner');
-  const hasProfile = countFilled([system], 'name', 'description');
-  findings.notBroughtOver('importing.left.systemProfile', hasProfile);
-  findings.notBroughtOver('importing.left.banners', pictures + countFilled(members, 'pkBannerUrl'));
-  findings.notBroughtOver('importing.left.emoji', countFilled(members, 'emoji'));
-  file.leave('formatNotes.left.medical', json.medical);
-  file.leave('formatNotes.left.planner', json.planner);
-  file.leave('formatNotes.left.journalTemplates', json.journalTemplates);
-  file.leave('formatNotes.left.whiteboard', json.whiteboard);
-  file.leave('importing.left.relationships', json.relationships);
-  file.leave('importing.left.chatCategories', json.chatCategories);
+  const pictures = withBanner.length + countFilled([system], 'banner');
+  findings.notBroughtOver(
+    'formatFindings.left.banners',
+    pictures + countFilled(members, 'pkBannerUrl'),
+  );
+  file.leave('formatFindings.left.medical', json.medical);
+  file.leave('formatFindings.left.planner', json.planner);
+  file.leave('formatFindings.left.journalTemplates', json.journalTemplates);
+  file.leave('formatFindings.left.whiteboard', json.whiteboard);
+  file.leave('formatFindings.left.relationships', json.relationships);
+  file.leave('formatFindings.left.chatCategories', json.chatCategories);
 }
 
 async function read(json: Row, { pace }: Reading, place: ZipPlace | null): Promise<SourceData> {
@@ -44,7 +52,7 @@ async function read(json: Row, { pace }: Reading, place: ZipPlace | null): Promi
     asTime(asRow(json._meta).exportedAt ?? json.exportedAt) ??
     asTime((await readManifest(place, pace)).export_date);
   const data = createSourceData('plural-star', { exportedAt, marksCustomFronts: true });
-  const file = new Translation(data, pace);
+  const file = new ForeignFile(data, pace, pluralStarMarkup);
   await readProfiles(json, file, place);
   await readFronts(json, file);
   await readWriting(json, file);

@@ -1,5 +1,4 @@
 import { valueText } from './fields';
-import { plainText } from './text';
 import type { ZipPlace } from '../../format';
 import type { SourcePhoto } from '../../source-data';
 import {
@@ -12,18 +11,20 @@ import {
   asText,
   asTexts,
   asTime,
+  bundledPhoto,
+  fieldReader,
+  type ForeignFile,
+  isLink,
+  reportNoPhoto,
   type Row,
   sortedBy,
   splitList,
-} from '../../values';
-import { bundledPhoto, isLink, reportNoPhoto } from '../common/bundle';
-import { fieldReader } from '../common/fields';
-import type { Translation } from '../common/translation';
+} from '../toolkit';
 
 function readPhoto(
   member: Row,
   inline: unknown,
-  file: Translation,
+  file: ForeignFile,
   place: ZipPlace | null,
 ): SourcePhoto | null {
   const photo =
@@ -43,14 +44,14 @@ function readPhoto(
 
 export async function readProfiles(
   json: Row,
-  file: Translation,
+  file: ForeignFile,
   place: ZipPlace | null,
 ): Promise<void> {
   const definitions = sortedBy(file.rows(json.customFieldDefs), (field) => field.sortOrder);
   const toFields = fieldReader(definitions, file.findings, {
     toText(value, definition) {
-      if (definition.type !== 'image') return valueText(value, definition);
-      file.leave('formatNotes.left.pictureFields', value);
+      if (definition.type !== 'image') return valueText(value, definition, file);
+      file.leave('formatFindings.left.pictureFields', value);
       return null;
     },
   });
@@ -59,15 +60,16 @@ export async function readProfiles(
 
   file.data.members = await file.pace.map(file.memberRows(json.members), (member) => {
     const id = asId(member.id);
-    const facet = member.isFacet === true ? [file.word('formatNotes.labels.facet')] : [];
+    const facet = member.isFacet === true ? [file.word('importedWords.labels.facet')] : [];
     return {
       id,
       name: asText(member.name),
       pronouns: asText(member.pronouns),
-      description: plainText(member.description),
+      description: file.text(member.description),
       roles: [...splitList(member.role), ...facet],
       color: asColor(member.color),
       photo: readPhoto(member, asRow(json.avatars)[id ?? ''], file, place),
+      emoji: asText(member.emoji),
       archived: member.archived === true || member.deleted === true,
       deleted: member.deleted === true && !authors.has(id ?? ''),
       isCustomFront: member.isCustomFront === true,
@@ -80,11 +82,18 @@ export async function readProfiles(
     };
   });
 
+  const system = asRow(json.system);
+  file.data.system = {
+    name: asText(system.name),
+    description: file.text(system.description),
+    photo: readPhoto(system, null, file, place),
+  };
+
   const groups = sortedBy(file.rows(json.groups, 'groups'), (group) => group.sortOrder);
   file.data.groups = await file.pace.map(groups, (group) => ({
     id: asId(group.id),
     name: asText(group.name),
-    description: plainText(group.description),
+    description: file.text(group.description),
     color: asColor(group.color),
     parent: asId(group.parentId),
   }));

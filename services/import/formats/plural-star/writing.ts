@@ -6,51 +6,47 @@ import {
   asText,
   asTexts,
   asTime,
+  countFilled,
+  type ForeignFile,
   joinLines,
   joinParagraphs,
   joinText,
   type Row,
   sortedBy,
-} from '../../values';
-import type { Translation } from '../common/translation';
-import { countFilled } from '../rows';
-import { plainText } from './text';
+} from '../toolkit';
 
-function toJournalEntry(entry: Row, file: Translation): SourceJournalEntry {
+function toJournalEntry(entry: Row, file: ForeignFile): SourceJournalEntry {
   const [member, ...others] = asTexts(entry.authorIds);
   const hashtags = asTexts(entry.hashtags).map((tag) => tag.replace(/^#?/, '#'));
-  const closing = joinLines([
-    file.line('formatNotes.labels.alsoBy', file.namesOf(others)),
-    joinText(hashtags, ' '),
-  ]);
+  const closing = joinLines([file.otherAuthors([file.namesOf(others)]), joinText(hashtags, ' ')]);
   return {
     id: asId(entry.id),
     member,
-    title: plainText(entry.title),
-    body: joinParagraphs([plainText(entry.body), closing]),
+    title: file.text(entry.title),
+    body: joinParagraphs([file.text(entry.body), closing]),
     createdAt: asTime(entry.timestamp),
   };
 }
 
-function toNote(mail: Row): SourceNote {
+function toNote(mail: Row, file: ForeignFile): SourceNote {
   const to = asId(mail.memberId);
   return {
     id: asId(mail.id),
     author: asId(mail.authorId),
     to,
-    body: plainText(mail.content),
+    body: file.text(mail.content),
     pinned: mail.pinned === true,
     readBy: mail.read === true && to ? [to] : [],
     createdAt: asTime(mail.timestamp),
   };
 }
 
-function toPoll(poll: Row): SourcePoll {
+function toPoll(poll: Row, file: ForeignFile): SourcePoll {
   const options = asRows(poll.options);
   return {
     id: asId(poll.id),
-    question: plainText(poll.question),
-    options: options.map((option, index) => ({ id: `${index}`, label: plainText(option.label) })),
+    question: file.text(poll.question),
+    options: options.map((option, index) => ({ id: `${index}`, label: file.text(option.label) })),
     votes: options.flatMap((option, index) =>
       asTexts(option.votes).map((member) => ({ member, option: `${index}` })),
     ),
@@ -59,7 +55,7 @@ function toPoll(poll: Row): SourcePoll {
   };
 }
 
-async function readChat(json: Row, file: Translation): Promise<void> {
+async function readChat(json: Row, file: ForeignFile): Promise<void> {
   const channels = sortedBy(file.rows(json.chatChannels, 'chatChannels'), (row) => row.sortOrder);
   file.data.channels = channels.map((channel, index) => ({
     id: asId(channel.id) ?? `#${index}`,
@@ -71,15 +67,15 @@ async function readChat(json: Row, file: Translation): Promise<void> {
       const { type } = message;
       // The content of these is a path on the old phone.
       const isAttachment = type === 'image' || type === 'file';
-      if (isAttachment) file.findings.notBroughtOver('importing.left.attachments');
-      file.leave('importing.left.reactions', message.reactions);
-      file.leave('importing.left.replyLinks', message.replyToId);
+      if (isAttachment) file.findings.notBroughtOver('formatFindings.left.attachments');
+      file.leave('formatFindings.left.reactions', message.reactions);
       file.data.messages.push({
         id: asId(message.id),
         channel,
         member: asId(message.authorId),
-        body: isAttachment ? file.word(`importing.labels.${type}`) : plainText(message.content),
+        body: isAttachment ? file.word(`importedWords.labels.${type}`) : file.text(message.content),
         createdAt: asTime(message.timestamp),
+        replyTo: asId(message.replyToId),
       });
     });
   }
@@ -96,13 +92,13 @@ function hasLockedWriting(json: Row): boolean {
   );
 }
 
-export async function readWriting(json: Row, file: Translation): Promise<void> {
+export async function readWriting(json: Row, file: ForeignFile): Promise<void> {
   const { data } = file;
   data.journal = await file.map(json.journal, 'journalEntries', (entry) =>
     toJournalEntry(entry, file),
   );
-  data.notes = await file.map(json.noteboards, 'notes', toNote);
-  data.polls = await file.map(json.polls, 'polls', toPoll);
+  data.notes = await file.map(json.noteboards, 'notes', (mail) => toNote(mail, file));
+  data.polls = await file.map(json.polls, 'polls', (poll) => toPoll(poll, file));
   await readChat(json, file);
   if (hasLockedWriting(json)) file.opensPrivateWriting();
 }

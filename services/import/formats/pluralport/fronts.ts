@@ -1,13 +1,22 @@
 import type { Instant } from '@/types/model';
+import { addToGroup } from '@/utils/group-by';
 
-import { extension, prismModules } from './extensions';
+import { addDialectFronts, isMainFronter } from './dialects';
 import type { Terms } from './terms';
-import { asId, asRows, asText, asTime, joinLines, joinList, type Row } from '../../values';
-import { endOrOpen } from '../common/dates';
-import { entryId } from '../common/entry-id';
-import { idsAt } from '../common/lookups';
-import type { Translation } from '../common/translation';
-import { addSleep } from '../prism/fronts';
+import {
+  asId,
+  asRows,
+  asText,
+  asTime,
+  endOrOpen,
+  entryId,
+  type ForeignFile,
+  idsAt,
+  joinLines,
+  joinList,
+  labelled,
+  type Row,
+} from '../toolkit';
 
 const CO_FRONT_ROLES: unknown[] = [
   'co_front',
@@ -23,23 +32,22 @@ function tierOf({ front_role: role }: Row): boolean | undefined {
   return CO_FRONT_ROLES.includes(role) ? false : undefined;
 }
 
-function detailsOf(assignment: Row, file: Translation): (string | null)[] {
+function detailsOf(assignment: Row, file: ForeignFile): (string | null)[] {
   return [
-    asText(assignment.note),
-    file.line('importing.labels.mood', assignment.mood),
-    file.line('importing.labels.energy', assignment.energy),
-    file.line('importing.labels.location', assignment.location),
-    file.line('importing.labels.presence', assignment.presence),
+    file.text(assignment.note),
+    file.line('importedWords.labels.mood', assignment.mood),
+    file.line('importedWords.labels.energy', assignment.energy),
+    file.line('importedWords.labels.location', assignment.location),
+    file.line('importedWords.labels.presence', assignment.presence),
   ];
 }
 
-function addPeriod(period: Row, file: Translation, terms: Terms): void {
+function addPeriod(period: Row, file: ForeignFile, terms: Terms): void {
   const row = asId(period.id);
   const assignments = asRows(period.assignments);
   const start = asTime(period.started_at);
   const end = endOrOpen(period.ended_at);
-  const { isMainFronter } = extension(period, 'ampersand');
-  const note = asText(period.note);
+  const note = file.text(period.note);
   const termNames = terms.ofPeriods.get(row);
   const isOurEntry = file.data.ids === 'ours' && assignments.length === 1;
 
@@ -53,15 +61,14 @@ function addPeriod(period: Row, file: Translation, terms: Terms): void {
       member,
       start,
       end,
-      primary:
-        tierOf(assignment) ?? (typeof isMainFronter === 'boolean' ? isMainFronter : undefined),
+      primary: tierOf(assignment) ?? isMainFronter(period),
       status: asText(period.status),
       notes: joinLines([note, ...details, termNames && joinList(termNames)]),
     });
   }
 }
 
-function addEvent(event: Row, file: Translation): void {
+function addEvent(event: Row, file: ForeignFile): void {
   const all = asRows(event.assignments);
   const assignments = all.filter((assignment) => asId(assignment.member_id));
   const nameless = all.length - assignments.length;
@@ -74,12 +81,38 @@ function addEvent(event: Row, file: Translation): void {
       primary: tierOf(assignment),
       notes: joinLines(detailsOf(assignment, file)),
     })),
-    notes: asText(event.note),
+    notes: file.text(event.note),
+  });
+}
+
+/** An event that periods cover makes no entry, so what only it says goes on those periods. */
+async function keepCoveredWriting(file: ForeignFile): Promise<void> {
+  const { switches, switchesUntil, intervals, timedComments } = file.data;
+  const covered = switches.filter(({ at }) => at !== null && at >= (switchesUntil ?? Infinity));
+  if (covered.length === 0) return;
+  const notesFrom = new Map<Instant | null, string[]>();
+  await file.pace.each(
+    intervals,
+    ({ start, notes }) => notes && addToGroup(notesFrom, start, notes),
+  );
+
+  await file.pace.each(covered, ({ id = null, at, members, details = [], notes }) => {
+    const isNew = (text: string | null | undefined): text is string =>
+      Boolean(text) && !notesFrom.get(at)?.some((said) => said.includes(text ?? ''));
+    const text = joinLines([
+      isNew(notes) && notes,
+      ...details.map(
+        (detail, place) =>
+          isNew(detail.notes) && labelled(file.nameOf(members[place] ?? null), detail.notes),
+      ),
+    ]);
+    if (text)
+      timedComments.push({ id, text, time: at, reach: 'all-running', otherwise: 'journal' });
   });
 }
 
 /** A comment goes by its time when its link is missing, or names a row that is not used. */
-async function readComments(json: Row, file: Translation): Promise<void> {
+async function readComments(json: Row, file: ForeignFile): Promise<void> {
   const comments = file.rows(json.front_comments);
   if (comments.length === 0) return;
   const { data } = file;
@@ -92,18 +125,28 @@ async function readComments(json: Row, file: Translation): Promise<void> {
   await file.pace.each(comments, (comment) => {
     const links = [asId(comment.front_period_id), asId(comment.front_event_id)];
     const row = links.find((link) => link !== null && rows.has(link));
-    const text = asText(comment.body);
+    const author = asId(comment.author_member_id);
+    const text = file.text(comment.body);
+    const signedText = author ? labelled(file.nameOf(author), text) : text;
     const time = asTime(comment.target_time) ?? asTime(comment.created_at);
     if (row) {
-      data.comments.push({ row, text, time });
+      data.comments.push({ row, text: signedText, time });
       return;
     }
-    const [id, author] = [asId(comment.id), asId(comment.author_member_id)];
-    data.timedComments.push({ id, text, time, author, reach: 'all-running', otherwise: 'journal' });
+    const id = asId(comment.id);
+    data.timedComments.push({
+      id,
+      text,
+      signedText,
+      time,
+      author,
+      reach: 'all-running',
+      otherwise: 'journal',
+    });
   });
 }
 
-export async function readFronts(json: Row, file: Translation, terms: Terms): Promise<void> {
+export async function readFronts(json: Row, file: ForeignFile, terms: Terms): Promise<void> {
   const { data } = file;
   await file.each(json.front_periods, 'frontEntries', (period) => addPeriod(period, file, terms));
   await file.each(json.front_events, 'frontEntries', (event) => addEvent(event, file));
@@ -112,6 +155,7 @@ export async function readFronts(json: Row, file: Translation, terms: Terms): Pr
     (earliest, { start }) => (start !== null && start < (earliest ?? Infinity) ? start : earliest),
     null,
   );
-  await addSleep(file.rows(prismModules(json).sleepSessions, 'frontEntries'), file);
+  await keepCoveredWriting(file);
+  await addDialectFronts(json, file);
   await readComments(json, file);
 }

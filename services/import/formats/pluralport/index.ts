@@ -1,20 +1,27 @@
 import { APP } from '@/constants/app';
 
+import { dialectMarkup, readOtherExtensions } from './dialects';
+import { readFronts } from './fronts';
+import { readGroups, readProfiles } from './profiles';
+import { readTerms } from './terms';
+import { readWriting } from './writing';
 import { readJsonEntry } from '../../file/json';
 import { unreadable } from '../../file/unreadable';
 import { depthOf, type Zip, type ZipEntry } from '../../file/zip';
 import type { Format, Reading, ZipPlace } from '../../format';
 import { createSourceData, type SourceData } from '../../source-data';
-import { asId, asRow, asRows, asText, asTime, type Row } from '../../values';
-import { readManifest } from '../common/bundle';
-import { indexBy } from '../common/lookups';
-import { Translation } from '../common/translation';
-import { countFilled } from '../rows';
-import { reportExtensions } from './extensions';
-import { readFronts } from './fronts';
-import { readGroups, readMembers } from './profiles';
-import { readTerms } from './terms';
-import { readWriting } from './writing';
+import {
+  asId,
+  asRow,
+  asRows,
+  asText,
+  asTime,
+  countFilled,
+  ForeignFile,
+  indexBy,
+  readManifest,
+  type Row,
+} from '../toolkit';
 
 /** The format was renamed from OpenPlural without any other change. The newer name counts first. */
 const DOCUMENT_NAMES = ['pluralport.json', 'openplural.json'];
@@ -25,26 +32,25 @@ function matches(json: Row): boolean {
   return 'pluralport_version' in json || 'openplural_version' in json;
 }
 
-function reportLeft(json: Row, file: Translation): void {
-  const { findings, data } = file;
+function reportLeft(json: Row, file: ForeignFile): void {
+  const { findings } = file;
   const [systems, members] = [asRows(json.systems), asRows(json.members)];
   const chat = asRow(json.chat);
-  // Our own export's system is only there because the format demands one.
-  const profiles = data.ids === 'ours' ? [] : systems.slice(0, 1);
   const pictures =
     countFilled([...systems, ...members], 'banner_asset_id') +
-    countFilled(systems, 'avatar_asset_id');
-  findings.notBroughtOver('importing.left.systemProfile', profiles.length);
-  findings.notBroughtOver('importing.left.banners', pictures);
-  findings.notBroughtOver('importing.left.emoji', countFilled(asRows(json.groups), 'emoji'));
-  file.leave('importing.left.attachments', chat.attachments);
-  file.leave('importing.left.reactions', chat.reactions);
-  file.leave('importing.left.relationships', asRow(json.relationships).edges);
-  file.leave('importing.left.reminders', json.reminders);
-  file.leave('importing.left.habits', json.habits);
-  file.leave('importing.left.privacy', json.sharing);
-  file.leave('importing.left.other', json.proxy, json.safety);
-  reportExtensions(json, file);
+    countFilled(systems.slice(1), 'avatar_asset_id');
+  findings.notBroughtOver(
+    'formatFindings.left.systemDetails',
+    countFilled(systems, 'tag', 'display_name'),
+  );
+  findings.notBroughtOver('formatFindings.left.banners', pictures);
+  file.leave('formatFindings.left.attachments', chat.attachments);
+  file.leave('formatFindings.left.reactions', chat.reactions);
+  file.leave('formatFindings.left.relationships', asRow(json.relationships).edges);
+  file.leave('formatFindings.left.other', json.reminders);
+  file.leave('formatFindings.left.habits', json.habits);
+  file.leave('formatFindings.left.privacy', json.sharing);
+  file.leave('formatFindings.left.other', json.proxy, json.safety);
 }
 
 /** An id only has to be unique in its file, and another system's file may have an `m1` too. */
@@ -68,12 +74,13 @@ async function read(json: Row, { pace }: Reading, place: ZipPlace | null): Promi
     systemId: isOurs ? null : systemOfShortIds(json),
     marksCustomFronts: true,
   });
-  const file = new Translation(data, pace);
+  const file = new ForeignFile(data, pace, isOurs ? undefined : dialectMarkup);
   const terms = await readTerms(json, file);
-  await readMembers(json, file, terms, place);
+  await readProfiles(json, file, terms, place);
   await readGroups(json, file);
   await readFronts(json, file, terms);
   await readWriting(json, file);
+  readOtherExtensions(json, file);
   reportLeft(json, file);
   return data;
 }

@@ -1,35 +1,36 @@
-import { APP } from '@/constants/app';
-
-import { extension } from './extensions';
+import { memberExtras, otherBundlePath, ourExtension } from './dialects';
 import { profileFieldReader } from './fields';
 import type { Terms } from './terms';
 import type { ZipPlace } from '../../format';
 import type { SourceGroup, SourcePhoto } from '../../source-data';
 import {
+  asBirthday,
   asColor,
   asId,
   asInlinePhoto,
-  asNumber,
   asProxyTags,
   asRow,
   asRows,
   asText,
   asTime,
+  bundledPhoto,
+  type ForeignFile,
+  idsAt,
+  indexBy,
+  isLink,
   isRow,
+  nameAndDisplayName,
+  referrersBy,
+  reportNoPhoto,
   type Row,
   sortedBy,
-  splitList,
-} from '../../values';
-import { bundledPhoto, isLink, reportNoPhoto } from '../common/bundle';
-import { idsAt, indexBy, referrersBy } from '../common/lookups';
-import type { Translation } from '../common/translation';
-import { nameAndDisplayName } from '../pluralspace/profiles';
+} from '../toolkit';
 
 function photoOf(asset: Row, place: ZipPlace | null): SourcePhoto | null | undefined {
   const isInlineUri = /^data:/i.test(asText(asset.uri) ?? '');
   return (
     bundledPhoto(place, asset.bundle_path) ??
-    bundledPhoto(place, extension(asset, 'sheaf').bundle_path) ??
+    bundledPhoto(place, otherBundlePath(asset)) ??
     asInlinePhoto(asset.data_base64) ??
     asInlinePhoto(asset.data_uri) ??
     (isInlineUri ? asInlinePhoto(asset.uri) : bundledPhoto(place, asset.uri))
@@ -41,47 +42,55 @@ function whyNoPhoto(asset: Row, place: ZipPlace | null): 'link' | 'needsZip' | '
   return !place && (asset.uri || asset.bundle_path) ? 'needsZip' : 'missing';
 }
 
-function isFavorite(member: Row): boolean {
-  return (
-    extension(member, APP.id).favorite === true ||
-    asRow(member.extensions).is_pinned === true ||
-    extension(member, 'ampersand').isPinned === true ||
-    asNumber(extension(member, 'sheaf').quick_switch_pin) !== null
-  );
-}
-
-export async function readMembers(
+/** The members, and the first system as the system's own profile. */
+export async function readProfiles(
   json: Row,
-  file: Translation,
+  file: ForeignFile,
   terms: Terms,
   place: ZipPlace | null,
 ): Promise<void> {
   const assets = indexBy(file.rows(json.assets));
-  const readPhoto = (member: Row): SourcePhoto | null => {
-    const asset = asRow(assets.get(asId(member.avatar_asset_id)));
-    return photoOf(asset, place) ?? reportNoPhoto(file.findings, member, whyNoPhoto(asset, place));
+  const readPhoto = (owner: Row): SourcePhoto | null => {
+    const id = asId(owner.avatar_asset_id);
+    if (id === null) return null;
+    const asset = asRow(assets.get(id));
+    return photoOf(asset, place) ?? reportNoPhoto(file.findings, owner, whyNoPhoto(asset, place));
   };
+  const members = file.memberRows(json.members);
+  // A mention in converted text still holds the id that the member had in the first app.
+  for (const member of members) {
+    for (const earlier of asRows(member.source_refs)) file.learnName(earlier.id, member);
+  }
   const fieldsOf = profileFieldReader(json, file);
 
-  file.data.members = await file.pace.map(file.memberRows(json.members), (member) => {
+  const system = asRow(asRows(json.systems)[0]);
+  file.data.system = {
+    // The format demands a name, so our own export may hold one that nobody chose.
+    name:
+      file.data.ids === 'ours'
+        ? asText(ourExtension(system).name)
+        : nameAndDisplayName(system).name,
+    description: file.text(system.description),
+    photo: readPhoto(system),
+  };
+  file.data.members = await file.pace.map(members, (member) => {
     const id = asId(member.id);
     const { birthday } = member;
+    const extras = memberExtras(member);
     return {
       id,
       ...nameAndDisplayName(member),
       ...fieldsOf(member),
+      ...extras,
       pronouns: asText(member.pronouns),
-      description: asText(member.description),
-      roles: [...(terms.roles.get(id) ?? []), ...splitList(extension(member, 'ampersand').role)],
+      description: file.text(member.description),
+      roles: [...(terms.roles.get(id) ?? []), ...extras.roles],
       color: asColor(member.color),
-      photo: asId(member.avatar_asset_id) ? readPhoto(member) : null,
+      photo: readPhoto(member),
       archived: member.archived === true,
-      favorite: isFavorite(member),
-      isCustomFront:
-        member.is_custom_front === true ||
-        extension(member, 'pluris_haven').is_custom_front === true,
+      isCustomFront: member.is_custom_front === true || extras.isCustomFront,
       createdAt: asTime(member.created_at),
-      birthday: asText(isRow(birthday) ? birthday.value : birthday),
+      birthday: asBirthday(isRow(birthday) ? birthday.value : birthday),
       age: asText(member.age),
       tags: terms.tags.get(id),
       proxyTags: asProxyTags(member.proxy_tags),
@@ -90,7 +99,7 @@ export async function readMembers(
 }
 
 /** Every system after the first becomes a group of its members. */
-function subsystemGroups(json: Row, file: Translation): SourceGroup[] {
+function subsystemGroups(json: Row, file: ForeignFile): SourceGroup[] {
   const subsystems = file.rows(json.systems).slice(1);
   const known = indexBy(subsystems);
   const groupId = (system: unknown): string | null =>
@@ -99,20 +108,21 @@ function subsystemGroups(json: Row, file: Translation): SourceGroup[] {
   return subsystems.map((system) => ({
     id: groupId(system.id),
     name: nameAndDisplayName(system).name,
-    description: asText(system.description),
+    description: file.text(system.description),
     color: asColor(system.color),
     parent: groupId(system.parent_system_id),
     members: idsAt(membersOf(system.id), 'id'),
   }));
 }
 
-export async function readGroups(json: Row, file: Translation): Promise<void> {
+export async function readGroups(json: Row, file: ForeignFile): Promise<void> {
   const membershipsOf = referrersBy(file.rows(json.group_memberships), 'group_id');
   const rows = sortedBy(file.rows(json.groups, 'groups'), (group) => group.sort_order);
   const groups = await file.pace.map(rows, (group) => ({
     id: asId(group.id),
     name: asText(group.name),
-    description: asText(group.description),
+    description: file.text(group.description),
+    emoji: asText(group.emoji),
     color: asColor(group.color),
     parent: asId(group.parent_group_id),
     members: idsAt(membershipsOf(group.id), 'member_id'),

@@ -1,15 +1,19 @@
 import { addToGroup } from '@/utils/group-by';
 
-import { asId, asText, type Row } from '../../values';
-import { indexBy } from '../common/lookups';
-import type { Translation } from '../common/translation';
+import { isEmptyFrontTerm } from './dialects';
+import { asId, asText, countFilled, type ForeignFile, indexBy, type Row } from '../toolkit';
 
 /** The names of the terms assigned to each record, by its id, in the order of assignment. */
 export type Terms = Record<'roles' | 'tags' | 'ofPeriods', Map<string | null, string[]>>;
 
-export async function readTerms(json: Row, file: Translation): Promise<Terms> {
+export async function readTerms(json: Row, file: ForeignFile): Promise<Terms> {
   const terms: Terms = { roles: new Map(), tags: new Map(), ofPeriods: new Map() };
-  const known = indexBy(file.rows(json.taxonomy_terms));
+  const rows = file.rows(json.taxonomy_terms);
+  file.findings.notBroughtOver(
+    'formatFindings.left.tagDescriptions',
+    countFilled(rows, 'description'),
+  );
+  const known = indexBy(rows);
   await file.each(json.taxonomy_assignments, null, (assignment) => {
     const term = known.get(asId(assignment.term_id));
     const name = asText(term?.name);
@@ -19,9 +23,8 @@ export async function readTerms(json: Row, file: Translation): Promise<Terms> {
     } else if (assignment.subject_type === 'member') {
       addToGroup(term?.kind === 'role' ? terms.roles : terms.tags, subject, name);
     } else if (assignment.subject_type !== 'front_period') {
-      file.findings.notBroughtOver('formatNotes.left.otherTags');
-    } else if (name !== 'Front') {
-      // PluralSpace marks every ordinary period "Front", which says nothing.
+      file.findings.notBroughtOver('formatFindings.left.otherTags');
+    } else if (!isEmptyFrontTerm(name)) {
       addToGroup(terms.ofPeriods, subject, name);
     }
   });

@@ -103,7 +103,8 @@ it('names every member of a shared journal entry and closes a poll that is not o
   });
   expect(data.journal[0]).toMatchObject({ member: '2', body: 'Day\n\nWritten by: Zed, Ash' });
   expect(data.polls[0]).toMatchObject({
-    question: 'Tea?\nNow',
+    question: 'Tea?',
+    description: 'Now',
     closed: true,
     votes: [{ member: '4' }],
   });

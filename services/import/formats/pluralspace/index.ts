@@ -1,3 +1,6 @@
+import { type FindMember, memberFinder } from './member-names';
+import { readGroups, readMembers } from './profiles';
+import { readWriting } from './writing';
 import type { Format, Reading, ZipPlace } from '../../format';
 import {
   createSourceData,
@@ -5,13 +8,19 @@ import {
   type SourceInterval,
   UNKNOWN_MEMBER,
 } from '../../source-data';
-import { asId, asList, asRow, asText, asTime, isRow, joinLines, type Row } from '../../values';
-import { readManifest } from '../common/bundle';
-import { Translation } from '../common/translation';
-import { countFilled } from '../rows';
-import { type FindMember, memberFinder } from './member-names';
-import { readGroups, readMembers } from './profiles';
-import { readWriting } from './writing';
+import {
+  asId,
+  asList,
+  asRow,
+  asText,
+  asTime,
+  countFilled,
+  ForeignFile,
+  isRow,
+  joinLines,
+  readManifest,
+  type Row,
+} from '../toolkit';
 
 const CO_FRONT_TYPES: unknown[] = ['co_front', 'co_con'];
 
@@ -25,7 +34,7 @@ function endOf(front: Row): SourceInterval['end'] {
   return front.ended_at ? asTime(front.ended_at) : 'next-start';
 }
 
-function toInterval(front: Row, file: Translation, findMember: FindMember): SourceInterval {
+function toInterval(front: Row, file: ForeignFile, findMember: FindMember): SourceInterval {
   const member = asId(front.member_id) ?? findMember(front.member_name) ?? UNKNOWN_MEMBER;
   return {
     id: asId(front.id),
@@ -47,7 +56,7 @@ async function read(json: Row, { pace }: Reading, place: ZipPlace | null): Promi
   // The manifest also holds the account's e-mail address. Only its date is taken.
   const exportedAt = asTime((await readManifest(place, pace)).export_date);
   const data = createSourceData('pluralspace', { exportedAt, marksCustomFronts: true });
-  const file = new Translation(data, pace);
+  const file = new ForeignFile(data, pace);
   const members = file.memberRows(json.members);
   const findMember = memberFinder(members);
 
@@ -58,10 +67,10 @@ async function read(json: Row, { pace }: Reading, place: ZipPlace | null): Promi
   );
   await readWriting(json, file, findMember);
 
-  const hasProfile = countFilled([asRow(json.system)], 'name', 'description');
+  const system = asRow(json.system);
+  data.system = { name: asText(system.name), description: asText(system.description) };
   const otherMedia = asList(json.media_files).length - countFilled(members, 'avatar_media_path');
-  data.findings.notBroughtOver('importing.left.systemProfile', hasProfile);
-  data.findings.notBroughtOver('importing.left.banners', otherMedia);
+  data.findings.notBroughtOver('formatFindings.left.banners', otherMedia);
   return data;
 }
 

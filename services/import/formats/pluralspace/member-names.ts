@@ -1,4 +1,4 @@
-import { asId, asText, type Row } from '../../values';
+import { asId, asText, type Row } from '../toolkit';
 
 export type FindMember = (name: unknown) => string | null;
 

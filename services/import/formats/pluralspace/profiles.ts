@@ -3,17 +3,28 @@ import { addToGroup } from '@/utils/group-by';
 import type { FindMember } from './member-names';
 import type { ZipPlace } from '../../format';
 import type { SourceField, SourceGroup, SourcePhoto } from '../../source-data';
-import { asColor, asId, asRows, asText, asTexts, asTime, type Row } from '../../values';
-import { bundledPhoto, reportNoPhoto } from '../common/bundle';
-import { fieldReader, type StoredValue } from '../common/fields';
-import { idsAt } from '../common/lookups';
-import type { Translation } from '../common/translation';
+import {
+  asColor,
+  asId,
+  asRows,
+  asText,
+  asTexts,
+  asTime,
+  bundledPhoto,
+  fieldReader,
+  type ForeignFile,
+  idsAt,
+  nameAndDisplayName,
+  reportNoPhoto,
+  type Row,
+  type StoredValue,
+} from '../toolkit';
 
 /** Values stand both on the member, which is surer, and by name on the definition. */
 function memberFieldReader(
   json: Row,
   members: Row[],
-  file: Translation,
+  file: ForeignFile,
   findMember: FindMember,
 ): (member: Row) => SourceField[] {
   const ownValues = (member: Row): Row[] => asRows(member.custom_field_values);
@@ -25,7 +36,7 @@ function memberFieldReader(
     for (const row of asRows(field.values)) {
       const member = findMember(row.member_name);
       if (member) addToGroup(byName, member, [field.name, row.value]);
-      else file.findings.skipped(null, 'formatNotes.skipped.valueOfNobody');
+      else file.findings.skipped(null, 'formatFindings.skipped.valueOfNobody');
     }
   }
 
@@ -38,7 +49,7 @@ function memberFieldReader(
     ]);
 }
 
-function readPhoto(member: Row, file: Translation, place: ZipPlace | null): SourcePhoto | null {
+function readPhoto(member: Row, file: ForeignFile, place: ZipPlace | null): SourcePhoto | null {
   if (!asText(member.avatar_media_path)) {
     return asText(member.avatar_path) ? reportNoPhoto(file.findings, member, 'link') : null;
   }
@@ -51,7 +62,7 @@ function readPhoto(member: Row, file: Translation, place: ZipPlace | null): Sour
 export async function readMembers(
   json: Row,
   members: Row[],
-  file: Translation,
+  file: ForeignFile,
   findMember: FindMember,
   place: ZipPlace | null,
 ): Promise<void> {
@@ -71,16 +82,7 @@ export async function readMembers(
   }));
 }
 
-/** Without a name, the display name is the name. */
-export function nameAndDisplayName(member: Row): {
-  name: string | null;
-  displayName: string | null;
-} {
-  const [name, displayName] = [asText(member.name), asText(member.display_name)];
-  return name?.trim() ? { name, displayName } : { name: displayName, displayName: null };
-}
-
-export function readGroups(json: Row, members: Row[], file: Translation): void {
+export function readGroups(json: Row, members: Row[], file: ForeignFile): void {
   const groups = file.rows(json.member_groups, 'groups').map((group): SourceGroup => ({
     id: asId(group.id),
     name: asText(group.name),
@@ -102,5 +104,6 @@ export function readGroups(json: Row, members: Row[], file: Translation): void {
   }
 
   file.data.groups = [...groups, ...unlisted.values()];
-  if (file.data.groups.length > 1) file.findings.notice('formatNotes.notices.pluralSpaceNesting');
+  if (file.data.groups.length > 1)
+    file.findings.notice('formatFindings.notices.pluralSpaceNesting');
 }

@@ -6,32 +6,33 @@ import {
   asRows,
   asText,
   asTime,
+  chosenDate,
+  type ForeignFile,
+  idsAt,
   joinList,
   joinParagraphs,
   labelled,
-  pollQuestion,
+  pollWording,
   type Row,
-} from '../../values';
-import { chosenDate } from '../common/dates';
-import { idsAt } from '../common/lookups';
-import type { Translation } from '../common/translation';
+} from '../toolkit';
 
 /** Also reads PluralPort's polls, which no specification covers and which differ only in names. */
-export function namedVotePoll(poll: Row, file: Translation, findMember: FindMember): SourcePoll {
+export function namedVotePoll(poll: Row, file: ForeignFile, findMember: FindMember): SourcePoll {
   const options = asRows(poll.options).map((option, index) => {
     const voters = asRows(option.votes);
     const counted = asNumber(option.vote_count) ?? 0;
-    file.findings.skipped(null, 'formatNotes.skipped.voteWithoutVoter', counted - voters.length);
+    file.findings.skipped(null, 'formatFindings.skipped.voteWithoutVoter', counted - voters.length);
     return { id: `${index}`, label: asText(option.text ?? option.name ?? option.label), voters };
   });
   return {
     id: asId(poll.id),
-    question: pollQuestion(poll.question ?? poll.title, poll.description, '\n'),
+    ...pollWording(file.text(poll.question ?? poll.title), file.text(poll.description), '\n'),
     options: options.map(({ id, label }) => ({ id, label })),
     votes: options.flatMap(({ id, voters }) =>
       voters.map((vote) => ({
         member: asId(vote.member_id) ?? findMember(vote.member_name),
         option: id,
+        comment: file.text(vote.comment),
       })),
     ),
     closed: poll.closed === true || (asText(poll.status) ?? 'open') !== 'open',
@@ -40,7 +41,7 @@ export function namedVotePoll(poll: Row, file: Translation, findMember: FindMemb
   };
 }
 
-function toJournalEntry(entry: Row, file: Translation): SourceJournalEntry {
+function toJournalEntry(entry: Row, file: ForeignFile): SourceJournalEntry {
   const members = asRows(entry.members);
   const names = members.map((member) => asText(member.name) ?? file.nameOf(asId(member.id)));
   return {
@@ -49,14 +50,14 @@ function toJournalEntry(entry: Row, file: Translation): SourceJournalEntry {
     title: asText(entry.title),
     body: joinParagraphs([
       asText(entry.content),
-      names.length > 1 && file.line('formatNotes.labels.writtenBy', joinList(names)),
+      names.length > 1 && file.line('importedWords.labels.writtenBy', joinList(names)),
     ]),
     createdAt: chosenDate(entry.date, asTime(entry.created_at)),
     updatedAt: asTime(entry.updated_at),
   };
 }
 
-async function readChat(json: Row, file: Translation, findMember: FindMember): Promise<void> {
+async function readChat(json: Row, file: ForeignFile, findMember: FindMember): Promise<void> {
   for (const [index, row] of file.rows(json.chat_channels, 'chatChannels').entries()) {
     const channel = asId(row.id) ?? `name:${asText(row.name) ?? index}`;
     file.data.channels.push({ id: channel, name: asText(row.name) });
@@ -77,7 +78,7 @@ async function readChat(json: Row, file: Translation, findMember: FindMember): P
 
 export async function readWriting(
   json: Row,
-  file: Translation,
+  file: ForeignFile,
   findMember: FindMember,
 ): Promise<void> {
   const { data } = file;
@@ -92,5 +93,5 @@ export async function readWriting(
   data.polls = await file.map(json.polls, 'polls', (poll) => namedVotePoll(poll, file, findMember));
   await readChat(json, file, findMember);
   const withLevel = asRows(json.journal_entries).filter((entry) => entry.visibility_level);
-  file.leave('importing.left.privacy', withLevel);
+  file.leave('formatFindings.left.privacy', withLevel);
 }

@@ -1,10 +1,10 @@
-import { scryptAsync } from '@noble/hashes/scrypt.js';
 import { strFromU8, strToU8 } from 'fflate';
 
+import { decryptAesGcm } from '@/services/device/aes-gcm';
 import type { PickedFile } from '@/services/device/picked-file';
+import { deriveScryptKey } from '@/services/device/scrypt';
 import type { Pace } from '@/utils/pace';
 
-import { decryptGcm, TAG_BYTES } from './gcm-in-pieces';
 import { parseJson } from '../../file/json';
 import { checkSize, unreadable } from '../../file/unreadable';
 import type { Reading } from '../../format';
@@ -13,7 +13,7 @@ import type { Reading } from '../../format';
 const AT = { scrypt: 6, salt: 18, nonce: 50, length: 62, sealed: 66 };
 /** The only cost that Prism writes. It sets how much memory we take, so no other is tried. */
 const SCRYPT = { N: 32768, r: 8, p: 1 };
-const KEY_SHARE_OF_PROGRESS = 0.7;
+const TAG_BYTES = 16;
 
 type Envelope = { salt: Uint8Array; nonce: Uint8Array; sealed: Uint8Array };
 
@@ -51,23 +51,11 @@ async function open(
   passphrase: string,
   pace: Pace,
 ): Promise<Uint8Array | null> {
-  let percent = 0;
   // Exactly as typed: Prism neither trims nor normalises it.
-  const key = await scryptAsync(strToU8(passphrase), envelope.salt, {
-    ...SCRYPT,
-    dkLen: 32,
-    asyncTick: 50,
-    onProgress(done) {
-      if (done * 100 < percent + 1) return;
-      percent = Math.floor(done * 100);
-      pace.checkCancelled();
-      pace.progress(done * KEY_SHARE_OF_PROGRESS);
-    },
-  });
-  return decryptGcm(key, envelope.nonce, envelope.sealed, (done) => {
-    pace.progress(KEY_SHARE_OF_PROGRESS + done * (1 - KEY_SHARE_OF_PROGRESS));
-    return pace.breathe();
-  });
+  const key = await deriveScryptKey(strToU8(passphrase), envelope.salt, SCRYPT, pace);
+  const plain = await decryptAesGcm(key, envelope.nonce, envelope.sealed);
+  await pace.breathe();
+  return plain;
 }
 
 /** Asks for the passphrase until one opens the file, and gives the JSON inside. */

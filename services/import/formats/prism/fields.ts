@@ -1,4 +1,3 @@
-import { textWithNames } from './text';
 import type { SourceField } from '../../source-data';
 import {
   asId,
@@ -7,17 +6,20 @@ import {
   asRows,
   asText,
   asTexts,
+  colorText,
+  cutStamp,
+  type DatePrecision,
+  embeddedJson,
+  fieldReader,
   fieldText,
+  type ForeignFile,
+  indexBy,
   isRow,
   joinList,
+  referrersBy,
   type Row,
   sortedBy,
-} from '../../values';
-import { cutStamp, type DatePrecision } from '../common/dates';
-import { embeddedJson } from '../common/embedded-json';
-import { fieldReader } from '../common/fields';
-import { indexBy, referrersBy } from '../common/lookups';
-import type { Translation } from '../common/translation';
+} from '../toolkit';
 
 // Prism writes these as their positions.
 const OLD_TYPES = ['text', 'color', 'date'];
@@ -47,28 +49,30 @@ function choiceText(choice: Row, config: Row): string | null {
   return joinList([...labels, asText(choice.other)]);
 }
 
-function valueText(value: unknown, field: Row, file: Translation): string | null {
+/** `field` is Prism's definition, with its `typeConfigJson` parsed as `config`. */
+export function prismValueText(value: unknown, field: Row, file: ForeignFile): string | null {
   const text = fieldText(value);
   if (!text) return null;
   const type = asText(field.fieldTypeId) ?? OLD_TYPES[asNumber(field.fieldType) ?? 0];
   const config = asRow(field.config);
   if (type === 'date')
     return cutStamp(text, PRECISIONS[asNumber(field.datePrecision) ?? 0] ?? 'date');
+  if (type === 'color') return colorText(text, 'first');
   if (type === 'scale') return `${text}/${asNumber(config.steps) ?? DEFAULT_STEPS}`;
   const picked = type === 'choice' || type === 'member' ? embeddedJson(value) : null;
-  if (!isRow(picked)) return textWithNames(text, file);
+  if (!isRow(picked)) return file.text(text);
   return type === 'choice' ? choiceText(picked, config) : file.namesOf(asTexts(picked.memberIds));
 }
 
 /** Gives the function that finds a member's custom fields. */
-export function prismFieldReader(json: Row, file: Translation): (member: Row) => SourceField[] {
+export function prismFieldReader(json: Row, file: ForeignFile): (member: Row) => SourceField[] {
   const definitions = inShownOrder(file.rows(json.customFields)).map((field) => ({
     ...field,
     config: embeddedJson(field.typeConfigJson),
   }));
   const valuesOf = referrersBy(file.rows(json.customFieldValues), 'memberId');
   const toFields = fieldReader(definitions, file.findings, {
-    toText: (value, field) => valueText(value, field, file),
+    toText: (value, field) => prismValueText(value, field, file),
   });
   return (member) => toFields(valuesOf(member.id).map((row) => [row.customFieldId, row.value]));
 }

@@ -1,42 +1,49 @@
 import type { ParseKeys } from 'i18next';
 
-import { textWithNames } from './text';
 import { UNKNOWN_MEMBER } from '../../source-data';
-import { asId, asNumber, asRows, asTexts, asTime, joinLines, type Row } from '../../values';
-import { endOrOpen } from '../common/dates';
-import { embeddedJson } from '../common/embedded-json';
-import { entryId } from '../common/entry-id';
-import { indexBy } from '../common/lookups';
-import type { Translation } from '../common/translation';
+import {
+  asId,
+  asNumber,
+  asRows,
+  asTexts,
+  asTime,
+  embeddedJson,
+  endOrOpen,
+  entryId,
+  type ForeignFile,
+  indexBy,
+  joinLines,
+  type Row,
+} from '../toolkit';
 
 const ASLEEP = 'prism:asleep';
 const SLEEP_TYPE = 1;
 
 // Prism writes these as their positions.
 const CONFIDENCE: ParseKeys[] = [
-  'formatNotes.confidence.unsure',
-  'formatNotes.confidence.strong',
-  'formatNotes.confidence.certain',
+  'importedWords.confidence.unsure',
+  'importedWords.confidence.strong',
+  'importedWords.confidence.certain',
 ];
 const SLEEP_QUALITY: (ParseKeys | undefined)[] = [
   undefined,
-  'formatNotes.sleep.veryPoor',
-  'formatNotes.sleep.poor',
-  'formatNotes.sleep.fair',
-  'formatNotes.sleep.good',
-  'formatNotes.sleep.excellent',
+  'importedWords.sleep.veryPoor',
+  'importedWords.sleep.poor',
+  'importedWords.sleep.fair',
+  'importedWords.sleep.good',
+  'importedWords.sleep.excellent',
 ];
 
 function addSession(
   row: Row,
   members: string[],
   rating: ParseKeys | undefined,
-  file: Translation,
+  file: ForeignFile,
 ): void {
   const id = asId(row.id);
   const start = asTime(row.startTime);
   const end = endOrOpen(row.endTime);
-  const notes = joinLines([textWithNames(row.notes, file), rating && file.word(rating)]);
+  const notes = joinLines([file.text(row.notes), rating && file.word(rating)]);
   members.forEach((member, index) => {
     // Prism has no primary flag. In older rows, the first takes the notes and the rest co-front.
     const role = index === 0 ? { row: id ?? undefined, notes } : { primary: false };
@@ -45,19 +52,19 @@ function addSession(
 }
 
 /** Sleep becomes the entries of one custom front, which is only made when there are any. */
-export async function addSleep(sessions: Row[], file: Translation): Promise<void> {
+export async function addSleep(sessions: Row[], file: ForeignFile): Promise<void> {
   if (sessions.length === 0) return;
-  const name = file.word('importing.names.asleep');
+  const name = file.word('importedWords.names.asleep');
   file.data.members.push({ id: ASLEEP, name, isCustomFront: true });
   await file.pace.each(sessions, (row) => {
     addSession(row, [ASLEEP], SLEEP_QUALITY[asNumber(row.quality) ?? 0], file);
   });
 }
 
-function membersOf(row: Row, byPluralKitId: Map<string | null, Row>, file: Translation): string[] {
+function membersOf(row: Row, byPluralKitId: Map<string | null, Row>, file: ForeignFile): string[] {
   const linked = asTexts(embeddedJson(row.pkMemberIdsJson)).map((shortId) => {
     const member = byPluralKitId.get(shortId);
-    if (!member) file.findings.skipped(null, 'formatNotes.skipped.unmatchedPluralKitId');
+    if (!member) file.findings.skipped(null, 'formatFindings.skipped.unmatchedPluralKitId');
     return member?.id;
   });
   const coFronters = asTexts(embeddedJson(row.coFronterIds));
@@ -65,8 +72,8 @@ function membersOf(row: Row, byPluralKitId: Map<string | null, Row>, file: Trans
   return members.length > 0 ? [...new Set(members)] : [UNKNOWN_MEMBER];
 }
 
-function addComment(comment: Row, file: Translation): void {
-  const text = textWithNames(comment.body, file);
+function addComment(comment: Row, file: ForeignFile): void {
+  const text = file.text(comment.body);
   const row = asId(comment.sessionId);
   if (row) {
     file.data.comments.push({ row, text, time: asTime(comment.timestamp) });
@@ -81,7 +88,7 @@ function addComment(comment: Row, file: Translation): void {
   });
 }
 
-export async function readFronts(json: Row, file: Translation): Promise<void> {
+export async function readFronts(json: Row, file: ForeignFile): Promise<void> {
   const byPluralKitId = indexBy(asRows(json.headmates), 'pluralkitId');
   const sleep: Row[] = [];
   await file.each(json.frontSessions, 'frontEntries', (row) => {

@@ -1,34 +1,31 @@
+import { decryptExport, versionOf } from './container';
+import { readPrismExtras } from './extras';
+import { readFronts } from './fronts';
+import { prismMarkup } from './markup';
+import { readProfiles } from './profiles';
+import { readWriting } from './writing';
 import { unreadable } from '../../file/unreadable';
 import type { Format, Reading } from '../../format';
 import { createSourceData, type SourceData } from '../../source-data';
-import { asRow, asRows, asTime, type Row } from '../../values';
-import { Translation } from '../common/translation';
-import { countFilled } from '../rows';
-import { decryptExport, versionOf } from './container';
-import { readFronts } from './fronts';
-import { readProfiles } from './profiles';
-import { readWriting } from './writing';
-
-/** Prism writes these lists under the same names in its own export and in PluralPort. */
-export function reportPrismModules(modules: Row, file: Translation): void {
-  file.leave('importing.left.habits', modules.habits, modules.habitCompletions);
-  file.leave('importing.left.reminders', modules.reminders);
-  file.leave('importing.left.friends', modules.friends);
-  file.leave('importing.left.chatCategories', modules.conversationCategories);
-}
+import { asInlinePhoto, asRow, asRows, asText, asTime, ForeignFile, type Row } from '../toolkit';
 
 async function read(json: Row, { pace }: Reading): Promise<SourceData> {
   // Prism has no custom fronts, so one of its members may be one of ours.
   const data = createSourceData('prism', { exportedAt: asTime(json.exportDate) });
-  const file = new Translation(data, pace);
+  const file = new ForeignFile(data, pace, prismMarkup);
   await readProfiles(json, file);
   await readFronts(json, file);
   await readWriting(json, file);
 
-  const hasProfile = countFilled(asRows(json.systemSettings), 'systemName', 'systemDescription');
-  data.findings.notBroughtOver('importing.left.systemProfile', hasProfile);
-  file.leave('importing.left.attachments', json.mediaAttachments);
-  reportPrismModules(json, file);
+  const settings = asRow(asRows(json.systemSettings)[0]);
+  data.system = {
+    name: asText(settings.systemName),
+    description: file.text(settings.systemDescription),
+    photo: asInlinePhoto(settings.systemAvatarData),
+  };
+  file.leave('formatFindings.left.systemDetails', settings.systemTag);
+  file.leave('formatFindings.left.attachments', json.mediaAttachments);
+  readPrismExtras(json, file);
   return data;
 }
 

@@ -1,3 +1,4 @@
+import { prismFieldReader } from './fields';
 import type { SourcePhoto } from '../../source-data';
 import {
   asBirthday,
@@ -7,16 +8,15 @@ import {
   asProxyTags,
   asText,
   asTime,
+  countFilled,
+  embeddedJson,
+  type ForeignFile,
+  idsAt,
+  referrersBy,
+  reportNoPhoto,
   type Row,
   sortedBy,
-} from '../../values';
-import { reportNoPhoto } from '../common/bundle';
-import { embeddedJson } from '../common/embedded-json';
-import { idsAt, referrersBy } from '../common/lookups';
-import type { Translation } from '../common/translation';
-import { countFilled } from '../rows';
-import { prismFieldReader } from './fields';
-import { textWithNames } from './text';
+} from '../toolkit';
 
 const BUILT_IN_UNKNOWN = 'e86427fd-9052-5d6a-8ae8-90f218344728';
 /** The mark that Prism gives to custom fronts that it imported from Simply Plural. */
@@ -30,7 +30,12 @@ function isCustomFront(member: Row): boolean {
   return isMarked || member.id === BUILT_IN_UNKNOWN;
 }
 
-function readPhoto(member: Row, file: Translation): SourcePhoto | null {
+/** The emoji that someone chose, as against those that Prism gave. */
+export function chosenEmoji(row: Row): string | null {
+  return row.emoji === DEFAULT_EMOJI || isCustomFront(row) ? null : asText(row.emoji);
+}
+
+function readPhoto(member: Row, file: ForeignFile): SourcePhoto | null {
   if (member.profilePhotoData) {
     return (
       asInlinePhoto(member.profilePhotoData) ?? reportNoPhoto(file.findings, member, 'missing')
@@ -39,16 +44,17 @@ function readPhoto(member: Row, file: Translation): SourcePhoto | null {
   return member.pkAvatarCachedUrl ? reportNoPhoto(file.findings, member, 'link') : null;
 }
 
-export async function readProfiles(json: Row, file: Translation): Promise<void> {
+export async function readProfiles(json: Row, file: ForeignFile): Promise<void> {
   const members = file.memberRows(json.headmates);
   const fieldsOf = prismFieldReader(json, file);
   file.data.members = await file.pace.map(members, (member) => ({
     id: asId(member.id),
     name: asText(member.name),
     pronouns: asText(member.pronouns),
-    description: textWithNames(member.notes, file),
+    description: file.text(member.notes),
     color: member.customColorEnabled === true ? readColor(member.customColorHex) : null,
     photo: readPhoto(member, file),
+    emoji: chosenEmoji(member),
     archived: member.isActive === false,
     isCustomFront: isCustomFront(member),
     createdAt: asTime(member.createdAt),
@@ -64,15 +70,17 @@ export async function readProfiles(json: Row, file: Translation): Promise<void> 
   file.data.groups = await file.pace.map(groups, (group) => ({
     id: asId(group.id),
     name: asText(group.name),
-    description: textWithNames(group.description, file),
+    description: file.text(group.description),
     color: readColor(group.colorHex),
+    emoji: asText(group.emoji),
     parent: asId(group.parentGroupId),
     members: idsAt(entriesOf(group.id), 'memberId'),
   }));
 
   const profiles = [...members, ...groups];
-  const chosen = profiles.filter(({ emoji }) => emoji !== DEFAULT_EMOJI);
   const pictureKeys = ['profileHeaderImageData', 'pkBannerImageData', 'avatarImageData'];
-  file.findings.notBroughtOver('importing.left.emoji', countFilled(chosen, 'emoji'));
-  file.findings.notBroughtOver('importing.left.banners', countFilled(profiles, ...pictureKeys));
+  file.findings.notBroughtOver(
+    'formatFindings.left.banners',
+    countFilled(profiles, ...pictureKeys),
+  );
 }

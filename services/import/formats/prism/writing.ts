@@ -1,29 +1,28 @@
-import { textWithNames } from './text';
 import {
   asId,
   asRows,
   asText,
   asTexts,
   asTime,
+  type ForeignFile,
   joinLines,
   joinList,
   joinParagraphs,
   labelled,
-  pollQuestion,
+  pollWording,
+  referrersBy,
   type Row,
   sortedBy,
-} from '../../values';
-import { referrersBy } from '../common/lookups';
-import type { Translation } from '../common/translation';
+} from '../toolkit';
 
-function optionLabel(option: Row, file: Translation): string | null {
-  const label = textWithNames(option.text, file);
+function optionLabel(option: Row, file: ForeignFile): string | null {
+  const label = file.text(option.text);
   const answers = joinList(asRows(option.votes).map((vote) => asText(vote.responseText)));
   return (label && labelled(label, answers)) ?? label ?? answers;
 }
 
 /** Prism writes these lists under the same names in its own export and in PluralPort. */
-export async function addPrismPolls(modules: Row, file: Translation): Promise<void> {
+export async function addPrismPolls(modules: Row, file: ForeignFile): Promise<void> {
   const optionsOf = referrersBy(file.rows(modules.pollOptions), 'pollId');
   await file.each(modules.polls, 'polls', (poll) => {
     const options = sortedBy(optionsOf(poll.id), (option) => option.sortOrder);
@@ -38,7 +37,7 @@ export async function addPrismPolls(modules: Row, file: Translation): Promise<vo
     const expiresAt = asTime(poll.expiresAt) ?? Infinity;
     file.data.polls.push({
       id: asId(poll.id),
-      question: textWithNames(pollQuestion(poll.question, poll.description), file),
+      ...pollWording(file.text(poll.question), file.text(poll.description)),
       options: options.map((option, index) => ({
         id: `${index}`,
         label: optionLabel(option, file),
@@ -50,11 +49,11 @@ export async function addPrismPolls(modules: Row, file: Translation): Promise<vo
   });
 }
 
-async function readChat(json: Row, file: Translation): Promise<void> {
+async function readChat(json: Row, file: ForeignFile): Promise<void> {
   const { data, findings } = file;
   data.channels = file.rows(json.conversations, 'chatChannels').map((row, index) => {
     if (row.isDirectMessage === true) file.opensPrivateWriting();
-    file.leave('importing.left.channelDescriptions', row.description);
+    file.leave('formatFindings.left.channelDescriptions', row.description);
     const name = asText(row.title)?.trim() || file.namesOf(asTexts(row.participantIds));
     return { id: asId(row.id) ?? `#${index}`, name };
   });
@@ -62,30 +61,30 @@ async function readChat(json: Row, file: Translation): Promise<void> {
   const attachmentsOf = referrersBy(asRows(json.mediaAttachments), 'messageId');
   await file.each(json.messages, 'chatMessages', (message) => {
     if (message.isSystemMessage === true) {
-      findings.notBroughtOver('formatNotes.left.systemMessages', 1, 'chatMessages');
+      findings.notBroughtOver('formatFindings.left.systemMessages', 1, 'chatMessages');
       return;
     }
-    file.leave('importing.left.reactions', message.reactions);
-    file.leave('importing.left.replyLinks', message.replyToId);
+    file.leave('formatFindings.left.reactions', message.reactions);
     const attachments = attachmentsOf(message.id).map(({ mediaType }) =>
       file.word(
         /^(image|gif)/.test(asText(mediaType) ?? '')
-          ? 'importing.labels.image'
-          : 'importing.labels.file',
+          ? 'importedWords.labels.image'
+          : 'importedWords.labels.file',
       ),
     );
     data.messages.push({
       id: asId(message.id),
       channel: asId(message.conversationId),
       member: asId(message.authorId),
-      body: joinLines([textWithNames(message.content, file), ...attachments]),
+      body: joinLines([file.text(message.content), ...attachments]),
       createdAt: asTime(message.timestamp),
       editedAt: asTime(message.editedAt),
+      replyTo: asId(message.replyToId),
     });
   });
 }
 
-function addBoardPost(post: Row, file: Translation): void {
+function addBoardPost(post: Row, file: ForeignFile): void {
   if (post.isDeleted === true) {
     file.findings.skipped('notes', 'importing.skipped.deleted');
     return;
@@ -95,17 +94,17 @@ function addBoardPost(post: Row, file: Translation): void {
     id: asId(post.id),
     author: asId(post.authorId),
     to: asId(post.targetMemberId),
-    body: textWithNames(joinParagraphs([asText(post.title), asText(post.body)]), file),
+    body: file.text(joinParagraphs([asText(post.title), asText(post.body)])),
     createdAt: asTime(post.writtenAt) ?? asTime(post.createdAt),
   });
 }
 
-export async function readWriting(json: Row, file: Translation): Promise<void> {
+export async function readWriting(json: Row, file: ForeignFile): Promise<void> {
   file.data.journal = await file.map(json.notes, 'journalEntries', (note) => ({
     id: asId(note.id),
     member: asId(note.memberId),
-    title: textWithNames(note.title, file),
-    body: textWithNames(note.body, file),
+    title: file.text(note.title),
+    body: file.text(note.body),
     createdAt: asTime(note.date) ?? asTime(note.createdAt),
     updatedAt: asTime(note.modifiedAt),
   }));

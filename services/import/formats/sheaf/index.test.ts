@@ -12,7 +12,7 @@ it.each([
   { version: '1', account: { email: 'a@example.invalid' }, purpose: '', generated_at: '' },
   { sheaf_front_history_version: 1, fronts: [] },
 ])('asks for the export when given another download', async (json) => {
-  await expect(readContent(json)).rejects.toThrow('formatNotes.refusals.sheafOtherDownload');
+  await expect(readContent(json)).rejects.toThrow('formatFindings.refusals.sheafOtherDownload');
 });
 
 it('unwraps values and keeps 0 and false', async () => {

@@ -1,14 +1,24 @@
 import { AppError } from '@/utils/app-error';
 
+import { readProfiles } from './profiles';
+import { readSheafReminders } from './reminders';
+import { readWriting } from './writing';
 import type { Format, Reading, ZipPlace } from '../../format';
 import { createSourceData, type SourceData } from '../../source-data';
-import { asId, asList, asRow, asRows, asText, asTexts, asTime, type Row } from '../../values';
-import { endOrOpen } from '../common/dates';
-import { entryId } from '../common/entry-id';
-import { Translation } from '../common/translation';
-import { countFilled } from '../rows';
-import { readProfiles } from './profiles';
-import { readWriting } from './writing';
+import {
+  asId,
+  asList,
+  asRow,
+  asRows,
+  asText,
+  asTexts,
+  asTime,
+  countFilled,
+  endOrOpen,
+  entryId,
+  ForeignFile,
+  type Row,
+} from '../toolkit';
 
 const EMBEDDED_PICTURE = /\]\([^()\s]{0,200}\/v1\/files\//g;
 
@@ -23,7 +33,7 @@ function isOtherDownload(json: Row): boolean {
   return isAccountData || 'sheaf_front_history_version' in json;
 }
 
-function readFronts(json: Row, file: Translation): Promise<void> {
+function readFronts(json: Row, file: ForeignFile): Promise<void> {
   return file.each(json.fronts, 'frontEntries', (front) => {
     const members = asTexts(front.member_ids);
     const start = asTime(front.started_at);
@@ -36,37 +46,38 @@ function readFronts(json: Row, file: Translation): Promise<void> {
 }
 
 /** Notification channels hold webhook addresses and tokens, so they are only ever counted. */
-function reportLeft(json: Row, file: Translation): void {
+function reportLeft(json: Row, file: ForeignFile): void {
   const { findings, data } = file;
   const system = asRow(json.system);
   const members = asRows(json.members);
-  const hasProfile = countFilled([system], 'name', 'description', 'tag');
-  const pictures = countFilled(members, 'banner_url') + countFilled([system], 'avatar_url');
-  findings.notBroughtOver('importing.left.systemProfile', hasProfile);
-  findings.notBroughtOver('importing.left.banners', pictures);
-  findings.notBroughtOver('importing.left.emoji', countFilled(members, 'emoji'));
-  findings.notBroughtOver('formatNotes.left.pluralKitIds', countFilled(members, 'pluralkit_id'));
-  for (const { description } of data.members) {
-    file.leave('formatNotes.left.picturesInText', description?.match(EMBEDDED_PICTURE));
+  findings.notBroughtOver('formatFindings.left.systemDetails', countFilled([system], 'tag'));
+  findings.notBroughtOver('formatFindings.left.banners', countFilled(members, 'banner_url'));
+  findings.notBroughtOver('formatFindings.left.pluralKitIds', countFilled(members, 'pluralkit_id'));
+  for (const { description } of [data.system, ...data.members]) {
+    file.leave('formatFindings.left.picturesInText', description?.match(EMBEDDED_PICTURE));
   }
   for (const { body } of [...data.journal, ...data.notes]) {
-    file.leave('formatNotes.left.picturesInText', body?.match(EMBEDDED_PICTURE));
+    file.leave('formatFindings.left.picturesInText', body?.match(EMBEDDED_PICTURE));
   }
-  file.leave('importing.left.relationships', json.member_relationships, json.group_relationships);
-  file.leave('importing.left.privacy', asList(json.share_views));
-  file.leave('importing.left.reminders', json.reminders);
-  file.leave('formatNotes.left.revisions', json.revisions);
-  file.leave('formatNotes.left.notificationChannels', json.watch_tokens);
-  file.leave('importing.left.other', system.openplural_archive, system.pluralport_archive);
+  file.leave(
+    'formatFindings.left.relationships',
+    json.member_relationships,
+    json.group_relationships,
+  );
+  file.leave('formatFindings.left.privacy', asList(json.share_views));
+  file.leave('formatFindings.left.revisions', json.revisions);
+  file.leave('formatFindings.left.notificationChannels', json.watch_tokens);
+  file.leave('formatFindings.left.other', system.openplural_archive, system.pluralport_archive);
 }
 
 async function read(json: Row, { pace }: Reading, place: ZipPlace | null): Promise<SourceData> {
-  if (!isExport(json)) throw new AppError('formatNotes.refusals.sheafOtherDownload');
+  if (!isExport(json)) throw new AppError('formatFindings.refusals.sheafOtherDownload');
   const data = createSourceData('sheaf', { marksCustomFronts: json.version !== '1' });
-  const file = new Translation(data, pace);
+  const file = new ForeignFile(data, pace);
   await readProfiles(json, file, place);
   await readFronts(json, file);
   await readWriting(json, file);
+  readSheafReminders(json.reminders, file);
   reportLeft(json, file);
   return data;
 }

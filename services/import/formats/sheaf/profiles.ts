@@ -6,16 +6,20 @@ import {
   asColor,
   asId,
   asNumber,
+  asRow,
   asText,
   asTexts,
   asTime,
+  bundledPhoto,
+  fieldReader,
+  type ForeignFile,
+  isLink,
   isRow,
+  reportNoPhoto,
   type Row,
   sortedBy,
-} from '../../values';
-import { bundledPhoto, isLink, reportNoPhoto } from '../common/bundle';
-import { fieldReader, type StoredValue } from '../common/fields';
-import type { Translation } from '../common/translation';
+  type StoredValue,
+} from '../toolkit';
 
 /** Sheaf's web app stores a field's value as `{ v: value }`; its phone apps store it bare. */
 export function unwrapValue(value: unknown): unknown {
@@ -26,7 +30,7 @@ function strictColor(value: unknown): string | null {
   return asText(value)?.startsWith('#') ? asColor(value) : null;
 }
 
-function readPhoto(member: Row, file: Translation, place: ZipPlace | null): SourcePhoto | null {
+function readPhoto(member: Row, file: ForeignFile, place: ZipPlace | null): SourcePhoto | null {
   const address = asText(member.avatar_url);
   if (!address) return null;
   const key = address.split('?')[0]?.split('/v1/files/').at(-1);
@@ -39,7 +43,7 @@ function readPhoto(member: Row, file: Translation, place: ZipPlace | null): Sour
 
 export async function readProfiles(
   json: Row,
-  file: Translation,
+  file: ForeignFile,
   place: ZipPlace | null,
 ): Promise<void> {
   const definitions = sortedBy(file.rows(json.custom_fields), (field) => field.order);
@@ -64,6 +68,7 @@ export async function readProfiles(
       description: asText(member.description),
       color: strictColor(member.color),
       photo: readPhoto(member, file, place),
+      emoji: asText(member.emoji),
       archived: Boolean(member.archived_at),
       favorite: asNumber(member.quick_switch_pin) !== null,
       isCustomFront: member.is_custom_front === true,
@@ -74,6 +79,13 @@ export async function readProfiles(
       tags: tags.get(id),
     };
   });
+
+  const system = asRow(json.system);
+  file.data.system = {
+    name: asText(system.name),
+    description: asText(system.description),
+    photo: readPhoto(system, file, place),
+  };
 
   const groups = sortedBy(file.rows(json.groups, 'groups'), (group) => group.order);
   file.data.groups = await file.pace.map(groups, (group) => ({

@@ -1,9 +1,6 @@
-import type { Pace } from '@/utils/pace';
-
+import type { SimplyPluralDump } from './dump';
 import type { SourceData } from '../../source-data';
-import { asId, asText, asTime, isRow, type Row } from '../../values';
-import { countFilled, readRows } from '../rows';
-import type { Dump } from './dump';
+import { asId, asRow, asText, asTime, countFilled, type Row } from '../toolkit';
 
 const STRICT_BASE64 = /^[A-Za-z0-9+/]+={0,2}$/;
 /** A word such as "okay" is base64 too, but is short and has none of its signs. */
@@ -29,48 +26,54 @@ function isEncrypted(rows: Row[]): boolean {
 }
 
 /** `messages` as a list is the server's announcements. Only keyed by channel is it chat. */
-function readReshapedChat({ json, findings }: Dump): Row[] {
-  if (!isRow(json.messages)) return [];
-  return Object.entries(json.messages).flatMap(([channel, rows]) =>
-    readRows(rows, findings, 'chatMessages').map((row) => ({
-      ...row,
-      channel,
-      writer: row.writer ?? row.sender,
-      message: row.message ?? row.content,
-      writtenAt: row.writtenAt ?? row.timestamp,
-    })),
+function readReshapedChat(dump: SimplyPluralDump): Row[] {
+  const { messages } = dump.json;
+  return Object.entries(asRow(messages)).flatMap(([channel, rows]) =>
+    dump.rows(rows, 'chatMessages').map((row) => ({ ...row, channel })),
   );
 }
 
+/** Tools that reshape an export rename a message's keys, wherever they put the messages. */
+function withUsualKeys(row: Row): Row {
+  if (!('sender' in row || 'content' in row || 'timestamp' in row)) return row;
+  return {
+    ...row,
+    writer: row.writer ?? row.sender,
+    message: row.message ?? row.content,
+    writtenAt: row.writtenAt ?? row.timestamp,
+  };
+}
+
 export async function readChat(
-  dump: Dump,
-  pace: Pace,
+  dump: SimplyPluralDump,
 ): Promise<Pick<SourceData, 'channels' | 'messages'>> {
   const { findings } = dump;
-  const channelRows = dump.rows('channels', 'chatChannels');
-  const all = dump.rows('chatMessages', 'chatMessages').concat(readReshapedChat(dump));
+  const channelRows = dump.collection('channels', 'chatChannels');
+  const all = dump
+    .collection('chatMessages', 'chatMessages')
+    .concat(readReshapedChat(dump))
+    .map(withUsualKeys);
   const readable = isEncrypted(all) ? all.filter((row) => !mayBeEncrypted(row)) : all;
   if (readable !== all) {
     const count = all.length - readable.length;
-    findings.skipped('chatMessages', 'formats.simplyPlural.encryptedMessages', count);
-    findings.notice('formats.simplyPlural.encryptedChat');
+    findings.skipped('chatMessages', 'formatFindings.skipped.encryptedMessages', count);
+    findings.notice('formatFindings.notices.encryptedChat');
   }
 
-  let replies = 0;
-  const messages = await pace.map(readable, (row) => {
-    if (row.replyTo) replies++;
-    return {
-      id: asId(row._id),
-      channel: asId(row.channel),
-      member: asId(row.writer),
-      body: dump.text(row.message),
-      createdAt: asTime(row.writtenAt),
-      editedAt: asTime(row.updatedAt),
-    };
-  });
-  findings.notBroughtOver('importing.left.replyLinks', replies);
-  findings.notBroughtOver('importing.left.channelDescriptions', countFilled(channelRows, 'desc'));
-  findings.notBroughtOver('importing.left.chatCategories', dump.count('channelCategories'));
+  const messages = await dump.pace.map(readable, (row) => ({
+    id: asId(row._id),
+    channel: asId(row.channel),
+    member: asId(row.writer),
+    body: dump.text(row.message),
+    createdAt: asTime(row.writtenAt),
+    editedAt: asTime(row.updatedAt),
+    replyTo: asId(row.replyTo),
+  }));
+  findings.notBroughtOver(
+    'formatFindings.left.channelDescriptions',
+    countFilled(channelRows, 'desc'),
+  );
+  findings.notBroughtOver('formatFindings.left.chatCategories', dump.count('channelCategories'));
 
   const channels = channelRows.map((row, index) => ({
     id: asId(row._id) ?? `#${index}`,

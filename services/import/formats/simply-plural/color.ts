@@ -1,4 +1,4 @@
-import { asColor, asText } from '../../values';
+import { asColor, asText } from '../toolkit';
 
 /**
  * With eight digits the server put alpha last and the app put it first. An opaque `ff` at the end

@@ -1,13 +1,20 @@
 import type { Instant } from '@/types/model';
+import type { Pace } from '@/utils/pace';
 
-import type { Findings, RecordType } from '../../findings';
-import { asId, asRow, asRows, asText, asTime, isRow, mention, type Row } from '../../values';
-import { readRows } from '../rows';
+import type { RecordType } from '../../findings';
+import { createSourceData, type SourceData } from '../../source-data';
+import { asId, asRow, asRows, asTime, ForeignFile, isRow, type Markup, type Row } from '../toolkit';
 
 const MENTION = /<###@([A-Za-z0-9-]+)###>/g;
 
+export const simplyPluralMarkup: Markup = (text, file) =>
+  text.includes('<###@') ? text.replace(MENTION, (_, id: string) => `@${file.nameOf(id)}`) : text;
+
+export const createSimplyPluralData = (): SourceData =>
+  createSourceData('simply-plural', { marksCustomFronts: true });
+
 /** A collection is a list, or in files that another tool reshaped, an object keyed by id. */
-function asCollection(value: unknown): unknown {
+export function asCollection(value: unknown): unknown {
   if (!isRow(value)) return value;
   return Object.entries(value).map(([key, row]) =>
     isRow(row) ? { ...row, _id: row._id ?? key } : row,
@@ -21,32 +28,30 @@ export function timeInId(id: unknown): Instant | null {
 }
 
 /** The export is a dump of one account's database: about 40 collections, any of them missing. */
-export class Dump {
+export class SimplyPluralDump extends ForeignFile {
   readonly members: Row[];
   readonly customFronts: Row[];
   readonly user: Row;
   private readonly memberIds: Set<string | null>;
-  private readonly names = new Map<string | null, string | null>();
 
   constructor(
     readonly json: Row,
-    readonly findings: Findings,
+    pace: Pace,
   ) {
-    this.members = this.rows('members', 'members');
-    this.customFronts = this.rows(
+    super(createSimplyPluralData(), pace, simplyPluralMarkup);
+    this.members = this.memberRows(asCollection(json.members), '_id');
+    this.customFronts = this.collection(
       json.frontStatuses ? 'frontStatuses' : 'customFronts',
       'customFronts',
     );
     this.user = this.first('users');
     this.memberIds = new Set(this.members.map((member) => asId(member._id)));
-    for (const row of [...this.customFronts, ...this.members]) {
-      this.names.set(asId(row._id), asText(row.name));
-    }
+    for (const row of this.customFronts) this.learnName(row._id, row);
   }
 
   /** Reports what is no record, so ask once for each collection. */
-  rows(key: string, type: RecordType | null): Row[] {
-    return readRows(asCollection(this.json[key]), this.findings, type);
+  collection(key: string, type: RecordType | null): Row[] {
+    return this.rows(asCollection(this.json[key]), type);
   }
 
   first(key: string): Row {
@@ -60,12 +65,5 @@ export class Dump {
   /** Ids are unique only within a collection, so a custom front's can also be a member's. */
   customFrontId(id: string | null): string | null {
     return id !== null && this.memberIds.has(id) ? `custom:${id}` : id;
-  }
-
-  /** Text as written, with mentions as `@Name`. */
-  text(value: unknown): string | null {
-    const text = asText(value);
-    if (!text?.includes('<###@')) return text;
-    return text.replace(MENTION, (_, id: string) => mention(this.names.get(id)));
   }
 }

@@ -1,8 +1,18 @@
 import { readColor } from './color';
-import type { Dump } from './dump';
+import type { SimplyPluralDump } from './dump';
 import type { SourceField } from '../../source-data';
-import { asId, asNumeral, asRow, asText, fieldText, isRow, type Row, sortedBy } from '../../values';
-import { cutStamp, type DatePrecision } from '../common/dates';
+import {
+  asId,
+  asNumeral,
+  asRow,
+  asText,
+  cutStamp,
+  type DatePrecision,
+  fieldText,
+  isRow,
+  type Row,
+  sortedBy,
+} from '../toolkit';
 
 const COLOR_TYPE = 1;
 /** Every date type holds a whole date and time, whatever part of it the app showed. */
@@ -36,10 +46,13 @@ function byRank(a: Row, b: Row): number {
  * Definitions by each key that a value can stand under. Since 2024 they are rows, whose `oid` is
  * their earlier key; before, they stood on the user, where a stale copy can remain.
  */
-function readDefinitions(dump: Dump): { byId: Map<string, Definition>; oldKeys: Set<string> } {
+function readDefinitions(dump: SimplyPluralDump): {
+  byId: Map<string, Definition>;
+  oldKeys: Set<string>;
+} {
   const byId = new Map<string, Definition>();
   const oldKeys = new Set<string>();
-  const rows = dump.rows('customFields', null).sort(byRank);
+  const rows = dump.collection('customFields', null).sort(byRank);
   const onUser = Object.entries(asRow(dump.user.fields)).flatMap(([key, field]) =>
     isRow(field) ? [{ ...field, _id: key } as Row] : [],
   );
@@ -56,7 +69,7 @@ function readDefinitions(dump: Dump): { byId: Map<string, Definition>; oldKeys: 
 }
 
 /** Gives the function that turns a member's `info` into custom fields. */
-export function createFieldReader(dump: Dump): (info: unknown) => SourceField[] {
+export function createFieldReader(dump: SimplyPluralDump): (info: unknown) => SourceField[] {
   const { byId, oldKeys } = readDefinitions(dump);
   return (info) => {
     const filled = Object.entries(asRow(info)).flatMap(([key, stored]) => {

@@ -1,62 +1,62 @@
-import type { Zip } from '../../file/zip';
-import type { Format, Reading, ZipPlace } from '../../format';
-import { createSourceData, type SourceData } from '../../source-data';
-import { asRows, isRow, type Row } from '../../values';
-import { countFilled } from '../rows';
 import { readChat } from './chat';
-import { Dump } from './dump';
+import { asCollection, createSimplyPluralData, SimplyPluralDump } from './dump';
 import { readFronts } from './fronts';
 import { readGroups, readMembers } from './members';
-import { isPhotoZip, photosIn } from './photos';
+import { addPhotos, isPhotoZip } from './photos';
 import { readPolls } from './polls';
+import { readReminders } from './reminders';
 import { readBoard, readJournal } from './writing';
+import type { Zip } from '../../file/zip';
+import type { Format, Reading, ZipPlace } from '../../format';
+import type { SourceData } from '../../source-data';
+import { asId, asRows, asText, countFilled, type Row } from '../toolkit';
 
 const TELLING_KEYS = ['frontHistory', 'frontStatuses', 'users', 'private', 'chatMessages'];
 
-/** Other apps have `members` and `frontHistory` too, but their rows have `id`, not `_id`. */
+/**
+ * Other apps have `members` and `frontHistory` too, but their rows have `id`, not `_id`. In a
+ * collection that is keyed by id, the key is the `_id`.
+ */
 function matches(json: Row): boolean {
-  const hasId = (collection: unknown): boolean =>
-    asRows(isRow(collection) ? Object.values(collection) : collection).some((row) => '_id' in row);
+  const hasId = (rows: unknown): boolean => asRows(asCollection(rows)).some((row) => '_id' in row);
   return TELLING_KEYS.some((key) => key in json) && (hasId(json.members) || hasId(json.users));
 }
 
 /** Tokens, addresses and logs are in the dump too. They are never looked at. */
-function reportLeft(dump: Dump): void {
+function reportLeft(dump: SimplyPluralDump): void {
   const { findings } = dump;
-  const reminders = ['repeatedReminders', 'repeatedRemidners', 'automatedReminders'];
-  for (const key of reminders) {
-    findings.notBroughtOver('importing.left.reminders', dump.count(key), 'reminders');
-  }
-  findings.notBroughtOver('importing.left.systemProfile', countFilled([dump.user], 'desc'));
-  findings.notBroughtOver('importing.left.friends', dump.count('friends'));
-  findings.notBroughtOver('importing.left.privacy', dump.count('privacyBuckets'));
-  findings.notBroughtOver('formats.simplyPlural.filters', dump.count('filters'));
-  findings.notBroughtOver('formats.simplyPlural.undelivered', dump.count('undeliveredMessages'));
+  findings.notBroughtOver('formatFindings.left.friends', dump.count('friends'));
+  findings.notBroughtOver('formatFindings.left.privacy', dump.count('privacyBuckets'));
+  findings.notBroughtOver('formatFindings.left.filters', dump.count('filters'));
+  findings.notBroughtOver('formatFindings.left.undelivered', dump.count('undeliveredMessages'));
 }
 
-const createData = (): SourceData => createSourceData('simply-plural', { marksCustomFronts: true });
-
 async function read(json: Row, { pace }: Reading, place: ZipPlace | null): Promise<SourceData> {
-  const data = createData();
-  const dump = new Dump(json, data.findings);
-  data.members = await readMembers(dump, pace);
+  const dump = new SimplyPluralDump(json, pace);
+  const { data, user } = dump;
+  data.system = { name: asText(user.username), description: dump.text(user.desc) };
+  data.members = await readMembers(dump);
   data.groups = readGroups(dump);
-  Object.assign(data, await readFronts(dump, pace), await readChat(dump, pace));
-  data.journal = await readJournal(dump, pace);
-  data.notes = await readBoard(dump, pace);
+  Object.assign(data, await readFronts(dump), await readChat(dump));
+  data.journal = await readJournal(dump);
+  data.notes = await readBoard(dump);
   data.polls = readPolls(dump);
+  readReminders(dump);
   reportLeft(dump);
 
-  const photos = place ? photosIn(place.zip) : [];
-  if (photos.length > 0) data.photoStep = photos;
-  else if (countFilled([...dump.members, ...dump.customFronts], 'avatarUuid') > 0) {
-    data.findings.notice('formats.simplyPlural.photosComeApart');
+  if (place) addPhotos(data, place.zip, asId(user._id));
+  const uploads = countFilled([user, ...dump.members, ...dump.customFronts], 'avatarUuid');
+  if (!data.photoStep && uploads > 0) {
+    data.findings.notice('formatFindings.notices.photosComeApart');
   }
   return data;
 }
 
 async function readZipWithoutData(zip: Zip): Promise<SourceData | null> {
-  return isPhotoZip(zip) ? { ...createData(), photoStep: photosIn(zip) } : null;
+  if (!isPhotoZip(zip)) return null;
+  const data = createSimplyPluralData();
+  addPhotos(data, zip, null);
+  return data;
 }
 
 export const simplyPlural: Format = { json: { matches, read }, readZipWithoutData };

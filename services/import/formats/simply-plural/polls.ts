@@ -1,3 +1,4 @@
+import { type SimplyPluralDump, timeInId } from './dump';
 import type { SourcePoll } from '../../source-data';
 import {
   asId,
@@ -7,12 +8,10 @@ import {
   asText,
   asTime,
   isRow,
-  pollQuestion,
+  pollWording,
   type Row,
-} from '../../values';
-import { countFilled } from '../rows';
-import { yesNoBallot } from '../yes-no-poll';
-import { type Dump, timeInId } from './dump';
+  yesNoBallot,
+} from '../toolkit';
 
 /** Old polls keep votes by member id, or in one list for each answer. A list of votes wins. */
 function voteRows(poll: Row): Row[] {
@@ -33,21 +32,23 @@ function customOptions(poll: Row): SourcePoll['options'] {
   return [...new Set(names)].map((name) => ({ id: name ?? '', label: name }));
 }
 
-function toPoll(poll: Row, dump: Dump): SourcePoll {
-  const rows = voteRows(poll);
-  const votes = rows.map((row) => ({ member: asId(row.id), option: asText(row.vote) }));
+function toPoll(poll: Row, dump: SimplyPluralDump): SourcePoll {
+  const votes = voteRows(poll).map((row) => ({
+    member: asId(row.id),
+    option: asText(row.vote),
+    comment: dump.text(row.comment),
+  }));
   const options = customOptions(poll);
   const allowed = { abstain: poll.allowAbstain === true, veto: poll.allowVeto === true };
-  dump.findings.notBroughtOver('importing.left.voteComments', countFilled(rows, 'comment'));
   return {
     id: asId(poll._id),
-    question: dump.text(pollQuestion(poll.name, poll.desc)),
+    ...pollWording(dump.text(poll.name), dump.text(poll.desc)),
     ...((poll.custom ?? options.length > 0) ? { options, votes } : yesNoBallot(votes, allowed)),
     closesAt: asTime(poll.endTime),
     createdAt: timeInId(poll._id) ?? asTime(poll.lastOperationTime),
   };
 }
 
-export function readPolls(dump: Dump): SourcePoll[] {
-  return dump.rows('polls', 'polls').map((poll) => toPoll(poll, dump));
+export function readPolls(dump: SimplyPluralDump): SourcePoll[] {
+  return dump.collection('polls', 'polls').map((poll) => toPoll(poll, dump));
 }

@@ -1,12 +1,10 @@
-import type { Pace } from '@/utils/pace';
-
-import { type Dump, timeInId } from './dump';
+import { type SimplyPluralDump, timeInId } from './dump';
 import type { SourceJournalEntry, SourceNote } from '../../source-data';
-import { asId, asTexts, asTime, joinParagraphs } from '../../values';
+import { asId, asTexts, asTime, joinParagraphs } from '../toolkit';
 
 /** What Simply Plural calls notes are one member's own writing. */
-export function readJournal(dump: Dump, pace: Pace): Promise<SourceJournalEntry[]> {
-  return pace.map(dump.rows('notes', 'journalEntries'), (row) => ({
+export function readJournal(dump: SimplyPluralDump): Promise<SourceJournalEntry[]> {
+  return dump.pace.map(dump.collection('notes', 'journalEntries'), (row) => ({
     id: asId(row._id),
     member: asId(row.member),
     title: dump.text(row.title),
@@ -15,8 +13,8 @@ export function readJournal(dump: Dump, pace: Pace): Promise<SourceJournalEntry[
   }));
 }
 
-export function readBoard(dump: Dump, pace: Pace): Promise<SourceNote[]> {
-  return pace.map(dump.rows('boardMessages', 'notes'), (row) => ({
+export function readBoard(dump: SimplyPluralDump): Promise<SourceNote[]> {
+  return dump.pace.map(dump.collection('boardMessages', 'notes'), (row) => ({
     id: asId(row._id),
     author: asId(row.writtenBy),
     to: asId(row.writtenFor),

@@ -5,8 +5,10 @@ import type { Pace } from '@/utils/pace';
 
 import type { Findings, RecordType } from '../../findings';
 import type { SourceData } from '../../source-data';
-import { asId, asText, isRow, joinList, labelled, type Row } from '../../values';
-import { readRows } from '../rows';
+import { asId, asList, asRows, asText, isRow, joinList, labelled, type Row } from '../../values';
+
+/** Rewrites an app's own marks in text as ours: a mention as `@Name`, a spoiler as `||text||`. */
+export type Markup = (text: string, file: ForeignFile) => string;
 
 /** How much a value holds: the items of a list, or of an object's lists and texts. */
 function countItems(value: unknown): number {
@@ -20,8 +22,8 @@ function countItems(value: unknown): number {
   );
 }
 
-/** One file on its way into the neutral shape: what the parts of a reader share. */
-export class Translation {
+/** Another app's file while it is read into `data`: what the parts of a reader share. */
+export class ForeignFile {
   readonly findings: Findings;
   private readonly names = new Map<string | null, string | null>();
   private readonly words = new Map<ParseKeys, string>();
@@ -29,31 +31,42 @@ export class Translation {
   constructor(
     readonly data: SourceData,
     readonly pace: Pace,
+    private readonly markup?: Markup,
   ) {
     this.findings = data.findings;
   }
 
+  /** The records in a list. Anything else in it is counted as unreadable, so ask once a list. */
   rows(list: unknown, type: RecordType | null = null): Row[] {
-    return readRows(list, this.findings, type);
+    const rows = asRows(list);
+    this.findings.skipped(type, 'importing.skipped.unreadable', asList(list).length - rows.length);
+    return rows;
   }
 
   each(list: unknown, type: RecordType | null, visit: (row: Row) => void): Promise<void> {
     return this.pace.each(this.rows(list, type), visit);
   }
 
-  map<T>(list: unknown, type: RecordType | null, convert: (row: Row) => T): Promise<T[]> {
+  map<T>(
+    list: unknown,
+    type: RecordType | null,
+    convert: (row: Row, index: number) => T,
+  ): Promise<T[]> {
     return this.pace.map(this.rows(list, type), convert);
   }
 
   /** The file's members, whose names are from then on known by id. */
   memberRows(list: unknown, idKey = 'id'): Row[] {
     const members = this.rows(list, 'members');
-    for (const member of members) {
-      const id = asId(member[idKey]);
-      const name = asText(member.name)?.trim() || asText(member.display_name);
-      if (id && !this.names.has(id)) this.names.set(id, name);
-    }
+    for (const member of members) this.learnName(member[idKey], member);
     return members;
+  }
+
+  /** Of two members under one id, the first counts. */
+  learnName(id: unknown, member: Row): void {
+    const key = asId(id);
+    const name = asText(member.name)?.trim() || asText(member.display_name);
+    if (key && !this.names.has(key)) this.names.set(key, name);
   }
 
   isMember(id: string | null): boolean {
@@ -61,12 +74,23 @@ export class Translation {
   }
 
   nameOf(id: string | null): string {
-    if (!this.isMember(id)) return this.word('importing.names.unknownMember');
-    return this.names.get(id) ?? this.word('importing.names.unnamed');
+    if (!this.isMember(id)) return this.word('importedWords.names.unknownMember');
+    return this.names.get(id) ?? this.word('importedWords.names.unnamed');
   }
 
   namesOf(ids: readonly string[]): string | null {
     return joinList(ids.map((id) => this.nameOf(id)));
+  }
+
+  /** What a person wrote, with the app's mentions and spoilers as ours. */
+  text(value: unknown): string | null {
+    const text = asText(value);
+    return text && this.markup ? this.markup(text, this) : text;
+  }
+
+  /** Writing has one author here, so a closing line names the others. */
+  otherAuthors(names: readonly (string | null)[]): string | null {
+    return this.line('importedWords.labels.alsoBy', joinList(names));
   }
 
   /** Translated once for the file: a translation costs more than reading a record. */
@@ -84,8 +108,14 @@ export class Translation {
 
   /** Counts what these values hold as not brought over. */
   leave(reason: ParseKeys, ...values: unknown[]): void {
-    const type = reason === 'importing.left.reminders' ? 'reminders' : null;
-    for (const value of values) this.findings.notBroughtOver(reason, countItems(value), type);
+    for (const value of values) this.findings.notBroughtOver(reason, countItems(value));
+  }
+
+  /** For a format that is not fully known: counts the records in lists that no reader takes. */
+  leaveOtherLists(json: Row, known: readonly string[]): void {
+    for (const [key, value] of Object.entries(json)) {
+      if (!known.includes(key)) this.leave('formatFindings.left.other', asList(value));
+    }
   }
 
   opensPrivateWriting(): void {

@@ -1,8 +1,32 @@
+import { i18n } from '@/locales/i18n';
 import { addToGroup } from '@/utils/group-by';
 
+import { asColor } from './profiles';
 import type { Findings } from '../../findings';
 import type { SourceField } from '../../source-data';
-import { asId, asText, fieldText, joinList, type Row } from '../../values';
+import { asId, asText, isRow, joinList, type Row } from '../../values';
+
+/** A custom field's value as text: Yes or No, a list joined, any other object as JSON. */
+export function fieldText(value: unknown): string | null {
+  if (typeof value === 'boolean') return i18n.t(value ? 'common.yes' : 'common.no');
+  if (Array.isArray(value)) return joinList(value.map(fieldText));
+  return isRow(value) ? JSON.stringify(value) : asText(value);
+}
+
+/** The value of a colour field as `#rrggbb`, the form that a profile shows as a colour. */
+export function colorText(text: string, alpha: 'first' | 'last' = 'last'): string {
+  return /^#[0-9a-f]{6}$/i.test(text) ? text : (asColor(text, { short: true, alpha }) ?? text);
+}
+
+/** A value that an app stored as a string of JSON. Undefined when the string is not JSON. */
+export function embeddedJson(value: unknown): unknown {
+  if (typeof value !== 'string') return value;
+  try {
+    return JSON.parse(value);
+  } catch {
+    return undefined;
+  }
+}
 
 export type StoredValue = readonly [fieldId: unknown, value: unknown];
 

@@ -1,4 +1,4 @@
-import { asBirthday, asColor, asInlinePhoto, asTexts, asTime, fieldText } from './values';
+import { asBirthday, asColor, asInlinePhoto, asTexts, asTime, fieldText } from '.';
 
 it.each([
   ['2024-03-01T23:15:42.987Z', '2024-03-01T23:15:42.987Z'],

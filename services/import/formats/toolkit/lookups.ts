@@ -24,3 +24,15 @@ export function referrersBy(rows: readonly Row[], key: string): (id: unknown) =>
 export function idsAt(rows: readonly Row[], key: string): string[] {
   return rows.map((row) => asId(row[key])).filter((id) => id !== null);
 }
+
+const isFilled = (value: unknown): boolean => typeof value === 'string' && value.trim() !== '';
+
+/** How many of the rows have text under any of these keys. */
+export function countFilled(rows: readonly Row[], ...keys: string[]): number {
+  return rows.filter((row) => keys.some((key) => isFilled(row[key]))).length;
+}
+
+/** The id of one member's entry in a row that can name several. */
+export function entryId(rowId: string | null, memberId: string | null): string | null {
+  return rowId === null ? null : `${rowId}:${memberId}`;
+}

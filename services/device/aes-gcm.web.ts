@@ -1,0 +1,2 @@
+// expo-crypto hands the work to the browser.
+export { decryptAesGcm } from './aes-gcm.native';
