@@ -11,7 +11,7 @@ export const crisis = defineMessages({
     textNumber: 'Text {{number}}',
     alwaysOpen: 'Day and night',
     hours: '{{from}} to {{to}}, local time',
-    keywordHint: 'If no automatic reply arrives, send just {{keyword}}, or call.',
+    keywordHint: 'If no automatic reply arrives, send just {{keyword}}.',
     couldNotCall: 'The call could not be started from here. Dial this number in a phone app:',
     couldNotText: 'The message could not be opened from here. Send a text to this number:',
     emergency: {
@@ -34,9 +34,12 @@ export const crisis = defineMessages({
       howItIsUsed:
         'The text button puts this in a new message, even while Porch is locked. Nothing is sent until you press Send.',
       long: 'Some text lines cannot receive more than {{max}} characters, counting their keyword. This message is longer.',
+      toReadOut:
+        'You can read this out on a call. It can also be texted to anyone with a phone number in your safety plan.',
     },
     disclaimer:
       'Porch is a personal organizer with links to crisis services. It does not diagnose or treat anything.',
+    trustedPeople: 'People we trust',
   },
   es: {
     button: 'Necesito hablar con alguien',
@@ -48,7 +51,7 @@ export const crisis = defineMessages({
     textNumber: 'SMS al {{number}}',
     alwaysOpen: 'Día y noche',
     hours: 'De {{from}} a {{to}}, hora local',
-    keywordHint: 'Si no llega una respuesta automática, envía solo {{keyword}} o llama.',
+    keywordHint: 'Si no llega una respuesta automática, envía solo {{keyword}}.',
     couldNotCall:
       'No se pudo iniciar la llamada desde aquí. Marca este número en la app de teléfono:',
     couldNotText: 'No se pudo abrir el mensaje desde aquí. Envía un SMS a este número:',
@@ -72,9 +75,12 @@ export const crisis = defineMessages({
       howItIsUsed:
         'El botón SMS pone esto en un mensaje nuevo, aunque Porch esté bloqueado. No se envía nada hasta que pulses Enviar.',
       long: 'Algunas líneas no reciben más de {{max}} caracteres, contando su palabra clave. Este mensaje es más largo.',
+      toReadOut:
+        'Puedes leerlo en voz alta en una llamada. También se puede enviar por SMS a quien tenga teléfono en tu plan de seguridad.',
     },
     disclaimer:
       'Porch es un organizador personal con enlaces a servicios de crisis. No diagnostica ni trata nada.',
+    trustedPeople: 'Personas de confianza',
   },
   de: {
     button: 'Ich muss mit jemandem sprechen',
@@ -86,7 +92,7 @@ export const crisis = defineMessages({
     textNumber: 'SMS an {{number}}',
     alwaysOpen: 'Rund um die Uhr',
     hours: '{{from}} bis {{to}} Ortszeit',
-    keywordHint: 'Wenn keine automatische Antwort kommt, sende nur {{keyword}} oder ruf an.',
+    keywordHint: 'Wenn keine automatische Antwort kommt, sende nur {{keyword}}.',
     couldNotCall: 'Der Anruf ließ sich hier nicht starten. Wähle diese Nummer in der Telefon-App:',
     couldNotText: 'Die Nachricht ließ sich hier nicht öffnen. Sende eine SMS an diese Nummer:',
     emergency: {
@@ -109,9 +115,12 @@ export const crisis = defineMessages({
       howItIsUsed:
         'Die SMS-Taste setzt das in eine neue Nachricht, auch wenn Porch gesperrt ist. Gesendet wird erst, wenn du auf Senden drückst.',
       long: 'Manche Stellen empfangen höchstens {{max}} Zeichen, ihr Stichwort eingerechnet. Diese Nachricht ist länger.',
+      toReadOut:
+        'Du kannst das am Telefon vorlesen. Es lässt sich auch als SMS an alle senden, die im Sicherheitsplan eine Nummer haben.',
     },
     disclaimer:
       'Porch ist ein persönlicher Organizer mit Verweisen auf Krisendienste. Die App diagnostiziert und behandelt nichts.',
+    trustedPeople: 'Menschen, denen wir vertrauen',
   },
   fr: {
     button: 'J’ai besoin de parler à quelqu’un',
@@ -123,8 +132,7 @@ export const crisis = defineMessages({
     textNumber: 'SMS au {{number}}',
     alwaysOpen: 'Jour et nuit',
     hours: 'De {{from}} à {{to}}, heure locale',
-    keywordHint:
-      'Si aucune réponse automatique n’arrive, envoie seulement {{keyword}}, ou appelle.',
+    keywordHint: 'Si aucune réponse automatique n’arrive, envoie seulement {{keyword}}.',
     couldNotCall: 'L’appel n’a pas pu être lancé d’ici. Compose ce numéro dans l’appli Téléphone :',
     couldNotText: 'Le message n’a pas pu être ouvert d’ici. Envoie un SMS à ce numéro :',
     emergency: {
@@ -147,9 +155,12 @@ export const crisis = defineMessages({
       howItIsUsed:
         'Le bouton SMS place ce texte dans un nouveau message, même si Porch est verrouillé. Rien ne part tant que tu n’appuies pas sur Envoyer.',
       long: 'Certaines lignes ne reçoivent pas plus de {{max}} caractères, mot-clé compris. Ce message est plus long.',
+      toReadOut:
+        'Tu peux le lire à voix haute pendant un appel. Il peut aussi partir par SMS à toute personne qui a un numéro dans ton plan de sécurité.',
     },
     disclaimer:
       'Porch est un outil d’organisation personnelle avec des liens vers des services d’écoute. Il ne pose aucun diagnostic et ne soigne rien.',
+    trustedPeople: 'Personnes de confiance',
   },
   'pt-BR': {
     button: 'Preciso falar com alguém',
@@ -161,7 +172,7 @@ export const crisis = defineMessages({
     textNumber: 'SMS para {{number}}',
     alwaysOpen: 'Dia e noite',
     hours: 'Das {{from}} às {{to}}, horário local',
-    keywordHint: 'Se não chegar uma resposta automática, envie só {{keyword}} ou ligue.',
+    keywordHint: 'Se não chegar uma resposta automática, envie só {{keyword}}.',
     couldNotCall:
       'Não foi possível iniciar a ligação daqui. Disque este número no app de telefone:',
     couldNotText: 'Não foi possível abrir a mensagem daqui. Envie um SMS para este número:',
@@ -185,8 +196,11 @@ export const crisis = defineMessages({
       howItIsUsed:
         'O botão SMS coloca isto em uma nova mensagem, mesmo com o Porch bloqueado. Nada é enviado até você tocar em Enviar.',
       long: 'Algumas linhas não recebem mais de {{max}} caracteres, contando a palavra-chave. Esta mensagem é mais longa.',
+      toReadOut:
+        'Você pode ler isto em voz alta numa ligação. Também dá para enviar por SMS a quem tiver telefone no seu plano de segurança.',
     },
     disclaimer:
       'O Porch é um organizador pessoal com links para serviços de apoio. Ele não diagnostica nem trata nada.',
+    trustedPeople: 'Pessoas de confiança',
   },
 });

@@ -62,7 +62,7 @@ export function CrisisScreen(): ReactElement {
           />
         )}
       </Stack>
-      {canReachData && lines.length > 0 && <MessageCard country={country} />}
+      {canReachData && lines.length > 0 && <MessageCard country={country} canText />}
       <AppText variant="caption" tone="muted" centered>
         {t('crisis.disclaimer')}
       </AppText>

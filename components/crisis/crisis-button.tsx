@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Touchable } from '@/components/ui/controls/touchable';
 import { Icon } from '@/components/ui/display/icon';
 import { CRISIS_BUTTON, FLOATING_SHADOW } from '@/constants/theme';
-import { useLayout } from '@/hooks/use-layout';
+import { useFloatingBottom } from '@/hooks/use-floating-bottom';
 import { useTheme } from '@/hooks/use-theme';
 import { showCrisisPage, useCrisis } from '@/store/crisis';
 
@@ -15,17 +15,17 @@ function openHelp(): void {
   showCrisisPage('lines');
 }
 
-/** Drawn once, above everything, and always in the same place. */
+/** Drawn once, above everything, and always in the same corner of what is visible. */
 export function CrisisButton(): ReactElement {
   const { t } = useTranslation();
   const { colors, highContrast } = useTheme();
   const { right } = useSafeAreaInsets();
-  const { crisisButtonBottom } = useLayout();
+  const bottom = useFloatingBottom();
   const isOnCrisisScreen = useCrisis((crisis) => crisis.page === 'lines');
 
   const look = {
     right: right + CRISIS_BUTTON.margin,
-    bottom: crisisButtonBottom,
+    bottom,
     backgroundColor: colors.crisis,
     borderColor: colors.onCrisis,
     boxShadow: highContrast ? undefined : FLOATING_SHADOW,

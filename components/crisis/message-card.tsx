@@ -11,7 +11,9 @@ import { useCrisis } from '@/store/crisis';
 
 import { MessageSheet } from './message-sheet';
 
-export function MessageCard({ country }: { country: string }): ReactElement {
+type Props = { country: string; /** Whether the screen has a Text button. */ canText: boolean };
+
+export function MessageCard(props: Props): ReactElement {
   const { t } = useTranslation();
   const open = useOpenOverlay();
   const message = useCrisis((crisis) => crisis.message);
@@ -26,7 +28,7 @@ export function MessageCard({ country }: { country: string }): ReactElement {
           variant="secondary"
           icon="create-outline"
           label={t(message ? 'crisis.message.edit' : 'crisis.message.write')}
-          onPress={() => open(<MessageSheet message={message} country={country} />)}
+          onPress={() => open(<MessageSheet message={message} {...props} />)}
         />
       </Card>
     </Stack>

@@ -19,12 +19,17 @@ import { textLength } from '@/utils/text';
 
 const schema = z.object({ body: limitedText(MAX_LENGTH.crisisMessage) });
 
-type Props = { message: string; country: string };
+type Props = { message: string; country: string; canText: boolean };
 
-export function MessageSheet({ message, country }: Props): ReactElement {
+export function MessageSheet({ message, country, canText }: Props): ReactElement {
   const { t } = useTranslation();
   const close = useCloseOverlay();
-  const draft = useDraftForm({ draftKey: 'crisis-message', schema, stored: { body: message } });
+  const draft = useDraftForm({
+    draftKey: 'crisis-message',
+    schema,
+    stored: { body: message },
+    fields: { body: { kind: 'text', label: t('crisis.message.title') } },
+  });
   const { control } = draft.form;
   const typed = useWatch({ control, name: 'body' }).trim();
   const isLong = linesIn(country).some(
@@ -37,7 +42,10 @@ export function MessageSheet({ message, country }: Props): ReactElement {
   }
 
   return (
-    <Sheet title={t('crisis.message.title')}>
+    <Sheet
+      title={t('crisis.message.title')}
+      footer={<Button label={t('common.save')} onPress={save} />}
+    >
       <DraftNotice draft={draft} />
       <FormTextField
         control={control}
@@ -46,11 +54,10 @@ export function MessageSheet({ message, country }: Props): ReactElement {
         hideLabel
         label={t('crisis.message.title')}
         placeholder={t('crisis.message.example')}
-        hint={t('crisis.message.howItIsUsed')}
+        hint={t(canText ? 'crisis.message.howItIsUsed' : 'crisis.message.toReadOut')}
         max={MAX_LENGTH.crisisMessage}
       />
       {isLong && <Notice message={t('crisis.message.long', { max: ONE_TEXT_LENGTH })} />}
-      <Button label={t('common.save')} onPress={save} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useContext, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/layout/card';
 import { ScrollContent } from '@/components/ui/screens/scroll-content';
 import { SPACE } from '@/constants/theme';
 import { SECOND } from '@/constants/time';
+import { CoveredContext } from '@/hooks/use-back';
 import { announce } from '@/services/device/screen-reader';
 import { breathAt } from '@/utils/breathing';
 
@@ -16,6 +17,8 @@ import { BreathingCircle } from './breathing-circle';
 export function PacedBreathing(): ReactElement {
   const { t } = useTranslation();
   const [elapsed, setElapsed] = useState<number | null>(null);
+  // Under the crisis screen or the lock it stops, or it would speak over them.
+  if (useContext(CoveredContext) && elapsed !== null) setElapsed(null);
   const isRunning = elapsed !== null;
   const breath = isRunning ? breathAt(elapsed) : null;
   const cue = t(`grounding.breathing.${breath?.phase ?? 'ready'}`);

@@ -1,9 +1,10 @@
-import { type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useBackButton } from '@/hooks/use-back';
 import { useCloseOverlay } from '@/hooks/use-overlay';
 import { useTheme } from '@/hooks/use-theme';
+import { leaveErrorBehind } from '@/store/toasts';
 
 import { isSecondTap } from '../controls/second-tap';
 
@@ -17,6 +18,7 @@ export function ModalFrame({ label, style, children }: Props): ReactElement {
   const close = useCloseOverlay();
   const { colors } = useTheme();
   useBackButton(close);
+  useEffect(() => leaveErrorBehind, []);
   return (
     <View
       role="dialog"

@@ -10,6 +10,7 @@ import { useCloseOverlay } from '@/hooks/use-overlay';
 
 import { InSheetContext } from './in-sheet';
 import { ModalFrame } from './modal-frame';
+import { SheetFooter } from './sheet-footer';
 import { SheetGround, SheetHandle } from './sheet-parts';
 import { IconButton } from '../controls/icon-button';
 import { Stack } from '../layout/stack';
@@ -23,11 +24,13 @@ type Props = {
   title: string;
   /** Full height and no scrolling of its own, for a child that is a list. */
   tall?: boolean;
+  /** One button, usually Save. It stays in view, where the crisis button cannot cover it. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
 /** A bottom sheet. Open the component that renders it with `useOpenOverlay`. */
-export function Sheet({ title, tall = false, children }: Props): ReactElement {
+export function Sheet({ title, tall = false, footer, children }: Props): ReactElement {
   const { t } = useTranslation();
   const close = useCloseOverlay();
   const { top, left, right } = useSafeAreaInsets();
@@ -74,6 +77,7 @@ export function Sheet({ title, tall = false, children }: Props): ReactElement {
               </View>
             </BottomSheetScrollView>
           )}
+          {footer ? <SheetFooter>{footer}</SheetFooter> : null}
         </InSheetContext>
       </BottomSheet>
     </ModalFrame>

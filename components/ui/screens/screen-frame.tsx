@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { CONTENT_WIDTH } from '@/constants/theme';
 import { useBackButton, useGoBack } from '@/hooks/use-back';
 import { useScreenActive } from '@/hooks/use-screen-active';
 import { useTheme } from '@/hooks/use-theme';
+import { leaveErrorBehind } from '@/store/toasts';
 
 import { type HeaderProps, ScreenHeader } from './screen-header';
 import { Coverable } from '../overlays/coverable';
@@ -25,6 +26,7 @@ export function ScreenFrame({ onBack, children, ...header }: ScreenFrameProps): 
   const isActive = useScreenActive();
   const back = onBack ?? goBack;
   useBackButton((isActive && onBack) || null);
+  useEffect(() => (isActive ? leaveErrorBehind : undefined), [isActive]);
 
   return (
     <Coverable
