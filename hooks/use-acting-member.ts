@@ -13,7 +13,7 @@ export function useFronter(): MemberSummary | null | undefined {
   return fronters.find((member) => !member.isCustomFront) ?? fronters[0] ?? null;
 }
 
-type Options = { initialId?: string; membersOnly?: boolean };
+type Options = { initialId?: string | null; membersOnly?: boolean };
 
 /** Who is posting, reading or voting: the fronter, until someone is chosen. */
 export function useActingMember({ initialId, membersOnly }: Options = {}): [

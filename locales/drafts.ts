@@ -28,10 +28,10 @@ export const drafts = defineMessages({
   fr: {
     kept: 'Pas encore enregistré. Ta saisie est gardée pour la prochaine fois.',
     discard: 'Abandonner les modifications',
-    differs: 'Modifié plus tôt et pas encore enregistré : {{fields}}',
-    begun: 'Commencé : {{time}}',
-    begunBy: 'Commencé : {{time}}, quand {{name}} était là',
-    merged: 'Contient aussi ce qui a été enregistré entre-temps, à vérifier : {{fields}}',
+    differs: 'Modifié plus tôt et pas encore enregistré : {{fields}}',
+    begun: 'Commencé : {{time}}',
+    begunBy: 'Commencé : {{time}}, quand {{name}} était là',
+    merged: 'Contient aussi ce qui a été enregistré entre-temps, à vérifier : {{fields}}',
   },
   'pt-BR': {
     kept: 'Ainda não foi salvo. O que você digitou fica guardado para a próxima vez.',

@@ -1,5 +1,6 @@
 export { backups } from './backups';
 export { calendar } from './calendar';
+export { catchUp } from './catch-up';
 export { chat } from './chat';
 export { common } from './common';
 export { crisis } from './crisis';
@@ -25,6 +26,7 @@ export { phone } from './phone';
 export { polls } from './polls';
 export { reminders } from './reminders';
 export { safetyPlan } from './safety-plan';
+export { search } from './search';
 export { settings } from './settings';
 export { stats } from './stats';
 export { weather } from './weather';

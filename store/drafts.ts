@@ -33,6 +33,10 @@ export function readDraft<T>(key: string): T | undefined {
   return useDrafts.getState()[key] as T | undefined;
 }
 
+export function useDraft<T>(key: string): T | undefined {
+  return useDrafts((drafts) => drafts[key] as T | undefined);
+}
+
 /** Undefined forgets the draft, at once, so that what was sent never comes back. */
 export function writeDraft(key: string, draft: unknown): void {
   unsaved[key] = draft;

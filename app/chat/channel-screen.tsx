@@ -16,7 +16,7 @@ import { allowedLength } from '@/utils/length-rules';
 export function ChannelScreen({ navigation, route }: ScreenProps<'Channel'>): ReactElement {
   const { t } = useTranslation();
   const open = useOpenOverlay();
-  const { channelId } = route.params;
+  const { channelId, messageId } = route.params;
   // The messages are read alongside the name, not after it.
   const channel = useData(getChannel, channelId).data;
 
@@ -52,7 +52,7 @@ export function ChannelScreen({ navigation, route }: ScreenProps<'Channel'>): Re
         )
       }
     >
-      <Conversation channelId={channelId} />
+      <Conversation channelId={channelId} messageId={messageId} />
     </ScreenFrame>
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Markdown } from '@/components/markdown/markdown';
 import { Byline } from '@/components/together/byline';
 import { useConfirmDelete } from '@/components/together/use-confirm-delete';
 import { WithRecord } from '@/components/together/with-record';
+import { WrittenHeading } from '@/components/together/written-heading';
 import { IconButton } from '@/components/ui/controls/icon-button';
-import { AppText } from '@/components/ui/display/app-text';
 import { Card } from '@/components/ui/layout/card';
 import { Screen } from '@/components/ui/screens/screen';
 import { useFormat } from '@/hooks/use-format';
@@ -46,12 +47,8 @@ export function JournalEntryScreen({
         >
           <Card>
             <Byline memberId={memberId} detail={format.dateTime(createdAt)} />
-            {title ? (
-              <AppText selectable variant="heading" role="heading" aria-level={2}>
-                {title}
-              </AppText>
-            ) : null}
-            {body ? <AppText selectable>{body}</AppText> : null}
+            {title ? <WrittenHeading text={title} /> : null}
+            {body ? <Markdown unfolded text={body} /> : null}
           </Card>
         </Screen>
       )}

@@ -18,11 +18,19 @@ import type { ScreenProps } from '@/types/navigation';
 export function NotesScreen({ navigation, route }: ScreenProps<'Notes'>): ReactElement {
   const { t } = useTranslation();
   const open = useOpenOverlay();
-  const unreadFor = route.params?.unreadFor;
-  const [readerId, setReaderId] = useActingMember({ initialId: unreadFor });
-  const [unreadOnly, setUnreadOnly] = useState(unreadFor !== undefined);
-  const query = usePagedData(listNotes, { readerId, unreadOnly });
-  const write = (): void => navigation.navigate('NoteEditor');
+  const { readerId: initialId, unreadOnly: startsUnread = false, ...opened } = route.params ?? {};
+  const [readerId, setReaderId] = useActingMember({ initialId });
+  const [unreadOnly, setUnreadOnly] = useState(startsUnread);
+  const [narrowing, setNarrowing] = useState(opened);
+  const filter = { ...narrowing, readerId, unreadOnly };
+  const query = usePagedData(listNotes, filter);
+  const isFiltered = unreadOnly || Object.keys(narrowing).length > 0;
+  const write = (): void => navigation.navigate('NoteEditor', { toMemberId: narrowing.toId });
+
+  function showAll(): void {
+    setUnreadOnly(false);
+    setNarrowing({});
+  }
 
   function setRead(noteId: string, isRead: boolean): void {
     const markFor = (memberId: string | null): void => {
@@ -35,8 +43,8 @@ export function NotesScreen({ navigation, route }: ScreenProps<'Notes'>): ReactE
 
   const filters = (
     <NoteFilters
-      readerId={readerId}
-      unreadOnly={unreadOnly}
+      filter={filter}
+      onShowAll={showAll}
       onReader={setReaderId}
       onUnreadOnly={setUnreadOnly}
     />
@@ -50,7 +58,7 @@ export function NotesScreen({ navigation, route }: ScreenProps<'Notes'>): ReactE
         query={query}
         data={query.data}
         keyExtractor={({ id }) => id}
-        header={query.data?.length ? filters : null}
+        header={isFiltered || query.data?.length ? filters : null}
         renderItem={({ item }) => (
           <NoteCard
             note={item}
@@ -59,11 +67,11 @@ export function NotesScreen({ navigation, route }: ScreenProps<'Notes'>): ReactE
           />
         )}
         empty={
-          unreadOnly ? (
+          isFiltered ? (
             <EmptyState
-              icon="checkmark-done-outline"
-              message={t('notes.nothingUnread')}
-              action={{ label: t('notes.showAll'), onPress: () => setUnreadOnly(false) }}
+              icon={unreadOnly ? 'checkmark-done-outline' : 'mail-outline'}
+              message={t(unreadOnly ? 'notes.nothingUnread' : 'notes.noneHere')}
+              action={{ label: t('notes.showAll'), onPress: showAll }}
             />
           ) : (
             <EmptyState

@@ -13,7 +13,7 @@ import type { ScreenProps } from '@/types/navigation';
 export function PollScreen({ navigation, route }: ScreenProps<'Poll'>): ReactElement {
   const { t } = useTranslation();
   const confirmDelete = useConfirmDelete();
-  const { pollId } = route.params;
+  const { pollId, voterId } = route.params;
   const askToDelete = (): Promise<void> =>
     confirmDelete({
       title: t('polls.deleteTitle'),
@@ -37,7 +37,7 @@ export function PollScreen({ navigation, route }: ScreenProps<'Poll'>): ReactEle
             </>
           }
         >
-          <Ballot poll={poll} />
+          <Ballot poll={poll} firstVoterId={voterId} />
         </ScreenFrame>
       )}
     </WithRecord>

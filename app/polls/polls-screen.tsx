@@ -7,21 +7,27 @@ import { EmptyState } from '@/components/ui/display/empty-state';
 import { Card } from '@/components/ui/layout/card';
 import { List } from '@/components/ui/screens/list';
 import { ScreenFrame } from '@/components/ui/screens/screen-frame';
+import { useActingMember } from '@/hooks/use-acting-member';
 import { usePagedData } from '@/hooks/use-data';
 import { useFormat } from '@/hooks/use-format';
+import { useMemberNames } from '@/hooks/use-member-names';
 import { listPolls, type PollSummary } from '@/services/together/poll.service';
 import type { ScreenProps } from '@/types/navigation';
+import { plainText } from '@/utils/markdown/plain-text';
 
-export function PollsScreen({ navigation }: ScreenProps<'Polls'>): ReactElement {
+export function PollsScreen({ navigation, route }: ScreenProps<'Polls'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const query = usePagedData(listPolls, null);
+  const [voterId] = useActingMember({ initialId: route.params?.voterId, membersOnly: true });
+  const name = useMemberNames().nameOf(voterId);
+  const query = usePagedData(listPolls, voterId);
   const create = (): void => navigation.navigate('PollEditor');
-  const describe = ({ closed, voteCount: count, createdAt }: PollSummary): string =>
+  const describe = ({ closed, voteCount: count, createdAt, awaitsVote }: PollSummary): string =>
     [
       t(closed ? 'polls.isClosed' : 'polls.isOpen'),
       count > 0 ? t('polls.voteCount', { count }) : t('polls.noVotes'),
       format.date(createdAt),
+      ...(awaitsVote ? [t('polls.awaitsVote', { name })] : []),
     ].join(' · ');
 
   return (
@@ -37,9 +43,9 @@ export function PollsScreen({ navigation }: ScreenProps<'Polls'>): ReactElement 
           <Card flush>
             <Row
               icon={item.closed ? 'lock-closed-outline' : 'podium-outline'}
-              label={item.question}
+              label={plainText(item.question)}
               detail={describe(item)}
-              onPress={() => navigation.navigate('Poll', { pollId: item.id })}
+              onPress={() => navigation.navigate('Poll', { pollId: item.id, ...route.params })}
             />
           </Card>
         )}

@@ -2,7 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { notes } from '@/services/database/schema';
 import { switchFront } from '@/services/front/front.service';
-import { listMessages, saveChannel } from '@/services/together/chat.service';
+import { saveChannel } from '@/services/together/chat.service';
+import { listMessages } from '@/services/together/message-list.service';
 import { getNote } from '@/services/together/note.service';
 import { getPoll, savePoll } from '@/services/together/poll.service';
 import { addMember } from '@/testing/context';
@@ -33,7 +34,7 @@ test('a message that cannot be stored stays in the composer, and a double tap se
   fireEvent.press(send);
   fireEvent.press(send);
   await control(/^No author, .*: Tea\?$/);
-  expect((await listMessages(context, channelId, null)).items).toHaveLength(1);
+  expect((await listMessages(context, { channelId }, null)).items).toHaveLength(1);
   expect((await control('Message')).props.value).toBe('');
 });
 
@@ -62,6 +63,7 @@ test('an over-long note by an archived member shows whole, and an edit keeps its
     orm.insert(notes).values({ id: 'long', body, authorId, createdAt: 1 }),
   );
   await open(context, 'Notes');
+  await press('Show more');
   await text(body);
   await text('Wren');
   await press('Edit note');

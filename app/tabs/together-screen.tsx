@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { UnreadNotesCard } from '@/components/notes/unread-notes-card';
+import { IconButton } from '@/components/ui/controls/icon-button';
 import { Row } from '@/components/ui/controls/row';
 import { IconTile } from '@/components/ui/display/icon-tile';
 import { Section } from '@/components/ui/layout/section';
@@ -19,8 +20,13 @@ export function TogetherScreen(): ReactElement {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   return (
-    <Screen eyebrow={t('common.appName')} title={t('navigation.together')}>
-      <UnreadNotesCard />
+    <Screen
+      eyebrow={t('common.appName')}
+      title={t('navigation.together')}
+      actions={
+        <IconButton icon="search" label={t('common.search')} onPress={() => navigate('Search')} />
+      }
+    >
       <Section>
         {PLACES.map(({ route, topic, icon }) => (
           <Row
@@ -32,6 +38,15 @@ export function TogetherScreen(): ReactElement {
           />
         ))}
       </Section>
+      <Section>
+        <Row
+          leading={<IconTile name="footsteps-outline" size={44} />}
+          label={t('catchUp.title')}
+          detail={t('catchUp.summary')}
+          onPress={() => navigate('CatchUp')}
+        />
+      </Section>
+      <UnreadNotesCard />
     </Screen>
   );
 }

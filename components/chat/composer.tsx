@@ -9,53 +9,59 @@ import { TextField } from '@/components/ui/fields/text-field';
 import { Stack } from '@/components/ui/layout/stack';
 import { MAX_LENGTH } from '@/constants/limits';
 import { CRISIS_BUTTON, RADIUS, SPACE } from '@/constants/theme';
-import { useActingMember } from '@/hooks/use-acting-member';
+import { useData } from '@/hooks/use-data';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
 import { postMessage } from '@/services/together/chat.service';
-import { readDraft, useDraftText } from '@/store/drafts';
+import { getQuote } from '@/services/together/message-list.service';
 import { attempt } from '@/store/run-service';
+
+import { QuoteLine } from './quote-line';
+import type { UnsentMessage } from './use-unsent-message';
 
 const MOST_LINES = 4;
 
+type Props = { channelId: string; unsent: UnsentMessage; onSent: () => void };
+
 /** Sits under the conversation. Its right edge is left to Send, with the crisis button above. */
-export function Composer({ channelId }: { channelId: string }): ReactElement {
+export function Composer({ channelId, unsent, onSent }: Props): ReactElement {
   const { t } = useTranslation();
   const { surface } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const { isCramped } = useLayout();
-  const [memberId, setMemberId] = useActingMember();
-  const draftKey = `chat:${channelId}`;
-  const [text, setText] = useDraftText(draftKey);
+  const { body: text, memberId, replyToId } = unsent.message;
+  const quote = useData(getQuote, replyToId).data;
   const [error, setError] = useState<string>();
   const isSending = useRef(false);
 
   async function send(): Promise<void> {
     if (isSending.current) return;
     isSending.current = true;
-    const outcome = await attempt(postMessage, channelId, { memberId, body: text });
+    const outcome = await attempt(postMessage, channelId, unsent.message);
     isSending.current = false;
     if (!outcome.ok) return setError(outcome.message);
-    // What was typed while it was being stored begins the next message.
-    const typed = readDraft<string>(draftKey) ?? '';
-    setText(typed.startsWith(text) ? typed.slice(text.length) : typed);
+    unsent.clearSent();
+    onSent();
   }
 
   function change(next: string): void {
     setError(undefined);
-    setText(next);
+    unsent.change({ body: next });
   }
 
   return (
     <Stack row gap="sm" style={[surface, styles.panel, { paddingBottom: bottom + SPACE.md }]}>
       <Stack grow gap="sm">
+        {replyToId && quote?.id === replyToId && (
+          <QuoteLine quote={quote} onRemove={() => unsent.change({ replyToId: null })} />
+        )}
         <Stack row>
           <ActingChip
             label={t('chat.postingAs')}
             nameOnly={isCramped}
             noneLabel={t('members.nobody')}
             memberId={memberId}
-            onChange={setMemberId}
+            onChange={(picked) => unsent.change({ memberId: picked })}
           />
         </Stack>
         <TextField

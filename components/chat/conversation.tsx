@@ -1,79 +1,52 @@
-import { type ReactElement, useEffect, useRef } from 'react';
-import { type NativeScrollEvent, StyleSheet } from 'react-native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { isSameDay } from 'date-fns/isSameDay';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/display/empty-state';
-import { Stack } from '@/components/ui/layout/stack';
-import { List } from '@/components/ui/screens/list';
-import { SPACE, TOUCH_SIZE } from '@/constants/theme';
-import { MINUTE } from '@/constants/time';
-import { usePagedData } from '@/hooks/use-data';
-import { useNow } from '@/hooks/use-now';
-import { listMessages } from '@/services/together/chat.service';
-import type { ChatMessage } from '@/types/model';
+import { useDialog } from '@/components/ui/overlays/use-dialog';
+import { useMemberNames } from '@/hooks/use-member-names';
+import { useOpenOverlay } from '@/hooks/use-overlay';
+import type { MessageFilter, ShownMessage } from '@/services/together/message-list.service';
+import { plainText } from '@/utils/markdown/plain-text';
 
 import { Composer } from './composer';
-import { MessageBubble } from './message-bubble';
+import { MessageEditor } from './message-editor';
+import { MessageList } from './message-list';
+import { useUnsentMessage } from './use-unsent-message';
 
-// Opens at the newest message, and holds its place while older ones load above.
-const ANCHORED_TO_BOTTOM = { startRenderingFromBottom: true };
+const QUOTE_LENGTH = 120;
 
-export function Conversation({ channelId }: { channelId: string }): ReactElement {
+export function Conversation({ channelId, messageId: firstId }: MessageFilter): ReactElement {
   const { t } = useTranslation();
-  const now = useNow(MINUTE);
-  const list = useRef<FlashListRef<ChatMessage>>(null);
-  const query = usePagedData(listMessages, channelId);
-  const messages = [...(query.data ?? [])].reverse();
+  const { choose } = useDialog();
+  const { nameOf } = useMemberNames();
+  const open = useOpenOverlay();
+  const unsent = useUnsentMessage(channelId);
+  // Counted, so that going to the same message again scrolls back to it.
+  const [place, setPlace] = useState({ messageId: firstId, jumps: 0 });
+  const goTo = (messageId?: string): void => setPlace({ messageId, jumps: place.jumps + 1 });
 
-  // Only this device writes here, so a new last message is one that was just sent.
-  const newestId = messages.at(-1)?.id;
-  useEffect(() => {
-    list.current?.scrollToEnd({ animated: false });
-  }, [newestId]);
-
-  const isAtEnd = useRef(true);
-  function notePlace({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
-    isAtEnd.current = contentSize.height - contentOffset.y - layoutMeasurement.height < TOUCH_SIZE;
-  }
-  // The keyboard and a growing composer take room from the list's bottom edge.
-  function keepNewestInView(): void {
-    if (isAtEnd.current) list.current?.scrollToEnd({ animated: false });
+  async function offerActions(message: ShownMessage): Promise<void> {
+    const action = await choose({
+      title: nameOf(message.memberId),
+      message: plainText(message.body, QUOTE_LENGTH),
+      choices: [
+        { value: 'reply', label: t('chat.reply') },
+        { value: 'edit', label: t('chat.editOrDelete'), variant: 'secondary' },
+      ],
+    });
+    if (action === 'reply') unsent.change({ replyToId: message.id });
+    if (action === 'edit') open(<MessageEditor message={message} />);
   }
 
   return (
     <>
-      <Stack grow onLayout={keepNewestInView}>
-        <List
-          // The place to start from is fixed when the list is first drawn.
-          key={String(messages.length > 0)}
-          ref={list}
-          query={query}
-          data={messages}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item, index }) => (
-            <MessageBubble
-              message={item}
-              now={now}
-              startsDay={!isSameDay(item.createdAt, messages[index - 1]?.createdAt ?? NaN)}
-            />
-          )}
-          empty={<EmptyState icon="chatbubbles-outline" message={t('chat.sayHello')} />}
-          maintainVisibleContentPosition={ANCHORED_TO_BOTTOM}
-          onStartReached={query.loadMore}
-          onStartReachedThreshold={1}
-          onEndReached={null}
-          onScroll={({ nativeEvent }) => notePlace(nativeEvent)}
-          keyboardDismissMode="interactive"
-          contentContainerStyle={styles.content}
-        />
-      </Stack>
-      <Composer channelId={channelId} />
+      <MessageList
+        key={place.jumps}
+        channelId={channelId}
+        messageId={place.messageId}
+        onPress={offerActions}
+        onGoTo={goTo}
+      />
+      <Composer channelId={channelId} unsent={unsent} onSent={() => place.messageId && goTo()} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
-});

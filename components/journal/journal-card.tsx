@@ -8,11 +8,14 @@ import { Stack } from '@/components/ui/layout/stack';
 import { useFormat } from '@/hooks/use-format';
 import { useMemberNames } from '@/hooks/use-member-names';
 import type { JournalSummary } from '@/services/together/journal.service';
+import { plainText } from '@/utils/markdown/plain-text';
 
 type Props = { entry: JournalSummary; onPress: () => void };
 
 export function JournalCard({ entry, onPress }: Props): ReactElement {
-  const { title, excerpt, memberId } = entry;
+  const { memberId } = entry;
+  const title = plainText(entry.title);
+  const excerpt = plainText(entry.excerpt).replace(/\s+/g, ' ');
   const date = useFormat().dateTime(entry.createdAt);
   const name = useMemberNames().nameOf(memberId);
   return (
@@ -25,7 +28,7 @@ export function JournalCard({ entry, onPress }: Props): ReactElement {
               {title}
             </AppText>
           ) : null}
-          {excerpt ? <AppText numberOfLines={3}>{excerpt.replace(/\s+/g, ' ')}</AppText> : null}
+          {excerpt ? <AppText numberOfLines={3}>{excerpt}</AppText> : null}
         </Stack>
       </Card>
     </Touchable>

@@ -8,21 +8,25 @@ import { EditorFrame } from '@/components/together/editor-frame';
 import { DateTimeField } from '@/components/ui/fields/date-time-field';
 import { FormTextField } from '@/components/ui/fields/form-text-field';
 import { useDraftForm } from '@/hooks/use-draft-form';
-import { checkJournalText, saveJournalEntry } from '@/services/together/journal.service';
+import {
+  checkJournalDate,
+  checkJournalText,
+  type JournalInput,
+  saveJournalEntry,
+} from '@/services/together/journal.service';
 import { run } from '@/store/run-service';
 import type { JournalEntry } from '@/types/model';
 import { withRule } from '@/utils/form-rules';
 
-const schema = withRule(
-  z.object({
+function schemaFor(entry: JournalEntry | null): z.ZodType<JournalInput, JournalInput> {
+  const fields = z.object({
     title: z.string(),
     body: z.string(),
     memberId: z.string().nullable(),
-    createdAt: z.number(),
-  }),
-  checkJournalText,
-  ['body'],
-);
+    createdAt: withRule(z.number(), (date) => checkJournalDate(date, Date.now(), entry?.createdAt)),
+  });
+  return withRule(fields, checkJournalText, ['body']);
+}
 
 type Props = { entry: JournalEntry | null; authorId: string | null };
 
@@ -32,7 +36,7 @@ export function JournalForm({ entry, authorId }: Props): ReactElement {
   const picked = entry ? 'choice' : 'suggested';
   const draft = useDraftForm({
     draftKey: `journal:${entry?.id ?? 'new'}`,
-    schema,
+    schema: schemaFor(entry),
     stored: {
       title: entry?.title ?? '',
       body: entry?.body ?? '',
@@ -60,8 +64,13 @@ export function JournalForm({ entry, authorId }: Props): ReactElement {
       <Controller
         control={control}
         name="createdAt"
-        render={({ field }) => (
-          <DateTimeField label={t('journal.date')} value={field.value} onChange={field.onChange} />
+        render={({ field, fieldState }) => (
+          <DateTimeField
+            label={t('journal.date')}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
         )}
       />
     </EditorFrame>

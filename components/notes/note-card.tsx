@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { Markdown } from '@/components/markdown/markdown';
 import { Byline } from '@/components/together/byline';
 import { useConfirmDelete } from '@/components/together/use-confirm-delete';
 import { Button } from '@/components/ui/controls/button';
@@ -39,7 +40,7 @@ export function NoteCard({ note, readerId, onSetRead }: Props): ReactElement {
         {pinned && <Badge icon="bookmark" label={t('notes.pinned')} />}
         {note.isUnread && <Badge icon="mail-unread" label={t('notes.unread')} />}
       </Stack>
-      <AppText selectable>{note.body}</AppText>
+      <Markdown text={note.body} />
       {readBy.length > 0 && (
         <AppText variant="caption" tone="muted">
           {t('notes.readBy', { names: namesOf(readBy) })}

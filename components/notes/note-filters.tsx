@@ -9,15 +9,22 @@ import { useMemberNames } from '@/hooks/use-member-names';
 import { markAllNotesRead, type NoteFilter } from '@/services/together/note.service';
 import { run } from '@/store/run-service';
 
-type Props = NoteFilter & {
+type Props = {
+  filter: NoteFilter;
+  onShowAll: () => void;
   onReader: (memberId: string | null) => void;
   onUnreadOnly: (unreadOnly: boolean) => void;
 };
 
-export function NoteFilters({ readerId, unreadOnly, onReader, onUnreadOnly }: Props): ReactElement {
+export function NoteFilters({ filter, onReader, onUnreadOnly, onShowAll }: Props): ReactElement {
   const { t } = useTranslation();
   const { confirm } = useDialog();
   const { nameOf } = useMemberNames();
+  const { readerId, unreadOnly, fromId, toId, noteId } = filter;
+  const narrowedTo =
+    (fromId && t('notes.fromName', { name: nameOf(fromId) })) ??
+    (toId && t('notes.toName', { name: nameOf(toId) })) ??
+    (noteId && t('notes.oneNote'));
 
   async function markAll(memberId: string): Promise<void> {
     const title = t('notes.markAllTitle', { name: nameOf(memberId) });
@@ -28,7 +35,16 @@ export function NoteFilters({ readerId, unreadOnly, onReader, onUnreadOnly }: Pr
   return (
     <Stack wrap gap="sm">
       <ActingChip label={t('notes.readingAs')} memberId={readerId} onChange={onReader} />
-      {readerId && (
+      {narrowedTo && (
+        <Chip
+          selected
+          label={narrowedTo}
+          spokenLabel={`${narrowedTo}, ${t('notes.showAll')}`}
+          trailingIcon="close"
+          onPress={onShowAll}
+        />
+      )}
+      {!noteId && (
         <Chip
           role="checkbox"
           label={t('notes.unreadOnly')}
@@ -36,7 +52,7 @@ export function NoteFilters({ readerId, unreadOnly, onReader, onUnreadOnly }: Pr
           onPress={() => onUnreadOnly(!unreadOnly)}
         />
       )}
-      {readerId && unreadOnly && (
+      {readerId && unreadOnly && !narrowedTo && (
         <Chip
           icon="checkmark-done"
           label={t('notes.markAllRead')}

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Markdown } from '@/components/markdown/markdown';
 import { MemberPicker } from '@/components/members/member-picker';
 import { ActingChip } from '@/components/together/acting-chip';
+import { WrittenHeading } from '@/components/together/written-heading';
 import { Button } from '@/components/ui/controls/button';
 import { AppText } from '@/components/ui/display/app-text';
 import { Badge } from '@/components/ui/display/badge';
@@ -12,24 +14,30 @@ import { ScrollContent } from '@/components/ui/screens/scroll-content';
 import { useActingMember } from '@/hooks/use-acting-member';
 import { useFormat } from '@/hooks/use-format';
 import { useOpenOverlay } from '@/hooks/use-overlay';
-import { castVote, setPollClosed } from '@/services/together/poll.service';
+import { setPollClosed } from '@/services/together/poll.service';
+import { castVote } from '@/services/together/vote.service';
 import { run } from '@/store/run-service';
 import type { MemberSummary, Poll } from '@/types/model';
 
 import { OptionCard } from './option-card';
+import { VoteActions } from './vote-actions';
 
-const canVote = (member: MemberSummary): boolean => !member.isCustomFront;
+type Props = { poll: Poll; firstVoterId?: string };
 
 /** A poll's question, its options with their results, and the voting. */
-export function Ballot({ poll }: { poll: Poll }): ReactElement {
+export function Ballot({ poll, firstVoterId }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpenOverlay();
-  const [voterId, setVoterId] = useActingMember({ membersOnly: true });
+  const [voterId, setVoterId] = useActingMember({ initialId: firstVoterId, membersOnly: true });
   const { id, votes, closed } = poll;
-  const chosenId = votes.find(({ memberId }) => memberId === voterId)?.optionId;
+  const ownVote = votes.find(({ memberId }) => memberId === voterId);
+  const canVote = (member: MemberSummary): boolean => !member.isCustomFront;
+  // A voter who has since become a custom front can still take their vote back.
+  const hasSay = (member: MemberSummary): boolean =>
+    canVote(member) || votes.some(({ memberId }) => memberId === member.id);
 
-  function vote(optionId: string | null): void {
+  function vote(optionId: string): void {
     const voteAs = (memberId: string | null): void => {
       setVoterId(memberId);
       if (memberId) void run(castVote, id, memberId, optionId);
@@ -41,9 +49,8 @@ export function Ballot({ poll }: { poll: Poll }): ReactElement {
   return (
     <ScrollContent>
       <Card>
-        <AppText selectable variant="heading" role="heading" aria-level={2}>
-          {poll.question}
-        </AppText>
+        <WrittenHeading text={poll.question} />
+        {poll.description ? <Markdown text={poll.description} /> : null}
         <Stack wrap gap="sm">
           <Badge
             icon={closed ? 'lock-closed-outline' : undefined}
@@ -58,7 +65,7 @@ export function Ballot({ poll }: { poll: Poll }): ReactElement {
         <Stack row>
           <ActingChip
             label={t('polls.votingAs')}
-            include={canVote}
+            include={hasSay}
             memberId={voterId}
             onChange={setVoterId}
           />
@@ -69,23 +76,19 @@ export function Ballot({ poll }: { poll: Poll }): ReactElement {
           <OptionCard
             key={option.id}
             label={option.label}
-            voterIds={votes
-              .filter(({ optionId }) => optionId === option.id)
-              .map(({ memberId }) => memberId)}
+            votes={votes.filter(({ optionId }) => optionId === option.id)}
             totalVotes={votes.length}
-            selected={option.id === chosenId}
+            selected={option.id === ownVote?.optionId}
             onVote={closed ? undefined : () => vote(option.id)}
           />
         ))}
       </Stack>
+      {!closed && ownVote && <VoteActions pollId={id} vote={ownVote} />}
       <Button
         variant="secondary"
         label={t(closed ? 'polls.reopen' : 'polls.close')}
         onPress={() => run(setPollClosed, id, !closed)}
       />
-      {!closed && chosenId && (
-        <Button variant="quiet" label={t('polls.takeBack')} onPress={() => vote(null)} />
-      )}
     </ScrollContent>
   );
 }

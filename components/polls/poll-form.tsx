@@ -6,27 +6,68 @@ import { z } from 'zod';
 import { EditorFrame } from '@/components/together/editor-frame';
 import { Button } from '@/components/ui/controls/button';
 import { IconButton } from '@/components/ui/controls/icon-button';
+import { Notice } from '@/components/ui/display/notice';
 import { FormTextField } from '@/components/ui/fields/form-text-field';
 import { useDialog } from '@/components/ui/overlays/use-dialog';
 import { useDraftForm } from '@/hooks/use-draft-form';
-import { type OptionInput, optionLimits, savePoll } from '@/services/together/poll.service';
+import { i18n } from '@/locales/i18n';
+import {
+  findTwinOption,
+  type OptionInput,
+  optionLimits,
+  type PollInput,
+  savePoll,
+} from '@/services/together/poll.service';
 import { run } from '@/store/run-service';
 import type { Poll } from '@/types/model';
 import { requiredText } from '@/utils/form-rules';
 
-const schema = z.object({
-  question: requiredText(),
-  options: z.array(z.object({ id: z.string().nullable(), label: requiredText() })),
-});
-const BLANK: OptionInput = { id: null, label: '' };
+const BLANK = { id: null, label: '' };
+
+/** `voterIds` lets a draft see that an option it would remove has been voted for since. */
+type Values = Required<PollInput> & { options: (OptionInput & { voterIds?: string[] })[] };
+
+function schemaFor(poll: Poll | null): z.ZodType<Values, Values> {
+  const option = z.object({ id: z.string().nullable(), label: requiredText() });
+  return z.object({
+    question: requiredText(),
+    description: z.string(),
+    options: z.array(option).superRefine((options, context) => {
+      const index = findTwinOption(options, poll);
+      if (index < 0) return;
+      const message = i18n.t('polls.errors.twinOption');
+      context.addIssue({ code: 'custom', message, path: [index, 'label'] });
+    }),
+  });
+}
+
+function toValues(poll: Poll | null): Values {
+  const options = poll?.options.map((option) => ({
+    ...option,
+    voterIds: poll.votes
+      .filter(({ optionId }) => optionId === option.id)
+      .map(({ memberId }) => memberId),
+  }));
+  return {
+    question: poll?.question ?? '',
+    description: poll?.description ?? '',
+    options: options ?? [BLANK, BLANK],
+  };
+}
 
 export function PollForm({ poll }: { poll: Poll | null }): ReactElement {
   const { t } = useTranslation();
   const { confirm } = useDialog();
+  const isClosed = poll?.closed ?? false;
   const draft = useDraftForm({
     draftKey: `poll:${poll?.id ?? 'new'}`,
-    schema,
-    stored: { question: poll?.question ?? '', options: poll?.options ?? [BLANK, BLANK] },
+    schema: schemaFor(poll),
+    stored: toValues(poll),
+    fields: {
+      question: { kind: 'text', label: t('polls.question') },
+      description: { kind: 'text', label: t('polls.description') },
+      options: isClosed ? undefined : { kind: 'list', itemKey: 'id', label: t('polls.options') },
+    },
   });
   const { control } = draft.form;
   const { fields, append, remove } = useFieldArray({ control, name: 'options', keyName: 'key' });
@@ -56,30 +97,39 @@ export function PollForm({ poll }: { poll: Poll | null }): ReactElement {
         multiline
         lines={2}
       />
-      {fields.map(({ key }, index) => {
-        const name = t('polls.option', { number: index + 1 });
-        return (
-          <FormTextField
-            key={key}
-            control={control}
-            name={`options.${index}.label`}
-            label={name}
-            multiline
-            lines={1}
-            trailing={
-              fields.length > min && (
-                <IconButton
-                  variant="plain"
-                  icon="close"
-                  label={t('common.removeNamed', { name })}
-                  onPress={() => removeOption(index)}
-                />
-              )
-            }
-          />
-        );
-      })}
-      {fields.length < max && (
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('polls.description')}
+        multiline
+        lines={2}
+      />
+      {isClosed && <Notice icon="lock-closed-outline" message={t('polls.errors.closedOptions')} />}
+      {!isClosed &&
+        fields.map(({ key }, index) => {
+          const name = t('polls.option', { number: index + 1 });
+          return (
+            <FormTextField
+              key={key}
+              control={control}
+              name={`options.${index}.label`}
+              label={name}
+              multiline
+              lines={1}
+              trailing={
+                fields.length > min && (
+                  <IconButton
+                    variant="plain"
+                    icon="close"
+                    label={t('common.removeNamed', { name })}
+                    onPress={() => removeOption(index)}
+                  />
+                )
+              }
+            />
+          );
+        })}
+      {!isClosed && fields.length < max && (
         <Button
           variant="secondary"
           icon="add"

@@ -13,7 +13,7 @@ import type { Outcome } from '@/store/run-service';
 type Props<Values extends FieldValues> = {
   title: string;
   draft: DraftForm<Values>;
-  save: (values: Values) => Promise<Outcome<string>>;
+  save: (values: Values) => Promise<Outcome<unknown>>;
   children: ReactNode;
 };
 

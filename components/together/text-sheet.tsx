@@ -58,7 +58,7 @@ export function TextSheet({
   }
 
   return (
-    <Sheet title={title}>
+    <Sheet title={title} footer={<Button label={t('common.save')} onPress={submit} />}>
       <DraftNotice draft={draft} />
       <FormTextField
         {...field}
@@ -67,7 +67,6 @@ export function TextSheet({
         lines={3}
         onSubmitEditing={field.multiline ? undefined : submit}
       />
-      <Button label={t('common.save')} onPress={submit} />
       {deletion && (
         <Button
           variant="danger"

@@ -1,8 +1,7 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
 import { MAX_LENGTH } from '@/constants/limits';
 import type { ChatChannel, ChatMessage, Instant } from '@/types/model';
-import type { Page } from '@/types/page';
 import { requireText } from '@/utils/length-rules';
 import { compareText } from '@/utils/text';
 
@@ -10,13 +9,11 @@ import type { Context } from '../context';
 import type { Session } from '../database/database';
 import { chatChannels, chatMessages, drafts } from '../database/schema';
 import { forgetDraftsOf } from '../drafts/draft.service';
-import { type Cursor, descendingBy, toPage } from '../records/paging';
 import { found, memberOrNobody } from '../records/queries';
 
 export type ChannelSummary = ChatChannel & { messageCount: number; lastMessageAt: Instant | null };
-export type MessageInput = Pick<ChatMessage, 'memberId' | 'body'>;
+export type MessageInput = Pick<ChatMessage, 'memberId' | 'body' | 'replyToId'>;
 
-const PAGING = descendingBy(chatMessages.createdAt);
 const IN_CHANNEL = sql`FROM chat_messages WHERE channel_id = chat_channels.id`;
 
 /** By name, so that a channel stays where it was last seen. */
@@ -72,21 +69,9 @@ export function deleteChannel({ db }: Context, id: string): Promise<void> {
   });
 }
 
-/** The newest first. */
-export async function listMessages(
-  { db }: Context,
-  channelId: string,
-  cursor: Cursor | null,
-): Promise<Page<ChatMessage, Cursor>> {
-  const rows = await db.read(({ orm }) =>
-    orm
-      .select({ item: chatMessages, position: PAGING.position })
-      .from(chatMessages)
-      .where(and(eq(chatMessages.channelId, channelId), PAGING.after(cursor)))
-      .orderBy(...PAGING.order)
-      .limit(PAGING.limit),
-  );
-  return toPage(rows);
+/** An unsent reply can outlive the message that it answers. */
+function messageOrNone(messageId: string | null): SQL {
+  return sql`(SELECT id FROM chat_messages WHERE id = ${messageId})`;
 }
 
 export function postMessage(
@@ -102,6 +87,7 @@ export function postMessage(
       channelId,
       memberId: memberOrNobody(input.memberId),
       body: requireText(input.body, MAX_LENGTH.chatMessage),
+      replyToId: messageOrNone(input.replyToId),
       createdAt: now(),
     });
     return id;
@@ -109,12 +95,26 @@ export function postMessage(
 }
 
 /** Saving it as it was does not mark it as edited. */
-export function editMessage({ db, now }: Context, id: string, text: string): Promise<void> {
+export function editMessage({ db, now }: Context, id: string, input: MessageInput): Promise<void> {
   return db.write(async ({ orm }) => {
     const before = found(await orm.select().from(chatMessages).where(eq(chatMessages.id, id)));
-    const body = requireText(text, MAX_LENGTH.chatMessage, before.body);
-    if (body === before.body.trim()) return;
-    await orm.update(chatMessages).set({ body, editedAt: now() }).where(eq(chatMessages.id, id));
+    const body = requireText(input.body, MAX_LENGTH.chatMessage, before.body);
+    const { memberId, replyToId } = input;
+    if (
+      body === before.body.trim() &&
+      memberId === before.memberId &&
+      replyToId === before.replyToId
+    )
+      return;
+    await orm
+      .update(chatMessages)
+      .set({
+        body,
+        memberId: memberOrNobody(memberId),
+        replyToId: messageOrNone(replyToId),
+        editedAt: now(),
+      })
+      .where(eq(chatMessages.id, id));
   });
 }
 

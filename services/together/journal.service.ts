@@ -1,10 +1,12 @@
-import { eq, sql } from 'drizzle-orm';
+import { endOfDay } from 'date-fns/endOfDay';
+import { and, eq, lte } from 'drizzle-orm';
 
-import type { JournalEntry } from '@/types/model';
+import type { Instant, JournalEntry } from '@/types/model';
 import type { Page } from '@/types/page';
 import { AppError } from '@/utils/app-error';
 
 import type { Context } from '../context';
+import { previewOf } from './preview';
 import type { Session } from '../database/database';
 import { journalEntries } from '../database/schema';
 import { forgetDraftsOf } from '../drafts/draft.service';
@@ -14,24 +16,30 @@ import { found, memberOrNobody } from '../records/queries';
 /** `createdAt` is the entry's date, which its writer can choose. */
 export type JournalInput = Pick<JournalEntry, 'title' | 'body' | 'memberId' | 'createdAt'>;
 export type JournalSummary = Omit<JournalEntry, 'body' | 'updatedAt'> & { excerpt: string };
+/** `day` is any time on the latest day to list. */
+export type JournalFilter = { authorId: string | null; day: Instant | null };
 
-// More than the few lines that a list shows.
-const EXCERPT_LENGTH = 400;
 const PAGING = descendingBy(journalEntries.createdAt);
 
 /** The latest date first. */
 export async function listJournal(
   { db }: Context,
-  _filter: null,
+  { authorId, day }: JournalFilter,
   cursor: Cursor | null,
 ): Promise<Page<JournalSummary, Cursor>> {
   const { id, title, memberId, createdAt } = journalEntries;
-  const excerpt = sql<string>`substr(body, 1, ${EXCERPT_LENGTH})`;
+  const excerpt = previewOf(journalEntries.body);
   const rows = await db.read(({ orm }) =>
     orm
       .select({ item: { id, title, memberId, createdAt, excerpt }, position: PAGING.position })
       .from(journalEntries)
-      .where(PAGING.after(cursor))
+      .where(
+        and(
+          PAGING.after(cursor),
+          authorId === null ? undefined : eq(memberId, authorId),
+          day === null ? undefined : lte(createdAt, endOfDay(day).getTime()),
+        ),
+      )
       .orderBy(...PAGING.order)
       .limit(PAGING.limit),
   );
@@ -51,6 +59,12 @@ export function checkJournalText({ title, body }: Pick<JournalEntry, 'title' | '
   if (!title.trim() && !body.trim()) throw new AppError('journal.errors.empty');
 }
 
+/** A slip in the year would hold an entry at the top for good. An imported date may stay. */
+export function checkJournalDate(date: Instant, now: Instant, before?: Instant): void {
+  if (date !== before && date > endOfDay(now).getTime())
+    throw new AppError('journal.errors.future');
+}
+
 /** Creates the entry when `entryId` is null. */
 export function saveJournalEntry(
   { db, newId, now }: Context,
@@ -58,8 +72,9 @@ export function saveJournalEntry(
   input: JournalInput,
 ): Promise<string> {
   return db.write(async (session) => {
-    if (entryId) await readEntry(session, entryId);
+    const before = entryId ? await readEntry(session, entryId) : null;
     checkJournalText(input);
+    checkJournalDate(input.createdAt, now(), before?.createdAt);
     const id = entryId ?? newId();
     const fields = {
       title: input.title.trim(),

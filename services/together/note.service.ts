@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { MAX_LENGTH } from '@/constants/limits';
 import type { Note } from '@/types/model';
@@ -6,16 +6,22 @@ import type { Page } from '@/types/page';
 import { requireText } from '@/utils/length-rules';
 
 import type { Context } from '../context';
+import { waitsFor } from './note-waiting';
 import type { Session } from '../database/database';
-import { frontEntries, noteReads, notes } from '../database/schema';
+import { noteReads, notes } from '../database/schema';
 import { forgetDraftsOf } from '../drafts/draft.service';
 import { type Cursor, descendingBy, toPage } from '../records/paging';
 import { asList, found, memberOrNobody } from '../records/queries';
 
 export type NoteInput = Pick<Note, 'authorId' | 'toMemberId' | 'body'>;
-export type NoteFilter = { readerId: string | null; unreadOnly: boolean };
+export type NoteFilter = {
+  readerId: string | null;
+  unreadOnly: boolean;
+  fromId?: string;
+  toId?: string;
+  noteId?: string;
+};
 export type BoardNote = Note & { isUnread: boolean };
-export type UnreadCount = { memberId: string; count: number };
 
 const PAGING = descendingBy(notes.pinned, notes.createdAt);
 const NOTE = {
@@ -25,50 +31,30 @@ const NOTE = {
   ),
 };
 
-/**
- * Whether a note is waiting for a reader. One to everyone waits for all but its author and
- * custom fronts; one that a member addressed to themselves does wait, as a reminder.
- */
-function waitsFor(reader: SQLWrapper | string | null): SQL {
-  return sql`(EXISTS (SELECT 1 FROM members WHERE members.id = ${reader}
-      AND (notes.to_member_id = members.id OR (notes.to_member_id IS NULL
-        AND notes.author_id IS NOT members.id AND NOT members.is_custom_front)))
-    AND NOT EXISTS (SELECT 1 FROM note_reads
-      WHERE note_reads.note_id = notes.id AND note_reads.member_id = ${reader}))`;
-}
-
 /** Pinned notes first, then the newest. */
 export async function listNotes(
   { db }: Context,
-  { readerId, unreadOnly }: NoteFilter,
+  { readerId, unreadOnly, fromId, toId, noteId }: NoteFilter,
   cursor: Cursor | null,
 ): Promise<Page<BoardNote, Cursor>> {
-  const item = { ...NOTE, isUnread: waitsFor(readerId).mapWith(Boolean) };
+  const item = { ...NOTE, isUnread: sql`${waitsFor(readerId)}`.mapWith(Boolean) };
   const rows = await db.read(({ orm }) =>
     orm
       .select({ item, position: PAGING.position })
       .from(notes)
-      .where(and(PAGING.after(cursor), unreadOnly ? waitsFor(readerId) : undefined))
+      .where(
+        and(
+          PAGING.after(cursor),
+          unreadOnly ? waitsFor(readerId) : undefined,
+          fromId ? eq(notes.authorId, fromId) : undefined,
+          toId ? eq(notes.toMemberId, toId) : undefined,
+          noteId ? eq(notes.id, noteId) : undefined,
+        ),
+      )
       .orderBy(...PAGING.order)
       .limit(PAGING.limit),
   );
   return toPage(rows);
-}
-
-/** Those who are fronting and have notes waiting, the primary fronter first. */
-export async function countUnreadOfFronters({ db }: Context): Promise<UnreadCount[]> {
-  const waiting = waitsFor(sql`front_entries.member_id`);
-  const rows = await db.read(({ orm }) =>
-    orm
-      .select({
-        memberId: frontEntries.memberId,
-        count: sql<number>`(SELECT count(*) FROM notes WHERE ${waiting})`,
-      })
-      .from(frontEntries)
-      .where(sql`end_at IS NULL`)
-      .orderBy(sql`is_primary DESC, start_at`),
-  );
-  return rows.filter(({ count }) => count > 0);
 }
 
 async function readNote({ orm }: Session, id: string): Promise<Note> {
@@ -93,13 +79,13 @@ export function saveNote(
       authorId: memberOrNobody(input.authorId),
       toMemberId: memberOrNobody(input.toMemberId),
     };
+    const hasNewWords = before?.body.trim() !== fields.body;
+    const settled = hasNewWords || input.toMemberId !== null ? false : undefined;
     await session.orm
       .insert(notes)
       .values({ id, createdAt: now(), ...fields })
-      .onConflictDoUpdate({ target: notes.id, set: fields });
-    if (before && before.body.trim() !== fields.body) {
-      await session.orm.delete(noteReads).where(eq(noteReads.noteId, id));
-    }
+      .onConflictDoUpdate({ target: notes.id, set: { ...fields, settled } });
+    if (hasNewWords) await session.orm.delete(noteReads).where(eq(noteReads.noteId, id));
     return id;
   });
 }
@@ -124,6 +110,8 @@ export function setNoteRead(
         : 'DELETE FROM note_reads WHERE note_id = ? AND member_id = ?',
       [noteId, memberId],
     );
+    if (!isRead)
+      await session.orm.update(notes).set({ settled: false }).where(eq(notes.id, noteId));
   });
 }
 
@@ -133,6 +121,18 @@ export function markAllNotesRead({ db }: Context, memberId: string): Promise<voi
       .insert(noteReads)
       .select(sql`SELECT id, ${memberId} FROM notes WHERE ${waitsFor(memberId)}`);
   });
+}
+
+/**
+ * Before a member is deleted. Their notes become notes to everyone, and those that they had read
+ * must not start waiting again.
+ */
+export async function settleNotesTo({ rows }: Session, memberId: string): Promise<void> {
+  await rows(
+    `UPDATE notes SET settled = true WHERE to_member_id = ?
+     AND EXISTS (SELECT 1 FROM note_reads WHERE note_id = notes.id AND member_id = to_member_id)`,
+    [memberId],
+  );
 }
 
 export function deleteNote({ db }: Context, id: string): Promise<void> {

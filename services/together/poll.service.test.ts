@@ -1,7 +1,8 @@
 import { addMember, createTestContext } from '@/testing/context';
 import { allPages } from '@/testing/pages';
 
-import { castVote, deletePoll, getPoll, listPolls, savePoll, setPollClosed } from './poll.service';
+import { deletePoll, getPoll, listPolls, savePoll, setPollClosed } from './poll.service';
+import { castVote, commentOnVote } from './vote.service';
 import { pollOptions } from '../database/schema';
 import { getDrafts, saveDrafts } from '../drafts/draft.service';
 
@@ -101,4 +102,36 @@ test('deleting leaves no option, vote or draft', async () => {
     'SELECT 1 FROM polls UNION SELECT 1 FROM poll_options UNION SELECT 1 FROM poll_votes';
   expect(await context.db.read(({ rows }) => rows(left))).toEqual([]);
   expect(await getDrafts(context)).toEqual({});
+});
+
+test('a closed poll keeps its options, while its question and description can change', async () => {
+  await setPollClosed(context, id, true);
+  const { options } = await getPoll(context, id);
+  const reworded = [options[0], { id: rice, label: 'Cake' }];
+  await expect(savePoll(context, id, { question: 'Dinner?', options: reworded })).rejects.toThrow(
+    'polls.errors.closedOptions',
+  );
+  await savePoll(context, id, { question: 'Supper?', description: ' Friday ', options });
+  expect(await getPoll(context, id)).toMatchObject({ description: 'Friday', options });
+});
+
+test('refuses two options that read the same, unless they were imported so', async () => {
+  await expect(ask(['Soup', ' soup'])).rejects.toThrow('polls.errors.twinOption');
+  await context.db.write(({ orm }) => orm.update(pollOptions).set({ label: 'Soup' }));
+  const { options } = await getPoll(context, id);
+  await savePoll(context, id, { question: 'Twins?', options });
+  await expect(
+    savePoll(context, id, { question: 'More?', options: [...fresh(['SOUP']), ...options] }),
+  ).rejects.toThrow('polls.errors.twinOption');
+});
+
+test('a comment moves with its vote, which a voter turned custom front can take back', async () => {
+  await expect(commentOnVote(context, id, ash, 'Hm')).rejects.toThrow('common.errors.notFound');
+  await castVote(context, id, ash, soup);
+  await commentOnVote(context, id, ash, ' No onions ');
+  await castVote(context, id, ash, rice);
+  expect(await votes()).toEqual([{ memberId: ash, optionId: rice, comment: 'No onions' }]);
+  await context.db.write(({ rows }) => rows('UPDATE members SET is_custom_front = true'));
+  await castVote(context, id, ash, null);
+  expect(await votes()).toEqual([]);
 });

@@ -1,35 +1,50 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
 import { POLL_OPTIONS } from '@/constants/limits';
 import type { Poll } from '@/types/model';
 import type { Page } from '@/types/page';
 import { AppError } from '@/utils/app-error';
 import { requireText } from '@/utils/length-rules';
+import { textOrNull } from '@/utils/text';
 
 import type { Context } from '../context';
 import type { Session } from '../database/database';
-import { members, pollOptions, polls, pollVotes } from '../database/schema';
+import { pollOptions, polls, pollVotes } from '../database/schema';
 import { forgetDraftsOf } from '../drafts/draft.service';
 import { type Cursor, descendingBy, toPage } from '../records/paging';
 import { found } from '../records/queries';
 
 /** An option without an id is new. */
 export type OptionInput = { id: string | null; label: string };
-export type PollInput = { question: string; options: OptionInput[] };
-export type PollSummary = Omit<Poll, 'options' | 'votes'> & { voteCount: number };
+export type PollInput = { question: string; description?: string; options: OptionInput[] };
+export type PollSummary = Omit<Poll, 'options' | 'votes'> & {
+  voteCount: number;
+  awaitsVote: boolean;
+};
 
 const PAGING = descendingBy(sql`NOT closed`, polls.createdAt);
+
+/** Whether a poll is open and lacks the vote of this member, who can vote. */
+export function awaitsVoteOf(memberId: string | null): SQL {
+  return sql`(NOT polls.closed
+    AND EXISTS (SELECT 1 FROM members WHERE members.id = ${memberId} AND NOT is_custom_front)
+    AND NOT EXISTS (SELECT 1 FROM poll_votes WHERE poll_id = polls.id AND member_id = ${memberId}))`;
+}
 
 /** Open polls first, then the newest. */
 export async function listPolls(
   { db }: Context,
-  _filter: null,
+  voterId: string | null,
   cursor: Cursor | null,
 ): Promise<Page<PollSummary, Cursor>> {
   const voteCount = sql<number>`(SELECT count(*) FROM poll_votes WHERE poll_id = polls.id)`;
+  const awaitsVote = awaitsVoteOf(voterId).mapWith(Boolean);
   const rows = await db.read(({ orm }) =>
     orm
-      .select({ item: { ...getTableColumns(polls), voteCount }, position: PAGING.position })
+      .select({
+        item: { ...getTableColumns(polls), voteCount, awaitsVote },
+        position: PAGING.position,
+      })
       .from(polls)
       .where(PAGING.after(cursor))
       .orderBy(...PAGING.order)
@@ -38,7 +53,7 @@ export async function listPolls(
   return toPage(rows);
 }
 
-async function readPoll({ orm }: Session, id: string): Promise<Poll> {
+export async function readPoll({ orm }: Session, id: string): Promise<Poll> {
   const poll = found(await orm.select().from(polls).where(eq(polls.id, id)));
   const options = await orm
     .select({ id: pollOptions.id, label: pollOptions.label })
@@ -66,6 +81,33 @@ export function optionLimits(before: Poll | null): { min: number; max: number } 
   return { min: Math.min(POLL_OPTIONS.min, count), max: Math.max(POLL_OPTIONS.max, count) };
 }
 
+/** The place of the first option that reads like another, or -1. Imported twins may stay. */
+export function findTwinOption(options: OptionInput[], before: Poll | null): number {
+  const wordsOf = ({ label }: OptionInput): string => label.trim().toLowerCase();
+  const isAsStored = (option: OptionInput): boolean =>
+    before?.options.some((old) => old.id === option.id && wordsOf(old) === wordsOf(option)) ??
+    false;
+  return options.findIndex(
+    (option, index) =>
+      wordsOf(option) !== '' &&
+      !isAsStored(option) &&
+      options.some(
+        (other, at) => wordsOf(other) === wordsOf(option) && (at < index || isAsStored(other)),
+      ),
+  );
+}
+
+function checkOptions(options: OptionInput[], before: Poll | null): void {
+  const limits = optionLimits(before);
+  if (options.length < limits.min || options.length > limits.max)
+    throw new AppError('polls.errors.optionCount', limits);
+  if (findTwinOption(options, before) >= 0) throw new AppError('polls.errors.twinOption');
+  const spell = (list: OptionInput[]): string =>
+    JSON.stringify(list.map(({ id, label }) => [id, label.trim()]));
+  if (before?.closed && spell(options) !== spell(before.options))
+    throw new AppError('polls.errors.closedOptions');
+}
+
 /** Creates the poll when `pollId` is null. Votes stay with the options that stay. */
 export function savePoll(
   { db, newId, now }: Context,
@@ -75,11 +117,11 @@ export function savePoll(
   return db.write(async (session) => {
     const before = pollId ? await readPoll(session, pollId) : null;
     const id = pollId ?? newId();
-    const question = requireText(input.question);
-    const limits = optionLimits(before);
-    if (input.options.length < limits.min || input.options.length > limits.max) {
-      throw new AppError('polls.errors.optionCount', limits);
-    }
+    const words = {
+      question: requireText(input.question),
+      description: textOrNull(input.description),
+    };
+    checkOptions(input.options, before);
     const ownIds = new Set<string | null>(before?.options.map((option) => option.id));
     const options = JSON.stringify(
       input.options.map((option) => [
@@ -90,8 +132,8 @@ export function savePoll(
 
     await session.orm
       .insert(polls)
-      .values({ id, question, createdAt: now() })
-      .onConflictDoUpdate({ target: polls.id, set: { question } });
+      .values({ id, ...words, createdAt: now() })
+      .onConflictDoUpdate({ target: polls.id, set: words });
     await session.rows(
       'DELETE FROM poll_options WHERE poll_id = ? AND id NOT IN (SELECT value->>0 FROM json_each(?))',
       [id, options],
@@ -104,29 +146,6 @@ export function savePoll(
       [id, options],
     );
     return id;
-  });
-}
-
-/** Replaces the member's vote. A null `optionId` takes it back. */
-export function castVote(
-  { db }: Context,
-  pollId: string,
-  memberId: string,
-  optionId: string | null,
-): Promise<void> {
-  return db.write(async (session) => {
-    const { orm } = session;
-    const poll = await readPoll(session, pollId);
-    if (poll.closed) throw new AppError('polls.errors.closed');
-    await orm
-      .delete(pollVotes)
-      .where(and(eq(pollVotes.pollId, pollId), eq(pollVotes.memberId, memberId)));
-    if (optionId === null) return;
-
-    found(poll.options.filter(({ id }) => id === optionId));
-    const voter = found(await orm.select().from(members).where(eq(members.id, memberId)));
-    if (voter.isCustomFront) throw new AppError('polls.errors.customFront');
-    await orm.insert(pollVotes).values({ pollId, memberId, optionId });
   });
 }
 

@@ -4,9 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from './text-field';
 import { IconButton } from '../controls/icon-button';
 
-type Props = { label: string; value: string; onChange: (search: string) => void };
+type Props = {
+  label: string;
+  value: string;
+  onChange: (search: string) => void;
+  autoFocus?: boolean;
+};
 
-export function SearchField({ label, value, onChange }: Props): ReactElement {
+export function SearchField({ label, value, onChange, autoFocus }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <TextField
@@ -16,6 +21,7 @@ export function SearchField({ label, value, onChange }: Props): ReactElement {
       icon="search-outline"
       value={value}
       onChangeText={onChange}
+      autoFocus={autoFocus}
       autoCorrect={false}
       autoCapitalize="none"
       enterKeyHint="search"
