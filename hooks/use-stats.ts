@@ -1,4 +1,3 @@
-import { MINUTE } from '@/constants/time';
 import type { Context } from '@/services/context';
 import {
   getFrontPatterns,
@@ -6,32 +5,39 @@ import {
   getMemberFrontSummary,
 } from '@/services/stats/stats.service';
 import type { Instant } from '@/types/model';
-import type { FrontPatterns, FrontTotals, MemberFrontSummary, StatsQuery } from '@/types/stats';
-import { type RangeChoice, rangeOf } from '@/utils/stats-ranges';
+import type {
+  FrontPatterns,
+  FrontTotals,
+  MemberFrontSummary,
+  StatsFilter,
+  StatsQuery,
+} from '@/types/stats';
+import { minuteOf } from '@/utils/minutes';
+import { type ShownTotal, withSharePercents } from '@/utils/stats-figures';
+import { rangeOf } from '@/utils/stats-ranges';
 
 import { type Data, useData } from './use-data';
 import { useNow } from './use-now';
 
-export type StatsFilter = {
-  range: RangeChoice;
-  groupId: string | null;
-  withoutCustomFronts: boolean;
-};
-
 /** An open entry grows with no table changing, so the minute is part of every question. */
 function useMinute(): Instant {
-  return Math.floor(useNow() / MINUTE) * MINUTE;
+  return minuteOf(useNow());
 }
 
 /** Totals with the question that they answer, which lags behind the filter while they load. */
-export type Report = { filter: StatsFilter; minute: Instant; totals: FrontTotals };
+export type Report = {
+  filter: StatsFilter;
+  minute: Instant;
+  totals: Omit<FrontTotals, 'members'> & { members: ShownTotal[] };
+};
 
 function toQuery({ range, ...scope }: StatsFilter, minute: Instant): StatsQuery {
   return { ...rangeOf(range, minute), ...scope };
 }
 
 async function getReport(context: Context, filter: StatsFilter, minute: Instant): Promise<Report> {
-  return { filter, minute, totals: await getFrontTotals(context, toQuery(filter, minute)) };
+  const totals = await getFrontTotals(context, toQuery(filter, minute));
+  return { filter, minute, totals: { ...totals, members: withSharePercents(totals.members) } };
 }
 
 export function useReport(filter: StatsFilter): Data<Report> {

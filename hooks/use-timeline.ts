@@ -1,11 +1,11 @@
 import type { Context } from '@/services/context';
-import { getHistoryPage } from '@/services/history/history.service';
-import type { HistoryDay, HistoryFilter } from '@/types/front';
-import type { Instant } from '@/types/model';
+import { getHistoryMonth, getHistoryPage } from '@/services/history/history.service';
+import type { HistoryDay, HistoryFilter } from '@/types/history';
+import type { Instant, TimeRange } from '@/types/model';
 import type { Page } from '@/types/page';
 import { dayAround } from '@/utils/history-days';
 
-import { type Data, usePagedData } from './use-data';
+import { type Data, useData, usePagedData } from './use-data';
 
 type Asked = { filter: HistoryFilter; today: Instant };
 
@@ -23,4 +23,13 @@ export function useTimeline(
   now: Instant,
 ): Data<HistoryDay[]> & { loadMore: () => void } {
   return usePagedData(readPage, { filter, today: dayAround(now).from });
+}
+
+function readMonth(context: Context, month: TimeRange, _today: Instant): Promise<HistoryDay[]> {
+  return getHistoryMonth(context, month);
+}
+
+/** A month's days, read again at midnight, when an open entry reaches into another. */
+export function useMonth(month: TimeRange, now: Instant): Data<HistoryDay[]> {
+  return useData(readMonth, month, dayAround(now).from);
 }

@@ -44,6 +44,26 @@ export const history = defineMessages({
     member: {
       empty: 'No fronting is recorded here yet.',
     },
+    throughout_one: 'Fronting throughout {{count, number}} day',
+    throughout_other: 'Fronting throughout these {{count, number}} days',
+    month: 'Month',
+    calendar: {
+      earlier: 'Previous month',
+      later: 'Next month',
+      explained: 'Each strip is one day, from midnight to midnight. Tap a day to open it.',
+      nothing: 'nothing recorded',
+      more: '{{more, number}} more',
+    },
+    day: {
+      earlier: 'Previous day',
+      later: 'Next day',
+      empty: 'Nothing is recorded for this day. Add what you remember, if you like.',
+    },
+    gap: {
+      fill: 'Fill the gap, {{span}}',
+      fillOneOf: 'Fill one of {{total, number}} gaps, {{span}}',
+      which: 'Which gap?',
+    },
   },
   es: {
     errors: {
@@ -87,6 +107,26 @@ export const history = defineMessages({
     },
     member: {
       empty: 'Aún no hay ningún frente registrado aquí.',
+    },
+    throughout_one: 'Al frente durante {{count, number}} día entero',
+    throughout_other: 'Al frente durante estos {{count, number}} días enteros',
+    month: 'Mes',
+    calendar: {
+      earlier: 'Mes anterior',
+      later: 'Mes siguiente',
+      explained: 'Cada franja es un día, de medianoche a medianoche. Toca un día para abrirlo.',
+      nothing: 'nada registrado',
+      more: '{{more, number}} más',
+    },
+    day: {
+      earlier: 'Día anterior',
+      later: 'Día siguiente',
+      empty: 'No hay nada registrado este día. Si quieres, añade lo que recuerdes.',
+    },
+    gap: {
+      fill: 'Rellenar el hueco, {{span}}',
+      fillOneOf: 'Rellenar uno de {{total, number}} huecos, {{span}}',
+      which: '¿Qué hueco?',
     },
   },
   de: {
@@ -133,6 +173,28 @@ export const history = defineMessages({
     member: {
       empty: 'Hier ist noch keine Front eingetragen.',
     },
+    throughout_one: '{{count, number}} Tag durchgehend vorne',
+    throughout_other: 'Diese {{count, number}} Tage durchgehend vorne',
+    month: 'Monat',
+    calendar: {
+      earlier: 'Voriger Monat',
+      later: 'Nächster Monat',
+      explained:
+        'Jeder Streifen ist ein Tag, von Mitternacht bis Mitternacht. Tippe auf einen Tag, um ihn zu öffnen.',
+      nothing: 'nichts eingetragen',
+      more: '{{more, number}} weitere',
+    },
+    day: {
+      earlier: 'Voriger Tag',
+      later: 'Nächster Tag',
+      empty:
+        'Für diesen Tag ist nichts eingetragen. Wenn du magst, trag nach, woran du dich erinnerst.',
+    },
+    gap: {
+      fill: 'Lücke füllen, {{span}}',
+      fillOneOf: 'Eine von {{total, number}} Lücken füllen, {{span}}',
+      which: 'Welche Lücke?',
+    },
   },
   fr: {
     errors: {
@@ -178,6 +240,26 @@ export const history = defineMessages({
     member: {
       empty: 'Aucun front n’est encore noté ici.',
     },
+    throughout_one: 'Au front pendant {{count, number}} jour entier',
+    throughout_other: 'Au front pendant ces {{count, number}} jours entiers',
+    month: 'Mois',
+    calendar: {
+      earlier: 'Mois précédent',
+      later: 'Mois suivant',
+      explained: 'Chaque bande est une journée, de minuit à minuit. Touche un jour pour l’ouvrir.',
+      nothing: 'rien de noté',
+      more: '{{more, number}} de plus',
+    },
+    day: {
+      earlier: 'Jour précédent',
+      later: 'Jour suivant',
+      empty: 'Rien n’est noté pour ce jour. Si tu veux, ajoute ce dont tu te souviens.',
+    },
+    gap: {
+      fill: 'Combler le vide, {{span}}',
+      fillOneOf: 'Combler un des {{total, number}} vides, {{span}}',
+      which: 'Quel vide ?',
+    },
   },
   'pt-BR': {
     errors: {
@@ -222,6 +304,26 @@ export const history = defineMessages({
     },
     member: {
       empty: 'Ainda não há nenhum front registrado aqui.',
+    },
+    throughout_one: 'No front por {{count, number}} dia inteiro',
+    throughout_other: 'No front por estes {{count, number}} dias inteiros',
+    month: 'Mês',
+    calendar: {
+      earlier: 'Mês anterior',
+      later: 'Próximo mês',
+      explained: 'Cada faixa é um dia, de meia-noite a meia-noite. Toque em um dia para abri-lo.',
+      nothing: 'nada registrado',
+      more: 'mais {{more, number}}',
+    },
+    day: {
+      earlier: 'Dia anterior',
+      later: 'Próximo dia',
+      empty: 'Não há nada registrado neste dia. Se quiser, adicione o que você lembra.',
+    },
+    gap: {
+      fill: 'Preencher a lacuna, {{span}}',
+      fillOneOf: 'Preencher uma de {{total, number}} lacunas, {{span}}',
+      which: 'Qual lacuna?',
     },
   },
 });

@@ -5,6 +5,7 @@ export const stats = defineMessages({
     range: {
       label: 'Period',
       week: '7 days',
+      fortnight: '14 days',
       month: '30 days',
       year: '1 year',
       all: 'All time',
@@ -81,11 +82,20 @@ export const stats = defineMessages({
       never: 'Not yet',
       total: 'Total time',
     },
+    notSure: 'Part of the tracked time, and of nobody’s share.',
+    groups: {
+      title: 'Time by group',
+      explained:
+        'When anyone of a group or its subgroups fronted, out of the tracked time. A moment counts once for each group.',
+      showAll: 'Show all {{total, number}} groups',
+      narrows: 'Counts only this group',
+    },
   },
   es: {
     range: {
       label: 'Periodo',
       week: '7 días',
+      fortnight: '14 días',
       month: '30 días',
       year: '1 año',
       all: 'Todo',
@@ -163,11 +173,20 @@ export const stats = defineMessages({
       never: 'Aún no',
       total: 'Tiempo total',
     },
+    notSure: 'Es parte del tiempo registrado, pero no de la proporción de nadie.',
+    groups: {
+      title: 'Tiempo por grupo',
+      explained:
+        'Cuándo estuvo al frente alguien de un grupo o de sus subgrupos, sobre el tiempo registrado. Cada momento cuenta una vez por grupo.',
+      showAll: 'Mostrar los {{total, number}} grupos',
+      narrows: 'Cuenta solo este grupo',
+    },
   },
   de: {
     range: {
       label: 'Zeitraum',
       week: '7 Tage',
+      fortnight: '14 Tage',
       month: '30 Tage',
       year: '1 Jahr',
       all: 'Gesamte Zeit',
@@ -244,11 +263,20 @@ export const stats = defineMessages({
       never: 'Noch nicht',
       total: 'Gesamtzeit',
     },
+    notSure: 'Gehört zur erfassten Zeit, aber zu keinem Zeitanteil.',
+    groups: {
+      title: 'Zeit nach Gruppe',
+      explained:
+        'Wann jemand aus einer Gruppe oder ihren Untergruppen vorne war, gemessen an der erfassten Zeit. Ein Moment zählt pro Gruppe einmal.',
+      showAll: 'Alle {{total, number}} Gruppen anzeigen',
+      narrows: 'Zählt nur diese Gruppe',
+    },
   },
   fr: {
     range: {
       label: 'Période',
       week: '7 jours',
+      fortnight: '14 jours',
       month: '30 jours',
       year: '1 an',
       all: 'Depuis le début',
@@ -326,11 +354,20 @@ export const stats = defineMessages({
       never: 'Pas encore',
       total: 'Temps total',
     },
+    notSure: 'Compte dans le temps enregistré, mais dans aucune part.',
+    groups: {
+      title: 'Temps par groupe',
+      explained:
+        'Quand quelqu’un d’un groupe ou de ses sous-groupes était au front, sur le temps enregistré. Un moment compte une fois par groupe.',
+      showAll: 'Afficher les {{total, number}} groupes',
+      narrows: 'Ne compte que ce groupe',
+    },
   },
   'pt-BR': {
     range: {
       label: 'Período',
       week: '7 dias',
+      fortnight: '14 dias',
       month: '30 dias',
       year: '1 ano',
       all: 'Tudo',
@@ -407,6 +444,14 @@ export const stats = defineMessages({
       now: 'No front agora',
       never: 'Ainda não',
       total: 'Tempo total',
+    },
+    notSure: 'Faz parte do tempo registrado, mas da parcela de ninguém.',
+    groups: {
+      title: 'Tempo por grupo',
+      explained:
+        'Quando alguém de um grupo ou de seus subgrupos esteve no front, sobre o tempo registrado. Cada momento conta uma vez por grupo.',
+      showAll: 'Mostrar os {{total, number}} grupos',
+      narrows: 'Conta só este grupo',
     },
   },
 });

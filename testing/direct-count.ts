@@ -6,7 +6,9 @@ const add = (sums, key, amount) => (sums[key] = (sums[key] ?? 0) + amount);
 
 export const pairKey = (memberIds) => [...memberIds].sort().join(' & ');
 
-export function countDirectly(entries, { from, to }, now) {
+/** Each slice's ends are rounded down to a multiple of `step`. */
+export function countDirectly(entries, { from, to }, now, step = 1) {
+  const round = (at) => Math.floor(at / step) * step;
   const end = Math.min(to, now);
   const frontingAt = (at) => [
     ...new Set(
@@ -17,7 +19,9 @@ export function countDirectly(entries, { from, to }, now) {
     ...new Set([from, end, ...entries.flatMap((e) => [e.startAt, e.endAt ?? end])]),
   ];
   const cuts = instants.filter((at) => from <= at && at <= end).sort((a, b) => a - b);
-  const slices = cuts.slice(1).map((to, i) => ({ from: cuts[i], to, who: frontingAt(cuts[i]) }));
+  const slices = cuts
+    .slice(1)
+    .map((to, i) => ({ from: round(cuts[i]), to: round(to), who: frontingAt(cuts[i]) }));
 
   const count = { trackedMs: 0, untrackedMs: 0, durations: {}, runs: {}, pairs: {}, slices };
   slices.forEach(({ from, to, who }, index) => {
@@ -27,7 +31,8 @@ export function countDirectly(entries, { from, to }, now) {
       const runs = (count.runs[id] ??= []);
       if (!slices[index - 1]?.who.includes(id)) runs.push(0);
       runs[runs.length - 1] += to - from;
-      for (const other of who) if (id < other) add(count.pairs, pairKey([id, other]), to - from);
+      for (const other of who)
+        if (id < other && to > from) add(count.pairs, pairKey([id, other]), to - from);
     }
   });
 

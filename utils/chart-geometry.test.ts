@@ -6,8 +6,8 @@ test.each([
   [30_000, []],
   [50 * MINUTE, [20 * MINUTE, 40 * MINUTE]],
   [24 * HOUR, [8 * HOUR, 16 * HOUR, 24 * HOUR]],
-  [31 * DAY, [10 * DAY, 20 * DAY, 30 * DAY]],
-  [1000 * DAY, [300 * DAY, 600 * DAY, 900 * DAY]],
+  [31 * DAY, [200 * HOUR, 400 * HOUR, 600 * HOUR]],
+  [1000 * DAY, [7000 * HOUR, 14_000 * HOUR, 21_000 * HOUR]],
 ])('columns up to %d ms get a few round grid lines', (highest, lines) => {
   expect(gridTimes(highest)).toEqual(lines);
 });

@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from '@/constants/time';
+import { HOUR, MINUTE } from '@/constants/time';
 
 export type Point = { x: number; y: number };
 
@@ -37,8 +37,7 @@ export function columnShape(x: number, width: number, top: number, bottom: numbe
 
 const AXIS_STEPS = [
   ...[1, 5, 10, 20, 30].map((minutes) => minutes * MINUTE),
-  ...[1, 2, 3, 4, 6, 8, 12].map((hours) => hours * HOUR),
-  ...[1, 2, 3, 5, 10, 15, 20, 30, 50].map((days) => days * DAY),
+  ...[1, 2, 3, 4, 6, 8, 12, 24, 50, 100, 200, 500].map((hours) => hours * HOUR),
 ];
 const MOST_GRID_LINES = 3;
 
@@ -46,7 +45,7 @@ const MOST_GRID_LINES = 3;
 export function gridTimes(highest: number): number[] {
   const step =
     AXIS_STEPS.find((length) => highest < length * (MOST_GRID_LINES + 1)) ??
-    Math.ceil(highest / (MOST_GRID_LINES + 0.5) / (100 * DAY)) * 100 * DAY;
+    Math.ceil(highest / (MOST_GRID_LINES + 0.5) / (1000 * HOUR)) * 1000 * HOUR;
   return Array.from({ length: Math.floor(highest / step) }, (_, line) => (line + 1) * step);
 }
 

@@ -5,6 +5,7 @@ import { reachOf } from './history-days';
 
 /** A rectangle of a day's strip. Its sides are fractions of the strip's width and height. */
 export type StripBlock = {
+  memberId: string;
   color: string;
   left: number;
   width: number;
@@ -31,6 +32,7 @@ export function layOutStrip(entries: ShownEntry[], day: TimeRange, now: Instant)
     const from = cuts[index] as Instant;
     const present = spans.filter((span) => span.from <= from && span.to >= to);
     return present.map(({ entry }, lane) => ({
+      memberId: entry.memberId,
       color: entry.member.color,
       left: (from - day.from) / length,
       width: (to - from) / length,
@@ -38,4 +40,22 @@ export function layOutStrip(entries: ShownEntry[], day: TimeRange, now: Instant)
       height: 1 / present.length,
     }));
   });
+}
+
+/** The side of the square that `stripPaths` draws in, which is then stretched to the strip. */
+export const STRIP_SIDE = 1000;
+// So that no seam shows between blocks, and a minute's front does.
+const BLEED = 1.5;
+const NARROWEST = 5;
+
+/** One SVG path for each colour, however many entries the day has. */
+export function stripPaths(blocks: StripBlock[]): { color: string; path: string }[] {
+  const scaled = (fraction: number): number => Math.round(fraction * STRIP_SIDE * 2) / 2;
+  const paths = new Map<string, string>();
+  for (const { color, left, top, width, height } of blocks) {
+    const across = Math.max(scaled(width) + BLEED, NARROWEST);
+    const box = `M${scaled(left)} ${scaled(top)}h${across}v${scaled(height)}h${-across}z`;
+    paths.set(color, (paths.get(color) ?? '') + box);
+  }
+  return [...paths].map(([color, path]) => ({ color, path }));
 }

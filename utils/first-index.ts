@@ -1,4 +1,7 @@
-/** Binary search: the first index at which a test that fails, then holds, holds. Else the length. */
+/**
+ * Like `findIndex`, by binary search, for a list in which the items that pass `test` all come
+ * after those that fail it. Gives the list's length if none passes.
+ */
 export function firstIndexWhere<T>(items: ArrayLike<T>, test: (item: T) => boolean): number {
   let low = 0;
   for (let high = items.length; low < high;) {

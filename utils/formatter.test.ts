@@ -14,10 +14,16 @@ test.each([
   [59 * MINUTE + 59_000, '59 min'],
   [2 * HOUR, '2 h'],
   [25 * HOUR + 5 * MINUTE, '25 h 5 min'],
-  [2 * DAY + 30 * MINUTE, '2 d'],
+  [51 * HOUR + 55 * MINUTE, '51 h 55 min'],
+  [5 * DAY, '5 d'],
+  [5 * DAY + 30 * MINUTE, '5 d 30 min'],
   [1200 * DAY + 3 * HOUR, '1,200 d 3 h'],
 ])('%d ms reads "%s"', (ms, text) => {
   expect(format.duration(ms)).toBe(text);
+});
+
+test('a sum of time stays in hours, with its minutes', () => {
+  expect(format.hours(50 * DAY + 5 * MINUTE)).toBe('1,200 h 5 min');
 });
 
 test('a day is named by the calendar, not by hours passed', () => {

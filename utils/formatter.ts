@@ -16,21 +16,24 @@ export type Formatter = {
   day(at: Instant, now: Instant): string;
   /** Any other mix of date parts. */
   parts(at: Instant, options: Intl.DateTimeFormatOptions): string;
-  /** Hours and minutes; from two days on, days and hours. */
+  /** How long something lasted: hours and minutes, and from 100 hours on, days too. */
   duration(ms: number): string;
+  /** A sum of time, always in hours and minutes, so that sums can be compared down a list. */
+  hours(ms: number): string;
   number(value: number): string;
   percent(fraction: number): string;
 };
 
-function formatDuration(ms: number): string {
+const DAYS_FROM = 100 * HOUR;
+
+function formatLength(ms: number, days: number): string {
   if (ms > 0 && ms < MINUTE) return i18n.t('common.duration.underAMinute');
-  const days = ms >= 2 * DAY ? Math.floor(ms / DAY) : 0;
   const hours = Math.floor((ms - days * DAY) / HOUR);
   const minutes = Math.floor((ms % HOUR) / MINUTE);
   const parts: string[] = [];
   if (days) parts.push(i18n.t('common.duration.days', { days }));
   if (hours) parts.push(i18n.t('common.duration.hours', { hours }));
-  if (!days && (minutes || !hours)) parts.push(i18n.t('common.duration.minutes', { minutes }));
+  if (minutes || parts.length === 0) parts.push(i18n.t('common.duration.minutes', { minutes }));
   return parts.join(' ');
 }
 
@@ -66,7 +69,8 @@ export function createFormatter(locale: string, uses24HourClock: boolean | null)
       const year = isSameYear(at, now) ? undefined : 'numeric';
       return parts(at, { weekday: 'long', month: 'long', day: 'numeric', year });
     },
-    duration: formatDuration,
+    duration: (ms) => formatLength(ms, ms >= DAYS_FROM ? Math.floor(ms / DAY) : 0),
+    hours: (ms) => formatLength(ms, 0),
     number: (value) => numbers.format(value),
     // Someone who fronted is never shown as 0%.
     percent: (fraction) =>

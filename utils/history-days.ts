@@ -1,9 +1,14 @@
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { startOfDay } from 'date-fns/startOfDay';
+import { startOfMonth } from 'date-fns/startOfMonth';
 
-import { MINUTE } from '@/constants/time';
-import type { HistoryDay, ShownEntry } from '@/types/front';
+import type { ShownEntry } from '@/types/front';
+import type { HistoryDay } from '@/types/history';
 import type { FrontEntry, Instant, TimeRange } from '@/types/model';
+
+import { firstIndexWhere } from './first-index';
+import { minuteOf } from './minutes';
 
 /** The phone's calendar day around an instant, be it 23, 24 or 25 hours long. */
 export function dayAround(at: Instant): TimeRange {
@@ -12,20 +17,23 @@ export function dayAround(at: Instant): TimeRange {
   return { from: start.getTime(), to: startOfDay(addDays(start, 1)).getTime() };
 }
 
+/** The phone's calendar month around an instant. */
+export function monthAround(at: Instant): TimeRange {
+  const start = startOfMonth(at);
+  return { from: start.getTime(), to: startOfMonth(addMonths(start, 1)).getTime() };
+}
+
 /** Where an entry ends, or how far it has got. Always after its start, whatever the clock says. */
 export function reachOf(entry: Pick<FrontEntry, 'startAt' | 'endAt'>, now: Instant): Instant {
   return entry.endAt ?? Math.max(now, entry.startAt + 1);
 }
 
 /**
- * The length to write beside an entry's times. Those are shown without seconds, and
- * "3:00 – 3:10" must not read as 9 minutes.
+ * The length to write beside an entry's times: the minutes between those shown, as Statistics
+ * counts them, so that "3:00 – 3:10" never reads as 9. Within one minute it is just above none.
  */
 export function shownLength(entry: Pick<FrontEntry, 'startAt' | 'endAt'>, now: Instant): number {
-  const { startAt, endAt } = entry;
-  const exact = reachOf(entry, now) - startAt;
-  if (endAt === null || exact < MINUTE) return exact;
-  return (Math.floor(endAt / MINUTE) - Math.floor(startAt / MINUTE)) * MINUTE;
+  return Math.max(1, minuteOf(reachOf(entry, now)) - minuteOf(entry.startAt));
 }
 
 /** The midnights around each day that holds one of the instants, in order. */
@@ -61,6 +69,22 @@ export function groupByDay(entries: ShownEntry[], bounds: TimeRange, now: Instan
     const [from, to] = [edges[index - 1] as Instant, edges[index] as Instant];
     const touching = spans.filter((span) => span.from < to && span.to > from);
     if (touching.length > 0) days.push({ from, to, entries: touching.map((span) => span.entry) });
+  }
+  return days;
+}
+
+/** Every day that `range` reaches into, earliest first, each with its entries within the range. */
+export function splitByDay(entries: ShownEntry[], range: TimeRange, now: Instant): HistoryDay[] {
+  const days: HistoryDay[] = [];
+  for (let at = range.from; at < range.to; at = days.at(-1)!.to) {
+    days.push({ ...dayAround(at), entries: [] });
+  }
+  for (const entry of entries) {
+    const from = Math.max(entry.startAt, range.from);
+    const to = Math.min(reachOf(entry, now), range.to);
+    if (from >= to) continue;
+    let index = firstIndexWhere(days, (day) => day.to > from);
+    for (; index < days.length && days[index]!.from < to; index++) days[index]!.entries.push(entry);
   }
   return days;
 }

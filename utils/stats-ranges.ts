@@ -2,22 +2,18 @@ import { addDays } from 'date-fns/addDays';
 import { subYears } from 'date-fns/subYears';
 
 import type { Instant } from '@/types/model';
-import type { StatsQuery } from '@/types/stats';
+import type { PickedDays, RangeChoice, RangePreset, StatsQuery } from '@/types/stats';
 
 import { dayAround } from './history-days';
-
-export const RANGE_PRESETS = ['today', 'yesterday', 'week', 'month', 'year', 'all'] as const;
-export type RangePreset = (typeof RANGE_PRESETS)[number];
-
-/** Two days, each given by any instant in it. */
-export type PickedDays = { firstDay: Instant; lastDay: Instant };
-export type RangeChoice = RangePreset | PickedDays;
 
 function daysOf(preset: Exclude<RangePreset, 'all'>, now: Instant): PickedDays {
   const daysAgo = (count: number): Instant => addDays(now, -count).getTime();
   if (preset === 'yesterday') return { firstDay: daysAgo(1), lastDay: daysAgo(1) };
   if (preset === 'year') return { firstDay: addDays(subYears(now, 1), 1).getTime(), lastDay: now };
-  return { firstDay: daysAgo({ today: 0, week: 6, month: 29 }[preset]), lastDay: now };
+  return {
+    firstDay: daysAgo({ today: 0, week: 6, fortnight: 13, month: 29 }[preset]),
+    lastDay: now,
+  };
 }
 
 /** Whole days of the phone's calendar, the last one included. */

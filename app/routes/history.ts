@@ -1,8 +1,10 @@
 import type { ScreensOf } from '@/types/navigation';
 import type { HistoryRoutes } from '@/types/routes/history';
 
+import { HistoryDayScreen } from '../history/history-day-screen';
 import { MemberHistoryScreen } from '../history/member-history-screen';
 
 export const HISTORY_SCREENS: ScreensOf<HistoryRoutes> = {
   MemberHistory: () => MemberHistoryScreen,
+  HistoryDay: () => HistoryDayScreen,
 };

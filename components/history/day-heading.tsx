@@ -7,12 +7,19 @@ import { AppText } from '@/components/ui/display/app-text';
 import { Stack } from '@/components/ui/layout/stack';
 import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import type { HistoryDay } from '@/types/front';
+import type { HistoryDay } from '@/types/history';
 import type { Instant } from '@/types/model';
 
 import { DayStrip } from './day-strip';
 
-export function DayHeading({ day, now }: { day: HistoryDay; now: Instant }): ReactElement {
+type Props = {
+  day: HistoryDay;
+  now: Instant;
+  /** Some entries are hidden, so the day says nothing about gaps or about changes. */
+  isFiltered: boolean;
+};
+
+export function DayHeading({ day, now, isFiltered }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const count = differenceInCalendarDays(day.to, day.from);
@@ -24,10 +31,10 @@ export function DayHeading({ day, now }: { day: HistoryDay; now: Instant }): Rea
           : t('history.span', { from: format.date(day.from), to: format.date(day.to - 1) })}
       </AppText>
       {count === 1 ? (
-        <DayStrip day={day} now={now} />
+        <DayStrip day={day} now={now} offersGaps={!isFiltered} />
       ) : (
         <AppText variant="caption" tone="muted">
-          {t('history.unchanged', { count })}
+          {t(isFiltered ? 'history.throughout' : 'history.unchanged', { count })}
         </AppText>
       )}
     </Stack>

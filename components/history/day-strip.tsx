@@ -1,56 +1,35 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { setHours } from 'date-fns/setHours';
-import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/ui/display/app-text';
-import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
-import type { HistoryDay } from '@/types/front';
+import type { HistoryDay } from '@/types/history';
 import type { Instant } from '@/types/model';
-import { layOutStrip, type StripBlock } from '@/utils/day-strip';
+import { findGaps } from '@/utils/gaps';
+
+import { GapButtons } from './gap-buttons';
+import { StripPicture } from './strip-picture';
 
 const HEIGHT = 28;
-// As fractions of the strip: so that no seam shows between blocks, and a minute's front does.
-const BLEED = 0.0015;
-const NARROWEST = 0.005;
 
-/** One path per colour, however many entries the day has. */
-function pathsByColor(blocks: StripBlock[]): [color: string, path: string][] {
-  const paths = new Map<string, string>();
-  for (const { color, left, top, width, height } of blocks) {
-    const box = `M${left * 1000} ${top * HEIGHT}h${Math.max(width + BLEED, NARROWEST) * 1000}v${height * HEIGHT}H${left * 1000}z`;
-    paths.set(color, (paths.get(color) ?? '') + box);
-  }
-  return [...paths];
-}
+type Props = { day: HistoryDay; now: Instant; offersGaps: boolean };
 
-/** The day from midnight to midnight. The rows under it say the same in words. */
-export function DayStrip({ day, now }: { day: HistoryDay; now: Instant }): ReactElement {
-  const { colors, isDark, highContrast } = useTheme();
+/** The day's strip over its hours. The rows under it say the same in words. */
+export function DayStrip({ day, now, offersGaps }: Props): ReactElement {
+  const { colors } = useTheme();
   const format = useFormat();
   const hours = useLayout().isCramped ? [0, 12] : [0, 6, 12, 18];
   // Placed by the clock, so that they stay true on a day of 23 or 25 hours.
   const marks = hours.map((hour) => setHours(day.from, hour).getTime());
-  const track = {
-    // The dark theme's inset is a violet that could pass for someone's colour.
-    backgroundColor: isDark ? colors.screen[1] : colors.inset,
-    borderColor: colors.border,
-    borderWidth: highContrast ? 1 : 0,
-  };
+  const gaps = offersGaps ? findGaps(day.entries, day, now) : [];
 
   return (
-    <View aria-hidden>
-      <View style={[styles.track, track]}>
-        <Svg width="100%" height={HEIGHT} viewBox={`0 0 1000 ${HEIGHT}`} preserveAspectRatio="none">
-          {pathsByColor(layOutStrip(day.entries, day, now)).map(([color, path]) => (
-            <Path key={color} d={path} fill={color} />
-          ))}
-        </Svg>
-      </View>
-      <View style={styles.marks}>
+    <View>
+      <StripPicture day={day} now={now} height={HEIGHT} />
+      <View aria-hidden style={styles.marks}>
         {marks.map((at, index) => (
           <View
             key={at}
@@ -65,12 +44,12 @@ export function DayStrip({ day, now }: { day: HistoryDay; now: Instant }): React
           </View>
         ))}
       </View>
+      {gaps.length > 0 && <GapButtons gaps={gaps} day={day} stripHeight={HEIGHT} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: SPACE.sm, overflow: 'hidden' },
   marks: { marginTop: 3, flexDirection: 'row' },
   mark: { borderLeftWidth: 1, paddingLeft: 3 },
 });

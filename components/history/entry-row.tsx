@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EntrySheet } from '@/components/front/entry-sheet';
 import { ROLE_ICONS, roleOf } from '@/components/front/role';
+import { Markdown } from '@/components/markdown/markdown';
 import { MemberAvatar } from '@/components/members/member-avatar';
 import { Touchable } from '@/components/ui/controls/touchable';
 import { AppText } from '@/components/ui/display/app-text';
@@ -18,18 +19,22 @@ import { useOpenOverlay } from '@/hooks/use-overlay';
 import type { ShownEntry } from '@/types/front';
 import type { Instant, TimeRange } from '@/types/model';
 import { shownLength } from '@/utils/history-days';
-import { cutText } from '@/utils/text';
+import { plainText, spoilerStandIn } from '@/utils/markdown/plain-text';
+import { replaceSpoilers } from '@/utils/markdown/spoilers';
 
 /** More of the notes than two lines can show; the sheet has them whole. */
 const NOTES_PREVIEW = 200;
 
 type Props = {
   entry: ShownEntry;
-  /** A time outside this day is written with its date. */ day: TimeRange;
+  /** A time outside this day is written with its date. */
+  day: TimeRange;
   now: Instant;
+  /** Shows the notes formatted and in full, in place of their first lines. */
+  wholeNotes?: boolean;
 };
 
-export function EntryRow({ entry, day, now }: Props): ReactElement {
+export function EntryRow({ entry, day, now, wholeNotes }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const open = useOpenOverlay();
@@ -47,39 +52,48 @@ export function EntryRow({ entry, day, now }: Props): ReactElement {
   });
   const length = format.duration(shownLength(entry, now));
   const role = t(`front.role.${roleOf(entry)}`);
-  const notes = entry.notes && cutText(entry.notes, NOTES_PREVIEW);
+  const notes = entry.notes && !wholeNotes && plainText(entry.notes, NOTES_PREVIEW);
+  const status = entry.status && replaceSpoilers(entry.status, spoilerStandIn());
+  const avatarSize = isCramped ? 24 : 38;
 
   return (
-    <Touchable
-      label={[name, role, span, length, entry.status, notes].filter(Boolean).join(', ')}
-      accessibilityHint={t('front.chipHint')}
-      onPress={() => open(<EntrySheet entryId={entry.id} />)}
-      style={styles.row}
-    >
-      <MemberAvatar member={entry.member} size={isCramped ? 24 : 38} />
-      <Stack grow gap="none">
-        <View style={styles.line}>
-          <AppText variant="strong" numberOfLines={2}>
-            {name}
-          </AppText>
-          {!entry.isPrimary && <Badge icon={ROLE_ICONS.coFront} label={role} />}
+    <>
+      <Touchable
+        label={[name, role, span, length, status, notes].filter(Boolean).join(', ')}
+        accessibilityHint={t('front.chipHint')}
+        onPress={() => open(<EntrySheet entryId={entry.id} />)}
+        style={styles.row}
+      >
+        <MemberAvatar member={entry.member} size={avatarSize} />
+        <Stack grow gap="none">
+          <View style={styles.line}>
+            <AppText variant="strong" numberOfLines={2}>
+              {name}
+            </AppText>
+            {!entry.isPrimary && <Badge icon={ROLE_ICONS.coFront} label={role} />}
+          </View>
+          <View style={[styles.line, styles.apart]}>
+            <AppText variant="caption" tone="muted">
+              {span}
+            </AppText>
+            <AppText variant="label" size={13} tone="muted">
+              {length}
+            </AppText>
+          </View>
+          {status ? <AppText size={14}>{status}</AppText> : null}
+          {notes ? (
+            <AppText variant="caption" tone="muted" numberOfLines={2}>
+              {notes}
+            </AppText>
+          ) : null}
+        </Stack>
+      </Touchable>
+      {wholeNotes && entry.notes ? (
+        <View style={[styles.notes, { marginLeft: avatarSize + SPACE.md }]}>
+          <Markdown text={entry.notes} variant="caption" />
         </View>
-        <View style={[styles.line, styles.apart]}>
-          <AppText variant="caption" tone="muted">
-            {span}
-          </AppText>
-          <AppText variant="label" size={13} tone="muted">
-            {length}
-          </AppText>
-        </View>
-        {entry.status ? <AppText size={14}>{entry.status}</AppText> : null}
-        {notes ? (
-          <AppText variant="caption" tone="muted" numberOfLines={2}>
-            {notes}
-          </AppText>
-        ) : null}
-      </Stack>
-    </Touchable>
+      ) : null}
+    </>
   );
 }
 
@@ -90,6 +104,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: SPACE.md,
   },
+  notes: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   apart: { justifyContent: 'space-between' },
 });

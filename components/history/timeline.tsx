@@ -10,13 +10,16 @@ import { EmptyState } from '@/components/ui/display/empty-state';
 import { SearchField } from '@/components/ui/fields/search-field';
 import { Sideways } from '@/components/ui/layout/sideways';
 import { Stack } from '@/components/ui/layout/stack';
+import { useData } from '@/hooks/use-data';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
 import { useMembers } from '@/hooks/use-members';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import { useSettled } from '@/hooks/use-settled';
+import { hasNotSureEntries } from '@/services/history/history.service';
 import type { Instant } from '@/types/model';
 import { dayAround } from '@/utils/history-days';
+import { NOT_SURE_ID } from '@/utils/not-sure';
 
 import { FrontAtSheet } from './front-at-sheet';
 import { JumpSheet } from './jump-sheet';
@@ -36,6 +39,7 @@ export function Timeline(): ReactElement {
   const [whose, setWhose] = useState<Whose>({});
   const [lastDay, setLastDay] = useState<Instant>();
   const member = useMembers().byId.get(whose.memberId ?? '');
+  const hasNotSure = useData(hasNotSureEntries).data;
   const groupId = whose.groupId ?? undefined;
   const search = useSettled(typed.trim());
   const until = lastDay !== undefined && t('history.jump.until', { date: format.date(lastDay) });
@@ -58,6 +62,13 @@ export function Timeline(): ReactElement {
         label={t('history.at.title')}
         onPress={() => open(<FrontAtSheet onJump={jump} />)}
       />
+      {hasNotSure && member?.id !== NOT_SURE_ID && (
+        <Chip
+          icon="help-circle-outline"
+          label={t('front.notSure.name')}
+          onPress={() => setWhose({ memberId: NOT_SURE_ID })}
+        />
+      )}
       <MemberFilterChip member={member} onChange={(memberId) => setWhose({ memberId })} />
       <GroupFilterChip groupId={groupId ?? null} onChange={(id) => setWhose({ groupId: id })} />
     </>

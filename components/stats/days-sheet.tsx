@@ -6,8 +6,8 @@ import { DateTimeField } from '@/components/ui/fields/date-time-field';
 import { Sheet } from '@/components/ui/overlays/sheet';
 import { useCloseOverlay } from '@/hooks/use-overlay';
 import type { TimeRange } from '@/types/model';
+import type { PickedDays } from '@/types/stats';
 import { dayAround } from '@/utils/history-days';
-import type { PickedDays } from '@/utils/stats-ranges';
 
 type Props = { shown: TimeRange | undefined; onPick: (days: PickedDays) => void };
 

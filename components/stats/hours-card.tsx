@@ -33,12 +33,12 @@ export function HoursCard({ series }: { series: Series[] }): ReactElement {
 
   function row({ memberId, byHour }: Series, index: number): ReactElement {
     const { name, color, edge } = lookOf(memberId);
-    const highest = Math.max(...byHour);
+    const highest = Math.max(1, ...byHour);
     const hasAxis = index === series.length - 1;
     const parts = spoken(
       QUARTERS.map((hour) => [
         t('stats.range.span', { first: clock(hour), last: clock(hour + QUARTER) }),
-        format.duration(sum(byHour.slice(hour, hour + QUARTER))),
+        format.hours(sum(byHour.slice(hour, hour + QUARTER))),
       ]),
     );
     const columns = (slot: number): string[] =>
@@ -54,7 +54,7 @@ export function HoursCard({ series }: { series: Series[] }): ReactElement {
             {name}
           </AppText>
           <AppText variant="caption" size={12} tone="muted">
-            {t('stats.hours.upTo', { time: format.duration(highest) })}
+            {t('stats.hours.upTo', { time: format.hours(highest) })}
           </AppText>
         </Stack>
         <ChartFrame

@@ -37,7 +37,7 @@ export function MemberFrontSummary({ memberId, children }: Props): ReactElement 
       <Row
         icon="hourglass-outline"
         label={t('stats.profile.total')}
-        value={data && format.duration(data.totalMs)}
+        value={data && format.hours(data.totalMs)}
       />
       {query.error && <Loaded query={query}>{() => null}</Loaded>}
       {children}

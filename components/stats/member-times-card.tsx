@@ -8,7 +8,7 @@ import { Segmented } from '@/components/ui/controls/segmented';
 import { AppText } from '@/components/ui/display/app-text';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import { type Report, usePatterns } from '@/hooks/use-stats';
-import { withOwnSeries } from '@/utils/stats-series';
+import { withOwnSeries } from '@/utils/stats-figures';
 
 import { ChartCard } from './chart-card';
 import { type Measure, MemberTimeRow } from './member-time-row';

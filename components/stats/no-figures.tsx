@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/display/empty-state';
-import type { StatsFilter } from '@/hooks/use-stats';
+import type { StatsFilter } from '@/types/stats';
 
 type Props = { filter: StatsFilter; onChange: (changes: Partial<StatsFilter>) => void };
 

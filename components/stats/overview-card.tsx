@@ -7,7 +7,7 @@ import { Stack } from '@/components/ui/layout/stack';
 import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
-import type { FrontTotals } from '@/types/stats';
+import type { Report } from '@/hooks/use-stats';
 
 import { ChartCard } from './chart-card';
 import { ShareRing } from './share-ring';
@@ -15,7 +15,7 @@ import { useStatsWords } from './use-stats-words';
 
 const WIDTH_FOR_TWO_COLUMNS = 350;
 
-type Props = { totals: FrontTotals; isOneGroup: boolean };
+type Props = { totals: Report['totals']; isOneGroup: boolean };
 
 export function OverviewCard({ totals, isOneGroup }: Props): ReactElement {
   const { t } = useTranslation();
@@ -23,15 +23,15 @@ export function OverviewCard({ totals, isOneGroup }: Props): ReactElement {
   const { days } = useStatsWords();
   const isWide = useLayout().textWidth >= WIDTH_FOR_TWO_COLUMNS;
   const figures = [
-    { label: t('stats.tracked'), value: format.duration(totals.trackedMs) },
-    { label: t('stats.untracked'), value: format.duration(totals.untrackedMs) },
+    { label: t('stats.tracked'), value: format.hours(totals.trackedMs) },
+    { label: t('stats.untracked'), value: format.hours(totals.untrackedMs) },
     { label: t('stats.switches'), value: format.number(totals.switches) },
   ];
 
   return (
     <ChartCard title={days(totals.range)} hint={isOneGroup ? t('stats.groupOnly') : undefined}>
       <Stack row={isWide} gap="xl">
-        <ShareRing members={totals.members} />
+        {totals.members.length > 0 && <ShareRing members={totals.members} />}
         <Stack grow={isWide} gap={isWide ? 'md' : 'sm'}>
           {figures.map((figure) => (
             <Stack

@@ -36,7 +36,7 @@ export function PairsCard({
   const namesOf = ({ memberIds: [first, second] }: CoFrontPair): string =>
     t('stats.pairs.both', { first: lookOf(first).name, second: lookOf(second).name });
   const parts = spoken(
-    pairs.slice(0, FIRST_PAIRS).map((pair) => [namesOf(pair), format.duration(pair.durationMs)]),
+    pairs.slice(0, FIRST_PAIRS).map((pair) => [namesOf(pair), format.hours(pair.durationMs)]),
   );
   const shown = pairs.slice(0, limit);
 
@@ -62,7 +62,7 @@ export function PairsCard({
           <AppText size={14} style={!isCramped && styles.names}>
             {namesOf(pair)}
           </AppText>
-          <AppText variant="label">{format.duration(pair.durationMs)}</AppText>
+          <AppText variant="label">{format.hours(pair.durationMs)}</AppText>
         </Stack>
       ))}
       {shown.length < pairCount && (

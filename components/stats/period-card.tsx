@@ -51,7 +51,7 @@ export function PeriodCard({
     return parts ? format.parts(period.from, parts) : days(period);
   };
   const describe = (height: number): string =>
-    `${nameOf(heights.indexOf(height))}, ${format.duration(height)}`;
+    `${nameOf(heights.indexOf(height))}, ${format.hours(height)}`;
   const title = t(`stats.periods.${unit}`);
   const summary = t('stats.periods.summary', {
     title,
@@ -112,7 +112,7 @@ export function PeriodCard({
               size={14}
               tone={time > 0 ? 'text' : 'muted'}
             >
-              {format.duration(time)}
+              {format.hours(time)}
             </AppText>
           </Stack>
         ))}

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import Svg, { Line, Path, Rect } from 'react-native-svg';
 
-import { DAY, HOUR } from '@/constants/time';
 import { useFormat } from '@/hooks/use-format';
 import { useTheme } from '@/hooks/use-theme';
 import type { FrontPatterns, PeriodUnit } from '@/types/stats';
@@ -45,18 +43,12 @@ export function PeriodColumns({
   selected,
   onSelect,
 }: Props): ReactElement {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
   const lookOf = useSeriesLook();
   const { periods, series, unit } = patterns;
   const highest = Math.max(1, ...heights);
   const grid = gridTimes(highest);
-  // One scale never mixes hours with days.
-  const gridLabel = (time: number): string =>
-    time >= 2 * DAY && grid[0]! <= DAY
-      ? t('common.duration.hours', { hours: time / HOUR })
-      : format.duration(time);
   const yOf = (time: number): number => BASE - (time / highest) * (BASE - TOP);
   const slotIn = (width: number): number => (width - SCALE_WIDTH) / periods.length;
   const axis = axisFor(unit, periods.length);
@@ -140,7 +132,7 @@ export function PeriodColumns({
             {grid.map((time) => (
               <AxisLabel
                 key={time}
-                text={gridLabel(time)}
+                text={format.hours(time)}
                 align="right"
                 left={plotWidth}
                 top={yOf(time) - 8}

@@ -9,7 +9,7 @@ import { SPACE } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import type { TimeRange } from '@/types/model';
-import { RANGE_PRESETS, type RangeChoice } from '@/utils/stats-ranges';
+import { RANGE_PRESETS, type RangeChoice } from '@/types/stats';
 
 import { DaysSheet } from './days-sheet';
 
@@ -46,7 +46,7 @@ export function RangeChips({ value, shown, onChange }: Props): ReactElement {
     open(<DaysSheet shown={shown} onPick={onChange} />);
   }
 
-  // Seven chips of very large text would fill the screen.
+  // Eight chips of very large text would fill the screen.
   if (isCramped) {
     const options = OPTIONS.map((option) => ({ value: option, label: labelOf(option) }));
     return (

@@ -7,9 +7,8 @@ import { MemberAvatar } from '@/components/members/member-avatar';
 import { AppText } from '@/components/ui/display/app-text';
 import { useFormat } from '@/hooks/use-format';
 import { useTheme } from '@/hooks/use-theme';
-import type { MemberTotal } from '@/types/stats';
 import { pointOnCircle, ringPiece, sum } from '@/utils/chart-geometry';
-import { withOwnSeries } from '@/utils/stats-series';
+import { type ShownTotal, withOwnSeries, writeShare } from '@/utils/stats-figures';
 
 import { useSeriesLook } from './use-series-look';
 import { useStatsWords } from './use-stats-words';
@@ -21,7 +20,7 @@ const MARK = 40;
 const SMALLEST_WITH_MARK = 0.065;
 
 /** Each one's share as a piece of a ring, marked with their initial or photo. */
-export function ShareRing({ members }: { members: MemberTotal[] }): ReactElement {
+export function ShareRing({ members }: { members: ShownTotal[] }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
@@ -29,17 +28,27 @@ export function ShareRing({ members }: { members: MemberTotal[] }): ReactElement
   const { spoken } = useStatsWords();
 
   const named = withOwnSeries(members);
-  const rest = sum(members.slice(named.length).map(({ share }) => share));
-  const shares = [...named, ...(rest > 0 ? [{ memberId: null, share: rest }] : [])];
-  const pieces = shares.map(({ memberId, share }, index) => {
+  const rest = members.slice(named.length);
+  const others = {
+    memberId: null,
+    share: sum(rest.map(({ share }) => share)),
+    sharePercent: sum(rest.map(({ sharePercent }) => sharePercent)),
+  };
+  const shares = rest.length > 0 ? [...named, others] : named;
+  const pieces = shares.map(({ memberId, share, sharePercent }, index) => {
     const from = sum(shares.slice(0, index).map((before) => before.share));
-    return { ...lookOf(memberId), key: String(memberId), share, from };
+    return { ...lookOf(memberId), key: String(memberId), share, sharePercent, from };
   });
-  const parts = spoken(pieces.map(({ name, share }) => [name, format.percent(share)]));
+  const parts = spoken(
+    pieces.map(({ name, sharePercent }) => [name, writeShare(format, sharePercent)]),
+  );
 
   return (
     <View accessible role="img" aria-label={t('stats.shareChart', { parts })} style={styles.ring}>
       <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+        {members[0]?.durationMs === 0 && (
+          <Path d={ringPiece(CENTRE, OUTER, INNER, 0, 1)} fill={colors.inset} fillRule="evenodd" />
+        )}
         {pieces.map(({ key, from, share, color, edge }) => (
           <Path
             key={key}
@@ -61,7 +70,7 @@ export function ShareRing({ members }: { members: MemberTotal[] }): ReactElement
               <MemberAvatar member={member} size={AVATAR} />
             ) : (
               <AppText variant="label" size={10} maxScale={1} numberOfLines={1}>
-                {`+${members.length - named.length}`}
+                {`+${rest.length}`}
               </AppText>
             )}
           </View>

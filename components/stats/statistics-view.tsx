@@ -7,12 +7,15 @@ import { Stack } from '@/components/ui/layout/stack';
 import { Loaded } from '@/components/ui/screens/loaded';
 import { ScrollContent } from '@/components/ui/screens/scroll-content';
 import { useMembers } from '@/hooks/use-members';
-import { type Report, type StatsFilter, useReport } from '@/hooks/use-stats';
+import { type Report, useReport } from '@/hooks/use-stats';
+import type { StatsFilter } from '@/types/stats';
+import { NOT_SURE_ID } from '@/utils/not-sure';
 
 import { Charts } from './charts';
 import type { Measure } from './member-time-row';
 import { MemberTimesCard } from './member-times-card';
 import { NoFigures } from './no-figures';
+import { NotSureRow } from './not-sure-row';
 import { OverviewCard } from './overview-card';
 import { RangeChips } from './range-chips';
 
@@ -30,13 +33,21 @@ export function StatisticsView(): ReactElement {
     setFilter((before) => ({ ...before, ...changes }));
 
   function figures(report: Report): ReactElement {
-    if (report.totals.members.length === 0)
+    const { members: fronters, notSureMs, range } = report.totals;
+    if (fronters.length === 0 && notSureMs === null)
       return <NoFigures filter={report.filter} onChange={change} />;
     return (
       <>
         <OverviewCard totals={report.totals} isOneGroup={report.filter.groupId !== null} />
-        <MemberTimesCard report={report} measure={measure} onMeasure={setMeasure} />
-        <Charts key={JSON.stringify(report.filter)} report={report} />
+        {fronters.length > 0 && (
+          <MemberTimesCard report={report} measure={measure} onMeasure={setMeasure} />
+        )}
+        {notSureMs !== null && <NotSureRow durationMs={notSureMs} range={range} />}
+        <Charts
+          key={JSON.stringify(report.filter)}
+          report={report}
+          onGroup={(groupId) => change({ groupId })}
+        />
       </>
     );
   }
@@ -51,7 +62,7 @@ export function StatisticsView(): ReactElement {
         />
         <Stack wrap gap="sm">
           <GroupFilterChip groupId={filter.groupId} onChange={(groupId) => change({ groupId })} />
-          {members.data?.some(({ isCustomFront }) => isCustomFront) && (
+          {members.data?.some(({ id, isCustomFront }) => isCustomFront && id !== NOT_SURE_ID) && (
             <Chip
               role="checkbox"
               label={t('stats.customFronts')}

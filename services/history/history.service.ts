@@ -1,13 +1,19 @@
-import type { HistoryDay, HistoryFilter, ShownEntry } from '@/types/front';
+import { DAY } from '@/constants/time';
+import type { ShownEntry } from '@/types/front';
+import type { HistoryDay, HistoryFilter } from '@/types/history';
 import type { Instant, TimeRange } from '@/types/model';
 import type { Page } from '@/types/page';
-import { dayAround, groupByDay } from '@/utils/history-days';
+import { findGaps } from '@/utils/gaps';
+import { dayAround, groupByDay, splitByDay } from '@/utils/history-days';
+import { minuteOf } from '@/utils/minutes';
+import { NOT_SURE_ID } from '@/utils/not-sure';
 import { foldText, searchMatcher } from '@/utils/text';
 
 import type { Context } from '../context';
 import type { Session } from '../database/database';
 import type { SqlValue } from '../database/driver';
-import { byRoleThenStart, readEntriesAcross, readShownEntries } from '../front/front-rows';
+import { readEntriesAcross, readEntriesWithin, readShownEntries } from '../front/front-rows';
+import { readFrontAtMinute } from '../front/picked-minute';
 import { readGroupMemberIds } from '../members/group.service';
 
 /** A page is whole days, as many as it takes to hold about this many entries. */
@@ -92,12 +98,38 @@ export function getHistoryPage(
   });
 }
 
-/** Who was fronting at an instant, primary first. At a switch it is whoever came. */
-export async function getFrontAt({ db, now }: Context, at: Instant): Promise<ShownEntry[]> {
-  const entries = await db.read(async (session) => [
-    ...(await readEntriesAcross(session, at)),
-    ...(await readShownEntries(session, 'WHERE e.start_at = ?', [at])),
-  ]);
+/** Every day of a month, earliest first, those without entries too. */
+export async function getHistoryMonth(
+  { db, now }: Context,
+  month: TimeRange,
+): Promise<HistoryDay[]> {
+  const entries = await db.read((session) => readEntriesWithin(session, month.from, month.to));
+  return splitByDay(entries, month, now());
+}
+
+/** Who was fronting in a picked minute, primary first. At a switch it is whoever came. */
+export async function getFrontAt({ db, now }: Context, picked: Instant): Promise<ShownEntry[]> {
+  const entries = await db.read((session) => readFrontAtMinute(session, picked));
   // An open entry says nothing about a time that has not come.
-  return entries.filter((entry) => entry.endAt !== null || at <= now()).sort(byRoleThenStart);
+  return entries.filter((entry) => entry.endAt !== null || minuteOf(picked) <= now());
+}
+
+/**
+ * A day's gap with its part on the other side of midnight, so that a night is filled at once.
+ * One of more than a day stays as it is, since one entry would seldom be right for it.
+ */
+export async function getWholeGap({ db, now }: Context, gap: TimeRange): Promise<TimeRange> {
+  const around = { from: gap.from - DAY, to: gap.to + DAY };
+  const entries = await db.read((session) => readEntriesWithin(session, around.from, around.to));
+  const whole = findGaps(entries, around, now()).find(
+    ({ from, to }) => from <= gap.from && to > gap.from,
+  );
+  return whole && whole.to - whole.from <= DAY ? whole : gap;
+}
+
+export async function hasNotSureEntries({ db }: Context): Promise<boolean> {
+  const found = await db.read(({ rows }) =>
+    rows('SELECT 1 FROM front_entries WHERE member_id = ? LIMIT 1', [NOT_SURE_ID]),
+  );
+  return found.length > 0;
 }

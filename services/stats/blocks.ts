@@ -4,13 +4,14 @@ import type { Instant, TimeRange } from '@/types/model';
 /** Longest first. Blocks are laid from 1970 in UTC, so no time zone has a say in them. */
 const BLOCK_LENGTHS = [512 * DAY, 64 * DAY, 8 * DAY, DAY];
 const [LONGEST, SHORTEST] = [Math.max(...BLOCK_LENGTHS), Math.min(...BLOCK_LENGTHS)];
-const PAGE_LENGTH = 64 * DAY;
+/** Entries are read for no longer a block than this, which keeps each turn short. */
+const LONGEST_COUNTED = 64 * DAY;
 
 const roundDown = (at: Instant, length: number): Instant => Math.floor(at / length) * length;
 const roundUp = (at: Instant, length: number): Instant => Math.ceil(at / length) * length;
 
 export type Tiling = {
-  /** Whole blocks that are over, whose tallies can be kept. */
+  /** Whole blocks that are over, whose tallies can be cached. */
   blocks: TimeRange[];
   /** What is left at either end. */
   edges: TimeRange[];
@@ -39,12 +40,11 @@ export function tileRange(range: TimeRange, firstStart: Instant, now: Instant): 
   return { blocks, edges };
 }
 
-/** The blocks of one length that are over and reach into a range. A short range needs none. */
-export function pagesOf(range: TimeRange, firstStart: Instant, now: Instant): TimeRange[] {
-  if (range.to - range.from < PAGE_LENGTH) return [];
-  const end = Math.min(range.to, roundDown(now, PAGE_LENGTH));
-  const pages: TimeRange[] = [];
-  let from = roundDown(Math.max(range.from, firstStart), PAGE_LENGTH);
-  for (; from < end; from += PAGE_LENGTH) pages.push({ from, to: from + PAGE_LENGTH });
-  return pages;
+/** The blocks whose tallies add up to this one's. None if it is counted from its entries. */
+export function partsOf({ from, to }: TimeRange): TimeRange[] {
+  if (to - from <= LONGEST_COUNTED) return [];
+  return Array.from({ length: (to - from) / LONGEST_COUNTED }, (_, index) => ({
+    from: from + index * LONGEST_COUNTED,
+    to: from + (index + 1) * LONGEST_COUNTED,
+  }));
 }

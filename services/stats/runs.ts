@@ -1,16 +1,24 @@
 import type { Instant } from '@/types/model';
 
-import { type Entries, readBegunBefore } from './entries';
-import { readThroughPages } from './pages';
 import type { Selection } from './selection';
+import { readColumns } from '../database/columns';
 import type { Session } from '../database/database';
+import { rowidsAcross } from '../front/front-rows';
 
-/**
- * Unbroken fronts, clipped to the range, in the order that they start. One that only touches the
- * range has no length. Each has the same place in three lists, since 100,000 objects would keep
- * the garbage collector busy.
- */
+// Both types keep a list for each field, with an item's values at the same place in all of them:
+// 100,000 objects would keep the garbage collector busy.
+
+/** Those that began before the range come first, then the rest by their start. */
+export type PackedEntries = {
+  memberIds: string[];
+  starts: Instant[];
+  /** An open entry has none. */
+  lengths: (number | null)[];
+};
+
+/** Unbroken fronts, clipped to the range and rounded to the step, in the order that they start. */
 export type Runs = {
+  /** Everyone who has a run, once. */
   memberIds: string[];
   /** Places in `memberIds`. */
   members: number[];
@@ -19,65 +27,81 @@ export type Runs = {
   switches: number;
 };
 
-const LEFT_OUT = -1;
-
-/** Joins each member's touching and overlapping entries. Every statistic is counted from these. */
-export async function readRuns(
+/** The selection's entries, in one statement. */
+export async function readPackedEntries(
   session: Session,
-  selection: Selection,
-  now: Instant,
-): Promise<Runs> {
-  const { range, scope } = selection;
-  const runs: Runs = { memberIds: [], members: [], froms: [], tos: [], switches: 0 };
-  if (range.from >= range.to || range.from > now) return runs;
-
+  { range, scope, now }: Selection,
+): Promise<PackedEntries> {
+  if (range.from >= range.to || range.from > now) return { memberIds: [], starts: [], lengths: [] };
   // An entry that ends just as the range starts decides whether that instant is a switch, and one
   // that starts this very moment is a switch already.
-  const starting = { from: range.from - 1, to: Math.min(range.to, now + 1) };
-  const end = Math.min(range.to, now);
-  const listed = new Set(scope.memberIds);
-  const places = new Map<string, number>();
-  const latestRuns: number[] = [];
-  let lastSwitch = starting.from;
+  const [from, to] = [range.from - 1, Math.min(range.to, now + 1)];
+  const across = rowidsAcross(from);
+  const isEveryone = scope.kind === 'except' && scope.memberIds.length === 0;
+  // The plus keeps SQLite from choosing the index by member, whose rows it would have to sort.
+  const inScope = isEveryone
+    ? ''
+    : `AND +member_id ${scope.kind === 'only' ? 'IN' : 'NOT IN'} (SELECT value FROM json_each(?))`;
+  const listed = isEveryone ? [] : [JSON.stringify(scope.memberIds)];
+  const select = 'SELECT member_id, start_at, end_at FROM front_entries';
 
-  function placeOf(memberId: string): number {
-    if (listed.has(memberId) !== (scope.kind === 'only')) return LEFT_OUT;
-    if (!places.has(memberId)) places.set(memberId, runs.memberIds.push(memberId) - 1);
-    return places.get(memberId)!;
-  }
+  const [memberIds, starts, lengths] = await readColumns<[string[], Instant[], (number | null)[]]>(
+    session,
+    ['member_id', 'start_at', 'end_at - start_at'],
+    `(${select} WHERE rowid IN (${across.sql}) ${inScope}
+      UNION ALL ${select} WHERE start_at >= ? AND start_at < ? ${inScope} ORDER BY start_at)`,
+    [...across.params, ...listed, from, to, ...listed],
+  );
+  return { memberIds, starts, lengths };
+}
 
-  function join(entries: Entries, notBefore: Instant): void {
-    const { members, froms, tos } = runs;
-    const { gaps, lengths } = entries;
-    const placesHere = entries.memberIds.map((): number | null => null);
-    for (let index = 0, start = 0; index < gaps.length; index++) {
-      start += gaps[index]!;
-      if (start < notBefore || start >= starting.to) continue;
-      const own = entries.members[index]!;
-      const member = (placesHere[own] ??= placeOf(entries.memberIds[own]!));
-      if (member === LEFT_OUT) continue;
-      const reach = start + (lengths[index] ?? Infinity);
-      const to = reach < end ? reach : end;
-      const latest = latestRuns[member];
-      if (latest !== undefined && start <= tos[latest]!) {
-        if (to > tos[latest]!) tos[latest] = to;
-        continue;
-      }
+const NONE = -1;
+
+/** How far a member's entries so far reach, their latest run, and their place in `memberIds`. */
+type Progress = { reach: Instant; run: number; place: number };
+
+/**
+ * Joins each member's touching and overlapping entries. Every statistic is counted from these, so
+ * a change in how they are made needs a new `COUNTING_RULE` in `tally-cache.ts`.
+ */
+export function joinIntoRuns(
+  { memberIds, starts, lengths }: PackedEntries,
+  { range, step, now }: Selection,
+): Runs {
+  const runs: Runs = { memberIds: [], members: [], froms: [], tos: [], switches: 0 };
+  const { members, froms, tos } = runs;
+  const { floor } = Math;
+  const [begin, end] = [range.from, Math.min(range.to, now)];
+  const progressOf = new Map<string, Progress>();
+  let lastSwitch = begin - 1;
+
+  for (let index = 0; index < starts.length; index++) {
+    const memberId = memberIds[index]!;
+    const start = starts[index]!;
+    const reach = start + (lengths[index] ?? Infinity);
+    let own = progressOf.get(memberId);
+    if (!own) progressOf.set(memberId, (own = { reach: -Infinity, run: NONE, place: NONE }));
+
+    if (start > own.reach) {
+      own.run = NONE;
       if (start > lastSwitch) {
         runs.switches++;
         lastSwitch = start;
       }
-      const run = members.length;
-      latestRuns[member] = run;
-      members[run] = member;
-      froms[run] = start < range.from ? range.from : start;
-      tos[run] = to;
     }
-  }
+    if (reach <= own.reach) continue;
+    own.reach = reach;
 
-  join(await readBegunBefore(session, starting.from), -Infinity);
-  for (const entries of await readThroughPages(session, { ...selection, range: starting }, now)) {
-    join(entries, starting.from);
+    const from = start > begin ? start : begin;
+    const to = reach < end ? reach : end;
+    if (to <= from) continue;
+    if (own.run === NONE) {
+      if (own.place === NONE) own.place = runs.memberIds.push(memberId) - 1;
+      own.run = members.length;
+      members[own.run] = own.place;
+      froms[own.run] = floor(from / step) * step;
+    }
+    tos[own.run] = floor(to / step) * step;
   }
   return runs;
 }

@@ -1,14 +1,15 @@
 import { format } from 'date-fns/format';
 import fc from 'fast-check';
 
-import { DAY, HOUR } from '@/constants/time';
+import { DAY, HOUR, MINUTE } from '@/constants/time';
 import { addMember, at, createTestContext } from '@/testing/context';
 import { countDirectly, pairKey, sumByClock } from '@/testing/direct-count';
 import { importContent } from '@/testing/import-samples';
+import { takeSnapshot } from '@/testing/snapshots';
 import { setTimeZone } from '@/testing/time-zone';
 
 import { getFrontPatterns, getFrontTotals, prepareStatistics } from './stats.service';
-import { restoreSnapshot, takeSnapshot } from '../backups/snapshot.service';
+import { restoreSnapshot } from '../backups/restore.service';
 import { clearRecords } from '../backups/wipe.service';
 import { frontEntries, members } from '../database/schema';
 import {
@@ -38,7 +39,7 @@ const instant = (days) =>
     .tuple(
       fc.oneof(fc.integer({ min: -3, max: 1 }), fc.integer({ min: -days, max: 0 })),
       fc.constantFrom(0, 0, 6 * HOUR, 12 * HOUR, 17.4 * HOUR),
-      fc.constantFrom(0, 0, 0, 0, -1, 1),
+      fc.constantFrom(0, 0, 0, 0, -1, 1, 35_000),
     )
     .map(([day, time, nudge]) => TODAY + day * DAY + Math.round(time) + nudge);
 const length = fc.constantFrom(1, 6 * HOUR, 12 * HOUR, DAY, DAY + 1, 3 * DAY, 20 * DAY);
@@ -51,6 +52,7 @@ const query = (days) =>
     to: fc.oneof(instant(days), fc.constant(TODAY + 2 * DAY)),
     groupId: fc.constantFrom(null, null, null, 'group'),
     withoutCustomFronts: fc.boolean(),
+    exact: fc.constantFrom(false, false, false, true),
   });
 
 const sql = (context, text, ...params) => context.db.write(({ rows }) => rows(text, params));
@@ -86,6 +88,8 @@ const WRITES = {
     ),
   resize: (context, { nth, span }) =>
     sql(context, `UPDATE front_entries SET end_at = start_at + ? WHERE id = ${NTH}`, span, nth),
+  moveStart: (context, { nth, span }) =>
+    sql(context, `UPDATE front_entries SET start_at = start_at - ? WHERE id = ${NTH}`, span, nth),
   reopen: (context, { nth }) =>
     sql(context, `UPDATE OR IGNORE front_entries SET end_at = NULL WHERE id = ${NTH}`, nth),
   replace: (context, { nth, who, when }) =>
@@ -152,7 +156,7 @@ async function startWith(list, options) {
   return context;
 }
 
-async function directCount(context, { from, to, groupId, withoutCustomFronts }) {
+async function directCount(context, { from, to, groupId, withoutCustomFronts, exact }) {
   const all = await context.db.read(({ orm }) => orm.select().from(frontEntries));
   const people = await context.db.read(({ orm }) => orm.select().from(members));
   const counted = people
@@ -160,7 +164,7 @@ async function directCount(context, { from, to, groupId, withoutCustomFronts }) 
     .filter(({ id }) => !groupId || GROUP.includes(id));
   const chosen = all.filter(({ memberId }) => counted.some(({ id }) => id === memberId));
   const start = from ?? Math.min(to, context.now(), ...all.map(({ startAt }) => startAt));
-  return countDirectly(chosen, { from: start, to }, context.now());
+  return countDirectly(chosen, { from: start, to }, context.now(), exact ? 1 : MINUTE);
 }
 
 async function expectTotals(context, asked) {
@@ -175,8 +179,8 @@ async function expectTotals(context, asked) {
     const durationMs = durations[memberId];
     expect(figures).toEqual({
       durationMs,
-      share: durationMs / sum,
-      presence: durationMs / trackedMs,
+      share: durationMs / sum || 0,
+      presence: durationMs / trackedMs || 0,
     });
   }
 }
@@ -196,10 +200,14 @@ async function expectFrontsAndPairs(context, asked) {
     direct.pairs,
   );
   expect(pairCount).toBe(pairs.length);
+  const groupMs = direct.slices
+    .filter(({ who }) => who.some((id) => GROUP.includes(id)))
+    .reduce((sum, { from, to }) => sum + to - from, 0);
+  expect(patterns.groupTimes).toEqual(groupMs ? [{ groupId: 'group', durationMs: groupMs }] : []);
   return { direct, patterns };
 }
 
-test('the figures equal a direct count after every kind of write, kept or not', async () => {
+test('the figures equal a direct count after every kind of write, cached or not', async () => {
   const step = fc.record({
     kind: fc.constantFrom(...Object.keys(WRITES)),
     who: name,

@@ -1,41 +1,14 @@
 import { DAY, HOUR, MINUTE } from '@/constants/time';
-import { addMember, at, createTestContext } from '@/testing/context';
+import { addMember, at } from '@/testing/context';
+import { storeEntry } from '@/testing/front';
+import { given, hours } from '@/testing/stats';
 import { setTimeZone } from '@/testing/time-zone';
-import { RANGE_PRESETS, rangeOf } from '@/utils/stats-ranges';
 
-import {
-  getFrontPatterns,
-  getFrontTotals,
-  getMemberFrontSummary,
-  prepareStatistics,
-} from './stats.service';
-import { frontEntries, groupMembers, groups } from '../database/schema';
+import { getMemberFrontSummary } from './stats.service';
+import { groupMembers, groups } from '../database/schema';
 import { switchFront } from '../front/front.service';
 
 beforeEach(() => setTimeZone('UTC'));
-
-/** Entries are `[name, start, end]`; a bare time is on 30 November, the day before the clock's. */
-async function given(entries, options) {
-  const context = await createTestContext(options);
-  const instant = (text) => at(text.includes('T') ? text : `2026-11-30T${text}Z`);
-  for (const name of new Set(entries.map(([name]) => name))) {
-    await addMember(context, name, { id: name, isCustomFront: name === 'Asleep' });
-  }
-  for (const [memberId, start, end] of entries) {
-    const times = { startAt: instant(start), endAt: end ? instant(end) : null };
-    await context.db.write(({ orm }) =>
-      orm.insert(frontEntries).values({ id: context.newId(), memberId, isPrimary: true, ...times }),
-    );
-  }
-  const query = (choice, more) => ({ ...rangeOf(choice, context.now()), ...more });
-  return {
-    context,
-    totals: (choice = 'yesterday', more) => getFrontTotals(context, query(choice, more)),
-    patterns: (choice = 'yesterday', more) => getFrontPatterns(context, query(choice, more)),
-  };
-}
-const hours = ({ members }) =>
-  Object.fromEntries(members.map(({ memberId, durationMs }) => [memberId, durationMs / HOUR]));
 
 test('acceptance 7: two members who fronted 2 h each yesterday each show 2 h and 50%', async () => {
   const { totals } = await given([
@@ -75,7 +48,7 @@ test('of many pairs, the fifty longest are given and all are counted', async () 
       return [`Guest ${index}`, ...times.map((time) => new Date(time).toISOString())];
     }),
   ]);
-  const { pairs, pairCount } = await patterns();
+  const { pairs, pairCount } = await patterns('yesterday', { exact: true });
   expect([pairs.length, pairCount]).toEqual([50, 55]);
   expect([pairs[0], pairs[49]]).toEqual([
     { memberIds: ['Host', 'Guest 54'], durationMs: 550_000 },
@@ -164,7 +137,7 @@ test('an empty history gives zeros for every range', async () => {
 });
 
 test('a group includes its subgroups, and custom fronts can be left out', async () => {
-  const { context, totals } = await given([
+  const { context, totals, patterns } = await given([
     ['Asleep', '00:00', '08:00'],
     ['A', '08:00', '09:00'],
     ['B', '09:00', '12:00'],
@@ -191,6 +164,16 @@ test('a group includes its subgroups, and custom fronts can be left out', async 
       { memberId: 'A', share: 0.25 },
     ],
   });
+
+  await storeEntry(context, 'A', '2026-11-30T11:00Z', '2026-11-30T12:30Z');
+  const groupHours = async (more) =>
+    (await patterns('week', more)).groupTimes.map((time) => [time.groupId, time.durationMs / HOUR]);
+  // The hour in which A and B both fronted counts once.
+  expect(await groupHours()).toEqual([
+    ['top', 12.5],
+    ['sub', 3],
+  ]);
+  expect(await groupHours({ groupId: 'sub' })).toEqual([['sub', 3]]);
 });
 
 describe('the days of the phone', () => {
@@ -228,55 +211,6 @@ describe('the days of the phone', () => {
   ])('%j is charted by %s', async (choice, unit, length) => {
     const patterns = await (await given(always)).patterns(choice);
     expect([patterns.unit, patterns.periods.length]).toEqual([unit, length]);
-  });
-});
-
-describe('kept tallies', () => {
-  const entries = [['A', '2026-06-01T08:00Z', '2026-06-01T10:00Z']];
-
-  test('a second look and a look after a switch write nothing', async () => {
-    const statements = [];
-    const { context, totals } = await given(entries, {
-      onStatement: (sql) => statements.push(sql),
-    });
-    await totals('all');
-    await switchFront(context, 'A');
-    statements.length = 0;
-    expect(hours(await totals('all'))).toEqual({ A: 2 });
-    expect(statements).not.toContain('BEGIN IMMEDIATE');
-  });
-
-  test('once prepared, no first look at a preset has anything to count and store', async () => {
-    const statements = [];
-    const { context, totals, patterns } = await given(
-      [['A', '2022-02-01T08:00Z', '2022-02-01T09:00Z'], ...entries],
-      { onStatement: (sql) => statements.push(sql) },
-    );
-    await prepareStatistics(context);
-    statements.length = 0;
-    for (const preset of RANGE_PRESETS) await Promise.all([totals(preset), patterns(preset)]);
-    expect(hours(await totals('all'))).toEqual({ A: 3 });
-    expect(statements).not.toContain('BEGIN IMMEDIATE');
-  });
-
-  test('a full disk leaves the figures right', async () => {
-    const onStatement = (sql) => {
-      if (sql.includes('INTO front_tallies')) throw new Error('database or disk is full');
-    };
-    const { totals, patterns } = await given(entries, { onStatement });
-    expect(hours(await totals('all'))).toEqual({ A: 2 });
-    expect((await patterns('all')).fronts.A.longestMs).toBe(2 * HOUR);
-  });
-
-  test('they are not trusted once a migration has dropped a trigger', async () => {
-    const { context, totals } = await given(entries);
-    await totals('all');
-    await context.db.write(async ({ rows }) => {
-      await rows('DROP TRIGGER front_tallies_on_update');
-      await rows('UPDATE front_entries SET end_at = end_at + ?', [HOUR]);
-    });
-    expect(hours(await totals('all'))).toEqual({ A: 3 });
-    expect(hours(await totals('all'))).toEqual({ A: 3 });
   });
 });
 

@@ -1,80 +1,72 @@
 import type { Instant } from '@/types/model';
-import type { FrontPatterns, FrontTotals, MemberFrontSummary, StatsQuery } from '@/types/stats';
+import {
+  type FrontPatterns,
+  type FrontTotals,
+  type MemberFrontSummary,
+  RANGE_PRESETS,
+  type StatsQuery,
+} from '@/types/stats';
 import { dayAround } from '@/utils/history-days';
-import { Pace } from '@/utils/pace';
-import { RANGE_PRESETS, rangeOf } from '@/utils/stats-ranges';
+import { rangeOf } from '@/utils/stats-ranges';
 
 import type { Context } from '../context';
-import { tileRange } from './blocks';
-import { findMissingPages, keepPages } from './pages';
+import { cacheBlocks, tallyBlocks } from './block-tallies';
+import { groupsToCompare } from './group-times';
 import { findPatterns } from './patterns';
-import { readRuns } from './runs';
+import { joinIntoRuns, readPackedEntries } from './runs';
 import { readSelection } from './selection';
-import { startCounting } from './totals';
+import { readTallies } from './tally-cache';
+import { addUpTotals, tileSelection } from './totals';
+import { listGroups } from '../members/group.service';
 
-// docs/statistics.md defines each figure.
-
-/** Readies a range whose every entry is about to be read. */
-async function preparePages({ db, now }: Context, query: StatsQuery): Promise<void> {
-  const time = now();
-  const missing = await db.read(async (session) =>
-    findMissingPages(session, await readSelection(session, query, time), time),
-  );
-  // On a full disk the entries are read from their rows.
-  await keepPages(db, missing).catch(() => undefined);
-}
+// docs/statistics.md defines each figure, and docs/maintainers/statistics.md says how it is counted.
 
 /** Time, share, presence and switches. Its cost hardly grows with the length of the range. */
-export async function getFrontTotals(context: Context, query: StatsQuery): Promise<FrontTotals> {
-  const { db, now } = context;
-  if (query.groupId) await preparePages(context, query);
+export async function getFrontTotals(
+  { db, now }: Context,
+  query: StatsQuery,
+): Promise<FrontTotals> {
   const time = now();
-  const fromKept = await db.read(async (session) => {
-    const counting = await startCounting(session, query, time);
-    return counting.hasNewBlocks ? null : counting.finish();
+  const first = await db.read(async (session) => {
+    const selection = await readSelection(session, query, time);
+    const { blocks, edges } = tileSelection(selection);
+    const cached = await readTallies(session, blocks, selection.scope);
+    if (cached.every((tally) => tally !== undefined)) {
+      return { totals: await addUpTotals(session, selection, cached, edges) };
+    }
+    return { selection, missing: blocks.filter((_, index) => !cached[index]) };
   });
-  if (fromKept) return fromKept;
+  if (first.totals) return first.totals;
 
-  try {
-    return await db.write(async (session) =>
-      (await startCounting(session, query, time)).finish({ keep: true }),
-    );
-  } catch {
-    // On a full disk nothing can be kept, but everything can still be counted.
-    return db.read(async (session) => (await startCounting(session, query, time)).finish());
-  }
+  // On a full disk nothing can be cached, but everything can still be counted.
+  await cacheBlocks(db, first.selection, first.missing).catch(() => undefined);
+  // Entries may have changed between those turns, so the answer comes from a single one.
+  return db.read(async (session) => {
+    const selection = await readSelection(session, query, now());
+    const { blocks, edges } = tileSelection(selection);
+    return addUpTotals(session, selection, await tallyBlocks(session, selection, blocks), edges);
+  });
 }
 
-/** Each member's fronts and the charts, which are counted from every entry of the range. */
+/** Each member's fronts, the groups and the charts, which need every entry of the range. */
 export async function getFrontPatterns(
   context: Context,
   query: StatsQuery,
 ): Promise<FrontPatterns> {
-  const { db, now } = context;
-  await preparePages(context, query);
-  const time = now();
-  const { range, runs } = await db.read(async (session) => {
-    const selection = await readSelection(session, query, time);
-    return { range: selection.range, runs: await readRuns(session, selection, time) };
+  const groups = groupsToCompare(await listGroups(context), query.groupId);
+  const { selection, entries } = await context.db.read(async (session) => {
+    const selection = await readSelection(session, query, context.now());
+    return { selection, entries: await readPackedEntries(session, selection) };
   });
+  const { range, now } = selection;
   // Days that have not begun get no column.
-  return findPatterns(runs, { from: range.from, to: Math.min(range.to, dayAround(time).to) });
+  const begun = { from: range.from, to: Math.min(range.to, dayAround(now).to) };
+  return findPatterns(joinIntoRuns(entries, selection), begun, groups);
 }
 
-/** Does ahead, a block at a time, what the first look at each preset range would have to. */
+/** Caches ahead, in short turns, what the first look at each preset range would have to count. */
 export async function prepareStatistics(context: Context): Promise<void> {
-  const pace = new Pace();
-  const time = context.now();
-  const allTime = rangeOf('all', time);
-  await preparePages(context, allTime);
-  const { range, firstStart } = await context.db.read((session) =>
-    readSelection(session, allTime, time),
-  );
-  const { blocks } = tileRange(range, firstStart, time);
-  for (const query of [...blocks, ...RANGE_PRESETS.map((preset) => rangeOf(preset, time))]) {
-    await getFrontTotals(context, query);
-    await pace.breathe();
-  }
+  for (const preset of RANGE_PRESETS) await getFrontTotals(context, rangeOf(preset, context.now()));
 }
 
 export async function getMemberFrontSummary(

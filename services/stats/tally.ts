@@ -1,9 +1,12 @@
+import { NOT_SURE_ID } from '@/utils/not-sure';
+
 import type { Runs } from './runs';
 
 /** What a span of time adds to the totals. Tallies of neighbouring spans simply add up. */
 export type Tally = {
   switches: number;
   trackedMs: number;
+  /** Everyone who fronted, be it for less than a minute. */
   memberIds: string[];
   /** Each member's time, in the order of `memberIds`. */
   durations: number[];
@@ -44,10 +47,10 @@ export function addTallies(tallies: Tally[]): Tally {
   return sum;
 }
 
-/** Places in the tally, longest time first, without those who have none. */
-export function longestFirst({ durations }: Tally): number[] {
+/** Places in the tally, longest time first, without "Not sure who". */
+export function longestFirst({ memberIds, durations }: Tally): number[] {
   return durations
     .map((_, place) => place)
-    .filter((place) => durations[place]! > 0)
+    .filter((place) => memberIds[place] !== NOT_SURE_ID)
     .sort((a, b) => durations[b]! - durations[a]!);
 }

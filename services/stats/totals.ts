@@ -1,57 +1,46 @@
-import type { Instant, TimeRange } from '@/types/model';
-import type { FrontTotals, StatsQuery } from '@/types/stats';
+import type { TimeRange } from '@/types/model';
+import type { FrontTotals } from '@/types/stats';
+import { sum } from '@/utils/chart-geometry';
+import { NOT_SURE_ID } from '@/utils/not-sure';
 
-import { tileRange } from './blocks';
-import { keep, readKept } from './kept';
-import { readRuns } from './runs';
-import { readSelection } from './selection';
-import { addTallies, longestFirst, type Tally, tallyRuns } from './tally';
+import { countSpan } from './block-tallies';
+import { tileRange, type Tiling } from './blocks';
+import type { Selection } from './selection';
+import { addTallies, longestFirst, type Tally } from './tally';
 import type { Session } from '../database/database';
 
-function toTotals(tally: Tally, range: TimeRange, now: Instant): FrontTotals {
-  const { switches, trackedMs, memberIds, durations } = tally;
-  const sum = durations.reduce((total, duration) => total + duration, 0);
-  const passedMs = Math.max(0, Math.min(range.to, now) - range.from);
-  const members = longestFirst(tally).map((place) => {
-    const durationMs = durations[place]!;
-    const [share, presence] = [durationMs / sum, durationMs / trackedMs];
-    return { memberId: memberIds[place]!, durationMs, share, presence };
-  });
-  return { range, switches, trackedMs, untrackedMs: passedMs - trackedMs, members };
+/** Groups are many and change, and exact figures are seldom asked for, so neither is cached. */
+export function tileSelection({ range, scope, step, firstStart, now }: Selection): Tiling {
+  const isCached = scope.kind === 'except' && step > 1;
+  return isCached ? tileRange(range, firstStart, now) : { blocks: [], edges: [range] };
 }
 
-type Counting = {
-  /** Whether some block has to be counted from its entries. */
-  hasNewBlocks: boolean;
-  /** With `keep`, which needs a transaction, the new blocks are stored for next time. */
-  finish(options?: { keep: boolean }): Promise<FrontTotals>;
-};
+function toTotals(tally: Tally, { range, step, now }: Selection): FrontTotals {
+  const { switches, trackedMs, memberIds, durations } = tally;
+  const notSureMs = durations[memberIds.indexOf(NOT_SURE_ID)] ?? null;
+  const everyonesMs = sum(durations) - (notSureMs ?? 0);
+  const steps = Math.floor(Math.min(range.to, now) / step) - Math.floor(range.from / step);
+  const members = longestFirst(tally).map((place) => {
+    const durationMs = durations[place]!;
+    return {
+      memberId: memberIds[place]!,
+      durationMs,
+      share: durationMs && durationMs / everyonesMs,
+      presence: durationMs && durationMs / trackedMs,
+    };
+  });
+  const untrackedMs = Math.max(0, steps) * step - trackedMs;
+  return { range, switches, trackedMs, untrackedMs, notSureMs, members };
+}
 
-/** Finds out what is kept already. Finish within the same turn with the database. */
-export async function startCounting(
+/** The blocks' tallies, with what lies beside them counted from its entries. */
+export async function addUpTotals(
   session: Session,
-  query: StatsQuery,
-  now: Instant,
-): Promise<Counting> {
-  const { range, scope, firstStart } = await readSelection(session, query, now);
-  // Groups are many and change, so theirs are always counted from the entries.
-  const { blocks, edges } =
-    scope.kind === 'except' ? tileRange(range, firstStart, now) : { blocks: [], edges: [range] };
-  const kept = await readKept<Tally>(session, blocks, scope.memberIds);
-  const newBlocks = blocks.filter((_, index) => !kept[index]);
-  const count = async (span: TimeRange): Promise<Tally> =>
-    tallyRuns(await readRuns(session, { range: span, scope, firstStart }, now));
-
-  return {
-    hasNewBlocks: newBlocks.length > 0,
-    async finish(options) {
-      const counted = [];
-      for (const block of newBlocks) counted.push({ block, value: await count(block) });
-      if (options?.keep) await keep(session, counted, scope.memberIds);
-
-      const tallies = [...kept.filter((tally) => !!tally), ...counted.map(({ value }) => value)];
-      for (const edge of edges) tallies.push(await count(edge));
-      return toTotals(addTallies(tallies), range, now);
-    },
-  };
+  selection: Selection,
+  ofBlocks: Tally[],
+  edges: TimeRange[],
+): Promise<FrontTotals> {
+  const tallies = [...ofBlocks];
+  for (const edge of edges) tallies.push(await countSpan(session, selection, edge));
+  return toTotals(addTallies(tallies), selection);
 }
