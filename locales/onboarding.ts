@@ -15,6 +15,8 @@ export const onboarding = defineMessages({
     importDetail: 'Simply Plural, PluralKit, Octocon, a Porch export and more.',
     skip: 'Skip for now',
     skipDetail: 'Have a look around first.',
+    onlyHere:
+      'Everything stays on this device, so it is lost if the device is. Now and then, make an export in Settings and keep it somewhere else.',
   },
   es: {
     step: 'Paso {{step}} de {{steps}}',
@@ -30,6 +32,8 @@ export const onboarding = defineMessages({
     importDetail: 'Simply Plural, PluralKit, Octocon, una exportación de Porch y más.',
     skip: 'Omitir por ahora',
     skipDetail: 'Echa un vistazo primero.',
+    onlyHere:
+      'Todo queda en este dispositivo, así que se pierde si lo pierdes. De vez en cuando, haz una exportación en Ajustes y guárdala en otro lugar.',
   },
   de: {
     step: 'Schritt {{step}} von {{steps}}',
@@ -45,6 +49,8 @@ export const onboarding = defineMessages({
     importDetail: 'Simply Plural, PluralKit, Octocon, ein Porch-Export und mehr.',
     skip: 'Erst einmal überspringen',
     skipDetail: 'Schau dich zuerst um.',
+    onlyHere:
+      'Alles bleibt auf diesem Gerät und geht mit ihm verloren. Erstelle ab und zu in den Einstellungen einen Export und bewahre ihn woanders auf.',
   },
   fr: {
     step: 'Étape {{step}} sur {{steps}}',
@@ -60,6 +66,8 @@ export const onboarding = defineMessages({
     importDetail: 'Simply Plural, PluralKit, Octocon, un export Porch et d’autres.',
     skip: 'Passer pour l’instant',
     skipDetail: 'Fais d’abord un tour.',
+    onlyHere:
+      'Tout reste sur cet appareil : s’il est perdu, tout l’est aussi. De temps en temps, fais un export dans Réglages et garde-le ailleurs.',
   },
   'pt-BR': {
     step: 'Passo {{step}} de {{steps}}',
@@ -75,5 +83,7 @@ export const onboarding = defineMessages({
     importDetail: 'Simply Plural, PluralKit, Octocon, uma exportação do Porch e mais.',
     skip: 'Pular por enquanto',
     skipDetail: 'Dê uma olhada primeiro.',
+    onlyHere:
+      'Tudo fica neste aparelho e se perde junto com ele. De vez em quando, faça uma exportação nas configurações e guarde-a em outro lugar.',
   },
 });

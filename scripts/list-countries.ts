@@ -19,7 +19,11 @@ const names = LANGUAGES.map((language) => [
   language,
   Object.fromEntries(codes.map((code) => [code, nameIn(language, code)])),
 ]);
+// In the language most spoken there, for the search.
+const ownName = (code: string): string | undefined =>
+  nameIn(new Intl.Locale(`und-${code}`).maximize().language, code);
+const own = Object.fromEntries(codes.map((code) => [code, ownName(code)]));
 writeFileSync(
   join(__dirname, '../locales/countries.json'),
-  `${JSON.stringify(Object.fromEntries(names), null, 2)}\n`,
+  `${JSON.stringify({ ...Object.fromEntries(names), own }, null, 2)}\n`,
 );

@@ -2,7 +2,14 @@ import LINES from '@/constants/crisis/lines.json';
 import { LANGUAGES } from '@/types/settings';
 
 import { countryName } from './countries';
-import { callUrl, emergencyNumberIn, linesIn, textBody, textUrl } from './crisis-contact';
+import {
+  callUrl,
+  cleanPhoneNumber,
+  emergencyNumberIn,
+  linesIn,
+  textBody,
+  textUrl,
+} from './crisis-contact';
 
 const countriesOf = (lines) => [...new Set(lines.map((line) => line.countryCode))].sort();
 
@@ -49,4 +56,16 @@ test.each([
 
 test('with no keyword and no message the composer opens empty', () => {
   expect(textUrl('0477 13 11 14', textBody({}, ''), 'ios')).toBe('sms:0477131114');
+});
+
+test.each([
+  ['\u202a+1 (202) 555\u20110123\u202c', 'tel:+12025550123'],
+  ['+44 (0)20 7946 0123', 'tel:+442079460123'],
+  ['030/23125.000', 'tel:03023125000'],
+])('a typed or pasted number is dialled as meant: %s', (typed, url) => {
+  expect(callUrl(cleanPhoneNumber(typed), 'ios')).toBe(url);
+});
+
+test.each(['12', 'ask Jo', '555 0123 ext 4', '555?body=hi'])('"%s" is no phone number', (typed) => {
+  expect(() => cleanPhoneNumber(typed)).toThrow('safetyPlan.notAPhoneNumber');
 });

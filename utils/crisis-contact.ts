@@ -2,6 +2,8 @@ import EMERGENCY_NUMBERS from '@/constants/crisis/emergency-numbers.json';
 import LINES from '@/constants/crisis/lines.json';
 import type { CrisisLine } from '@/types/crisis';
 
+import { AppError } from './app-error';
+
 /** Some text lines cannot receive more than one SMS holds. */
 export const ONE_TEXT_LENGTH = 160;
 
@@ -19,8 +21,26 @@ export function textBody(line: Pick<CrisisLine, 'textKeyword'>, message: string)
   return [line.textKeyword, message].filter(Boolean).join(' ');
 }
 
+const PHONE_NUMBER = /^\(?\+?[\d\s\p{Pd}()./*#]+$/u;
+const DIGITS = { least: 3, most: 20 };
+
+/** A typed or pasted number, without the invisible marks that a phone's contacts put round it. */
+export function cleanPhoneNumber(typed: string): string {
+  const number = typed
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .trim();
+  const digits = number.replace(/\D/g, '').length;
+  if (number && (!PHONE_NUMBER.test(number) || digits < DIGITS.least || digits > DIGITS.most)) {
+    throw new AppError('safetyPlan.notAPhoneNumber');
+  }
+  return number;
+}
+
 function dialable(number: string): string {
-  return number.replace(/[\s-]/g, '').replace(/#/g, '%23');
+  // In "+44 (0)20…" the zero is only for those who leave out the country code.
+  const dialled = number.includes('+') ? number.replace('(0)', '') : number;
+  return dialled.replace(/[^\d+*#]/g, '').replace(/#/g, '%23');
 }
 
 /** Null where the phone would not dial it: iOS refuses a number that holds * or #. */
@@ -33,7 +53,7 @@ export function textUrl(number: string, body: string, platform: string): string 
   if (!body) return url;
   // Half an emoji would make the encoding throw.
   const whole = body.replace(/\p{Surrogate}/gu, '');
-  // Some Android messengers decode twice, and would drop everything after an ampersand.
+  // Android's own messenger and its descendants decode twice, and would drop everything after an ampersand.
   const guarded = platform === 'android' ? whole.replace(/[%&+]/g, encodeURIComponent) : whole;
   return `${url}${platform === 'ios' ? '&' : '?'}body=${encodeURIComponent(guarded)}`;
 }

@@ -1,71 +1,73 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CopingButtons } from '@/components/crisis/coping-buttons';
 import { EmergencyCard } from '@/components/crisis/emergency-card';
 import { LineCard } from '@/components/crisis/line-card';
-import { MessageCard } from '@/components/crisis/message-card';
+import { TrustedPeopleAndMessage } from '@/components/crisis/trusted-people';
 import { CountryRow } from '@/components/settings/country-row';
-import { Button } from '@/components/ui/controls/button';
 import { AppText } from '@/components/ui/display/app-text';
 import { Notice } from '@/components/ui/display/notice';
 import { Section } from '@/components/ui/layout/section';
-import { Stack } from '@/components/ui/layout/stack';
-import { Screen } from '@/components/ui/screens/screen';
+import { ScreenFrame } from '@/components/ui/screens/screen-frame';
+import { ScrollContent } from '@/components/ui/screens/scroll-content';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { useIsLocked } from '@/hooks/use-lock';
+import { useTheme } from '@/hooks/use-theme';
 import { useConnection } from '@/store/connection';
-import { showCrisisPage } from '@/store/crisis';
-import { changeSettings, useSettings } from '@/store/settings';
+import { saveCountry, useCrisis, visitCountry } from '@/store/crisis';
+import { useSettings } from '@/store/settings';
 import { emergencyNumberIn, linesIn } from '@/utils/crisis-contact';
 
-/** Everything here comes from memory and the bundle, so it works offline and with no database. */
+/** The lines come from memory and the bundle, so they work offline and with no database. */
 export function CrisisScreen(): ReactElement {
   const { t } = useTranslation();
+  const { surface } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const { isCramped } = useLayout();
   const isLocked = useIsLocked();
   const canReachData = useConnection(({ phase }) => phase === 'ready') && !isLocked;
   const storedCountry = useSettings((settings) => settings.country);
-  const [pickedCountry, setPickedCountry] = useState<string>();
-  const country = pickedCountry ?? storedCountry;
+  const country = useCrisis((crisis) => crisis.unsavedCountry) ?? storedCountry;
   const lines = linesIn(country);
-
-  function changeCountry(picked: string): void {
-    setPickedCountry(picked);
-    if (canReachData) void changeSettings({ country: picked });
-  }
+  const coping = <CopingButtons showsPlan={canReachData} />;
 
   return (
-    <Screen title={t('crisis.title')}>
-      <Section>
-        <CountryRow country={country} onChange={changeCountry} />
-      </Section>
-      <EmergencyCard key={country} number={emergencyNumberIn(country)} />
-      {lines.map((line) => (
-        <LineCard key={country + line.name} line={line} />
-      ))}
-      {lines.length === 0 && (
-        <Notice message={t(country ? 'crisis.noLines' : 'crisis.noCountry')} />
-      )}
-      <Stack wrap gap="sm">
-        <Button
-          grow
-          variant="secondary"
-          icon="leaf-outline"
-          label={t('crisis.grounding')}
-          onPress={() => showCrisisPage('grounding')}
-        />
-        {canReachData && (
-          <Button
-            grow
-            variant="secondary"
-            icon="shield-checkmark-outline"
-            label={t('crisis.safetyPlan')}
-            onPress={() => showCrisisPage('safetyPlan')}
-          />
+    <ScreenFrame title={t('crisis.title')}>
+      <ScrollContent>
+        <Section>
+          <CountryRow country={country} onChange={canReachData ? saveCountry : visitCountry} />
+        </Section>
+        <EmergencyCard key={country} number={emergencyNumberIn(country)} />
+        {/* With large text, a bar that stays in view would leave the lines no room. */}
+        {isCramped && coping}
+        {lines.map((line) => (
+          <LineCard key={country + line.name} line={line} />
+        ))}
+        {lines.length === 0 && (
+          <Notice message={t(country ? 'crisis.noLines' : 'crisis.noCountry')} />
         )}
-      </Stack>
-      {canReachData && lines.length > 0 && <MessageCard country={country} canText />}
-      <AppText variant="caption" tone="muted" centered>
-        {t('crisis.disclaimer')}
-      </AppText>
-    </Screen>
+        {canReachData && <TrustedPeopleAndMessage country={country} />}
+        <AppText variant="caption" tone="muted" centered>
+          {t('crisis.disclaimer')}
+        </AppText>
+      </ScrollContent>
+      {!isCramped && (
+        <View style={[surface, styles.bar, { paddingBottom: bottom + SPACE.md }]}>{coping}</View>
+      )}
+    </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingTop: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+    borderBottomWidth: 0,
+  },
+});

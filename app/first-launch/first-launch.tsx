@@ -13,6 +13,7 @@ import { Section } from '@/components/ui/layout/section';
 import { Stack } from '@/components/ui/layout/stack';
 import { Screen } from '@/components/ui/screens/screen';
 import { useLayout } from '@/hooks/use-layout';
+import { saveCountry } from '@/store/crisis';
 import { changeSettings, useSettings } from '@/store/settings';
 import type { StackRoutes } from '@/types/navigation';
 
@@ -61,10 +62,7 @@ export function FirstLaunch({ onChoose }: { onChoose: (move: FirstMove) => void 
       {step === 2 && (
         <>
           <Section hint={t('settings.countryHint')}>
-            <CountryRow
-              country={country}
-              onChange={(picked) => changeSettings({ country: picked })}
-            />
+            <CountryRow country={country} onChange={saveCountry} />
           </Section>
           <Notice icon="call-outline" message={t('onboarding.buttonStays')} />
           <Button label={t('common.continue')} onPress={next} />
@@ -92,6 +90,7 @@ export function FirstLaunch({ onChoose }: { onChoose: (move: FirstMove) => void 
           />
         </Section>
       )}
+      {step === 3 && <Notice icon="phone-portrait-outline" message={t('onboarding.onlyHere')} />}
     </Screen>
   );
 }

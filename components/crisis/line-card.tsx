@@ -8,7 +8,10 @@ import type { CrisisLine } from '@/types/crisis';
 
 import { ContactButtons } from './contact-buttons';
 
-export function LineCard({ line }: { line: CrisisLine }): ReactElement {
+type Props = { line: Omit<CrisisLine, 'countryCode' | 'emergencyNumber'> };
+
+/** A crisis line, or a trusted person. */
+export function LineCard({ line }: Props): ReactElement {
   const { t } = useTranslation();
   const [from, to] = line.hours.split('-');
   const facts = [

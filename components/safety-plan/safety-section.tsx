@@ -1,27 +1,23 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { TextSheet } from '@/components/together/text-sheet';
 import { Button } from '@/components/ui/controls/button';
-import { Touchable } from '@/components/ui/controls/touchable';
 import { AppText } from '@/components/ui/display/app-text';
-import { Icon, type IconName } from '@/components/ui/display/icon';
+import type { IconName } from '@/components/ui/display/icon';
 import { IconTile } from '@/components/ui/display/icon-tile';
 import { Card } from '@/components/ui/layout/card';
 import { Divider } from '@/components/ui/layout/divider';
 import { Stack } from '@/components/ui/layout/stack';
-import { SPACE } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { useOpenOverlay } from '@/hooks/use-overlay';
-import {
-  addSafetyItem,
-  deleteSafetyItem,
-  editSafetyItem,
-  type SafetyItem,
-} from '@/services/care/safety-plan.service';
+import { moveSafetyItem } from '@/services/care/safety-plan.service';
+import { announce } from '@/services/device/screen-reader';
 import { run } from '@/store/run-service';
-import type { SafetySectionKey } from '@/types/safety-plan';
+import type { SafetyItem, SafetySectionKey } from '@/types/safety-plan';
+
+import { SafetyItemRow } from './safety-item-row';
+import { SafetyItemSheet } from './safety-item-sheet';
 
 const ICONS: Record<SafetySectionKey, IconName> = {
   warningSigns: 'partly-sunny-outline',
@@ -31,7 +27,7 @@ const ICONS: Record<SafetySectionKey, IconName> = {
   safeEnvironment: 'home-outline',
 };
 
-type Props = { section: SafetySectionKey; items: string[] };
+type Props = { section: SafetySectionKey; items: SafetyItem[] };
 
 export function SafetySection({ section, items }: Props): ReactElement {
   const { t } = useTranslation();
@@ -39,34 +35,16 @@ export function SafetySection({ section, items }: Props): ReactElement {
   const { isCramped } = useLayout();
   const title = t(`safetyPlan.${section}.title`);
   const prompt = t(`safetyPlan.${section}.prompt`);
+  const [wantsOrder, setWantsOrder] = useState(false);
+  const isOrdering = wantsOrder && items.length > 1;
+  const orderLabel = t(isOrdering ? 'common.done' : 'safetyPlan.reorder');
 
-  const add = (): void =>
-    open(
-      <TextSheet
-        multiline
-        title={title}
-        label={prompt}
-        draftKey={`safety-plan:${section}`}
-        save={(text) => run(addSafetyItem, section, text)}
-      />,
-    );
-  const edit = (item: SafetyItem): void =>
-    open(
-      <TextSheet
-        multiline
-        title={title}
-        label={prompt}
-        // By its text, since its place changes when an item above it is deleted.
-        draftKey={`safety-plan:${section}:${item.text}`}
-        stored={item.text}
-        save={(text) => run(editSafetyItem, item, text)}
-        deletion={{
-          label: t('common.delete'),
-          title: t('safetyPlan.deleteTitle'),
-          remove: () => run(deleteSafetyItem, item),
-        }}
-      />,
-    );
+  async function move(item: SafetyItem, step: -1 | 1): Promise<void> {
+    const count = items.length;
+    const place = Math.min(count, Math.max(1, items.indexOf(item) + 1 + step));
+    const { ok } = await run(moveSafetyItem, section, item, step);
+    if (ok) announce(t('safetyPlan.place', { place, total: count }));
+  }
 
   return (
     <Card>
@@ -79,41 +57,38 @@ export function SafetySection({ section, items }: Props): ReactElement {
       {items.length === 0 && <AppText tone="muted">{prompt}</AppText>}
       {items.length > 0 && (
         <View>
-          {items.map((text, index) => (
-            <View key={index}>
+          {items.map((item, index) => (
+            <View key={`${item.text}\n${item.phone}`}>
               {index > 0 && <Divider />}
-              <Touchable
-                label={t('safetyPlan.editItem', { text })}
-                onPress={() => edit({ section, index, text })}
-                style={styles.item}
-              >
-                <AppText>{text}</AppText>
-                {!isCramped && <Icon name="create-outline" size={18} tone="muted" />}
-              </Touchable>
+              <SafetyItemRow
+                item={item}
+                onEdit={() => open(<SafetyItemSheet section={section} item={item} />)}
+                onMove={isOrdering ? (step) => move(item, step) : undefined}
+              />
             </View>
           ))}
         </View>
       )}
-      <Stack row>
+      <Stack wrap gap="sm">
         <Button
           small
           variant="secondary"
           icon="add"
           label={t('common.add')}
           spokenLabel={t('safetyPlan.addTo', { section: title })}
-          onPress={add}
+          onPress={() => open(<SafetyItemSheet section={section} />)}
         />
+        {items.length > 1 && (
+          <Button
+            small
+            variant="quiet"
+            icon={isOrdering ? 'checkmark' : 'swap-vertical'}
+            label={orderLabel}
+            spokenLabel={t('common.labelAndValue', { label: orderLabel, value: title })}
+            onPress={() => setWantsOrder(!isOrdering)}
+          />
+        )}
       </Stack>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  item: {
-    paddingVertical: SPACE.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACE.md,
-  },
-});

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/ui/controls/row';
-import { PickerSheet } from '@/components/ui/overlays/picker-sheet';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import { useSettings } from '@/store/settings';
-import { countryName, listCountries } from '@/utils/countries';
+import { countryName } from '@/utils/countries';
+
+import { CountrySheet } from './country-sheet';
 
 type Props = { country: string; onChange: (country: string) => void };
 
@@ -13,18 +14,12 @@ export function CountryRow({ country, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const open = useOpenOverlay();
   const language = useSettings((settings) => settings.language);
-  const label = t('settings.country');
-
-  function choose(): void {
-    const options = listCountries(language).map(({ code, name }) => ({ value: code, label: name }));
-    open(<PickerSheet title={label} options={options} value={country} onPick={onChange} />);
-  }
   return (
     <Row
       icon="earth-outline"
-      label={label}
+      label={t('settings.country')}
       value={countryName(country, language) ?? t('settings.noCountry')}
-      onPress={choose}
+      onPress={() => open(<CountrySheet country={country} onChange={onChange} />)}
     />
   );
 }

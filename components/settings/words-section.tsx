@@ -7,6 +7,7 @@ import { PickerSheet } from '@/components/ui/overlays/picker-sheet';
 import { Sheet } from '@/components/ui/overlays/sheet';
 import { LANGUAGE_NAMES } from '@/constants/languages';
 import { useCloseOverlay, useOpenOverlay } from '@/hooks/use-overlay';
+import { saveCountry } from '@/store/crisis';
 import { changeSettings, useSettings } from '@/store/settings';
 import { LANGUAGES } from '@/types/settings';
 
@@ -53,7 +54,7 @@ export function WordsSection(): ReactElement {
         value={LANGUAGE_NAMES[language]}
         onPress={chooseLanguage}
       />
-      <CountryRow country={country} onChange={(picked) => changeSettings({ country: picked })} />
+      <CountryRow country={country} onChange={saveCountry} />
     </Section>
   );
 }

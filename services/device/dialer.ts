@@ -1,9 +1,9 @@
 import { Platform } from 'react-native';
-import { openURL } from 'expo-linking';
+import { canOpenURL, openURL } from 'expo-linking';
 
 import { callUrl, textUrl } from '@/utils/crisis-contact';
 
-// `canOpenURL` is not asked: it can say no on a phone that would have opened the address.
+// `canOpenURL` is not asked first: it can say no on a phone that would have opened the address.
 function open(url: string): Promise<boolean> {
   return openURL(url).then(
     () => true,
@@ -14,7 +14,10 @@ function open(url: string): Promise<boolean> {
 /** Opens the phone app with the number. False if it could not be opened. */
 export async function startCall(number: string): Promise<boolean> {
   const url = callUrl(number, Platform.OS);
-  return url !== null && open(url);
+  if (url === null) return false;
+  if (await open(url)) return true;
+  // iOS also reports Cancel at its call prompt as a failure. A phone that can call was cancelled.
+  return Platform.OS === 'ios' && canOpenURL(url).catch(() => false);
 }
 
 /** Opens the message composer, filled in. Only the user can send it. */

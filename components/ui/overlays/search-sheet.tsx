@@ -16,30 +16,38 @@ type Props<Item> = {
   title: string;
   items: Item[];
   keyOf: (item: Item) => string;
-  /** What the search looks through. */
-  textsOf: (item: Item) => (string | null)[];
   row: (item: Item) => ReactElement;
-};
+} &
+  /** What the search looks through. */
+  (
+    | { textsOf: (item: Item) => (string | null)[] }
+    /** Or a search of the caller's own, which also sets the order. */
+    | { find: (items: Item[], search: string) => Item[] }
+  );
 
 /** A tall sheet with a search field over a list of any length. */
 export function SearchSheet<Item>({
   title,
   items,
   keyOf,
-  textsOf,
   row,
+  ...searching
 }: Props<Item>): ReactElement {
   const { t } = useTranslation();
   const { bottomClearance } = useLayout();
   const [search, setSearch] = useState('');
   const matches = searchMatcher(search);
+  const found =
+    'find' in searching
+      ? searching.find(items, search)
+      : items.filter((item) => matches(...searching.textsOf(item)));
   return (
     <Sheet tall title={title}>
       <View style={styles.search}>
         <SearchField label={t('common.search')} value={search} onChange={setSearch} />
       </View>
       <FlashList
-        data={items.filter((item) => matches(...textsOf(item)))}
+        data={found}
         keyExtractor={keyOf}
         renderItem={({ item }) => row(item)}
         ListEmptyComponent={
