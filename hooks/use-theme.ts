@@ -36,7 +36,8 @@ const FONT_FILES = {
   [DYSLEXIC_FONT.bold]: require('@/assets/fonts/OpenDyslexic-Bold.otf'),
 };
 // OpenDyslexic is about a third wider than system fonts, and looks larger at the same size.
-const DYSLEXIC = { size: 0.9, width: 1.2, lineHeight: 1.55 };
+// Small text is not shrunk for that, or it would be harder to read in the font meant to help.
+const DYSLEXIC = { size: 0.9, smallest: 13, width: 1.2, lineHeight: 1.55 };
 const LINE_HEIGHT = 1.35;
 
 function useDyslexicFont(): boolean {
@@ -50,7 +51,9 @@ function useDyslexicFont(): boolean {
 
 /** Works the theme out from the settings and the system. Only the provider calls it. */
 export function useChosenTheme(): Theme {
-  const isDark = useColorScheme() === 'dark';
+  const deviceScheme = useColorScheme();
+  const appearance = useSettings((settings) => settings.appearance);
+  const isDark = (appearance === 'device' ? deviceScheme : appearance) === 'dark';
   const highContrast = useSettings((settings) => settings.highContrast);
   const dyslexic = useDyslexicFont();
   const { fontScale } = useWindowDimensions();
@@ -72,7 +75,9 @@ export function useChosenTheme(): Theme {
     },
     textScale: scale * (dyslexic ? DYSLEXIC.width : 1),
     font(size, weight, maxScale = Infinity) {
-      const fontSize = size * Math.min(scale, maxScale) * (dyslexic ? DYSLEXIC.size : 1);
+      const grown = size * Math.min(scale, maxScale);
+      const shrunk = Math.max(grown * DYSLEXIC.size, Math.min(grown, DYSLEXIC.smallest));
+      const fontSize = dyslexic ? shrunk : grown;
       if (!dyslexic) return { fontSize, lineHeight: fontSize * LINE_HEIGHT, fontWeight: weight };
       const fontFamily = weight === '400' ? DYSLEXIC_FONT.regular : DYSLEXIC_FONT.bold;
       return { fontSize, lineHeight: fontSize * DYSLEXIC.lineHeight, fontFamily };

@@ -1,3 +1,5 @@
+import { useEffect, useState } from 'react';
+
 import { MINUTE } from '@/constants/time';
 import type { PermissionState } from '@/services/device/permission';
 import { weatherSource } from '@/services/device/weather-source';
@@ -13,7 +15,7 @@ import { useData } from './use-data';
 import { useDeviceQuery } from './use-device-query';
 import { askPermission, usePermission } from './use-permission';
 
-/** How often to see whether the stored value has grown old, or the network has come back. */
+/** How often to see whether the stored value has grown old. */
 const LOOK_EVERY = 5 * MINUTE;
 
 type Weather = {
@@ -22,15 +24,17 @@ type Weather = {
   unit: 'celsius' | 'fahrenheit';
 };
 
-async function refresh(location: PermissionState | undefined): Promise<null> {
-  if (location === 'granted') await attempt(refreshWeather, weatherSource);
+async function refresh(location: PermissionState | undefined, isOnline: boolean): Promise<null> {
+  if (location === 'granted' && isOnline) await attempt(refreshWeather, weatherSource);
   return null;
 }
 
 /** The stored weather, which is kept fresh for as long as its screen shows. */
 export function useWeather(): Weather {
   const location = usePermission('location');
-  useDeviceQuery(refresh, [location], LOOK_EVERY);
+  const [isOnline, setOnline] = useState(true);
+  useEffect(() => weatherSource.onConnectionChange(setOnline), []);
+  useDeviceQuery(refresh, [location, isOnline], LOOK_EVERY);
   return {
     location,
     reading: useData(getStoredWeather).data ?? null,

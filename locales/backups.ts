@@ -81,6 +81,9 @@ export const backups = defineMessages({
     savedHint: 'Tap one to restore it.',
     beforeImportFrom: 'Before an import from {{app}}',
     roomTaken: 'All copies together take {{size}} on this device.',
+    exportOverdue:
+      'A month or more of your records is in no export. If this device is lost, they are too.',
+    notNow: 'Not now',
   },
   es: {
     errors: {
@@ -165,6 +168,9 @@ export const backups = defineMessages({
     savedHint: 'Toca una para restaurarla.',
     beforeImportFrom: 'Antes de importar de {{app}}',
     roomTaken: 'Todas las copias ocupan {{size}} en este dispositivo.',
+    exportOverdue:
+      'Un mes o más de tus registros no está en ninguna exportación. Si pierdes el dispositivo, se pierden también.',
+    notNow: 'Ahora no',
   },
   de: {
     errors: {
@@ -249,6 +255,9 @@ export const backups = defineMessages({
     savedHint: 'Tippe auf eine, um sie wiederherzustellen.',
     beforeImportFrom: 'Vor einem Import aus {{app}}',
     roomTaken: 'Alle Kopien zusammen belegen {{size}} auf diesem Gerät.',
+    exportOverdue:
+      'Einträge aus mindestens einem Monat sind in keinem Export. Geht das Gerät verloren, sind sie auch weg.',
+    notNow: 'Nicht jetzt',
   },
   fr: {
     errors: {
@@ -333,6 +342,9 @@ export const backups = defineMessages({
     savedHint: 'Touche une sauvegarde pour la restaurer.',
     beforeImportFrom: 'Avant un import depuis {{app}}',
     roomTaken: 'Toutes les copies occupent {{size}} sur cet appareil.',
+    exportOverdue:
+      'Au moins un mois de tes données n’est dans aucun export. Si l’appareil est perdu, elles le sont aussi.',
+    notNow: 'Pas maintenant',
   },
   'pt-BR': {
     errors: {
@@ -417,5 +429,8 @@ export const backups = defineMessages({
     savedHint: 'Toque em um backup para restaurá-lo.',
     beforeImportFrom: 'Antes de importar do {{app}}',
     roomTaken: 'Todas as cópias ocupam {{size}} neste aparelho.',
+    exportOverdue:
+      'Um mês ou mais dos seus registros não está em nenhuma exportação. Se o aparelho se perder, eles se perdem também.',
+    notNow: 'Agora não',
   },
 });

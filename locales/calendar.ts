@@ -19,6 +19,7 @@ export const calendar = defineMessages({
       running: 'Now, until {{time}}',
     },
     denied: 'Calendar was turned off because the phone doesn’t let Porch read your calendars.',
+    chosenGone: 'The calendars you chose are not on this phone. Choose others in Settings.',
   },
   es: {
     title: 'Calendario',
@@ -38,6 +39,7 @@ export const calendar = defineMessages({
       running: 'En curso, fin: {{time}}',
     },
     denied: 'El calendario se desactivó porque el teléfono no deja que Porch lea tus calendarios.',
+    chosenGone: 'Los calendarios que elegiste no están en este teléfono. Elige otros en Ajustes.',
   },
   de: {
     title: 'Kalender',
@@ -59,6 +61,8 @@ export const calendar = defineMessages({
     },
     denied:
       'Der Kalender wurde ausgeschaltet, weil das Handy Porch deine Kalender nicht lesen lässt.',
+    chosenGone:
+      'Die gewählten Kalender gibt es auf diesem Handy nicht. Wähle in den Einstellungen andere.',
   },
   fr: {
     title: 'Calendrier',
@@ -80,6 +84,8 @@ export const calendar = defineMessages({
     },
     denied:
       'Le calendrier a été désactivé, car le téléphone n’autorise pas Porch à lire tes calendriers.',
+    chosenGone:
+      'Les calendriers choisis ne sont pas sur ce téléphone. Choisis-en d’autres dans Réglages.',
   },
   'pt-BR': {
     title: 'Agenda',
@@ -99,5 +105,7 @@ export const calendar = defineMessages({
       running: 'Agora, até {{time}}',
     },
     denied: 'A agenda foi desativada porque o celular não deixa o Porch ler suas agendas.',
+    chosenGone:
+      'Os calendários escolhidos não estão neste celular. Escolha outros em Configurações.',
   },
 });

@@ -67,7 +67,7 @@ export const onboarding = defineMessages({
     skip: 'Passer pour l’instant',
     skipDetail: 'Fais d’abord un tour.',
     onlyHere:
-      'Tout reste sur cet appareil : s’il est perdu, tout l’est aussi. De temps en temps, fais un export dans Réglages et garde-le ailleurs.',
+      'Tout reste sur cet appareil : s’il est perdu, tout l’est aussi. De temps en temps, fais un export dans Réglages et garde-le ailleurs.',
   },
   'pt-BR': {
     step: 'Passo {{step}} de {{steps}}',

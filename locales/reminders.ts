@@ -29,6 +29,8 @@ export const reminders = defineMessages({
       badTime: 'Choose a time of day.',
       tooMany:
         'A phone holds at most {{max, number}} reminder times. One for every day counts once; any other counts once for each of its days. Turn one off to make room.',
+      sameTime:
+        'Another reminder is already set for this time on one of these days. Change that one, or choose another time.',
     },
   },
   es: {
@@ -60,6 +62,8 @@ export const reminders = defineMessages({
       badTime: 'Elige una hora.',
       tooMany:
         'Un teléfono admite como máximo {{max, number}} avisos. Uno diario cuenta una vez; los demás, una vez por cada día. Desactiva alguno para hacer sitio.',
+      sameTime:
+        'Ya hay otro recordatorio a esta hora en alguno de estos días. Cambia ese o elige otra hora.',
     },
   },
   de: {
@@ -90,6 +94,8 @@ export const reminders = defineMessages({
       badTime: 'Wähle eine Uhrzeit.',
       tooMany:
         'Ein Handy merkt sich höchstens {{max, number}} Erinnerungszeiten. Eine tägliche zählt einmal, jede andere einmal pro Tag. Schalte eine aus, um Platz zu schaffen.',
+      sameTime:
+        'Für diese Uhrzeit gibt es an einem dieser Tage schon eine Erinnerung. Ändere sie oder wähle eine andere Zeit.',
     },
   },
   fr: {
@@ -120,6 +126,8 @@ export const reminders = defineMessages({
       badTime: 'Choisis une heure.',
       tooMany:
         'Un téléphone garde au plus {{max, number}} heures de rappel. Un rappel quotidien compte une fois ; les autres, une fois par jour choisi. Désactives-en un pour faire de la place.',
+      sameTime:
+        'Un autre rappel existe déjà à cette heure pour l’un de ces jours. Modifie-le ou choisis une autre heure.',
     },
   },
   'pt-BR': {
@@ -150,6 +158,8 @@ export const reminders = defineMessages({
       badTime: 'Escolha um horário.',
       tooMany:
         'Um celular guarda no máximo {{max, number}} horários de lembrete. Um diário conta uma vez; os outros, uma vez por dia escolhido. Desative algum para abrir espaço.',
+      sameTime:
+        'Já existe outro lembrete neste horário em um destes dias. Altere esse ou escolha outro horário.',
     },
   },
 });

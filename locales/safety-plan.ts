@@ -133,8 +133,8 @@ export const safetyPlan = defineMessages({
     phoneHint: 'Avec un numéro, tu peux appeler ou écrire depuis l’écran de crise.',
     notAPhoneNumber: 'Saisis un seul numéro, en chiffres. Il peut commencer par +.',
     reorder: 'Réordonner',
-    moveUp: 'Monter : {{text}}',
-    moveDown: 'Descendre : {{text}}',
+    moveUp: 'Monter : {{text}}',
+    moveDown: 'Descendre : {{text}}',
     place: 'Position {{place}} sur {{total}}',
   },
   'pt-BR': {

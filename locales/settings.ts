@@ -18,7 +18,7 @@ export const settings = defineMessages({
     reading: 'Reading',
     dyslexicFont: 'Dyslexia-friendly font',
     highContrast: 'High contrast',
-    readingHint: 'Text size and dark mode follow your device.',
+    readingHint: 'Text size follows your device.',
     data: 'Your data',
     about: {
       title: 'About Porch',
@@ -31,6 +31,12 @@ export const settings = defineMessages({
       fontCredit:
         'The dyslexia-friendly font is OpenDyslexic by Abelardo Gonzalez (CC BY 3.0), based on Bitstream Vera. Icons are Ionicons (MIT). Country names are from Unicode CLDR.',
       fontLicence: 'Font licences',
+    },
+    appearance: 'Light or dark',
+    appearances: {
+      device: 'Match device',
+      light: 'Light',
+      dark: 'Dark',
     },
   },
   es: {
@@ -50,7 +56,7 @@ export const settings = defineMessages({
     reading: 'Lectura',
     dyslexicFont: 'Fuente para dislexia',
     highContrast: 'Alto contraste',
-    readingHint: 'El tamaño del texto y el modo oscuro siguen a tu dispositivo.',
+    readingHint: 'El tamaño del texto sigue al del dispositivo.',
     data: 'Tus datos',
     about: {
       title: 'Acerca de Porch',
@@ -63,6 +69,12 @@ export const settings = defineMessages({
       fontCredit:
         'La fuente para dislexia es OpenDyslexic, de Abelardo Gonzalez (CC BY 3.0), basada en Bitstream Vera. Los iconos son Ionicons (MIT). Los nombres de países vienen de Unicode CLDR.',
       fontLicence: 'Licencias de la fuente',
+    },
+    appearance: 'Claro u oscuro',
+    appearances: {
+      device: 'Según el dispositivo',
+      light: 'Claro',
+      dark: 'Oscuro',
     },
   },
   de: {
@@ -82,7 +94,7 @@ export const settings = defineMessages({
     reading: 'Lesbarkeit',
     dyslexicFont: 'Schrift bei Legasthenie',
     highContrast: 'Hoher Kontrast',
-    readingHint: 'Textgröße und Dunkelmodus folgen deinem Gerät.',
+    readingHint: 'Die Textgröße richtet sich nach deinem Gerät.',
     data: 'Deine Daten',
     about: {
       title: 'Über Porch',
@@ -95,6 +107,12 @@ export const settings = defineMessages({
       fontCredit:
         'Die Schrift bei Legasthenie ist OpenDyslexic von Abelardo Gonzalez (CC BY 3.0), auf Grundlage von Bitstream Vera. Die Symbole sind Ionicons (MIT). Die Ländernamen stammen aus Unicode CLDR.',
       fontLicence: 'Schriftlizenzen',
+    },
+    appearance: 'Hell oder dunkel',
+    appearances: {
+      device: 'Wie das Gerät',
+      light: 'Hell',
+      dark: 'Dunkel',
     },
   },
   fr: {
@@ -114,7 +132,7 @@ export const settings = defineMessages({
     reading: 'Lecture',
     dyslexicFont: 'Police adaptée à la dyslexie',
     highContrast: 'Contraste élevé',
-    readingHint: 'La taille du texte et le mode sombre suivent ton appareil.',
+    readingHint: 'La taille du texte suit celle de l’appareil.',
     data: 'Tes données',
     about: {
       title: 'À propos de Porch',
@@ -127,6 +145,12 @@ export const settings = defineMessages({
       fontCredit:
         'La police adaptée à la dyslexie est OpenDyslexic d’Abelardo Gonzalez (CC BY 3.0), fondée sur Bitstream Vera. Les icônes sont des Ionicons (MIT). Les noms de pays viennent d’Unicode CLDR.',
       fontLicence: 'Licences de la police',
+    },
+    appearance: 'Clair ou sombre',
+    appearances: {
+      device: 'Comme l’appareil',
+      light: 'Clair',
+      dark: 'Sombre',
     },
   },
   'pt-BR': {
@@ -146,7 +170,7 @@ export const settings = defineMessages({
     reading: 'Leitura',
     dyslexicFont: 'Fonte para dislexia',
     highContrast: 'Alto contraste',
-    readingHint: 'O tamanho do texto e o modo escuro seguem o seu aparelho.',
+    readingHint: 'O tamanho do texto segue o do aparelho.',
     data: 'Seus dados',
     about: {
       title: 'Sobre o Porch',
@@ -159,6 +183,12 @@ export const settings = defineMessages({
       fontCredit:
         'A fonte para dislexia é a OpenDyslexic, de Abelardo Gonzalez (CC BY 3.0), baseada na Bitstream Vera. Os ícones são Ionicons (MIT). Os nomes de países vêm do Unicode CLDR.',
       fontLicence: 'Licenças da fonte',
+    },
+    appearance: 'Claro ou escuro',
+    appearances: {
+      device: 'Como o aparelho',
+      light: 'Claro',
+      dark: 'Escuro',
     },
   },
 });

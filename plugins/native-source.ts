@@ -21,3 +21,10 @@ export function insertAbove(source: string, anchor: RegExp, tag: string, code: s
     comment: '//',
   }).contents;
 }
+
+/** Replaces a piece of a generated file unless that is done. Like `insertAbove`, it can throw. */
+export function replaceOnce(source: string, old: string | RegExp, code: string): string {
+  const changed = source.includes(code) ? source : source.replace(old, code);
+  if (!changed.includes(code)) throw new Error(`The generated file no longer holds ${old}`);
+  return changed;
+}

@@ -33,5 +33,10 @@ export function iosPrompts(language: Language): Record<string, string> {
     NSCalendarsFullAccessUsageDescription: prompts.calendar,
     // The system's picker asks nothing, but the library links Photos, which needs a reason.
     NSPhotoLibraryUsageDescription: prompts.photos,
+    // Never asked either. The App Store refuses an upload whose libraries could ask with no reason.
+    NSCameraUsageDescription: prompts.camera,
+    NSMotionUsageDescription: prompts.motion,
+    NSRemindersUsageDescription: prompts.reminders,
+    NSRemindersFullAccessUsageDescription: prompts.reminders,
   };
 }

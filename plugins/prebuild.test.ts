@@ -12,11 +12,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import plist from '@expo/plist';
-import { XML } from 'expo/config-plugins';
+import { IOSConfig, XML } from 'expo/config-plugins';
 
 import { WIDGET_NAMES } from '@/constants/widgets';
 import { dependencies } from '@/package.json';
 import { LANGUAGES } from '@/types/settings';
+
+import { BUILD_NUMBER } from './stores';
 
 const ROOT = join(__dirname, '..');
 const CONFIG_INPUTS =
@@ -120,6 +122,14 @@ describe('Android', () => {
     ]);
   });
 
+  test('is numbered, and signs a release with the builder’s key or not at all', () => {
+    const gradle = read('android/app/build.gradle');
+    expect(gradle).toContain(`versionCode ${BUILD_NUMBER}`);
+    expect(gradle).toMatch(/signingConfigs {[^}]*release {\s*storeFile.*PORCH_KEYSTORE/);
+    const release = /buildTypes {[^]*?release {([^}]*)/.exec(gradle)[1];
+    expect(release.match(/signingConfigs.*/g)).toEqual(["signingConfigs.findByName('release')"]);
+  });
+
   test('blanks the app switcher on every version', () => {
     expect(read(`${KOTLIN}/MainActivity.kt`)).toMatch(
       /import android\.os\.Build\n[^]*fun onCreate[^]*setRecentsScreenshotEnabled\(false\)\s*} else {.*\n.*FLAG_SECURE[^]*super\.onCreate/,
@@ -147,12 +157,16 @@ describe('iOS', () => {
   const PROMPTS = [
     'NSCalendarsFullAccessUsageDescription',
     'NSCalendarsUsageDescription',
+    'NSCameraUsageDescription',
     'NSFaceIDUsageDescription',
     'NSLocationWhenInUseUsageDescription',
+    'NSMotionUsageDescription',
     'NSPhotoLibraryUsageDescription',
+    'NSRemindersFullAccessUsageDescription',
+    'NSRemindersUsageDescription',
   ];
 
-  test('can ask only for what the app uses, and for a rough location', () => {
+  test('has a reason for all that its libraries could ask, and asks for a rough location', () => {
     expect(
       Object.keys(info())
         .filter((key) => key.endsWith('UsageDescription'))
@@ -212,6 +226,23 @@ describe('iOS', () => {
     );
     expect(read('ios/ExpoWidgetsTarget/index.swift')).toContain('WidgetLiveActivity()');
     expect(info().NSSupportsLiveActivities).toBe(true);
+  });
+
+  test('gives the widget gallery the placeholder', () => {
+    const widget = read(`ios/ExpoWidgetsTarget/${WIDGET_NAMES.widget}.swift`);
+    expect(widget).toMatch(/provider: GalleryProvider\([^]*struct GalleryProvider[^]*isPreview/);
+  });
+
+  test('declares its build number, encryption and privacy, for the app and the widget', () => {
+    expect(info().ITSAppUsesNonExemptEncryption).toBe(false);
+    const project = IOSConfig.XcodeUtils.getPbxproj(folder);
+    for (const name of ['Porch', 'ExpoWidgetsTarget']) {
+      expect(readPlist(`ios/${name}/Info.plist`).CFBundleVersion).toBe(String(BUILD_NUMBER));
+      expect(read(`ios/${name}/PrivacyInfo.xcprivacy`)).toContain('1C8F.1');
+      const [target] = IOSConfig.Target.findNativeTargetByName(project, name);
+      const resources = project.pbxResourcesBuildPhaseObj(target).files;
+      expect(resources.filter(({ comment }) => comment.startsWith('PrivacyInfo'))).toHaveLength(1);
+    }
   });
 
   test('may run the weekly backup in the background', () => {

@@ -125,6 +125,26 @@ test('the activity is renewed each time that the app comes back', async () => {
   expect(display.widgetUpdates).toBe(1);
 });
 
+test('a renewal that falls under Face ID’s prompt is made once the prompt has gone', async () => {
+  await openWithAshFronting({ lockScreenActivity: true });
+  await eventually(() => expect(display.renewals).toBe(1));
+  const shown = jest.spyOn(display, 'showActivity');
+  act(() => ['background', 'active', 'inactive'].forEach(setAppState));
+  await eventually(() => expect(shown).toHaveBeenCalled());
+  expect(display.renewals).toBe(1);
+  act(() => setAppState('active'));
+  await eventually(() => expect(display.renewals).toBe(2));
+});
+
+test('reminders are set again on coming back from Android’s alarm settings', async () => {
+  scheduler.renewsOnReturn = true;
+  await openWithAshFronting();
+  await reminderTexts('Time for a check-in.');
+  scheduler.scheduled.clear();
+  act(() => ['background', 'active'].forEach(setAppState));
+  await reminderTexts('Time for a check-in.');
+});
+
 test('in Settings, the activity is off until turned on, and the lock hides names until told not to', async () => {
   await openWithAshFronting();
   await widgetReads('Ash');

@@ -5,7 +5,7 @@ import { listReminders, scheduleReminders } from '@/services/care/reminder.servi
 import type { Context } from '@/services/context';
 import { frontDisplay } from '@/services/device/front-display';
 import { openContext } from '@/services/device/open-context';
-import { onPresenceChange } from '@/services/device/presence';
+import { isInForeground, onBecomingActive, onPresenceChange } from '@/services/device/presence';
 import { deviceTimeZone } from '@/services/device/region';
 import { reminderScheduler } from '@/services/device/reminder-scheduler';
 import { discreetCard, type FrontCards, getFrontCards } from '@/services/front/front-card.service';
@@ -39,13 +39,16 @@ function readCards(context: Context): Promise<FrontCards> {
   });
 }
 
-/** Returns a function that tells the phone whatever differs from what it was last told. */
-function createMessenger(context: Context): (renew: boolean) => Promise<void> {
+/**
+ * Returns a function that tells the phone whatever differs from what it was last told, and
+ * renews the parts that are `stale` even if nothing does.
+ */
+function createDeviceUpdater(context: Context, stale: Set<Part>): () => Promise<void> {
   const told = new Map<Part, string>();
 
   async function tell(part: Part, state: unknown, send: () => Promise<void>): Promise<void> {
     const fingerprint = JSON.stringify(state);
-    if (told.get(part) === fingerprint) return;
+    if (told.get(part) === fingerprint && !stale.has(part)) return;
     try {
       await send();
       told.set(part, fingerprint);
@@ -55,19 +58,21 @@ function createMessenger(context: Context): (renew: boolean) => Promise<void> {
     useDeviceTrouble.setState({ [part]: !told.has(part) });
   }
 
-  return async (renew) => {
+  return async () => {
     const { widget, activity } = await readCards(context);
-    if (renew) told.delete('activity');
     await tell('widget', widget, () => frontDisplay.showWidget(widget));
-    await tell('activity', [activity, await frontDisplay.permissionState()], () =>
-      frontDisplay.showActivity(activity, { renew }),
-    );
+    await tell('activity', [activity, await frontDisplay.permissionState()], () => {
+      // Under Face ID's prompt iOS starts no activity, so the renewal stays owed until it is gone.
+      const renew = isInForeground() && stale.delete('activity');
+      return frontDisplay.showActivity(activity, { renew });
+    });
     // Android sets each alarm for an instant, which a change of time zone makes wrong.
     const around = [i18n.language, deviceTimeZone()];
     const reminders = [await listReminders(context), await reminderScheduler.permissionState()];
-    await tell('reminders', [reminders, around], () =>
-      scheduleReminders(context, reminderScheduler),
-    );
+    await tell('reminders', [reminders, around], () => {
+      stale.delete('reminders');
+      return scheduleReminders(context, reminderScheduler);
+    });
   };
 }
 
@@ -76,19 +81,17 @@ function createMessenger(context: Context): (renew: boolean) => Promise<void> {
  * as it is the open one. Whatever writes to it need not know of them.
  */
 export function followOnDevice(context: Context): void {
-  const update = createMessenger(context);
+  const stale = new Set<Part>(['activity']);
+  const update = createDeviceUpdater(context, stale);
   const queue = createQueue();
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let renews = true;
   let isAway = false;
 
   function updateNow(): void {
-    const renew = renews;
-    renews = false;
     clearTimeout(timer);
     timer = undefined;
     // A database that cannot be read is reported by the screens.
-    queue(() => update(renew)).catch(() => undefined);
+    queue(update).catch(() => undefined);
   }
 
   // Android runs no timers in the background, where an import can still finish.
@@ -103,9 +106,11 @@ export function followOnDevice(context: Context): void {
     }),
     onPresenceChange((isHere) => {
       isAway = !isHere;
-      renews ||= isHere;
+      if (isHere) stale.add('activity');
+      if (isHere && reminderScheduler.renewsOnReturn) stale.add('reminders');
       if (isHere || timer !== undefined) updateSoon();
     }),
+    onBecomingActive(() => stale.size > 0 && updateSoon()),
     useConnection.subscribe(() => {
       clearTimeout(timer);
       catchUp = undefined;

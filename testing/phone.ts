@@ -11,7 +11,7 @@ import {
 const createPhone = () => ({
   deviceLock: createLock(),
   reminderScheduler: createScheduler(),
-  frontDisplay: createFrontDisplay(),
+  frontDisplay: createFrontDisplay(() => AppState.currentState === 'active'),
   weatherSource: createWeatherSource(),
   calendarReader: createCalendarReader(),
 });

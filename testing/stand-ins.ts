@@ -40,6 +40,7 @@ export function createLock() {
 export function createScheduler() {
   return {
     ...guarded(),
+    renewsOnReturn: false,
     scheduled: new Map(),
     async schedule(reminder) {
       this.scheduled.set(reminder.id, { ...reminder, text: i18n.t('reminders.notification') });
@@ -61,7 +62,7 @@ export function createScheduler() {
   };
 }
 
-export function createFrontDisplay() {
+export function createFrontDisplay(isActive = () => true) {
   return {
     ...guarded(),
     widget: undefined,
@@ -76,7 +77,8 @@ export function createFrontDisplay() {
     async showActivity(card, { renew }) {
       if (card && this.refusesActivity) throw new Error('Live Activities are turned off');
       this.activity = card;
-      if (card && renew) this.renewals += 1;
+      // As on iOS, where only an active app can start one.
+      if (card && renew && isActive()) this.renewals += 1;
     },
     serveWidget() {},
   };
@@ -86,6 +88,16 @@ export function createWeatherSource() {
   return {
     ...guarded(),
     online: true,
+    connectionListeners: new Set(),
+    onConnectionChange(listener) {
+      this.connectionListeners.add(listener);
+      listener(this.online);
+      return () => this.connectionListeners.delete(listener);
+    },
+    setOnline(online) {
+      this.online = online;
+      for (const listener of this.connectionListeners) listener(online);
+    },
     timesLocated: 0,
     requests: [],
     async isOnline() {

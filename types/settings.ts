@@ -5,6 +5,8 @@ export type Language = (typeof LANGUAGES)[number];
 
 export const MEMBER_WORDS = ['members', 'alters', 'headmates', 'parts', 'custom'] as const;
 
+export const APPEARANCES = ['device', 'light', 'dark'] as const;
+
 /** Only changed settings are stored, so a new one needs a default here and no migration. */
 export const settingsSchema = z.object({
   firstLaunchDone: z.boolean().default(false),
@@ -15,6 +17,7 @@ export const settingsSchema = z.object({
   /** ISO 3166 alpha-2, or empty while none is chosen. */
   country: z.string().default(''),
   font: z.enum(['system', 'dyslexic']).default('system'),
+  appearance: z.enum(APPEARANCES).default('device'),
   highContrast: z.boolean().default(false),
   biometricLock: z.boolean().default(false),
   lockScreenActivity: z.boolean().default(false),
@@ -24,6 +27,8 @@ export const settingsSchema = z.object({
   calendarIds: z.array(z.string()).default([]),
   lastBackupAt: z.number().nullable().default(null),
   lastExportAt: z.number().nullable().default(null),
+  /** When the user was last told to make an export: at first launch, or by the line on Home. */
+  exportAdvisedAt: z.number().nullable().default(null),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -41,5 +46,6 @@ export const portableSettingsSchema = settingsSchema.omit({
   firstLaunchDone: true,
   lastBackupAt: true,
   lastExportAt: true,
+  exportAdvisedAt: true,
 });
 export type PortableSettings = z.infer<typeof portableSettingsSchema>;

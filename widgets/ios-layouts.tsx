@@ -17,13 +17,15 @@ import type { IosProps } from './ios-props';
 // Each function marked 'widget' is compiled to text and run by the widget's own process. It can
 // use its arguments and the SwiftUI names above, and nothing else: no helper, constant or hook.
 
-/** The system's placeholder is drawn with no props at all. */
+/** The widget gallery and the system's placeholder get no props at all, and show the app's name. */
 export function widgetLayout(
   props: Partial<IosProps>,
   environment: WidgetEnvironment,
 ): ReactElement {
   'widget';
   const inks = environment.colorScheme === 'dark' ? props.dark : props.light;
+  // Constants are out of reach here, and the gallery passes no props.
+  const appName = 'Porch';
   const onLockScreen = environment.widgetFamily === 'accessoryRectangular';
   const ink = (name: 'text' | 'muted' | 'accent'): ReturnType<typeof foregroundStyle> =>
     foregroundStyle(inks && !onLockScreen ? inks[name] : 'primary');
@@ -55,7 +57,7 @@ export function widgetLayout(
             minimumScaleFactor(0.7),
           ]}
         >
-          {props.headline || ''}
+          {props.headline || appName}
         </Text>
         <Text modifiers={[font({ textStyle: 'caption' }), ink('muted'), lineLimit(1)]}>
           {props.detail || ''}

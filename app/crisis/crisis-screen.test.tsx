@@ -1,12 +1,20 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { openURL } from 'expo-linking';
+import { Keyboard, StyleSheet } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { canOpenURL, openURL } from 'expo-linking';
 
 import { getCrisisMessage, saveCrisisMessage } from '@/services/care/crisis-message.service';
+import { saveSafetyItem } from '@/services/care/safety-plan.service';
+import { useCrisis } from '@/store/crisis';
+import { phone } from '@/testing/phone';
 import { control, createAppContext, press, renderApp, text } from '@/testing/render-app';
 
-jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
+jest.mock('expo-linking', () => ({ openURL: jest.fn(), canOpenURL: jest.fn() }));
 
-beforeEach(() => jest.mocked(openURL).mockReset().mockResolvedValue(true));
+beforeEach(() => {
+  jest.mocked(openURL).mockReset().mockResolvedValue(true);
+  jest.mocked(canOpenURL).mockResolvedValue(false);
+  useCrisis.setState({ unsavedCountry: null });
+});
 
 async function openCrisisScreen(context) {
   renderApp(context);
@@ -52,6 +60,57 @@ test('a call that cannot open says so and shows the number', async () => {
 
   await text(/could not be started/);
   await text('142');
+});
+
+test('cancelling iOS’s call prompt is no failure', async () => {
+  jest.mocked(openURL).mockRejectedValue(new Error('Unable to open URL'));
+  jest.mocked(canOpenURL).mockClear().mockResolvedValue(true);
+  await openCrisisScreen(await createAppContext({ country: 'AT' }));
+
+  await press('Call TelefonSeelsorge');
+
+  await waitFor(() => expect(canOpenURL).toHaveBeenCalledWith('tel:142'));
+  expect(screen.queryByText(/could not be started/)).toBeNull();
+});
+
+test('the button rises with the keyboard', async () => {
+  const listening = jest.spyOn(Keyboard, 'addListener');
+  renderApp(await createAppContext());
+  await control('More');
+  const bottom = () => StyleSheet.flatten(screen.getByTestId('crisis-button').props.style).bottom;
+  const atRest = bottom();
+  const event = { endCoordinates: { height: 300, screenY: 400 } };
+
+  for (const [name, listener] of listening.mock.calls) {
+    if (name === 'keyboardWillShow') act(() => listener(event));
+  }
+
+  expect(bottom()).toBe(atRest + 300);
+});
+
+test('the lock hides trusted people and keeps a traveller’s country', async () => {
+  const context = await createAppContext({ country: 'US', biometricLock: true });
+  await saveSafetyItem(context, 'peopleAndPlaces', { text: 'Jo', phone: '(202) 555-0123' });
+  await saveCrisisMessage(context, 'Please call');
+  phone.deviceLock.outcome = 'cancelled';
+  renderApp(context);
+  await control('Unlock');
+  await press('I need to talk to someone');
+  await press(/^Country/);
+  fireEvent.changeText(await screen.findByLabelText('Search'), 'Österreich');
+  await press('Austria');
+  await press('Grounding');
+  await press('Back');
+  await control('Call TelefonSeelsorge');
+  expect(screen.queryByText('Jo')).toBeNull();
+
+  await press('Back');
+  phone.deviceLock.outcome = 'unlocked';
+  await press('Unlock');
+  await control('More');
+  await press('I need to talk to someone');
+  await press('Text Jo');
+  expect(openURL).toHaveBeenCalledWith('sms:2025550123&body=Please%20call');
 });
 
 test.each([

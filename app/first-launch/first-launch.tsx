@@ -38,7 +38,7 @@ export function FirstLaunch({ onChoose }: { onChoose: (move: FirstMove) => void 
   function finish(move: FirstMove): void {
     onChoose(move);
     // The defaults came from the device; stored, they no longer change with it.
-    void changeSettings({ firstLaunchDone: true, language, country });
+    void changeSettings({ firstLaunchDone: true, language, country, exportAdvisedAt: Date.now() });
   }
 
   return (

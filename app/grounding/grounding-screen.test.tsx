@@ -20,6 +20,15 @@ test('grounding works while the database will not open', async () => {
   await goThroughAnExercise();
 });
 
+test('paced breathing stops under the crisis screen', async () => {
+  renderApp(await createAppContext());
+  for (const name of ['More', 'Grounding', /^Paced breathing/, 'Start']) await press(name);
+  await text('Stop');
+  await press('I need to talk to someone');
+  await press('Back');
+  await text('Start');
+});
+
 test('grounding works while the app is locked, and leads nowhere else', async () => {
   phone.deviceLock.outcome = 'cancelled';
   renderApp(await createAppContext({ biometricLock: true }));

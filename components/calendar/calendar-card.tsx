@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/controls/row';
 import { Section } from '@/components/ui/layout/section';
 import { Loaded } from '@/components/ui/screens/loaded';
-import { useNextEvents } from '@/hooks/use-calendar';
+import { useCalendars, useNextEvents } from '@/hooks/use-calendar';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
+import { shownCalendarIds } from '@/services/home-cards/calendar.service';
 import { useSettings } from '@/store/settings';
 import type { CalendarEvent } from '@/types/calendar';
 
@@ -16,7 +17,10 @@ function NextEvents(): ReactElement | null {
   const format = useFormat();
   const now = useNow();
   const query = useNextEvents();
+  const calendars = useCalendars();
+  const chosenIds = useSettings((settings) => settings.calendarIds);
   if (!query.data && !query.error) return null;
+  const areGone = calendars.length > 0 && shownCalendarIds(calendars, chosenIds).length === 0;
 
   function when({ allDay, startAt, endAt }: CalendarEvent): string {
     const isToday = startAt <= now || isSameDay(startAt, now);
@@ -33,7 +37,12 @@ function NextEvents(): ReactElement | null {
     <Loaded query={query}>
       {(events) => (
         <Section title={t('calendar.next')}>
-          {events?.length === 0 && <Row icon="calendar-outline" label={t('calendar.nothing')} />}
+          {events?.length === 0 && (
+            <Row
+              icon="calendar-outline"
+              label={t(areGone ? 'calendar.chosenGone' : 'calendar.nothing')}
+            />
+          )}
           {events?.map((event) => (
             <Row
               key={`${event.id} ${event.startAt}`}

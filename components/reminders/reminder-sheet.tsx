@@ -55,7 +55,10 @@ export function ReminderSheet({ reminder }: { reminder?: Reminder }): ReactEleme
   }
 
   return (
-    <Sheet title={t(reminder ? 'reminders.edit' : 'reminders.new')}>
+    <Sheet
+      title={t(reminder ? 'reminders.edit' : 'reminders.new')}
+      footer={<Button label={t('common.save')} busy={isSubmitting} onPress={() => save()} />}
+    >
       <DateTimeField
         mode="time"
         label={t('reminders.time')}
@@ -78,7 +81,6 @@ export function ReminderSheet({ reminder }: { reminder?: Reminder }): ReactEleme
         </Stack>
       </Field>
       {errors.root?.message && <Notice isError message={errors.root.message} />}
-      <Button label={t('common.save')} busy={isSubmitting} onPress={() => save()} />
       {reminder && (
         <Button variant="danger" label={t('reminders.delete')} onPress={() => remove(reminder)} />
       )}

@@ -56,6 +56,16 @@ test('location allowed in the phone’s settings brings the weather, with its ti
   expect(source.openProviderPage).toHaveBeenCalled();
 });
 
+test('the weather loads as soon as the network is back', async () => {
+  Object.assign(source, { permission: 'granted', online: false });
+  renderApp(await createAppContext({ weatherEnabled: true }));
+  await waitFor(() => expect(source.connectionListeners.size).toBe(1));
+
+  act(() => source.setOnline(true));
+
+  await text('7 °C · Overcast');
+});
+
 test('offline, it shows the last value with its time, or nothing', async () => {
   Object.assign(source, { permission: 'granted', online: false, prefersFahrenheit: () => true });
   const isOnline = jest.spyOn(source, 'isOnline');

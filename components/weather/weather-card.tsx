@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/ui/display/icon';
 import { Card } from '@/components/ui/layout/card';
 import { useFormat } from '@/hooks/use-format';
 import { useNow } from '@/hooks/use-now';
+import { askPermission } from '@/hooks/use-permission';
 import { useWeather } from '@/hooks/use-weather';
 import { weatherSource } from '@/services/device/weather-source';
 import { useSettings } from '@/store/settings';
@@ -35,7 +36,8 @@ function Weather(): ReactElement | null {
         <Row
           icon="location-outline"
           label={t('weather.locationOff')}
-          detail={t('weather.nothingSent')}
+          detail={t(location === 'askable' ? 'weather.allow' : 'weather.nothingSent')}
+          onPress={location === 'askable' ? () => askPermission('location') : undefined}
         />
       </Card>
     );

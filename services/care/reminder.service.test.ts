@@ -57,7 +57,7 @@ test('the schedule ends up with exactly the reminders that are on', async () => 
   const context = await createTestContext();
   const scheduler = Object.assign(createScheduler(), { permission: 'granted' });
   for (const id of ['kept', 'deleted', 'turnedOff'])
-    await saveReminder(context, reminder(id, '09:00'));
+    await saveReminder(context, reminder(id, `09:${10 + id.length}`));
   await scheduleReminders(context, scheduler);
 
   await deleteReminder(context, 'deleted');
@@ -75,4 +75,15 @@ test('without permission, a deleted reminder is still taken off the schedule', a
   await scheduler.schedule(reminder('deleted', '09:00'));
   await scheduleReminders(context, scheduler);
   expect(await scheduler.scheduledIds()).toEqual([]);
+});
+
+test('a second reminder for the same moment is refused, and old twins can be turned off', async () => {
+  const context = await createTestContext();
+  await saveReminder(context, reminder('first', '09:00'));
+  await saveReminder(context, reminder('weekend', '09:00', [6, 7]));
+  await expect(saveReminder(context, reminder('new', '09:00', [5]))).rejects.toThrow('sameTime');
+
+  await context.db.write(({ orm }) => orm.insert(reminders).values(reminder('twin', '09:00')));
+  await saveReminder(context, reminder('twin', '09:00', WORKDAYS, false));
+  expect((await listReminders(context)).map(({ enabled }) => enabled)).toEqual([true, false, true]);
 });

@@ -38,7 +38,15 @@ export async function saveReminder(
 
   await db.write(async (session) => {
     const before = await readReminders(session);
-    const after = countRepeats([...before.filter((other) => other.id !== id), reminder]);
+    const others = before.filter((other) => other.id !== id);
+    const isNew = others.length === before.length;
+    // One that is off rings at no time, so twins from an import can always be turned off.
+    const isTwin = (other: Reminder): boolean =>
+      other.time === reminder.time &&
+      ((isNew && other.weekdays.join() === weekdays.join()) ||
+        (enabled && other.enabled && other.weekdays.some((day) => weekdays.includes(day))));
+    if (others.some(isTwin)) throw new AppError('reminders.errors.sameTime');
+    const after = countRepeats([...others, reminder]);
     // An import can leave more than fit, and those must stay editable.
     if (after > Math.max(MAX_REPEATS, countRepeats(before))) {
       throw new AppError('reminders.errors.tooMany', { max: MAX_REPEATS });

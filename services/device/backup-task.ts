@@ -9,7 +9,7 @@ import { openContext } from './open-context';
 const TASK_NAME = 'weekly-backup';
 const CHECK_INTERVAL = 12 * HOUR;
 
-/** Call it as the bundle loads: the system can start the task without showing any screen. */
+/** Call it as the bundle loads: Android can start the task without showing any screen. */
 export function startBackupTask(backUpIfDue: (context: Context) => Promise<unknown>): void {
   // Nobody is there to tell of a failure. The next launch tries again, and says so.
   defineTask(TASK_NAME, () =>
@@ -20,6 +20,7 @@ export function startBackupTask(backUpIfDue: (context: Context) => Promise<unkno
         () => BackgroundTaskResult.Failed,
       ),
   );
-  // Where the system allows no background work, the check at launch remains.
+  // A bonus only: both systems wait for a network, and iOS runs it only while the process lives.
+  // The check at launch is what holds.
   registerTaskAsync(TASK_NAME, { minimumInterval: CHECK_INTERVAL / MINUTE }).catch(() => undefined);
 }

@@ -10,7 +10,7 @@ import {
 
 import { i18n } from '@/locales/i18n';
 
-import type { Guarded, PermissionState } from './permission';
+import { type Guarded, type PermissionState, toPermissionState } from './permission';
 
 // Every notification is made on the phone. Nothing may ever ask for a push token.
 
@@ -49,8 +49,7 @@ export async function declareChannel(channel: Channel): Promise<void> {
 
 export function notificationPermission(channel: Channel): Guarded {
   async function stateOf(answer: NotificationPermissionsStatus): Promise<PermissionState> {
-    // Android reports "denied" before it has ever asked, so the status alone does not tell.
-    if (answer.status !== 'granted') return answer.canAskAgain ? 'askable' : 'denied';
+    if (answer.status !== 'granted') return toPermissionState(answer);
     const isMuted =
       (await getNotificationChannelAsync(channel))?.importance === AndroidImportance.NONE;
     return isMuted ? 'denied' : 'granted';

@@ -16,8 +16,13 @@ export const UNAVAILABLE: Guarded = {
   requestPermission: async () => 'unavailable',
 };
 
-/** From the answer that Expo's modules share. */
-export function toPermissionState({ status }: { status: string }): PermissionState {
+export type PermissionAnswer = { status: string; canAskAgain: boolean };
+
+/**
+ * From the answer that Expo's modules share. Android says "denied" also when it would ask again:
+ * after "Only this time" has run out, and for notifications before it has ever asked.
+ */
+export function toPermissionState({ status, canAskAgain }: PermissionAnswer): PermissionState {
   if (status === 'granted') return 'granted';
-  return status === 'undetermined' ? 'askable' : 'denied';
+  return status === 'undetermined' || canAskAgain ? 'askable' : 'denied';
 }

@@ -26,6 +26,14 @@ export function onPresenceChange(listener: (isHere: boolean) => void): () => voi
   return () => subscription.remove();
 }
 
+/** Tells each time the app takes input again: after the background, and after a system prompt. */
+export function onBecomingActive(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') listener();
+  });
+  return () => subscription.remove();
+}
+
 /** What Android's back button does on an app's first screen. */
 export function leaveApp(): void {
   BackHandler.exitApp();

@@ -12,8 +12,11 @@ import { clockOf, repeatsOf } from '@/utils/reminder-times';
 
 import { declareChannel, notificationPermission } from './notifications';
 import type { Guarded } from './permission';
+import { openAlarmSettings } from './system-settings';
 
 export interface ReminderScheduler extends Guarded {
+  /** Android makes an alarm exact only as it is set, and tells no one when that gets allowed. */
+  renewsOnReturn: boolean;
   /** Replaces whatever was scheduled for this reminder. The text is fixed and names nobody. */
   schedule(reminder: Reminder): Promise<void>;
   /** Also takes away those of its notifications that are still showing. */
@@ -38,6 +41,7 @@ async function cancelExcept(id: string, kept: string[]): Promise<void> {
 
 export const reminderScheduler: ReminderScheduler = {
   ...notificationPermission('reminders'),
+  renewsOnReturn: openAlarmSettings !== null,
 
   async schedule(reminder) {
     const repeats = repeatsOf(reminder);

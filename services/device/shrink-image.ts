@@ -1,6 +1,9 @@
+import { Platform } from 'react-native';
 import { randomUUID } from 'expo-crypto';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+import { isJpeg } from '@/utils/photo-type';
 
 import { appFiles } from './app-files';
 import { FOLDERS, PHOTO_FORMAT, type ShrinkImage, shrunkSize } from './file-store';
@@ -18,8 +21,10 @@ export const shrinkImage: ShrinkImage = async (bytes) => {
     held.push(original);
     const small = await editor.resize(shrunkSize(original.width, original.height)).renderAsync();
     held.push(small);
+    // Android's JPEG encoder turns what is transparent black, and the library cannot fill it in.
+    const keepsTransparency = Platform.OS === 'android' && !isJpeg(bytes);
     const { uri } = await small.saveAsync({
-      format: SaveFormat.JPEG,
+      format: keepsTransparency ? SaveFormat.WEBP : SaveFormat.JPEG,
       compress: PHOTO_FORMAT.quality,
     });
     const saved = new File(uri);

@@ -4,6 +4,7 @@ import { getForegroundPermissionsAsync, hasServicesEnabledAsync } from 'expo-loc
 import { weatherSource } from './weather-source';
 
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
+jest.mock('react-native', () => ({ Platform: { OS: 'android' } }));
 jest.mock('expo-linking', () => ({}));
 jest.mock('expo-localization', () => ({}));
 jest.mock('expo-location', () => ({
@@ -25,4 +26,9 @@ test.each([
   getForegroundPermissionsAsync.mockResolvedValue({ status });
   hasServicesEnabledAsync.mockResolvedValue(isOn);
   expect(await weatherSource.permissionState()).toBe(state);
+});
+
+test('once Android’s "Only this time" has run out, location can be asked for again', async () => {
+  getForegroundPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+  expect(await weatherSource.permissionState()).toBe('askable');
 });

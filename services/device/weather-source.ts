@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import NetInfo from '@react-native-community/netinfo';
 import { openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
@@ -14,11 +15,18 @@ import { HOUR } from '@/constants/time';
 import type { Conditions, Place } from '@/types/weather';
 
 import { askOpenMeteo } from './open-meteo';
-import { type Guarded, type PermissionState, toPermissionState } from './permission';
+import {
+  type Guarded,
+  type PermissionAnswer,
+  type PermissionState,
+  toPermissionState,
+} from './permission';
 
 /** The permission is that of the coarse location. */
 export interface WeatherSource extends Guarded {
   isOnline(): Promise<boolean>;
+  /** Tells at once, and then of each change. Returns how to stop listening. */
+  onConnectionChange(listener: (isOnline: boolean) => void): () => void;
   locate(): Promise<Place>;
   conditionsAt(place: Place): Promise<Conditions>;
   prefersFahrenheit(): boolean;
@@ -30,8 +38,9 @@ export interface WeatherSource extends Guarded {
 NetInfo.configure({ reachabilityShouldRun: () => false, shouldFetchWiFiSSID: false });
 
 /** Location that is switched off for the whole phone counts as denied. */
-async function stateOf(answer: { status: string }): Promise<PermissionState> {
-  const state = toPermissionState(answer);
+async function stateOf({ status, canAskAgain }: PermissionAnswer): Promise<PermissionState> {
+  // The library's web build always claims that it can ask again, which a browser never does.
+  const state = toPermissionState({ status, canAskAgain: canAskAgain && Platform.OS !== 'web' });
   return state === 'granted' && !(await hasServicesEnabledAsync()) ? 'denied' : state;
 }
 
@@ -39,6 +48,8 @@ export const weatherSource: WeatherSource = {
   permissionState: async () => stateOf(await getForegroundPermissionsAsync()),
   requestPermission: async () => stateOf(await requestForegroundPermissionsAsync()),
   isOnline: async () => (await NetInfo.fetch()).isConnected !== false,
+  onConnectionChange: (listener) =>
+    NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
   async locate() {
     const { coords } =
       (await getLastKnownPositionAsync({ maxAge: HOUR })) ??

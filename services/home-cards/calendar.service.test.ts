@@ -31,8 +31,8 @@ test('the first three are shown, and all-day events take only the places left', 
   expect(await titlesOf([b, a, ...holidays])).toEqual(['holiday', 'a', 'b']);
 });
 
-test('chosen calendars narrow it, unless they are all another phone’s', async () => {
+test('chosen calendars narrow it, even when they have all left the phone', async () => {
   const events = [event('home', 1, 2), event('work', 2, 3, { calendarId: 'work' })];
   expect(await titlesOf(events, ['work', 'gone'])).toEqual(['work']);
-  expect(await titlesOf(events, ['gone'])).toEqual(['home', 'work']);
+  expect(await titlesOf(events, ['gone'])).toEqual([]);
 });

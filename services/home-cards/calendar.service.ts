@@ -6,11 +6,10 @@ import type { CalendarReader } from '../device/calendar-reader';
 
 const SHOWN_EVENTS = 3;
 
-/** With none chosen, or only some that belong to another phone, every calendar is shown. */
+/** With none chosen, every calendar is shown. One that was left unticked never is. */
 export function shownCalendarIds(calendars: PhoneCalendar[], chosenIds: string[]): string[] {
   const ids = calendars.map(({ id }) => id);
-  const chosen = ids.filter((id) => chosenIds.includes(id));
-  return chosen.length > 0 ? chosen : ids;
+  return chosenIds.length > 0 ? ids.filter((id) => chosenIds.includes(id)) : ids;
 }
 
 /** The first three events that are running now or start within 24 hours. */
