@@ -9,6 +9,10 @@ export const APP_NAMES = {
   sheaf: 'Sheaf',
   prism: 'Prism',
   tupperbox: 'Tupperbox',
+  lighthouse: 'Lighthouse',
+  ourcana: 'Ourcana',
+  hivemind: 'HiveMind',
+  plurallog: 'PluralLog',
   pluralport: 'PluralPort',
   porch: 'Porch',
 } as const;

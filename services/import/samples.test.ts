@@ -35,7 +35,7 @@ function expectToHold(everything, expected) {
 }
 
 it('has samples of every other app’s format', () => {
-  expect(new Set(SAMPLES.map(({ expected }) => expected.format)).size).toBe(10);
+  expect(new Set(SAMPLES.map(({ expected }) => expected.format)).size).toBe(14);
 });
 
 describe.each(SAMPLES)('$name', (sample) => {

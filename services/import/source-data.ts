@@ -22,6 +22,10 @@ export type ForeignFormat =
   | 'sheaf'
   | 'tupperbox'
   | 'prism'
+  | 'ourcana'
+  | 'hivemind'
+  | 'plurallog'
+  | 'lighthouse'
   | 'pluralport';
 
 /** The record's id in the file, unique within its list. With null, its content is its key. */

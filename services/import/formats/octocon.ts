@@ -120,7 +120,7 @@ async function readFull(json: Row, { pace }: Reading): Promise<SourceData> {
 }
 
 function isFull(json: Row): boolean {
-  // Multiplicity has `alters` too.
+  // HiveMind has `alters` too.
   return isRow(json.user) && Array.isArray(json.alters) && !('front_entries' in json);
 }
 

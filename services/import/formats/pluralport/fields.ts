@@ -1,22 +1,6 @@
 import { nativeValueReader, ourExtension, unwrapValue } from './dialects';
 import type { SourceMember } from '../../source-data';
-import {
-  asBirthday,
-  asNumber,
-  asText,
-  colorText,
-  cutStamp,
-  type DatePrecision,
-  dateRange,
-  fieldReader,
-  fieldText,
-  type ForeignFile,
-  isRow,
-  joinParagraphs,
-  referrersBy,
-  type Row,
-  sortedBy,
-} from '../toolkit';
+import { asBirthday, asNumber, asText, colorText, cutStamp, type DatePrecision, dateRange, fieldReader, fieldText, ForeignFile, isRow, joinParagraphs, referrersBy, type Row, sortedBy } from '../toolkit';
 
 /** By a field's type, or for the type `date`, by its `date_precision`. */
 const PRECISIONS = new Map<unknown, DatePrecision>([

@@ -10,23 +10,11 @@ import { unreadable } from '../../file/unreadable';
 import { depthOf, type Zip, type ZipEntry } from '../../file/zip';
 import type { Format, Reading, ZipPlace } from '../../format';
 import { createSourceData, type SourceData } from '../../source-data';
-import {
-  asId,
-  asRow,
-  asRows,
-  asText,
-  asTime,
-  countFilled,
-  ForeignFile,
-  indexBy,
-  readManifest,
-  type Row,
-} from '../toolkit';
+import { asId, asRow, asRows, asText, asTime, countFilled, ForeignFile, hasShortIds, indexBy, readManifest, type Row } from '../toolkit';
 
 /** The format was renamed from OpenPlural without any other change. The newer name counts first. */
 const DOCUMENT_NAMES = ['pluralport.json', 'openplural.json'];
 const VERSION = '0.1';
-const SHORTEST_UNIQUE_ID = 16;
 
 function matches(json: Row): boolean {
   return 'pluralport_version' in json || 'openplural_version' in json;
@@ -55,9 +43,8 @@ function reportLeft(json: Row, file: ForeignFile): void {
 
 /** An id only has to be unique in its file, and another system's file may have an `m1` too. */
 function systemOfShortIds(json: Row): string | null {
-  const isShort = ({ id }: Row): boolean => (asId(id)?.length ?? Infinity) < SHORTEST_UNIQUE_ID;
   const [system] = asRows(json.systems);
-  return asRows(json.members).some(isShort) ? (asId(system?.id) ?? asText(system?.name)) : null;
+  return hasShortIds(asRows(json.members)) ? (asId(system?.id) ?? asText(system?.name)) : null;
 }
 
 async function read(json: Row, { pace }: Reading, place: ZipPlace | null): Promise<SourceData> {

@@ -10,6 +10,9 @@ import { asId, asList, asRows, asText, isRow, joinList, labelled, type Row } fro
 /** Rewrites an app's own marks in text as ours: a mention as `@Name`, a spoiler as `||text||`. */
 export type Markup = (text: string, file: ForeignFile) => string;
 
+/** Keys such as `id`, `updatedAt` and `system_id`, whose values no person wrote. */
+const NOT_WRITING = /(^|_)(id|at|time|date|version)$|[a-z](Id|At|Time|Date|Version)$/;
+
 /** How much a value holds: the items of a list, or of an object's lists and texts. */
 function countItems(value: unknown): number {
   const count = (item: unknown): number => {
@@ -111,11 +114,18 @@ export class ForeignFile {
     for (const value of values) this.findings.notBroughtOver(reason, countItems(value));
   }
 
-  /** For a format that is not fully known: counts the records in lists that no reader takes. */
-  leaveOtherLists(json: Row, known: readonly string[]): void {
-    for (const [key, value] of Object.entries(json)) {
-      if (!known.includes(key)) this.leave('formatFindings.left.other', asList(value));
+  /** For a format that is not fully known: counts the lists and words under keys that are not read. */
+  leaveUnknown(rows: readonly Row[], knownKeys: string): void {
+    const known = new Set(knownKeys.split(' '));
+    let count = 0;
+    for (const row of rows) {
+      for (const key in row) {
+        if (known.has(key) || NOT_WRITING.test(key)) continue;
+        const value = row[key];
+        if (typeof value === 'string' || typeof value === 'object') count += countItems(value);
+      }
     }
+    this.findings.notBroughtOver('formatFindings.left.other', count);
   }
 
   opensPrivateWriting(): void {

@@ -1,5 +1,6 @@
 import { addToGroup } from '@/utils/group-by';
 
+import type { SourceData } from '../../source-data';
 import { asId, type Row } from '../../values';
 
 /** Rows by one of their ids. Of two with one id, the first counts. */
@@ -35,4 +36,21 @@ export function countFilled(rows: readonly Row[], ...keys: string[]): number {
 /** The id of one member's entry in a row that can name several. */
 export function entryId(rowId: string | null, memberId: string | null): string | null {
   return rowId === null ? null : `${rowId}:${memberId}`;
+}
+
+const SHORTEST_UNIQUE_ID = 16;
+
+/** Whether ids such as `1` or `m1` are among them, which another system's file would have too. */
+export function hasShortIds(rows: readonly Row[], key = 'id'): boolean {
+  return idsAt(rows, key).some((id) => id.length < SHORTEST_UNIQUE_ID);
+}
+
+/** Short ids last only within their system, and so not at all where the file names none. */
+export function idScope(
+  members: readonly Row[],
+  system: string | null,
+  key = 'id',
+): Pick<SourceData, 'ids' | 'systemId'> {
+  if (!hasShortIds(members, key)) return { ids: 'lasting', systemId: null };
+  return { ids: system ? 'lasting' : 'file-only', systemId: system };
 }

@@ -47,3 +47,6 @@ export function nameAndDisplayName(member: Row): {
   const [name, displayName] = [asText(member.name), asText(member.display_name)];
   return name?.trim() ? { name, displayName } : { name: displayName, displayName: null };
 }
+
+/** Apps that export database rows write a flag as 1 or 0. */
+export const isTrue = (value: unknown): boolean => value === true || value === 1;
