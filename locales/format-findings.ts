@@ -11,6 +11,7 @@ export const formatFindings = defineMessages({
       encryptedWishes: 'Wishes that Lighthouse exported still encrypted',
     },
     left: {
+      savedChoices: 'Saved moods and places to choose from',
       linkedImages: 'Pictures that are only a link, which Porch never fetches',
       banners: 'Banners and other pictures',
       friends: 'Friends',
@@ -88,6 +89,7 @@ export const formatFindings = defineMessages({
       encryptedWishes: 'Deseos que Lighthouse exportó aún cifrados',
     },
     left: {
+      savedChoices: 'Estados de ánimo y lugares guardados para elegir',
       linkedImages: 'Imágenes que son solo un enlace, que Porch nunca descarga',
       banners: 'Banners y otras imágenes',
       friends: 'Amistades',
@@ -165,6 +167,7 @@ export const formatFindings = defineMessages({
       encryptedWishes: 'Wünsche, die Lighthouse noch verschlüsselt exportiert hat',
     },
     left: {
+      savedChoices: 'Gespeicherte Stimmungen und Orte zur Auswahl',
       linkedImages: 'Bilder, die nur ein Link sind und die Porch nie abruft',
       banners: 'Banner und andere Bilder',
       friends: 'Freundschaften',
@@ -242,6 +245,7 @@ export const formatFindings = defineMessages({
       encryptedWishes: 'Souhaits que Lighthouse a exportés encore chiffrés',
     },
     left: {
+      savedChoices: 'Humeurs et lieux enregistrés comme choix',
       linkedImages: 'Images qui ne sont qu’un lien, que Porch ne télécharge jamais',
       banners: 'Bannières et autres images',
       friends: 'Amitiés',
@@ -319,6 +323,7 @@ export const formatFindings = defineMessages({
       encryptedWishes: 'Desejos que o Lighthouse exportou ainda criptografados',
     },
     left: {
+      savedChoices: 'Humores e lugares salvos para escolher',
       linkedImages: 'Imagens que são só um link, que o Porch nunca baixa',
       banners: 'Banners e outras imagens',
       friends: 'Amizades',

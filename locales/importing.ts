@@ -61,6 +61,7 @@ export const importing = defineMessages({
       replyToNothing: 'Replies to a message that is not in the file, kept as ordinary messages',
     },
     left: {
+      emptyFields: 'Custom fields that nobody has filled in',
       textOfMatchedProfile: 'Details of profiles that are already here and stay as they are',
       textOfMatchedEntry:
         'Statuses and notes of front entries that are already here and stay as they are',
@@ -150,6 +151,7 @@ export const importing = defineMessages({
         'Respuestas a un mensaje que no está en el archivo, guardadas como mensajes normales',
     },
     left: {
+      emptyFields: 'Campos personalizados que nadie ha rellenado',
       textOfMatchedProfile: 'Detalles de perfiles que ya están aquí y no cambian',
       textOfMatchedEntry: 'Estados y notas de registros de frente que ya están aquí y no cambian',
     },
@@ -236,6 +238,7 @@ export const importing = defineMessages({
         'Antworten auf eine Nachricht, die nicht in der Datei ist, als normale Nachrichten übernommen',
     },
     left: {
+      emptyFields: 'Eigene Felder, die niemand ausgefüllt hat',
       textOfMatchedProfile: 'Angaben zu Profilen, die schon hier sind und unverändert bleiben',
       textOfMatchedEntry:
         'Status und Notizen von Front-Einträgen, die schon hier sind und unverändert bleiben',
@@ -322,6 +325,7 @@ export const importing = defineMessages({
       replyToNothing: 'Réponses à un message absent du fichier, gardées comme messages ordinaires',
     },
     left: {
+      emptyFields: 'Champs personnalisés que personne n’a remplis',
       textOfMatchedProfile: 'Détails de profils déjà présents, qui restent inchangés',
       textOfMatchedEntry:
         'Statuts et notes d’entrées de front déjà présentes, qui restent inchangées',
@@ -409,6 +413,7 @@ export const importing = defineMessages({
         'Respostas a uma mensagem que não está no arquivo, mantidas como mensagens comuns',
     },
     left: {
+      emptyFields: 'Campos personalizados que ninguém preencheu',
       textOfMatchedProfile: 'Detalhes de perfis que já estão aqui e ficam como estão',
       textOfMatchedEntry:
         'Status e notas de registros de front que já estão aqui e ficam como estão',

@@ -225,6 +225,8 @@ export type SourceData = {
   marksCustomFronts: boolean;
   system: SourceSystem;
   members: SourceMember[];
+  /** The custom fields that the file defines. Only those that someone has filled in have a home. */
+  fieldNames: Set<string>;
   groups: SourceGroup[];
   intervals: SourceInterval[];
   switches: SourceSwitch[];
@@ -261,6 +263,7 @@ export function createSourceData(
     marksCustomFronts: false,
     system: {},
     members: [],
+    fieldNames: new Set(),
     groups: [],
     intervals: [],
     switches: [],

@@ -1,6 +1,21 @@
 import type { Format, Reading } from '../format';
 import { createSourceData, type SourceData, type SourcePhoto } from '../source-data';
-import { asColor, asId, asInlinePhoto, asRow, asRows, asText, asTime, endOrOpen, ForeignFile, idScope, isTrue, nameAndDisplayName, reportNoPhoto, type Row } from './toolkit';
+import {
+  asColor,
+  asId,
+  asInlinePhoto,
+  asRow,
+  asRows,
+  asText,
+  asTime,
+  endOrOpen,
+  ForeignFile,
+  idScope,
+  isTrue,
+  nameAndDisplayName,
+  reportNoPhoto,
+  type Row,
+} from './toolkit';
 
 // Known only from Plural Star's importer, so whatever else a file holds is counted.
 const KNOWN_KEYS = {

@@ -30,7 +30,7 @@ import {
 
 /** Gives the function that reads an alter's custom fields, which the account defines. */
 function createFieldReader(user: Row, file: ForeignFile): (alter: Row) => SourceField[] {
-  const readFields = fieldReader(asRows(user.fields), file.findings, {
+  const readFields = fieldReader(asRows(user.fields), file, {
     toText(value, definition) {
       const text = fieldText(value);
       if (text && definition.locked === true) file.opensPrivateWriting();

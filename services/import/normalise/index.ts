@@ -24,6 +24,14 @@ function systemProfileOf(system: SourceSystem): Incoming['systemProfile'] {
   return name || description || photo ? { name, description, photo } : null;
 }
 
+function reportEmptyFields({ data, findings }: Job): void {
+  const empty = new Set(data.fieldNames);
+  for (const { fields = [] } of data.members) {
+    for (const { key, value } of fields) if (value?.trim()) empty.delete(key);
+  }
+  findings.notBroughtOver('importing.left.emptyFields', empty.size);
+}
+
 /** Applies every repair that formats have in common. It looks at nothing but the file and the clock. */
 export async function normalise(data: SourceData, now: Instant, pace: Pace): Promise<Incoming> {
   const findings = new Findings(data.findings.list());
@@ -37,6 +45,7 @@ export async function normalise(data: SourceData, now: Instant, pace: Pace): Pro
   const journalEntries = await normaliseJournal(job, roster, data.journal.concat(looseComments));
   const polls = await normalisePolls(job, roster);
   roster.reportUnusedDeleted();
+  reportEmptyFields(job);
   // Last, since only now is it known which deleted members come over.
   const groups = await normaliseGroups(job, roster);
   const records: IncomingRecords = {

@@ -65,6 +65,7 @@ function reportLeft(file: AmpersandFile): void {
   const covered = [...file.members, ...systems, ...asRows(tables.journalPosts)];
   const pictures = covered.filter((row) => row.cover);
   file.leave('formatFindings.left.banners', pictures);
+  file.leave('formatFindings.left.filters', tables.filterQueries);
   file.leave('formatFindings.left.pictureLibrary', tables.assets);
   // Its reminders are set off by a front, never by the clock.
   file.findings.notBroughtOver(

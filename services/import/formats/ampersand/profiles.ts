@@ -53,7 +53,7 @@ export async function readProfiles(file: AmpersandFile): Promise<void> {
   file.data.groups = readGroups(file);
   const groupIds = new Set(file.data.groups.map(({ id }) => id));
   const definitions = sortedBy(file.rows(file.tables.customFields), (field) => field.priority);
-  const toFields = fieldReader(definitions, file.findings, {
+  const toFields = fieldReader(definitions, file, {
     idKey: 'uuid',
     toText: (value) => file.text(fieldText(value)),
   });

@@ -1,4 +1,5 @@
 import type { Instant } from '@/types/model';
+
 import { asText, asTime } from '../toolkit';
 
 /** A spreadsheet writes `true` back in its own language. */

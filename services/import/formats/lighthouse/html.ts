@@ -1,12 +1,14 @@
 import { Parser } from 'htmlparser2';
 import { asText, ForeignFile, isLink } from '../toolkit';
 
+
 type Attributes = Record<string, string>;
 type Rewrite = (inner: string, attributes: Attributes) => string;
 
 /** Markdown's marks must touch their words, so spaces at either end stay outside. */
 const marked = (mark: string): Rewrite => {
-  return (inner) => (inner.trim() ? inner.replace(inner.trim(), (words) => mark + words + mark) : inner);
+  return (inner) =>
+    inner.trim() ? inner.replace(inner.trim(), (words) => mark + words + mark) : inner;
 };
 const line = (start: string): Rewrite => {
   return (inner) => `${start}${inner.replace(/\n$/, '')}\n`;

@@ -1,9 +1,9 @@
 import { AppError } from '@/utils/app-error';
 
-import type { Zip } from '../../file/zip';
 import { readProfiles } from './profiles';
 import { readTables, startsWithTable } from './tables';
 import { readWriting } from './writing';
+import type { Zip } from '../../file/zip';
 import type { Format, Reading } from '../../format';
 import { createSourceData, type SourceData } from '../../source-data';
 import { ForeignFile } from '../toolkit';

@@ -60,7 +60,10 @@ export async function readProfiles(tables: Tables, file: ForeignFile): Promise<v
     parent: cellId(system.subsys_id),
   }));
   const [only] = asGroups.length === 1 ? asGroups : [];
-  data.system = { name: only?.name ?? asText(userInfo[0]?.username), description: only?.description };
+  data.system = {
+    name: only?.name ?? asText(userInfo[0]?.username),
+    description: only?.description,
+  };
   data.groups = only ? [] : asGroups;
   data.members = await file.map(tables.alters, 'members', (alter) => toMember(alter, file));
 }

@@ -65,7 +65,10 @@ async function readNotes(tables: Tables, file: ForeignFile): Promise<void> {
       return;
     }
     const label = isYes(wish.is_fulfilled) ? 'fulfilledWish' : 'wish';
-    data.notes.push({ id: cellId(wish.id), body: file.line(`importedWords.labels.${label}`, wish.wish) });
+    data.notes.push({
+      id: cellId(wish.id),
+      body: file.line(`importedWords.labels.${label}`, wish.wish),
+    });
   });
 }
 

@@ -1,4 +1,5 @@
 import { addToGroup } from '@/utils/group-by';
+
 import { asId, asRow, asRows, asText, idsAt, type Row } from '../toolkit';
 
 const FRONT_TYPES = ['frontEvent', 'front', 'frontEntry'];

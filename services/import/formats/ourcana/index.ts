@@ -1,8 +1,38 @@
 import { graphAsLists } from './graph';
 import { photoFinder } from './photos';
 import type { Format, Reading, ZipPlace } from '../../format';
-import { createSourceData, type SourceData, type SourceInterval, type SourceMember, type SourcePhoto } from '../../source-data';
-import { asBirthday, asColor, asId, asProxyTags, asRow, asRows, asText, asTexts, asTime, colorText, countFilled, cutStamp, endOrOpen, entryId, fieldReader, fieldText, ForeignFile, idScope, isRow, isTrue, nameAndDisplayName, type Row, sortedBy } from '../toolkit';
+import {
+  createSourceData,
+  type SourceData,
+  type SourceInterval,
+  type SourceMember,
+  type SourcePhoto,
+} from '../../source-data';
+import {
+  asBirthday,
+  asColor,
+  asId,
+  asProxyTags,
+  asRow,
+  asRows,
+  asText,
+  asTexts,
+  asTime,
+  colorText,
+  countFilled,
+  cutStamp,
+  endOrOpen,
+  entryId,
+  fieldReader,
+  fieldText,
+  ForeignFile,
+  idScope,
+  isRow,
+  isTrue,
+  nameAndDisplayName,
+  type Row,
+  sortedBy,
+} from '../toolkit';
 
 // Known only from other apps' importers, so whatever else a file holds is counted.
 const KNOWN_KEYS = {
@@ -19,7 +49,8 @@ function matches(json: Row): boolean {
   if (json.format === 'ourcana') return true;
   if (nodes.some(({ type, properties }) => type === 'member' && isRow(properties))) return true;
   // Plural Star has lists of these names too, and Simply Plural's rows have `_id`.
-  const isOurs = (row: Row): boolean => 'id' in row && ('tagIds' in row || 'showOnlyDisplayName' in row);
+  const isOurs = (row: Row): boolean =>
+    'id' in row && ('tagIds' in row || 'showOnlyDisplayName' in row);
   return Array.isArray(json.frontHistory) && asRows(json.members).some(isOurs);
 }
 
@@ -36,7 +67,7 @@ function readMembers(
 ): Promise<SourceMember[]> {
   const definitions = sortedBy(file.rows(lists.customFields), (field) => field.order);
   const named = definitions.map((field) => ({ ...field, name: field.label ?? field.name }));
-  const toFields = fieldReader(named, file.findings, { toText: valueText });
+  const toFields = fieldReader(named, file, { toText: valueText });
   return file.map(lists.members, 'members', (member) => ({
     id: asId(member.id),
     ...nameAndDisplayName({ name: member.name, display_name: member.displayName }),

@@ -39,6 +39,9 @@ function reportLeft(json: Row, file: ForeignFile): void {
     'formatFindings.left.banners',
     pictures + countFilled(members, 'pkBannerUrl'),
   );
+  const settings = asRow(json.settings);
+  const moods = json.customMoods ?? settings.customMoods;
+  file.leave('formatFindings.left.savedChoices', moods, settings.locations);
   file.leave('formatFindings.left.medical', json.medical);
   file.leave('formatFindings.left.planner', json.planner);
   file.leave('formatFindings.left.journalTemplates', json.journalTemplates);

@@ -30,7 +30,7 @@ export async function readProfiles(
   place: ZipPlace | null,
 ): Promise<void> {
   const definitions = sortedBy(file.rows(json.customFieldDefs), (field) => field.sortOrder);
-  const toFields = fieldReader(definitions, file.findings, {
+  const toFields = fieldReader(definitions, file, {
     toText(value, definition) {
       if (definition.type !== 'image') return valueText(value, definition, file);
       file.leave('formatFindings.left.pictureFields', value);

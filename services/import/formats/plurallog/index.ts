@@ -2,7 +2,19 @@ import { readProfiles } from './profiles';
 import { readWriting } from './writing';
 import type { Format, Reading, ZipPlace } from '../../format';
 import { createSourceData, type SourceData } from '../../source-data';
-import { asId, asRow, asRows, asText, asTime, endOrOpen, entryId, ForeignFile, idScope, type Row, splitList } from '../toolkit';
+import {
+  asId,
+  asRow,
+  asRows,
+  asText,
+  asTime,
+  endOrOpen,
+  entryId,
+  ForeignFile,
+  idScope,
+  type Row,
+  splitList,
+} from '../toolkit';
 
 // The app has outgrown its published source, so whatever else a file holds is counted.
 const KNOWN_KEYS = {
@@ -13,16 +25,28 @@ const KNOWN_KEYS = {
 
 function addSwitchEvent(event: Row, { data }: ForeignFile): void {
   const [start, end] = [asTime(event.startTime), endOrOpen(event.endTime)];
-  [...new Set([asId(event.memberId), ...splitList(event.cofronterIds)])].forEach((member, place) => {
-    const primary = place === 0;
-    const notes = primary ? asText(event.notes) : null;
-    data.intervals.push({ id: entryId(asId(event.id), member), member, start, end, primary, notes });
-  });
+  [...new Set([asId(event.memberId), ...splitList(event.cofronterIds)])].forEach(
+    (member, place) => {
+      const primary = place === 0;
+      const notes = primary ? asText(event.notes) : null;
+      data.intervals.push({
+        id: entryId(asId(event.id), member),
+        member,
+        start,
+        end,
+        primary,
+        notes,
+      });
+    },
+  );
 }
 
 async function read(json: Row, { pace }: Reading, place: ZipPlace | null): Promise<SourceData> {
   const members = asRows(json.members);
-  const data = createSourceData('plurallog', idScope(members, asText(asRow(json.config).systemName)));
+  const data = createSourceData(
+    'plurallog',
+    idScope(members, asText(asRow(json.config).systemName)),
+  );
   const file = new ForeignFile(data, pace);
   await readProfiles(json, file, place);
   await file.each(json.switchEvents, 'frontEntries', (event) => addSwitchEvent(event, file));

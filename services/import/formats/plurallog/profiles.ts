@@ -25,7 +25,7 @@ export async function readProfiles(
 ): Promise<void> {
   const { data } = file;
   const definitions = sortedBy(file.rows(json.customFieldDefs), (field) => field.sortOrder);
-  const toFields = fieldReader(definitions, file.findings);
+  const toFields = fieldReader(definitions, file);
 
   data.system = { name: asText(asRow(json.config).systemName) };
   data.members = await file.pace.map(file.memberRows(json.members), (member) => {

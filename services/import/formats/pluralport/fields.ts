@@ -1,6 +1,6 @@
 import { nativeValueReader, ourExtension, unwrapValue } from './dialects';
 import type { SourceMember } from '../../source-data';
-import { asBirthday, asNumber, asText, colorText, cutStamp, type DatePrecision, dateRange, fieldReader, fieldText, ForeignFile, isRow, joinParagraphs, referrersBy, type Row, sortedBy } from '../toolkit';
+import { asBirthday, asId, asNumber, asText, colorText, cutStamp, type DatePrecision, dateRange, fieldReader, fieldText, ForeignFile, indexBy, isRow, joinParagraphs, referrersBy, type Row, sortedBy } from '../toolkit';
 
 /** By a field's type, or for the type `date`, by its `date_precision`. */
 const PRECISIONS = new Map<unknown, DatePrecision>([
@@ -37,7 +37,7 @@ export function profileFieldReader(
   const nativeReaders = new Map(
     definitions.map((field) => [field, nativeValueReader(field, file)]),
   );
-  const read = fieldReader(definitions, file.findings, {
+  const read = fieldReader(definitions, file, {
     toText(value, field) {
       const readNative = nativeReaders.get(field);
       return readNative ? readNative(value) : valueText(value, field, file);
@@ -57,6 +57,9 @@ export function profileFieldReader(
   const isHelps = (row: Row): boolean => ourExtension(row).helps === true;
   // The format has one order for everyone, so our export gives each value its member's own.
   const ownOrder = (row: Row): number | null => asNumber(ourExtension(row).order);
+  // "What helps" is a field only in our export, and comes over as itself.
+  const helpsField = indexBy(definitions).get(asId(values.find(isHelps)?.field_id));
+  file.data.fieldNames.delete(asText(helpsField?.name) ?? '');
   return (member) => {
     const rows = valuesOf(member.id).filter((row) => !isHelps(row));
     const helps = valuesOf(member.id).filter(isHelps);

@@ -10,7 +10,19 @@ import { unreadable } from '../../file/unreadable';
 import { depthOf, type Zip, type ZipEntry } from '../../file/zip';
 import type { Format, Reading, ZipPlace } from '../../format';
 import { createSourceData, type SourceData } from '../../source-data';
-import { asId, asRow, asRows, asText, asTime, countFilled, ForeignFile, hasShortIds, indexBy, readManifest, type Row } from '../toolkit';
+import {
+  asId,
+  asRow,
+  asRows,
+  asText,
+  asTime,
+  countFilled,
+  ForeignFile,
+  hasShortIds,
+  indexBy,
+  readManifest,
+  type Row,
+} from '../toolkit';
 
 /** The format was renamed from OpenPlural without any other change. The newer name counts first. */
 const DOCUMENT_NAMES = ['pluralport.json', 'openplural.json'];

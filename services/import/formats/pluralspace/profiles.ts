@@ -26,7 +26,7 @@ function memberFieldReader(
   }
 
   const all = [...definitions, ...[...onMembers].map((name) => ({ name }))];
-  const toFields = fieldReader(all, file.findings, { idKey: 'name' });
+  const toFields = fieldReader(all, file, { idKey: 'name' });
   return (member) =>
     toFields([
       ...ownValues(member).map((row): StoredValue => [row.field_name, row.value]),

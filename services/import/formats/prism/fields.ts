@@ -51,7 +51,7 @@ export function prismFieldReader(json: Row, file: ForeignFile): (member: Row) =>
     config: embeddedJson(field.typeConfigJson),
   }));
   const valuesOf = referrersBy(file.rows(json.customFieldValues), 'memberId');
-  const toFields = fieldReader(definitions, file.findings, {
+  const toFields = fieldReader(definitions, file, {
     toText: (value, field) => prismValueText(value, field, file),
   });
   return (member) => toFields(valuesOf(member.id).map((row) => [row.customFieldId, row.value]));

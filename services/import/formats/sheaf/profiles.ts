@@ -40,7 +40,7 @@ export async function readProfiles(
   await file.each(json.tags, null, (tag) => {
     for (const member of asTexts(tag.member_ids)) addToGroup(tags, member, asText(tag.name) ?? '');
   });
-  const toFields = fieldReader(definitions, file.findings);
+  const toFields = fieldReader(definitions, file);
 
   file.data.members = await file.pace.map(file.memberRows(json.members), (member) => {
     const id = asId(member.id);

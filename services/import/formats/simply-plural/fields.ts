@@ -59,7 +59,10 @@ function readDefinitions(dump: SimplyPluralDump): {
   [...rows, ...sortedBy(onUser, (field) => field.order)].forEach((row, place) => {
     const definition = { name: asText(row.name) ?? '', type: asNumeral(row.type), place };
     const [id, oldKey] = [asId(row._id), asId(row.oid)];
-    if (id && !byId.has(id)) byId.set(id, definition);
+    if (id && !byId.has(id)) {
+      byId.set(id, definition);
+      dump.data.fieldNames.add(definition.name);
+    }
     if (oldKey && !byId.has(oldKey)) {
       byId.set(oldKey, definition);
       oldKeys.add(oldKey);

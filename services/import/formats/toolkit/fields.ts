@@ -1,8 +1,8 @@
 import { i18n } from '@/locales/i18n';
 import { addToGroup } from '@/utils/group-by';
 
+import type { ForeignFile } from './foreign-file';
 import { asColor } from './profiles';
-import type { Findings } from '../../findings';
 import type { SourceField } from '../../source-data';
 import { asId, asText, isRow, joinList, type Row } from '../../values';
 
@@ -41,13 +41,14 @@ type Options = {
  */
 export function fieldReader(
   definitions: readonly Row[],
-  findings: Findings,
+  { data, findings }: ForeignFile,
   { idKey = 'id', toText = fieldText }: Options = {},
 ): (values: readonly StoredValue[]) => SourceField[] {
   const known = new Map<string | null, { definition: Row; place: number }>();
   definitions.forEach((definition, place) => {
     const id = asId(definition[idKey]);
     if (id !== null && !known.has(id)) known.set(id, { definition, place });
+    data.fieldNames.add(asText(definition.name) ?? '');
   });
 
   return (values) => {
