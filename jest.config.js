@@ -1,7 +1,8 @@
 const expo = require('jest-expo/jest-preset');
 
 // Packages that ship only as ES modules, so Jest has to transform them.
-const ES_MODULES = '@noble|@scure|@formatjs|@zip.js|age-encryption|uuid';
+const ES_MODULES =
+  '@exodus|htmlparser2|dom(?:handler|utils|elementtype|-serializer)|entities|@noble|@scure|@formatjs|age-encryption|uuid';
 const common = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(dist|ios|android)/'],

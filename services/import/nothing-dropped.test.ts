@@ -17,7 +17,8 @@ const NOT_WRITTEN = {
   'words that the app chose':
     /(^|[._])(type|kind|table|collection|precision|visibility|level|audience|privacy|front_role|imageClip|is_\w+)$|[a-z](Type|Tier)$|^polls\.\d+\.status$/,
   'what the file says of itself': /(^|\.)(_meta|producer|capabilities|warnings)\.|^app(Name)?$/,
-  settings: /(^|\.)(config|privacy)\.|typeConfigJson$|^system\.(date_format|delete_conf)|_(term|enabled)$/,
+  settings:
+    /(^|\.)(config|appConfig|privacy)\.|typeConfigJson$|^system\.(date_format|delete_conf)|_(term|enabled)$/,
   'choices of a field that nobody chose': /^custom_fields\.\d+\.options\./,
   'secrets, which are never looked at': /^(private|tokens|securityLogs|dataExports)\.|Password$/,
 };

@@ -27,7 +27,9 @@ it.each([
   sheaf({ members: [{ emoji: '🌿' }, {}] }),
   pluralStar({ members: [{ emoji: '🌿' }, { emoji: '' }] }),
   pluralPort({ members: [{ extensions: { sheaf: { emoji: '🌿' } } }, {}] }),
-  pluralPort({ members: ['🌿', '❔'].map((emoji) => ({ extensions: { prism: { native: { emoji } } } })) }),
+  pluralPort({
+    members: ['🌿', '❔'].map((emoji) => ({ extensions: { prism: { native: { emoji } } } })),
+  }),
 ])('keeps the emoji that a member chose (%#)', async (json) => {
   expect((await incomingOf(json)).members.map(({ emoji }) => emoji)).toEqual(['🌿', null]);
 });
@@ -43,17 +45,31 @@ it.each([
 describe('replies', () => {
   // The first answers a later one; the others answer nothing, themselves and another channel's.
   const messages = (keys) =>
-    [['1', 'c', '2'], ['2', 'c', 'gone'], ['3', 'c', '3'], ['4', 'd', '2']].map((values) =>
-      Object.fromEntries(keys.map((key, place) => [key, values[place] ?? 'Hi'])),
-    );
+    [
+      ['1', 'c', '2'],
+      ['2', 'c', 'gone'],
+      ['3', 'c', '3'],
+      ['4', 'd', '2'],
+    ].map((values) => Object.fromEntries(keys.map((key, place) => [key, values[place] ?? 'Hi'])));
   const channels = ['c', 'd'].map((id) => ({ id, _id: id }));
   const starMessages = messages(['id', 'channelId', 'replyToId', 'content']);
 
   it.each([
     simplyPlural({ channels, chatMessages: messages(['_id', 'channel', 'replyTo', 'message']) }),
-    prism({ conversations: channels, messages: messages(['id', 'conversationId', 'replyToId', 'content']) }),
-    pluralStar({ chatChannels: channels, chatMessages: { c: starMessages.slice(0, 3), d: starMessages.slice(3) } }),
-    pluralPort({ chat: { conversations: channels, messages: messages(['id', 'conversation_id', 'reply_to_message_id', 'body']) } }),
+    prism({
+      conversations: channels,
+      messages: messages(['id', 'conversationId', 'replyToId', 'content']),
+    }),
+    pluralStar({
+      chatChannels: channels,
+      chatMessages: { c: starMessages.slice(0, 3), d: starMessages.slice(3) },
+    }),
+    pluralPort({
+      chat: {
+        conversations: channels,
+        messages: messages(['id', 'conversation_id', 'reply_to_message_id', 'body']),
+      },
+    }),
   ])('answer a message of their own channel (%#)', async (json) => {
     const { chatMessages, findings } = await incomingOf(json);
     expect(chatMessages.map(({ replyTo }) => replyTo)).toEqual([1, null, null, null]);
@@ -70,13 +86,21 @@ describe('reminders', () => {
     schedule_time: '09:05',
     schedule_dow_mask: 64,
   }));
-  const ofPrism = [{ intervalDays: 1 }, { frequency: 'weekly', weeklyDays: [0] }, { trigger: 1 }, {}].map(
-    (rule) => ({ message: 'Water', timeOfDay: '9:05', ...rule }),
-  );
+  const ofPrism = [
+    { intervalDays: 1 },
+    { frequency: 'weekly', weeklyDays: [0] },
+    { trigger: 1 },
+    {},
+  ].map((rule) => ({ message: 'Water', timeOfDay: '9:05', ...rule }));
 
   it.each([
     simplyPlural({
-      repeatedReminders: [1, 7, 2, 1].map((dayInterval) => ({ name: 'Water', dayInterval, time, startTime: SUNDAY })),
+      repeatedReminders: [1, 7, 2, 1].map((dayInterval) => ({
+        name: 'Water',
+        dayInterval,
+        time,
+        startTime: SUNDAY,
+      })),
     }),
     sheaf({ reminders: ofSheaf }),
     prism({ reminders: ofPrism }),
@@ -96,8 +120,12 @@ describe('reminders', () => {
 describe('a poll', () => {
   it('has its description and its votes’ comments apart', async () => {
     const votes = [{ id: 'a', vote: 'yes', comment: 'Ask <###@a###>' }];
-    const { polls } = await incomingOf(simplyPlural({ polls: [{ name: 'Tea?', desc: 'Now', votes }] }));
-    expect(polls).toMatchObject([{ question: 'Tea?', description: 'Now', votes: [{ comment: 'Ask @Ash' }] }]);
+    const { polls } = await incomingOf(
+      simplyPlural({ polls: [{ name: 'Tea?', desc: 'Now', votes }] }),
+    );
+    expect(polls).toMatchObject([
+      { question: 'Tea?', description: 'Now', votes: [{ comment: 'Ask @Ash' }] },
+    ]);
   });
 
   // Links stored under these keys are on people's phones.
@@ -115,14 +143,20 @@ describe('marks in text', () => {
   it.each(['@[a]', '<###@old-1###>', '@[Ashley](member:a)', '@<m:a>'])(
     'turns %s into a name in a PluralPort file',
     async (mention) => {
-      const members = [{ ...ASH, source_refs: [{ id: 'old-1' }] }, { description: `Hi ${mention}` }];
+      const members = [
+        { ...ASH, source_refs: [{ id: 'old-1' }] },
+        { description: `Hi ${mention}` },
+      ];
       expect(await descriptionIn(pluralPort({ members }))).toBe('Hi @Ash');
     },
   );
 
   it.each([
     ['Avoid #loud bangs#, and #x#.', 'Avoid ||loud bangs||, and ||x||.'],
-    ...['#1 and #2', '# Title #', '<#ff0000> <#00ff00>', '`#a#`', 'a.example/#b#'].map((text) => [text, text]),
+    ...['#1 and #2', '# Title #', '<#ff0000> <#00ff00>', '`#a#`', 'a.example/#b#'].map((text) => [
+      text,
+      text,
+    ]),
   ])('hides what Ampersand blurred in %j', async (description, hidden) => {
     expect(await descriptionIn(ampersand({ members: [{ description }] }))).toBe(hidden);
   });

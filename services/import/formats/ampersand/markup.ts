@@ -1,4 +1,4 @@
-import { ForeignFile } from '../toolkit';
+import { type ForeignFile } from '../toolkit';
 
 const MENTION = /@<([mstj]):([^<>\n]{1,200})>/g;
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;

@@ -1,6 +1,6 @@
 import { Parser } from 'htmlparser2';
-import { asText, ForeignFile, isLink } from '../toolkit';
 
+import { asText, type ForeignFile, isLink } from '../toolkit';
 
 type Attributes = Record<string, string>;
 type Rewrite = (inner: string, attributes: Attributes) => string;

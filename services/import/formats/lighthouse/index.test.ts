@@ -7,7 +7,8 @@ const FILES = Object.entries(unzipSync(sampleBytes('lighthouse/export.zip')));
 const rowsOf = (bytes) => Papa.parse(strFromU8(bytes), { newline: '\n' }).data;
 const csv = (rows, options) => Papa.unparse(rows, options);
 const plain = (data) => ({ ...data, findings: data.findings.list() });
-const inCapitals = (words) => (rows) => csv(rows.map((row) => row.map((cell) => words[cell] ?? cell)));
+const inCapitals = (words) => (rows) =>
+  csv(rows.map((row) => row.map((cell) => words[cell] ?? cell)));
 
 const SAVED = {
   'quotes only where needed, and CRLF': csv,
@@ -51,7 +52,10 @@ const alters = 'alt_id,sys_id,name\n1,2,Ash';
 it.each([
   ['1 < 2, *hugs*', '1 < 2, *hugs*'],
   ['<h2>Plan</h2><ol><li>a</li><li><em>b</em></li></ol><p>c</p>', '## Plan\n1. a\n1. *b*\n\nc'],
-  ['<blockquote>so</blockquote><p><a href="https://a.example">it</a></p>', '> so\n\n[it](<https://a.example>)'],
+  [
+    '<blockquote>so</blockquote><p><a href="https://a.example">it</a></p>',
+    '> so\n\n[it](<https://a.example>)',
+  ],
   ['<p><span style="color: red">$& kept</span><img src="data:image/png;base64,AA"></p>', '$& kept'],
   [`<p>${'<b>'.repeat(20_000)}deep</p>`, '**deep**'],
 ])('turns the editor’s HTML into Markdown (%#)', async (body, markdown) => {

@@ -1,7 +1,16 @@
 import { cellId, isYes } from './cells';
 import type { Tables } from './tables';
 import type { SourceMember } from '../../source-data';
-import { asColor, asText, asTexts, ForeignFile, isLink, reportNoPhoto, type Row, splitList } from '../toolkit';
+import {
+  asColor,
+  asText,
+  asTexts,
+  type ForeignFile,
+  isLink,
+  reportNoPhoto,
+  type Row,
+  splitList,
+} from '../toolkit';
 
 /** Each column that becomes a custom field, with the field's name. */
 const FIELDS = [

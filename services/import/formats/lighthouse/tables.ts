@@ -41,8 +41,8 @@ function tableOf(line: string): TableName | undefined {
 }
 
 export function startsWithTable(head: Uint8Array): boolean {
-  const text = legacyHookDecode(head);
-  return !/^\s*[[{]/.test(text) && tableOf(text) !== undefined;
+  const [line = ''] = legacyHookDecode(head).split('\n');
+  return !/^\s*[[{]/.test(line) && tableOf(line) !== undefined;
 }
 
 /** UTF-8 or UTF-16, or else what Excel's plain "CSV" is in western Europe and the Americas. */

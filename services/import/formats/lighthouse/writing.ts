@@ -2,7 +2,7 @@ import { cellId, cellTime, isYes } from './cells';
 import { htmlAsMarkdown } from './html';
 import type { Tables } from './tables';
 import type { SourceJournalEntry } from '../../source-data';
-import { asRow, asText, ForeignFile, joinParagraphs, type Row } from '../toolkit';
+import { asRow, asText, type ForeignFile, joinParagraphs, type Row } from '../toolkit';
 
 /** How text begins that was encrypted the OpenSSL way. */
 const ENCRYPTED = 'Salted__';

@@ -1,6 +1,15 @@
 import type { ZipPlace } from '../../format';
 import type { SourcePhoto } from '../../source-data';
-import { asId, asRows, bundledPhoto, ForeignFile, isLink, readManifest, reportNoPhoto, type Row } from '../toolkit';
+import {
+  asId,
+  asRows,
+  bundledPhoto,
+  type ForeignFile,
+  isLink,
+  readManifest,
+  reportNoPhoto,
+  type Row,
+} from '../toolkit';
 
 /** Gives the function that finds a member's or the system's picture in a `.our` zip. */
 export async function photoFinder(

@@ -1,4 +1,16 @@
-import { asText, colorText, cutStamp, type DatePrecision, dateRange, embeddedJson, fieldText, ForeignFile, isRow, localStamp, type Row } from '../toolkit';
+import {
+  asText,
+  colorText,
+  cutStamp,
+  type DatePrecision,
+  dateRange,
+  embeddedJson,
+  fieldText,
+  type ForeignFile,
+  isRow,
+  localStamp,
+  type Row,
+} from '../toolkit';
 
 const DATE_TYPES: unknown[] = ['date', 'monthYear', 'month', 'year', 'monthDay', 'timestamp'];
 

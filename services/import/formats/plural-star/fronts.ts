@@ -1,4 +1,14 @@
-import { asRow, asText, asTexts, asTime, ForeignFile, isRow, joinLines, type Row, sortedBy } from '../toolkit';
+import {
+  asRow,
+  asText,
+  asTexts,
+  asTime,
+  type ForeignFile,
+  isRow,
+  joinLines,
+  type Row,
+  sortedBy,
+} from '../toolkit';
 
 const keysOf = (tier: string): Record<keyof typeof PRIMARY_KEYS, string> => ({
   members: `${tier}Ids`,

@@ -1,7 +1,25 @@
 import { valueText } from './fields';
 import type { ZipPlace } from '../../format';
 import type { SourcePhoto } from '../../source-data';
-import { asColor, asId, asInlinePhoto, asProxyTags, asRow, asRows, asText, asTexts, asTime, bundledPhoto, fieldReader, ForeignFile, isLink, reportNoPhoto, type Row, sortedBy, splitList } from '../toolkit';
+import {
+  asColor,
+  asId,
+  asInlinePhoto,
+  asProxyTags,
+  asRow,
+  asRows,
+  asText,
+  asTexts,
+  asTime,
+  bundledPhoto,
+  fieldReader,
+  type ForeignFile,
+  isLink,
+  reportNoPhoto,
+  type Row,
+  sortedBy,
+  splitList,
+} from '../toolkit';
 
 function readPhoto(
   member: Row,

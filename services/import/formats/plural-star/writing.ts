@@ -1,5 +1,19 @@
 import type { SourceJournalEntry, SourceNote, SourcePoll } from '../../source-data';
-import { asId, asRow, asRows, asText, asTexts, asTime, countFilled, ForeignFile, joinLines, joinParagraphs, joinText, type Row, sortedBy } from '../toolkit';
+import {
+  asId,
+  asRow,
+  asRows,
+  asText,
+  asTexts,
+  asTime,
+  countFilled,
+  type ForeignFile,
+  joinLines,
+  joinParagraphs,
+  joinText,
+  type Row,
+  sortedBy,
+} from '../toolkit';
 
 function toJournalEntry(entry: Row, file: ForeignFile): SourceJournalEntry {
   const [member, ...others] = asTexts(entry.authorIds);

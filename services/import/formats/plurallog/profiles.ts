@@ -1,6 +1,22 @@
 import type { ZipPlace } from '../../format';
 import type { SourcePhoto } from '../../source-data';
-import { asId, asNumber, asRow, asText, asTime, bundledPhoto, embeddedJson, fieldReader, ForeignFile, isTrue, joinParagraphs, reportNoPhoto, type Row, sortedBy, splitList } from '../toolkit';
+import {
+  asId,
+  asNumber,
+  asRow,
+  asText,
+  asTime,
+  bundledPhoto,
+  embeddedJson,
+  fieldReader,
+  type ForeignFile,
+  isTrue,
+  joinParagraphs,
+  reportNoPhoto,
+  type Row,
+  sortedBy,
+  splitList,
+} from '../toolkit';
 
 /** Flutter keeps a colour as one number, with alpha in its highest byte. */
 function readColor(value: unknown): string | null {

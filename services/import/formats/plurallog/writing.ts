@@ -1,5 +1,17 @@
 import type { SourceJournalEntry, SourcePoll } from '../../source-data';
-import { asId, asText, asTexts, asTime, ForeignFile, isTrue, joinLines, joinList, joinParagraphs, type Row, splitList } from '../toolkit';
+import {
+  asId,
+  asText,
+  asTexts,
+  asTime,
+  type ForeignFile,
+  isTrue,
+  joinLines,
+  joinList,
+  joinParagraphs,
+  type Row,
+  splitList,
+} from '../toolkit';
 
 function toJournalEntry(entry: Row, file: ForeignFile): SourceJournalEntry {
   if (isTrue(entry.hidden)) file.opensPrivateWriting();

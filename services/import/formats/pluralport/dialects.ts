@@ -4,6 +4,7 @@
  */
 import { APP } from '@/constants/app';
 
+import type { SourceMember } from '../../source-data';
 import { withAmpersandMentions, withBlurAsSpoilers } from '../ampersand/markup';
 import { pluralStarMarkup } from '../plural-star/markup';
 import { memberFinder } from '../pluralspace/member-names';
@@ -17,8 +18,18 @@ import { addPrismPolls } from '../prism/writing';
 import { readSheafReminders } from '../sheaf/reminders';
 import { addScratchpad, sheafPoll } from '../sheaf/writing';
 import { simplyPluralMarkup } from '../simply-plural/dump';
-import type { SourceMember } from '../../source-data';
-import { asId, asNumber, asRow, asRows, asText, embeddedJson, ForeignFile, type Markup, type Row, splitList } from '../toolkit';
+import {
+  asId,
+  asNumber,
+  asRow,
+  asRows,
+  asText,
+  embeddedJson,
+  type ForeignFile,
+  type Markup,
+  type Row,
+  splitList,
+} from '../toolkit';
 
 /** Sheaf may wrap a field's value. */
 export { unwrapValue } from '../sheaf/profiles';

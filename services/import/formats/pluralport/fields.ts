@@ -1,6 +1,24 @@
 import { nativeValueReader, ourExtension, unwrapValue } from './dialects';
 import type { SourceMember } from '../../source-data';
-import { asBirthday, asId, asNumber, asText, colorText, cutStamp, type DatePrecision, dateRange, fieldReader, fieldText, ForeignFile, indexBy, isRow, joinParagraphs, referrersBy, type Row, sortedBy } from '../toolkit';
+import {
+  asBirthday,
+  asId,
+  asNumber,
+  asText,
+  colorText,
+  cutStamp,
+  type DatePrecision,
+  dateRange,
+  fieldReader,
+  fieldText,
+  type ForeignFile,
+  indexBy,
+  isRow,
+  joinParagraphs,
+  referrersBy,
+  type Row,
+  sortedBy,
+} from '../toolkit';
 
 /** By a field's type, or for the type `date`, by its `date_precision`. */
 const PRECISIONS = new Map<unknown, DatePrecision>([

@@ -3,7 +3,20 @@ import { addToGroup } from '@/utils/group-by';
 
 import { addDialectFronts, isMainFronter } from './dialects';
 import type { Terms } from './terms';
-import { asId, asRows, asText, asTime, endOrOpen, entryId, ForeignFile, idsAt, joinLines, joinList, labelled, type Row } from '../toolkit';
+import {
+  asId,
+  asRows,
+  asText,
+  asTime,
+  endOrOpen,
+  entryId,
+  type ForeignFile,
+  idsAt,
+  joinLines,
+  joinList,
+  labelled,
+  type Row,
+} from '../toolkit';
 
 const CO_FRONT_ROLES: unknown[] = [
   'co_front',

@@ -3,7 +3,28 @@ import { profileFieldReader } from './fields';
 import type { Terms } from './terms';
 import type { ZipPlace } from '../../format';
 import type { SourceGroup, SourcePhoto } from '../../source-data';
-import { asBirthday, asColor, asId, asInlinePhoto, asProxyTags, asRow, asRows, asText, asTime, bundledPhoto, ForeignFile, idsAt, indexBy, isLink, isRow, nameAndDisplayName, referrersBy, reportNoPhoto, type Row, sortedBy } from '../toolkit';
+import {
+  asBirthday,
+  asColor,
+  asId,
+  asInlinePhoto,
+  asProxyTags,
+  asRow,
+  asRows,
+  asText,
+  asTime,
+  bundledPhoto,
+  type ForeignFile,
+  idsAt,
+  indexBy,
+  isLink,
+  isRow,
+  nameAndDisplayName,
+  referrersBy,
+  reportNoPhoto,
+  type Row,
+  sortedBy,
+} from '../toolkit';
 
 function photoOf(asset: Row, place: ZipPlace | null): SourcePhoto | null | undefined {
   const isInlineUri = /^data:/i.test(asText(asset.uri) ?? '');

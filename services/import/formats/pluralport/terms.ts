@@ -1,7 +1,7 @@
 import { addToGroup } from '@/utils/group-by';
 
 import { isEmptyFrontTerm } from './dialects';
-import { asId, asText, countFilled, ForeignFile, indexBy, type Row } from '../toolkit';
+import { asId, asText, countFilled, type ForeignFile, indexBy, type Row } from '../toolkit';
 
 /** The names of the terms assigned to each record, by its id, in the order of assignment. */
 export type Terms = Record<'roles' | 'tags' | 'ofPeriods', Map<string | null, string[]>>;

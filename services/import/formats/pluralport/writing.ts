@@ -1,6 +1,17 @@
 import { addDialectWriting, otherNoteOwner } from './dialects';
 import { type SourceJournalEntry, UNKNOWN_MEMBER } from '../../source-data';
-import { asId, asList, asRow, asText, asTexts, asTime, chosenDate, ForeignFile, joinParagraphs, type Row } from '../toolkit';
+import {
+  asId,
+  asList,
+  asRow,
+  asText,
+  asTexts,
+  asTime,
+  chosenDate,
+  type ForeignFile,
+  joinParagraphs,
+  type Row,
+} from '../toolkit';
 
 function toJournalEntry(note: Row, file: ForeignFile): SourceJournalEntry {
   if (note.visibility === 'private') file.opensPrivateWriting();

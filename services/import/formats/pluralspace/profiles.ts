@@ -3,7 +3,22 @@ import { addToGroup } from '@/utils/group-by';
 import type { FindMember } from './member-names';
 import type { ZipPlace } from '../../format';
 import type { SourceField, SourceGroup, SourcePhoto } from '../../source-data';
-import { asColor, asId, asRows, asText, asTexts, asTime, bundledPhoto, fieldReader, ForeignFile, idsAt, nameAndDisplayName, reportNoPhoto, type Row, type StoredValue } from '../toolkit';
+import {
+  asColor,
+  asId,
+  asRows,
+  asText,
+  asTexts,
+  asTime,
+  bundledPhoto,
+  fieldReader,
+  type ForeignFile,
+  idsAt,
+  nameAndDisplayName,
+  reportNoPhoto,
+  type Row,
+  type StoredValue,
+} from '../toolkit';
 
 /** Values stand both on the member, which is surer, and by name on the definition. */
 function memberFieldReader(

@@ -1,6 +1,20 @@
 import type { FindMember } from './member-names';
 import { type SourceJournalEntry, type SourcePoll, UNKNOWN_MEMBER } from '../../source-data';
-import { asId, asNumber, asRows, asText, asTime, chosenDate, ForeignFile, idsAt, joinList, joinParagraphs, labelled, pollWording, type Row } from '../toolkit';
+import {
+  asId,
+  asNumber,
+  asRows,
+  asText,
+  asTime,
+  chosenDate,
+  type ForeignFile,
+  idsAt,
+  joinList,
+  joinParagraphs,
+  labelled,
+  pollWording,
+  type Row,
+} from '../toolkit';
 
 /** Also reads PluralPort's polls, which no specification covers and which differ only in names. */
 export function namedVotePoll(poll: Row, file: ForeignFile, findMember: FindMember): SourcePoll {

@@ -1,4 +1,13 @@
-import { addReminder, asList, asNumber, asText, embeddedJson, EVERY_DAY, ForeignFile, type Row } from '../toolkit';
+import {
+  addReminder,
+  asList,
+  asNumber,
+  asText,
+  embeddedJson,
+  EVERY_DAY,
+  type ForeignFile,
+  type Row,
+} from '../toolkit';
 
 /** Prism writes these as their positions. */
 const ON_SCHEDULE = 0;

@@ -1,5 +1,25 @@
 import type { SourceField } from '../../source-data';
-import { asId, asNumber, asRow, asRows, asText, asTexts, colorText, cutStamp, type DatePrecision, embeddedJson, fieldReader, fieldText, ForeignFile, indexBy, isRow, joinList, referrersBy, type Row, sortedBy } from '../toolkit';
+import {
+  asId,
+  asNumber,
+  asRow,
+  asRows,
+  asText,
+  asTexts,
+  colorText,
+  cutStamp,
+  type DatePrecision,
+  embeddedJson,
+  fieldReader,
+  fieldText,
+  type ForeignFile,
+  indexBy,
+  isRow,
+  joinList,
+  referrersBy,
+  type Row,
+  sortedBy,
+} from '../toolkit';
 
 // Prism writes these as their positions.
 const OLD_TYPES = ['text', 'color', 'date'];

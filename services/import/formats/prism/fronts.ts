@@ -1,7 +1,20 @@
 import type { ParseKeys } from 'i18next';
-import { UNKNOWN_MEMBER } from '../../source-data';
-import { asId, asNumber, asRows, asTexts, asTime, embeddedJson, endOrOpen, entryId, ForeignFile, indexBy, joinLines, type Row } from '../toolkit';
 
+import { UNKNOWN_MEMBER } from '../../source-data';
+import {
+  asId,
+  asNumber,
+  asRows,
+  asTexts,
+  asTime,
+  embeddedJson,
+  endOrOpen,
+  entryId,
+  type ForeignFile,
+  indexBy,
+  joinLines,
+  type Row,
+} from '../toolkit';
 
 const ASLEEP = 'prism:asleep';
 const SLEEP_TYPE = 1;

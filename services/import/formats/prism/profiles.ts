@@ -1,6 +1,22 @@
 import { prismFieldReader } from './fields';
 import type { SourcePhoto } from '../../source-data';
-import { asBirthday, asColor, asId, asInlinePhoto, asProxyTags, asText, asTime, countFilled, embeddedJson, ForeignFile, idsAt, referrersBy, reportNoPhoto, type Row, sortedBy } from '../toolkit';
+import {
+  asBirthday,
+  asColor,
+  asId,
+  asInlinePhoto,
+  asProxyTags,
+  asText,
+  asTime,
+  countFilled,
+  embeddedJson,
+  type ForeignFile,
+  idsAt,
+  referrersBy,
+  reportNoPhoto,
+  type Row,
+  sortedBy,
+} from '../toolkit';
 
 const BUILT_IN_UNKNOWN = 'e86427fd-9052-5d6a-8ae8-90f218344728';
 /** The mark that Prism gives to custom fronts that it imported from Simply Plural. */

@@ -1,4 +1,19 @@
-import { asId, asRows, asText, asTexts, asTime, ForeignFile, joinLines, joinList, joinParagraphs, labelled, pollWording, referrersBy, type Row, sortedBy } from '../toolkit';
+import {
+  asId,
+  asRows,
+  asText,
+  asTexts,
+  asTime,
+  type ForeignFile,
+  joinLines,
+  joinList,
+  joinParagraphs,
+  labelled,
+  pollWording,
+  referrersBy,
+  type Row,
+  sortedBy,
+} from '../toolkit';
 
 function optionLabel(option: Row, file: ForeignFile): string | null {
   const label = file.text(option.text);

@@ -1,8 +1,25 @@
 import { addToGroup } from '@/utils/group-by';
+
 import type { ZipPlace } from '../../format';
 import type { SourcePhoto } from '../../source-data';
-import { asColor, asId, asNumber, asRow, asText, asTexts, asTime, bundledPhoto, fieldReader, ForeignFile, isLink, isRow, reportNoPhoto, type Row, sortedBy, type StoredValue } from '../toolkit';
-
+import {
+  asColor,
+  asId,
+  asNumber,
+  asRow,
+  asText,
+  asTexts,
+  asTime,
+  bundledPhoto,
+  fieldReader,
+  type ForeignFile,
+  isLink,
+  isRow,
+  reportNoPhoto,
+  type Row,
+  sortedBy,
+  type StoredValue,
+} from '../toolkit';
 
 /** Sheaf's web app stores a field's value as `{ v: value }`; its phone apps store it bare. */
 export function unwrapValue(value: unknown): unknown {

@@ -1,4 +1,4 @@
-import { addReminder, asNumber, asText, EVERY_DAY, ForeignFile, type Row } from '../toolkit';
+import { addReminder, asNumber, asText, EVERY_DAY, type ForeignFile, type Row } from '../toolkit';
 
 function weekdaysOf({ schedule_kind: kind, schedule_dow_mask: mask }: Row): number[] {
   if (kind !== 'weekly') return kind === 'daily' ? EVERY_DAY : [];

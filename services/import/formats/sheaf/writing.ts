@@ -1,5 +1,18 @@
 import type { SourceJournalEntry, SourcePoll } from '../../source-data';
-import { asId, asList, asRow, asRows, asText, asTexts, asTime, ForeignFile, joinParagraphs, pollWording, type Row, sortedBy } from '../toolkit';
+import {
+  asId,
+  asList,
+  asRow,
+  asRows,
+  asText,
+  asTexts,
+  asTime,
+  type ForeignFile,
+  joinParagraphs,
+  pollWording,
+  type Row,
+  sortedBy,
+} from '../toolkit';
 
 export function sheafPoll(poll: Row): SourcePoll {
   return {
