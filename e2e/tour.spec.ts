@@ -1,7 +1,10 @@
+import { existsSync, renameSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { expect, setTextSize, test } from './support/app';
 import { axeFaults, crisisButtonFaults, layoutFaults, settle } from './support/screen-checks';
 import * as TOUR from './tour/parts';
-import { arrive, createWalker } from './tour/walker';
+import { arrive, comeBack, createWalker } from './tour/walker';
 
 // Set PICTURES to a folder to get a screenshot of every stop.
 const PICTURES = process.env.PICTURES;
@@ -18,12 +21,26 @@ const LOOKS = {
   },
 };
 
-// The fixture also fails each of these if any request leaves the app's own origin.
-for (const [look, { browser = {}, settings = {}, textSize = 100 }] of Object.entries(LOOKS)) {
-  test.describe(`every screen is accessible and keeps the crisis button in place: ${look}`, () => {
-    test.use(browser);
+/** Arrives once for each look, and gives later parts a copy of what the app had stored by then. */
+async function startAtHome(walker, look, settings) {
+  const context = walker.page.context();
+  const saved = join(test.info().project.outputDir, `${look}.json`);
+  if (existsSync(saved)) {
+    await context.setStorageState(saved);
+    return comeBack(walker, settings);
+  }
+  await arrive(walker, settings);
+  const path = test.info().outputPath('stored.json');
+  await context.storageState({ path, opfs: true });
+  renameSync(path, saved);
+}
 
-    for (const [part, walk] of Object.entries(TOUR)) {
+// The fixture also fails each of these if any request leaves the app's own origin.
+for (const [part, walk] of Object.entries(TOUR)) {
+  for (const [look, { browser = {}, settings = {}, textSize = 100 }] of Object.entries(LOOKS)) {
+    test.describe(`every screen is accessible and clear of the crisis button: ${look}`, () => {
+      test.use(browser);
+
       test(part, async ({ page }) => {
         const faults = [];
         async function inspect(name) {
@@ -38,14 +55,11 @@ for (const [look, { browser = {}, settings = {}, textSize = 100 }] of Object.ent
         }
 
         await setTextSize(page, textSize);
-        // Every part arrives the same way, so one inspection of it is enough.
-        await arrive(
-          createWalker(page, part === 'importing' ? inspect : () => undefined),
-          settings,
-        );
-        await walk(createWalker(page, inspect));
+        const walker = createWalker(page, inspect);
+        await startAtHome(walker, look, settings);
+        await walk(walker, settings);
         expect(faults).toEqual([]);
       });
-    }
-  });
+    });
+  }
 }

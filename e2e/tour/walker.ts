@@ -53,6 +53,14 @@ export function createWalker(page, stop) {
   };
 }
 
+/** Opens an app that has arrived before. */
+export async function comeBack({ page, find }, settings) {
+  applyWording({ ...DEFAULT_SETTINGS, ...settings });
+  await page.clock.setSystemTime(SAMPLE_NOW);
+  await page.goto('/');
+  await find('tab', t('navigation.home')).waitFor();
+}
+
 /** From a new install, through first launch and an import, to Home with the sample system. */
 export async function arrive({ page, stop, find, tap, choose }, settings) {
   applyWording(DEFAULT_SETTINGS);
@@ -76,4 +84,5 @@ export async function arrive({ page, stop, find, tap, choose }, settings) {
   await find('button', t('importFlow.undo.start')).waitFor();
   await stop('import-summary');
   await tap(t('common.done'));
+  await find('tab', t('navigation.home')).waitFor();
 }
