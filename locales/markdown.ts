@@ -49,9 +49,9 @@ export const markdown = defineMessages({
     picture: 'Image',
     more: 'Afficher plus',
     less: 'Afficher moins',
-    which: 'Quel profil {{name}} ?',
+    which: 'Quel profil {{name}} ?',
     link: {
-      title: 'Ouvrir cette adresse ?',
+      title: 'Ouvrir cette adresse ?',
       detail: 'Elle s’ouvre dans le navigateur, hors de Porch.',
       open: 'Ouvrir',
       failed: 'L’adresse n’a pas pu être ouverte.',

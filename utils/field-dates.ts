@@ -29,6 +29,6 @@ export function describeFieldDate(
   format: Formatter,
 ): string | null {
   if (value.length > 40 || (/^[1-9]\d-[1-9]\d$/.test(value) && !NAMES_A_DAY.test(key))) return null;
-  const dates = value.split(' – ').map((part) => readDate(part, format));
-  return dates.includes(null) ? null : dates.join(' – ');
+  const dates = value.split(' – ').map((part) => part && readDate(part, format));
+  return !value || dates.includes(null) ? null : dates.join(' – ');
 }

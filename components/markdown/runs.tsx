@@ -7,7 +7,7 @@ import { useTheme } from '@/hooks/use-theme';
 import type { Inline } from '@/utils/markdown/inline';
 
 import { RevealSpoilerContext } from './look';
-import { TextWithMentions } from './text-with-mentions';
+import { TextWithMentions } from './mentions';
 import { WebLink } from './web-link';
 
 export const MONOSPACE = Platform.select({ ios: 'Menlo', default: 'monospace' });

@@ -14,8 +14,12 @@ import { InlineLink } from './inline-link';
 const NOBODY: ListedMember[] = [];
 const indexes = new WeakMap<ListedMember[], Map<string, ListedMember[]>>();
 
-/** Built once for all the texts on a screen. */
-function byName(members: ListedMember[]): Map<string, ListedMember[]> {
+/** Built once for all the texts on a screen. Names are in lower case. */
+export function useMembersByName(): Map<string, ListedMember[]> {
+  return indexByName(useMembers().data ?? NOBODY);
+}
+
+function indexByName(members: ListedMember[]): Map<string, ListedMember[]> {
   let index = indexes.get(members);
   if (!index) {
     indexes.set(members, (index = new Map()));
@@ -24,14 +28,15 @@ function byName(members: ListedMember[]): Map<string, ListedMember[]> {
   return index;
 }
 
-export function TextWithMentions({ text }: { text: string }): (ReactElement | string)[] {
+/** Opens the profile of that name, and asks which where there are several. */
+export function Mention({ name, children }: { name: string; children: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { choose } = useDialog();
   const closeSheet = useContext(CloseOverlayContext);
-  const members = byName(useMembers().data ?? NOBODY);
+  const members = useMembersByName();
 
-  async function openProfile(name: string): Promise<void> {
+  async function openProfile(): Promise<void> {
     const namesakes = members.get(name.toLowerCase()) ?? [];
     const choices = namesakes.map(({ id, label }) => ({
       value: id,
@@ -47,14 +52,19 @@ export function TextWithMentions({ text }: { text: string }): (ReactElement | st
     navigation.dispatch(StackActions.push('MemberProfile', { memberId }));
   }
 
-  return splitMentions(text, (name) => members.has(name.toLowerCase())).map(
-    ({ text, name }, index) =>
-      name ? (
-        <InlineLink key={index} onPress={() => void openProfile(name)}>
-          {text}
-        </InlineLink>
-      ) : (
-        text
-      ),
+  return <InlineLink onPress={() => void openProfile()}>{children}</InlineLink>;
+}
+
+export function TextWithMentions({ text }: { text: string }): (ReactElement | string)[] {
+  const members = useMembersByName();
+  const pieces = splitMentions(text, (name) => members.has(name.toLowerCase()));
+  return pieces.map(({ text: words, name }, index) =>
+    name ? (
+      <Mention key={index} name={name}>
+        {words}
+      </Mention>
+    ) : (
+      words
+    ),
   );
 }
