@@ -51,6 +51,10 @@ export const importFlow = defineMessages({
       heading: 'Which system?',
       lead: 'This file holds more than one. To bring another too, import the file again afterwards.',
     },
+    export: {
+      heading: 'Which export?',
+      lead: 'This zip holds more than one. To bring another too, import the zip again afterwards.',
+    },
     chooseAnother: 'Choose another file',
     refused: {
       unchanged: 'Nothing was changed, here or in your file.',
@@ -62,7 +66,7 @@ export const importFlow = defineMessages({
     },
     leave: {
       title: 'Leave this preview?',
-      message: 'Nothing has been imported, and the matches that you changed will be forgotten.',
+      message: 'Nothing has been imported, and your answers will be forgotten.',
       confirm: 'Leave',
     },
     preview: {
@@ -72,9 +76,7 @@ export const importFlow = defineMessages({
       allHere: 'Everything that this file can bring is already here.',
       nothing: 'This file was read, but holds nothing to add.',
       alsoBrings: 'Also comes over: {{parts}}.',
-      differences: 'Good to know',
       start: 'Import',
-      canUndo: 'Nothing has changed yet, and you can undo it afterwards.',
     },
     parts: {
       systemProfile: 'the system’s profile',
@@ -87,6 +89,8 @@ export const importFlow = defineMessages({
       added: 'What came over',
     },
     counts: {
+      deletedHere: '{{count, number}} deleted here',
+      leftOut: '{{count, number}} left out',
       new: '{{count, number}} new',
       added: '{{count, number}} added',
       alreadyHere: '{{count, number}} already here',
@@ -111,7 +115,6 @@ export const importFlow = defineMessages({
       replaceDetail: 'Removes what is here and puts this file in its place.',
     },
     replace: {
-      start: 'Replace what is here',
       title: 'Replace what is here?',
       going: 'This will be removed from Porch:',
       staying: 'Your settings, safety plan, crisis message and reminders stay.',
@@ -130,25 +133,10 @@ export const importFlow = defineMessages({
       undoFor: 'Undo the match of {{name}}',
       whoIs: 'Who is {{name}} here?',
       addAsNew: 'Someone new',
-      all: 'All matches',
       everyone: 'Everyone in the file',
       everyoneDetail: 'Is someone here under another name?',
       byName: 'Matched by name',
       byLink: 'Already here',
-    },
-    front: {
-      conflict: 'Which front is right?',
-      endedInFile: '{{name}} is fronting here, but the file says that ended on {{until}}.',
-      openInFile: 'In the file, {{name}} has been fronting since {{since}}.',
-      more: 'And {{count, number}} more.',
-      keep: 'Keep the front as it is here',
-      keepDetail: 'The file’s running fronts come over as ended.',
-      take: 'Take the file’s front',
-      takeDetail: 'The front here ends when the file says.',
-      still: 'Still fronting?',
-      stillYes: 'Yes, keep it running',
-      stillNo: 'No, that has ended',
-      stillNoDetail: 'It ends at the file’s time, {{time}}.',
     },
     done: {
       title: 'Import complete',
@@ -160,7 +148,10 @@ export const importFlow = defineMessages({
       start: 'Undo this import',
       title: 'Undo this import?',
       message:
-        'Everything goes back to how it was just before. You can import the file again any time.',
+        'Everything goes back to how it was just before {{file}}. You can import it again any time.',
+      photos: 'Undo adding these photos',
+      photosMessage:
+        'Only the photos are taken back. To undo the import before them, restore its copy under Settings, Backups.',
       recordedSince:
         'Something was recorded after this import, and undoing takes that back too. A copy of how things are now is kept under Backups.',
       anyway: 'Undo anyway',
@@ -219,6 +210,10 @@ export const importFlow = defineMessages({
       heading: '¿Qué sistema?',
       lead: 'Este archivo contiene más de uno. Para traer otro, vuelve a importar el archivo después.',
     },
+    export: {
+      heading: '¿Qué exportación?',
+      lead: 'Este zip contiene más de una. Para traer otra, importa el zip de nuevo después.',
+    },
     chooseAnother: 'Elegir otro archivo',
     refused: {
       unchanged: 'No se cambió nada, ni aquí ni en tu archivo.',
@@ -230,7 +225,7 @@ export const importFlow = defineMessages({
     },
     leave: {
       title: '¿Salir de esta vista previa?',
-      message: 'No se ha importado nada y se olvidarán las coincidencias que cambiaste.',
+      message: 'No se ha importado nada y tus respuestas se olvidarán.',
       confirm: 'Salir',
     },
     preview: {
@@ -240,9 +235,7 @@ export const importFlow = defineMessages({
       allHere: 'Todo lo que puede traer este archivo ya está aquí.',
       nothing: 'El archivo se leyó, pero no contiene nada que añadir.',
       alsoBrings: 'También se importa: {{parts}}.',
-      differences: 'Conviene saber',
       start: 'Importar',
-      canUndo: 'Aún no ha cambiado nada, y después podrás deshacerlo.',
     },
     parts: {
       systemProfile: 'el perfil del sistema',
@@ -255,6 +248,8 @@ export const importFlow = defineMessages({
       added: 'Lo que se importó',
     },
     counts: {
+      deletedHere: 'borrados aquí: {{count, number}}',
+      leftOut: 'fuera: {{count, number}}',
       new: '+{{count, number}}',
       added: '+{{count, number}}',
       alreadyHere: '{{count, number}} ya aquí',
@@ -279,7 +274,6 @@ export const importFlow = defineMessages({
       replaceDetail: 'Quita lo que hay y pone este archivo en su lugar.',
     },
     replace: {
-      start: 'Reemplazar lo que hay',
       title: '¿Reemplazar lo que hay?',
       going: 'Esto se quitará de Porch:',
       staying:
@@ -299,25 +293,10 @@ export const importFlow = defineMessages({
       undoFor: 'Deshacer la coincidencia de {{name}}',
       whoIs: '¿Quién es {{name}} aquí?',
       addAsNew: 'Una persona nueva',
-      all: 'Todas las coincidencias',
       everyone: 'Todos los perfiles del archivo',
       everyoneDetail: '¿Hay alguien aquí con otro nombre?',
       byName: 'Coincide por el nombre',
       byLink: 'Ya está aquí',
-    },
-    front: {
-      conflict: '¿Qué frente es el correcto?',
-      endedInFile: '{{name}} está al frente aquí, pero el archivo dice que terminó el {{until}}.',
-      openInFile: 'En el archivo, {{name}} está al frente desde el {{since}}.',
-      more: 'Y {{count, number}} más.',
-      keep: 'Mantener el frente como está aquí',
-      keepDetail: 'Los frentes en curso del archivo se importan como terminados.',
-      take: 'Usar el frente del archivo',
-      takeDetail: 'El frente de aquí termina cuando indica el archivo.',
-      still: '¿Sigue al frente?',
-      stillYes: 'Sí, que siga en curso',
-      stillNo: 'No, ya terminó',
-      stillNoDetail: 'Termina a la hora del archivo: {{time}}.',
     },
     done: {
       title: 'Importación completada',
@@ -329,7 +308,10 @@ export const importFlow = defineMessages({
       start: 'Deshacer esta importación',
       title: '¿Deshacer esta importación?',
       message:
-        'Todo vuelve a como estaba justo antes. Puedes importar el archivo de nuevo cuando quieras.',
+        'Todo vuelve a como estaba justo antes de {{file}}. Puedes volver a importarlo cuando quieras.',
+      photos: 'Deshacer estas fotos',
+      photosMessage:
+        'Solo se quitan las fotos. Para deshacer la importación anterior, restaura su copia en Ajustes, Copias de seguridad.',
       recordedSince:
         'Se registró algo después de esta importación, y al deshacerla también se quitará. En Copias de seguridad quedará una copia de cómo está todo ahora.',
       anyway: 'Deshacer de todos modos',
@@ -389,6 +371,10 @@ export const importFlow = defineMessages({
       heading: 'Welches System?',
       lead: 'Diese Datei enthält mehrere. Um ein weiteres zu übernehmen, importiere die Datei danach noch einmal.',
     },
+    export: {
+      heading: 'Welcher Export?',
+      lead: 'Dieses Zip enthält mehrere. Für einen weiteren importiere das Zip danach noch einmal.',
+    },
     chooseAnother: 'Andere Datei wählen',
     refused: {
       unchanged: 'Nichts wurde geändert, weder hier noch in deiner Datei.',
@@ -400,7 +386,7 @@ export const importFlow = defineMessages({
     },
     leave: {
       title: 'Diese Vorschau verlassen?',
-      message: 'Es wurde nichts importiert, und deine geänderten Zuordnungen gehen verloren.',
+      message: 'Nichts wurde importiert, und deine Antworten gehen verloren.',
       confirm: 'Verlassen',
     },
     preview: {
@@ -410,9 +396,7 @@ export const importFlow = defineMessages({
       allHere: 'Alles, was diese Datei mitbringen kann, ist schon hier.',
       nothing: 'Die Datei wurde gelesen, enthält aber nichts zum Hinzufügen.',
       alsoBrings: 'Außerdem kommt mit: {{parts}}.',
-      differences: 'Gut zu wissen',
       start: 'Importieren',
-      canUndo: 'Noch hat sich nichts geändert, und du kannst es danach rückgängig machen.',
     },
     parts: {
       systemProfile: 'das Profil des Systems',
@@ -425,6 +409,8 @@ export const importFlow = defineMessages({
       added: 'Was übernommen wurde',
     },
     counts: {
+      deletedHere: '{{count, number}} hier gelöscht',
+      leftOut: '{{count, number}} weggelassen',
       new: '{{count, number}} neu',
       added: '{{count, number}} neu',
       alreadyHere: '{{count, number}} schon hier',
@@ -449,7 +435,6 @@ export const importFlow = defineMessages({
       replaceDetail: 'Entfernt das Vorhandene und setzt diese Datei an seine Stelle.',
     },
     replace: {
-      start: 'Vorhandenes ersetzen',
       title: 'Vorhandenes ersetzen?',
       going: 'Das wird aus Porch entfernt:',
       staying: 'Einstellungen, Notfallplan, Krisennachricht und Erinnerungen bleiben.',
@@ -469,25 +454,10 @@ export const importFlow = defineMessages({
       undoFor: 'Zuordnung von {{name}} lösen',
       whoIs: 'Wer ist {{name}} hier?',
       addAsNew: 'Jemand Neues',
-      all: 'Alle Zuordnungen',
       everyone: 'Alle in der Datei',
       everyoneDetail: 'Ist jemand unter anderem Namen hier?',
       byName: 'Über den Namen zugeordnet',
       byLink: 'Schon hier',
-    },
-    front: {
-      conflict: 'Welche Front stimmt?',
-      endedInFile: '{{name}} ist hier vorne, aber laut Datei endete das am {{until}}.',
-      openInFile: 'In der Datei ist {{name}} seit dem {{since}} vorne.',
-      more: 'Und noch {{count, number}}.',
-      keep: 'Die Front hier beibehalten',
-      keepDetail: 'Laufende Fronts der Datei kommen als beendet mit.',
-      take: 'Die Front der Datei übernehmen',
-      takeDetail: 'Die Front hier endet zu der Zeit, die in der Datei steht.',
-      still: 'Noch vorne?',
-      stillYes: 'Ja, weiterlaufen lassen',
-      stillNo: 'Nein, das ist vorbei',
-      stillNoDetail: 'Es endet zum Zeitpunkt der Datei: {{time}}.',
     },
     done: {
       title: 'Import abgeschlossen',
@@ -499,7 +469,10 @@ export const importFlow = defineMessages({
       start: 'Diesen Import rückgängig machen',
       title: 'Diesen Import rückgängig machen?',
       message:
-        'Alles wird wieder so wie direkt davor. Du kannst die Datei jederzeit erneut importieren.',
+        'Alles wird wieder so wie direkt vor {{file}}. Du kannst die Datei jederzeit erneut importieren.',
+      photos: 'Diese Fotos wieder entfernen',
+      photosMessage:
+        'Nur die Fotos werden entfernt. Den Import davor machst du mit seiner Kopie unter Einstellungen, Sicherungen rückgängig.',
       recordedSince:
         'Nach diesem Import wurde etwas eingetragen, und das wird mit zurückgenommen. Eine Kopie des jetzigen Stands bleibt unter Sicherungen.',
       anyway: 'Trotzdem rückgängig machen',
@@ -559,6 +532,10 @@ export const importFlow = defineMessages({
       heading: 'Quel système ?',
       lead: 'Ce fichier en contient plusieurs. Pour en ajouter un autre, importe à nouveau le fichier ensuite.',
     },
+    export: {
+      heading: 'Quel export ?',
+      lead: 'Ce zip en contient plusieurs. Pour en prendre un autre, réimporte le zip ensuite.',
+    },
     chooseAnother: 'Choisir un autre fichier',
     refused: {
       unchanged: 'Rien n’a été modifié, ni ici ni dans ton fichier.',
@@ -570,7 +547,7 @@ export const importFlow = defineMessages({
     },
     leave: {
       title: 'Quitter cet aperçu ?',
-      message: 'Rien n’a été importé, et les correspondances que tu as modifiées seront oubliées.',
+      message: 'Rien n’a été importé, et tes réponses seront oubliées.',
       confirm: 'Quitter',
     },
     preview: {
@@ -580,9 +557,7 @@ export const importFlow = defineMessages({
       allHere: 'Tout ce que ce fichier peut apporter est déjà ici.',
       nothing: 'Le fichier a été lu, mais il ne contient rien à ajouter.',
       alsoBrings: 'L’import comprend aussi : {{parts}}.',
-      differences: 'Bon à savoir',
       start: 'Importer',
-      canUndo: 'Rien n’a encore changé, et tu pourras annuler ensuite.',
     },
     parts: {
       systemProfile: 'le profil du système',
@@ -595,6 +570,8 @@ export const importFlow = defineMessages({
       added: 'Ce qui a été importé',
     },
     counts: {
+      deletedHere: 'supprimés ici : {{count, number}}',
+      leftOut: 'de côté : {{count, number}}',
       new: '+{{count, number}}',
       added: '+{{count, number}}',
       alreadyHere: '{{count, number}} déjà ici',
@@ -619,7 +596,6 @@ export const importFlow = defineMessages({
       replaceDetail: 'Retire ce qui est ici et met ce fichier à la place.',
     },
     replace: {
-      start: 'Remplacer ce qui est ici',
       title: 'Remplacer ce qui est ici ?',
       going: 'Ceci sera retiré de Porch :',
       staying: 'Tes réglages, le plan de sécurité, le message de crise et les rappels restent.',
@@ -638,25 +614,10 @@ export const importFlow = defineMessages({
       undoFor: 'Dissocier {{name}}',
       whoIs: 'Qui est {{name}} ici ?',
       addAsNew: 'Une nouvelle personne',
-      all: 'Toutes les correspondances',
       everyone: 'Tous les profils du fichier',
       everyoneDetail: 'Une personne est-elle ici sous un autre nom ?',
       byName: 'Correspondance par le nom',
       byLink: 'Déjà ici',
-    },
-    front: {
-      conflict: 'Quel front est le bon ?',
-      endedInFile: '{{name}} est au front ici, mais le fichier indique une fin le {{until}}.',
-      openInFile: 'Dans le fichier, {{name}} est au front depuis le {{since}}.',
-      more: 'Et {{count, number}} de plus.',
-      keep: 'Garder le front tel qu’il est ici',
-      keepDetail: 'Les fronts en cours du fichier sont importés comme terminés.',
-      take: 'Prendre le front du fichier',
-      takeDetail: 'Le front d’ici se termine quand le fichier l’indique.',
-      still: 'Toujours au front ?',
-      stillYes: 'Oui, le laisser en cours',
-      stillNo: 'Non, c’est terminé',
-      stillNoDetail: 'Il se termine à l’heure du fichier : {{time}}.',
     },
     done: {
       title: 'Import terminé',
@@ -667,7 +628,11 @@ export const importFlow = defineMessages({
     undo: {
       start: 'Annuler cet import',
       title: 'Annuler cet import ?',
-      message: 'Tout redevient comme juste avant. Tu peux réimporter le fichier quand tu veux.',
+      message:
+        'Tout redevient comme juste avant {{file}}. Tu peux réimporter le fichier quand tu veux.',
+      photos: 'Annuler l’ajout de ces photos',
+      photosMessage:
+        'Seules les photos sont retirées. Pour annuler l’import précédent, restaure sa copie dans Réglages, Sauvegardes.',
       recordedSince:
         'Quelque chose a été enregistré après cet import, et l’annulation le retire aussi. Une copie de l’état actuel est gardée dans Sauvegardes.',
       anyway: 'Annuler quand même',
@@ -727,6 +692,10 @@ export const importFlow = defineMessages({
       heading: 'Qual sistema?',
       lead: 'Este arquivo tem mais de um. Para trazer outro, importe o arquivo de novo depois.',
     },
+    export: {
+      heading: 'Qual exportação?',
+      lead: 'Este zip tem mais de uma. Para trazer outra, importe o zip de novo depois.',
+    },
     chooseAnother: 'Escolher outro arquivo',
     refused: {
       unchanged: 'Nada foi alterado, nem aqui nem no seu arquivo.',
@@ -738,7 +707,7 @@ export const importFlow = defineMessages({
     },
     leave: {
       title: 'Sair desta prévia?',
-      message: 'Nada foi importado, e as correspondências que você mudou serão esquecidas.',
+      message: 'Nada foi importado, e suas respostas serão esquecidas.',
       confirm: 'Sair',
     },
     preview: {
@@ -748,9 +717,7 @@ export const importFlow = defineMessages({
       allHere: 'Tudo o que este arquivo pode trazer já está aqui.',
       nothing: 'O arquivo foi lido, mas não tem nada para adicionar.',
       alsoBrings: 'A importação também traz: {{parts}}.',
-      differences: 'Bom saber',
       start: 'Importar',
-      canUndo: 'Nada mudou ainda, e você pode desfazer depois.',
     },
     parts: {
       systemProfile: 'o perfil do sistema',
@@ -763,6 +730,8 @@ export const importFlow = defineMessages({
       added: 'O que foi importado',
     },
     counts: {
+      deletedHere: 'apagados aqui: {{count, number}}',
+      leftOut: 'de fora: {{count, number}}',
       new: '+{{count, number}}',
       added: '+{{count, number}}',
       alreadyHere: '{{count, number}} já aqui',
@@ -787,7 +756,6 @@ export const importFlow = defineMessages({
       replaceDetail: 'Remove o que existe e põe este arquivo no lugar.',
     },
     replace: {
-      start: 'Substituir o que existe',
       title: 'Substituir o que existe?',
       going: 'Isto será removido do Porch:',
       staying:
@@ -807,25 +775,10 @@ export const importFlow = defineMessages({
       undoFor: 'Desfazer a correspondência de {{name}}',
       whoIs: 'Quem é {{name}} aqui?',
       addAsNew: 'Uma pessoa nova',
-      all: 'Todas as correspondências',
       everyone: 'Todos os perfis do arquivo',
       everyoneDetail: 'Alguém está aqui com outro nome?',
       byName: 'Corresponde pelo nome',
       byLink: 'Já está aqui',
-    },
-    front: {
-      conflict: 'Qual front está certo?',
-      endedInFile: '{{name}} está no front aqui, mas o arquivo diz que terminou em {{until}}.',
-      openInFile: 'No arquivo, {{name}} está no front desde {{since}}.',
-      more: 'E mais {{count, number}}.',
-      keep: 'Manter o front como está aqui',
-      keepDetail: 'Os fronts em andamento do arquivo vêm como encerrados.',
-      take: 'Usar o front do arquivo',
-      takeDetail: 'O front daqui termina quando o arquivo indica.',
-      still: 'Ainda no front?',
-      stillYes: 'Sim, manter em andamento',
-      stillNo: 'Não, já terminou',
-      stillNoDetail: 'Termina no horário do arquivo: {{time}}.',
     },
     done: {
       title: 'Importação concluída',
@@ -837,7 +790,10 @@ export const importFlow = defineMessages({
       start: 'Desfazer esta importação',
       title: 'Desfazer esta importação?',
       message:
-        'Tudo volta a ser como era logo antes. Você pode importar o arquivo de novo quando quiser.',
+        'Tudo volta a ser como era logo antes de {{file}}. Você pode importá-lo de novo quando quiser.',
+      photos: 'Desfazer a adição destas fotos',
+      photosMessage:
+        'Só as fotos são retiradas. Para desfazer a importação anterior, restaure a cópia dela em Configurações, Backups.',
       recordedSince:
         'Algo foi registrado depois desta importação, e desfazer também remove isso. Uma cópia de como está agora fica em Backups.',
       anyway: 'Desfazer mesmo assim',

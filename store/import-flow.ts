@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { i18n } from '@/locales/i18n';
 import { chooseFile } from '@/services/device/choose-file';
 import type { ChosenFile } from '@/services/device/picked-file';
+import type { ImportChoices } from '@/services/import/choices';
 import type { Reading } from '@/services/import/format';
 import {
   type ImportPlan,
@@ -13,7 +14,7 @@ import {
   undoImport,
 } from '@/services/import/import.service';
 import type { Incoming } from '@/services/import/incoming';
-import type { ImportChoices, ImportResult } from '@/services/import/preview';
+import type { ImportResult } from '@/services/import/preview';
 import { readFile } from '@/services/import/read-file';
 import { describeError } from '@/utils/app-error';
 import { Cancelled, Pace, type TaskOptions } from '@/utils/pace';
@@ -30,16 +31,23 @@ export type PreviewStep = {
   choices: ImportChoices;
   /** Why the last try did not go through. */
   error: string | null;
+  /** Whether leaving would lose an answer. */
+  isAnswered?: true;
 };
+
+export type DoneStep = { name: 'done'; fileName: string; result: ImportResult };
+
+/** The choices that hold an answer for each of many things. */
+type AnswerList = 'memberTargets' | 'runningAnswers' | 'differenceAnswers' | 'restoreAnswers';
 
 export type ImportStep =
   | { name: 'start' }
   | { name: 'reading' | 'importing'; fraction: number }
   | { name: 'passphrase'; wrongOne: string | null; answer(passphrase: string): void }
-  | { name: 'system'; names: string[]; answer(index: number): void }
+  | { name: 'system' | 'export'; names: string[]; answer(index: number): void }
   | { name: 'refused'; fileName: string; isUnreadable: boolean; cause: string }
   | PreviewStep
-  | { name: 'done'; result: ImportResult };
+  | DoneStep;
 
 /** The bar starts a little way in, since parsing JSON reports no progress. */
 const READING = { name: 'reading', fraction: 0.1 } as const;
@@ -56,9 +64,12 @@ export class ImportFlow {
 
   async pickFile(): Promise<void> {
     const picked = await run(chooseFile);
-    if (!picked.ok || !picked.value) return;
+    if (picked.ok && picked.value) await this.open(picked.value);
+  }
+
+  async open(file: ChosenFile): Promise<void> {
     this.close();
-    const file = (this.file = picked.value);
+    this.file = file;
     const { signal } = this.work;
     this.show(READING);
 
@@ -66,7 +77,7 @@ export class ImportFlow {
     try {
       const incoming = await this.read(file, signal);
       isUnreadable = false;
-      const plan = await this.firstPlan(incoming, this.stage(signal, 0.8, 1));
+      const plan = await planImport(currentContext(), incoming, {}, this.stage(signal, 0.8, 1));
       if (signal.aborted) return;
       this.show({ name: 'preview', fileName: file.name, plan, choices: plan.choices, error: null });
     } catch (error) {
@@ -84,24 +95,33 @@ export class ImportFlow {
   choose(changes: Partial<ImportChoices>): void {
     const step = this.store.getState();
     if (step.name !== 'preview') return;
-    void this.replan({ ...step, choices: { ...step.choices, ...changes }, error: null });
+    void this.replan({
+      ...step,
+      choices: { ...step.choices, ...changes },
+      error: null,
+      isAnswered: true,
+    });
   }
 
-  /** Says who a member of the file is here; null adds them as new. */
-  pointMember(index: number, id: string | null): void {
+  /** Gives one answer of a list, and keeps the others. */
+  answer<List extends AnswerList>(
+    list: List,
+    key: keyof ImportChoices[List],
+    answer: ImportChoices[List][keyof ImportChoices[List]],
+  ): void {
     const step = this.store.getState();
-    if (step.name !== 'preview') return;
-    this.choose({ memberTargets: { ...step.choices.memberTargets, [index]: id } });
+    if (step.name === 'preview') this.choose({ [list]: { ...step.choices[list], [key]: answer } });
   }
 
   async confirm(): Promise<void> {
     const step = this.store.getState();
     if (step.name !== 'preview' || step.choices !== step.plan.choices) return;
+    const { fileName } = step;
     const task = this.stage(this.restart(), 0, 1);
     this.show({ name: 'importing', fraction: 0 });
     try {
-      const result = await runImport(currentContext(), step.plan, task);
-      this.origin = { name: 'done', result };
+      const result = await runImport(currentContext(), step.plan, { ...task, fileName });
+      this.origin = { name: 'done', fileName, result };
       this.giveUp();
     } catch (error) {
       const message = describeError(error);
@@ -180,7 +200,7 @@ export class ImportFlow {
 
   private async read(file: ChosenFile, signal: AbortSignal): Promise<Incoming> {
     let lastTry: string | null = null;
-    const reading: Reading = {
+    const reading: Reading & { askExport: Reading['askSystem'] } = {
       pace: new Pace(this.stage(signal, READING.fraction, 0.6)),
       askPassphrase: async () =>
         (lastTry = await this.ask<string>(signal, (answer) => ({
@@ -189,18 +209,10 @@ export class ImportFlow {
           answer,
         }))),
       askSystem: (names) => this.ask(signal, (answer) => ({ name: 'system', names, answer })),
+      askExport: (names) => this.ask(signal, (answer) => ({ name: 'export', names, answer })),
     };
     const read = await readFile(file, reading);
     return prepareImport(currentContext(), read, this.stage(signal, 0.6, 0.8));
-  }
-
-  /** On a new install, our own export restores everything, settings too. */
-  private async firstPlan(incoming: Incoming, task: TaskOptions): Promise<ImportPlan> {
-    if (this.isFirstLaunch && incoming.own) {
-      const restoring = await planImport(currentContext(), incoming, { mode: 'replace' }, task);
-      if (!removesRecords(restoring)) return restoring;
-    }
-    return planImport(currentContext(), incoming, {}, task);
   }
 
   private async replan(step: PreviewStep): Promise<void> {

@@ -1,15 +1,17 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ImportBar } from '@/components/import/import-bar';
 import { PassphraseStep } from '@/components/import/passphrase-step';
 import { Preview } from '@/components/import/preview';
 import { RefusedStep } from '@/components/import/refused-step';
 import { StartStep } from '@/components/import/start-step';
 import { Summary } from '@/components/import/summary';
-import { SystemStep } from '@/components/import/system-step';
+import { WhichStep } from '@/components/import/which-step';
 import { WorkingStep } from '@/components/import/working-step';
 import { useDialog } from '@/components/ui/overlays/use-dialog';
-import { Screen } from '@/components/ui/screens/screen';
+import { ScreenFrame } from '@/components/ui/screens/screen-frame';
+import { ScrollContent } from '@/components/ui/screens/scroll-content';
 import { useImportFlow, useImportStep } from '@/hooks/use-import-flow';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -26,14 +28,13 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
   const pickFile = (): void => void flow.pickFile();
 
   async function stepBack(): Promise<void> {
-    const hasMatches =
-      step.name === 'preview' && Object.keys(step.choices.memberTargets).length > 0;
+    const isAnswered = step.name === 'preview' && step.isAnswered;
     const question = {
       title: t('importFlow.leave.title'),
       message: t('importFlow.leave.message'),
       confirmLabel: t('importFlow.leave.confirm'),
     };
-    if (!hasMatches || (await confirm(question))) flow.cancel();
+    if (!isAnswered || (await confirm(question))) flow.cancel();
   }
 
   function content(): ReactElement {
@@ -48,7 +49,8 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
       case 'passphrase':
         return <PassphraseStep wrongOne={step.wrongOne} onAnswer={step.answer} />;
       case 'system':
-        return <SystemStep names={step.names} onAnswer={step.answer} />;
+      case 'export':
+        return <WhichStep of={step.name} names={step.names} onAnswer={step.answer} />;
       case 'refused':
         return <RefusedStep {...step} onPickFile={pickFile} />;
       case 'preview':
@@ -56,7 +58,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
       case 'done':
         return (
           <Summary
-            result={step.result}
+            step={step}
             onPickFile={pickFile}
             onUndo={() => flow.undo(step.result)}
             onDone={() => navigation.popTo('Tabs', { screen: 'Home' })}
@@ -66,13 +68,14 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
   }
 
   return (
-    <Screen
+    <ScreenFrame
       // Each step starts at its top.
       key={step.name}
       title={t(step.name === 'preview' ? 'importFlow.preview.title' : 'importFlow.title')}
       onBack={holdsFile ? stepBack : undefined}
     >
-      {content()}
-    </Screen>
+      <ScrollContent>{content()}</ScrollContent>
+      {step.name === 'preview' && <ImportBar flow={flow} step={step} />}
+    </ScreenFrame>
   );
 }

@@ -1,14 +1,15 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { Row } from '@/components/ui/controls/row';
 import type { IconName } from '@/components/ui/display/icon';
 import { Section } from '@/components/ui/layout/section';
+import { SPACE } from '@/constants/theme';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import { type Finding, RECORD_TYPES, type RecordType } from '@/services/import/findings';
 import type { Counts } from '@/services/import/preview';
 
+import { CountTile } from './count-tile';
 import { FindingsSheet } from './findings-sheet';
 
 const ICONS: Record<RecordType, IconName> = {
@@ -24,23 +25,25 @@ const ICONS: Record<RecordType, IconName> = {
   polls: 'bar-chart-outline',
   reminders: 'alarm-outline',
 };
-const ASIDES = ['alreadyHere', 'skipped', 'notBroughtOver'] as const;
+const ASIDES = ['alreadyHere', 'deletedHere', 'leftOut', 'skipped', 'notBroughtOver'] as const;
 
 type Props = {
   /** Whether `new` is still to be added, or has been. */
   tense: 'new' | 'added';
   counts: Record<RecordType, Partial<Counts>>;
   findings: Finding[];
+  /** Above the tiles, in their card. */
+  children?: ReactNode;
 };
 
-/** A row for each type of record that the file has. One with reasons opens them. */
-export function CountsSection({ tense, counts, findings }: Props): ReactElement | null {
+/** A tile for each type of record that the file has. One with reasons opens them. */
+export function CountsSection({ tense, counts, findings, children }: Props): ReactElement | null {
   const { t } = useTranslation();
   const open = useOpenOverlay();
   const types = RECORD_TYPES.filter((type) => Object.values(counts[type]).some(Boolean));
   if (types.length === 0) return null;
 
-  function row(type: RecordType): ReactElement {
+  function tile(type: RecordType): ReactElement {
     const label = t(`importing.types.${type}`);
     const reasons = findings.filter((finding) => finding.type === type);
     const asides = ASIDES.flatMap((aside) => {
@@ -50,22 +53,25 @@ export function CountsSection({ tense, counts, findings }: Props): ReactElement 
     const count = counts[type].new;
     const showReasons = (): void => open(<FindingsSheet title={label} findings={reasons} />);
     return (
-      <Row
+      <CountTile
         key={type}
         icon={ICONS[type]}
         label={label}
-        detail={asides.join(' · ')}
-        value={count ? t(`importFlow.counts.${tense}`, { count }) : undefined}
-        trailing={reasons.length > 0 ? undefined : <View style={styles.noChevron} />}
+        figure={count ? t(`importFlow.counts.${tense}`, { count }) : undefined}
+        asides={asides}
         onPress={reasons.length > 0 ? showReasons : undefined}
       />
     );
   }
 
-  return <Section title={t(`importFlow.countsTitle.${tense}`)}>{types.map(row)}</Section>;
+  return (
+    <Section title={t(`importFlow.countsTitle.${tense}`)}>
+      {children}
+      <View style={styles.tiles}>{types.map(tile)}</View>
+    </Section>
+  );
 }
 
 const styles = StyleSheet.create({
-  // As wide as a chevron, so that the figures stand in one column.
-  noChevron: { width: 18 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACE.sm },
 });

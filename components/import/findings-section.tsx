@@ -23,7 +23,7 @@ export function FindingsSection({ findings }: { findings: Finding[] }): ReactEle
   if (findings.every(({ kind }) => kind === 'notice')) return null;
 
   return (
-    <Section title={t('importFlow.preview.differences')}>
+    <Section>
       {COUNTED_KINDS.map((kind) => {
         const ofKind = findings.filter((finding) => finding.kind === kind);
         const label = t(`importFlow.kinds.${kind}`);

@@ -32,12 +32,13 @@ export function MatchRow({ flow, member, chosen }: Props): ReactElement {
   const { byId } = useMembers();
   const target = chosen === undefined ? member.target : chosen === null ? null : byId.get(chosen);
   const name = withPronouns(member);
-  const pointAt = (id: string | null): void => flow.pointMember(member.index, id);
+  const pointAt = (id: string | null): void => flow.answer('memberTargets', member.index, id);
 
   const isByLink = member.matchedBy === 'link' && chosen === undefined;
   const canUndo = Boolean(target) && !isByLink;
 
   function outcome(): string {
+    if (member.staysOut) return t(`importChoices.match.${member.staysOut}`);
     if (!target)
       return t(member.hasNamesake ? 'importFlow.match.namesake' : 'importFlow.match.new');
     const here = withPronouns(target);
@@ -48,6 +49,14 @@ export function MatchRow({ flow, member, chosen }: Props): ReactElement {
       name: here,
     });
   }
+
+  const { needsChecking, moves } = member;
+  const details = [
+    outcome(),
+    target?.archived && t('importChoices.match.archived'),
+    needsChecking && chosen === undefined && t(`importChoices.match.${needsChecking}`),
+    moves && t('importChoices.match.moves', { ...moves, name: moves.from.name }),
+  ];
 
   const pick = (): void =>
     open(
@@ -64,7 +73,7 @@ export function MatchRow({ flow, member, chosen }: Props): ReactElement {
       <Stack grow={!isCramped}>
         <Row
           label={name}
-          detail={outcome()}
+          detail={details.filter(Boolean).join('. ')}
           leading={<MemberAvatar member={{ ...member, photoUri: null }} size={36} />}
           trailing={canUndo ? false : undefined}
           onPress={pick}

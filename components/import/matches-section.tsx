@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/ui/controls/row';
@@ -7,13 +7,20 @@ import { useFormat } from '@/hooks/use-format';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import type { MemberOutcome } from '@/services/import/preview';
 import type { ImportFlow, PreviewStep } from '@/store/import-flow';
+import { compareText } from '@/utils/text';
 
 import { MatchRow } from './match-row';
 import { MatchesSheet } from './matches-sheet';
 
-const MOST_SHOWN = 5;
+const MOST_SHOWN = 3;
 
 type Props = { flow: ImportFlow; step: PreviewStep };
+
+/** 2 for one that the rules could not settle, 1 for a match by name, or else 0. */
+function doubt({ needsChecking, hasNamesake, target, matchedBy }: MemberOutcome): number {
+  if (needsChecking || hasNamesake || (target?.archived && matchedBy !== 'link')) return 2;
+  return matchedBy === 'name' ? 1 : 0;
+}
 
 /** The matches that are worth a look: by name, namesakes that were not matched, and the user's own. */
 export function MatchesSection({ flow, step }: Props): ReactElement | null {
@@ -22,27 +29,17 @@ export function MatchesSection({ flow, step }: Props): ReactElement | null {
   const open = useOpenOverlay();
   const { members } = step.plan.preview;
   const { memberTargets } = step.choices;
+  // In the order of the first plan, so that an answer moves no row under the finger.
+  const [order] = useState(() =>
+    [...members].sort((a, b) => doubt(b) - doubt(a) || compareText(a.name, b.name)),
+  );
   if (members.length === 0) return null;
-
-  const toCheck = members.filter(
-    ({ index, matchedBy, hasNamesake }) =>
-      matchedBy === 'name' || hasNamesake || index in memberTargets,
-  );
-  const listRow = (title: string, listed: MemberOutcome[], detail?: string): ReactElement => (
-    <Row
-      icon="list-outline"
-      label={title}
-      detail={detail}
-      value={number(listed.length)}
-      onPress={() => open(<MatchesSheet flow={flow} title={title} members={listed} />)}
-    />
-  );
+  const toCheck = order
+    .map(({ index }) => members[index]!)
+    .filter((member) => doubt(member) > 0 || member.index in memberTargets);
 
   return (
-    <Section
-      title={t('importFlow.match.title')}
-      hint={toCheck.length > 0 ? t('importFlow.match.hint') : undefined}
-    >
+    <Section title={t('importFlow.match.title')}>
       {toCheck.slice(0, MOST_SHOWN).map((member) => (
         <MatchRow
           key={`member ${member.index}`}
@@ -51,10 +48,17 @@ export function MatchesSection({ flow, step }: Props): ReactElement | null {
           chosen={memberTargets[member.index]}
         />
       ))}
-      {toCheck.length > MOST_SHOWN &&
-        toCheck.length < members.length &&
-        listRow(t('importFlow.match.all'), toCheck)}
-      {listRow(t('importFlow.match.everyone'), members, t('importFlow.match.everyoneDetail'))}
+      <Row
+        icon="list-outline"
+        label={t('importFlow.match.everyone')}
+        detail={
+          toCheck.length > MOST_SHOWN
+            ? t('importFronts.more', { count: toCheck.length - MOST_SHOWN })
+            : t('importFlow.match.everyoneDetail')
+        }
+        value={number(members.length)}
+        onPress={() => open(<MatchesSheet flow={flow} members={order} />)}
+      />
     </Section>
   );
 }

@@ -11,16 +11,17 @@ type Props<Value> = {
   title: string;
   /** What to know before answering, a line each. */
   facts?: string[];
+  hint?: string;
   answers: { value: Value; label: string; detail?: string }[];
   value: Value | null;
   onAnswer: (value: Value) => void;
 };
 
 export function Question<Value>(props: Props<Value>): ReactElement {
-  const { title, facts, answers, value, onAnswer } = props;
+  const { title, facts, hint, answers, value, onAnswer } = props;
   return (
     <Stack role="radiogroup" aria-label={title}>
-      <Section title={title}>
+      <Section title={title} hint={hint}>
         {facts && (
           <Stack gap="xs" style={styles.facts}>
             {facts.map((fact, index) => (
@@ -45,5 +46,5 @@ export function Question<Value>(props: Props<Value>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  facts: { padding: SPACE.lg },
+  facts: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
 });

@@ -1,59 +1,59 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { MemberAvatar } from '@/components/members/member-avatar';
-import { Badge } from '@/components/ui/display/badge';
+import { AppText } from '@/components/ui/display/app-text';
+import { Card } from '@/components/ui/layout/card';
 import { Stack } from '@/components/ui/layout/stack';
 import { APP_NAMES } from '@/constants/import-apps';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
+import { announce } from '@/services/device/screen-reader';
 import type { ImportPreview } from '@/services/import/preview';
 
-import { StepCard } from './step-card';
+const MOST_FACES = 3;
 
-const MOST_FACES = 5;
-
-/** Whose file this is, at a glance: its first few members, its app and the time that it covers. */
+/** Whose file this is, at a glance: its app, the time that it covers and its first few members. */
 export function SourceCard(props: { preview: ImportPreview; fileName: string }): ReactElement {
   const { format, producer, span, members } = props.preview;
   const { t } = useTranslation();
   const { date } = useFormat();
   const { colors } = useTheme();
+  const { isCramped } = useLayout();
   const app = APP_NAMES[format];
-
-  const faces = (
-    <Stack row gap="none">
-      {members.slice(0, MOST_FACES).map((member) => (
-        <View key={member.index} style={[styles.face, { backgroundColor: colors.card }]}>
-          <MemberAvatar member={{ ...member, photoUri: null }} size={48} />
-        </View>
-      ))}
-    </Stack>
-  );
+  const title =
+    producer && producer !== app
+      ? t('importFlow.preview.fromProducer', { app, producer })
+      : t('importFlow.preview.from', { app });
+  useEffect(() => announce(title), [title]);
   const dates = span && [...new Set([date(span.from), date(span.to)])].join(' – ');
 
   return (
-    <StepCard
-      icon={members.length > 0 ? faces : 'document-text-outline'}
-      title={
-        producer && producer !== app
-          ? t('importFlow.preview.fromProducer', { app, producer })
-          : t('importFlow.preview.from', { app })
-      }
-      message={props.fileName}
-    >
-      {dates ? (
-        <View style={styles.dates}>
-          <Badge icon="calendar-outline" label={dates} />
-        </View>
-      ) : null}
-    </StepCard>
+    <Card>
+      <Stack row>
+        <Stack grow gap="none">
+          <AppText variant="heading" role="heading" aria-level={2}>
+            {title}
+          </AppText>
+          <AppText variant="caption" tone="muted">
+            {[props.fileName, dates].filter(Boolean).join('\n')}
+          </AppText>
+        </Stack>
+        <Stack row gap="none">
+          {members.slice(0, isCramped ? 0 : MOST_FACES).map((member) => (
+            <View key={member.index} style={[styles.face, { backgroundColor: colors.card }]}>
+              <MemberAvatar member={{ ...member, photoUri: null }} size={36} />
+            </View>
+          ))}
+        </Stack>
+      </Stack>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  face: { padding: 3, marginHorizontal: -SPACE.sm + 2, borderRadius: RADIUS.pill },
-  dates: { alignItems: 'center', marginTop: -SPACE.xs },
+  face: { padding: 2, marginLeft: -SPACE.sm, borderRadius: RADIUS.pill },
 });

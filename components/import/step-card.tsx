@@ -10,8 +10,7 @@ import { SPACE } from '@/constants/theme';
 import { announce } from '@/services/device/screen-reader';
 
 type Props = {
-  /** An icon, or a picture in its place. */
-  icon: IconName | ReactElement;
+  icon: IconName;
   title: string;
   message?: string;
   children?: ReactNode;
@@ -23,7 +22,7 @@ export function StepCard({ icon, title, message, children }: Props): ReactElemen
   return (
     <Card style={styles.card}>
       <Stack gap="sm" style={styles.words}>
-        {typeof icon === 'string' ? <IconTile name={icon} size={56} /> : icon}
+        <IconTile name={icon} size={56} />
         <AppText variant="heading" size={20} role="heading" aria-level={2} centered>
           {title}
         </AppText>

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/controls/button';
 import { AppText } from '@/components/ui/display/app-text';
+import { Notice } from '@/components/ui/display/notice';
 import { Stack } from '@/components/ui/layout/stack';
 import { useDialog } from '@/components/ui/overlays/use-dialog';
-import type { ImportResult } from '@/services/import/preview';
 import { byRecordType } from '@/services/import/tally';
+import type { DoneStep } from '@/store/import-flow';
 
 import { AddPhotos } from './add-photos';
 import { CountsSection } from './counts-section';
@@ -14,13 +15,18 @@ import { FindingsSection } from './findings-section';
 import { StepCard } from './step-card';
 
 type Props = {
-  result: ImportResult;
+  step: DoneStep;
   onPickFile: () => void;
   onUndo: () => Promise<void>;
   onDone: () => void;
 };
 
-export function Summary({ result, onPickFile, onUndo, onDone }: Props): ReactElement {
+export function Summary({
+  step: { result, fileName },
+  onPickFile,
+  onUndo,
+  onDone,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { confirm } = useDialog();
   const [isUndoing, setIsUndoing] = useState(false);
@@ -29,11 +35,20 @@ export function Summary({ result, onPickFile, onUndo, onDone }: Props): ReactEle
   const counts = byRecordType((type) => ({ new: added[type], alreadyHere: alreadyHere[type] }));
   const offersPhotos = result.format === 'simply-plural' && added.photos + alreadyHere.photos === 0;
 
+  const isPhotoStep =
+    result.format === 'simply-plural' &&
+    Object.entries(added).every(([type, count]) => (type === 'photos') === count > 0);
+  const whatUndoDoes = isPhotoStep
+    ? t('importFlow.undo.photosMessage')
+    : t('importFlow.undo.message', { file: fileName });
+
   async function undo(): Promise<void> {
     const losesMore = result.recordedSince();
     const agreed = await confirm({
       title: t('importFlow.undo.title'),
-      message: t(losesMore ? 'importFlow.undo.recordedSince' : 'importFlow.undo.message'),
+      message: losesMore
+        ? `${t('importFlow.undo.recordedSince')}\n\n${whatUndoDoes}`
+        : whatUndoDoes,
       confirmLabel: t(losesMore ? 'importFlow.undo.anyway' : 'common.undo'),
       danger: losesMore,
     });
@@ -55,7 +70,7 @@ export function Summary({ result, onPickFile, onUndo, onDone }: Props): ReactEle
           {changed && (
             <Button
               variant="quiet"
-              label={t('importFlow.undo.start')}
+              label={t(isPhotoStep ? 'importFlow.undo.photos' : 'importFlow.undo.start')}
               busy={isUndoing}
               onPress={undo}
             />
@@ -69,6 +84,11 @@ export function Summary({ result, onPickFile, onUndo, onDone }: Props): ReactEle
       </StepCard>
       {offersPhotos && !isUndoing && <AddPhotos onPickFile={onPickFile} />}
       <CountsSection tense="added" counts={counts} findings={findings} />
+      {result.differencesTaken > 0 && (
+        <Notice
+          message={t('importChoices.differences.taken', { count: result.differencesTaken })}
+        />
+      )}
       <FindingsSection findings={findings} />
     </>
   );

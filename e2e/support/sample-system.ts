@@ -16,8 +16,18 @@ const MEMBERS = [
       favorite: true,
       roles: ['Host', 'Planner'],
       helps: 'A short walk, and being asked before plans change.',
-      description: 'Likes lists, rain and strong tea.',
-      customFields: [{ key: 'Age', value: '27', order: 0 }],
+      description: [
+        'Likes **lists**, *rain* and strong tea. Ask @Juniper about https://example.com/tea',
+        '## Hard things\n- Crowds\n- ||Hospitals||',
+        '> One thing at a time.',
+        '| Day | Plan |\n|-|-|\n| Monday | `library` |\n| Friday | ![the lake](https://example.com/lake.png) |',
+      ].join('\n\n'),
+      customFields: Object.entries({
+        Age: '27',
+        Birthday: '03-14',
+        Eyes: '#22c55e',
+        Partner: 'Kai',
+      }).map(([key, value], order) => ({ key, value, order })),
     },
   ],
   ['Juniper', 'she/her', 'teal', { favorite: true }],
@@ -79,7 +89,7 @@ function makeHistory() {
 }
 
 /** A full export of an invented system with some of everything, and the given settings. */
-export function sampleExport(settings) {
+export function sampleExport(settings, change = (_full) => undefined) {
   const full = {
     format: 'porch',
     version: 1,
@@ -169,9 +179,21 @@ export function sampleExport(settings) {
     crisisMessage: { body: 'We are having a hard time. Can you talk?', updatedAt: ago(DAY) },
     settings: portableSettingsSchema.parse({ ...DEFAULT_SETTINGS, country: 'US', ...settings }),
   };
+  change(full);
   return {
     name: 'export.json',
     mimeType: 'application/json',
     buffer: Buffer.from(JSON.stringify(full)),
   };
+}
+
+/** The same system from a second phone, on which Kai came to the front and some words changed. */
+export function laterExport(settings) {
+  return sampleExport(settings, ({ members, frontEntries, journalEntries }) => {
+    for (const entry of frontEntries) entry.endAt ??= ago(20 * MINUTE);
+    frontEntries.push({ id: 'later', memberId: 'Kai', startAt: ago(20 * MINUTE), isPrimary: true });
+    members[1].pronouns = 'she/they';
+    members[2].helps = 'Music, and something to do with his hands.';
+    journalEntries[0].body += ' Later we fed the ducks, and it began to rain.'.repeat(6);
+  });
 }

@@ -1,6 +1,7 @@
 import { t } from './walker';
+import { laterExport } from '../support/sample-system';
 
-export async function importing({ stop, find, tab, tap, back, overlay, choose }) {
+export async function importing({ stop, find, tab, tap, reach, back, overlay, choose }, settings) {
   await tab('more');
   await tap(t('settings.title'));
   await tap(t('importFlow.title'));
@@ -13,4 +14,12 @@ export async function importing({ stop, find, tab, tap, back, overlay, choose })
   await stop('import-preview');
   await overlay('import-reasons', t('importFlow.kinds.notBroughtOver'));
   await overlay('import-matches', t('importFlow.match.everyone'));
+  await overlay('import-leave-out', t('importChoices.leaveOut.title'));
+  await back();
+  await choose(laterExport(settings));
+  await find('heading', t('importFronts.question')).waitFor();
+  await stop('import-later-file');
+  await reach(t('importFronts.take'), 'radio');
+  await overlay('import-running-front', 'Kai');
+  await overlay('import-differences', t('importChoices.differences.title'));
 }

@@ -14,6 +14,8 @@ import { ANCHORED_TO_TOP } from '../screens/list';
 
 type Props<Item> = {
   title: string;
+  /** Scrolls away above the first item. */
+  header?: ReactElement;
   items: Item[];
   keyOf: (item: Item) => string;
   row: (item: Item) => ReactElement;
@@ -28,6 +30,7 @@ type Props<Item> = {
 /** A tall sheet with a search field over a list of any length. */
 export function SearchSheet<Item>({
   title,
+  header,
   items,
   keyOf,
   row,
@@ -50,6 +53,7 @@ export function SearchSheet<Item>({
         data={found}
         keyExtractor={keyOf}
         renderItem={({ item }) => row(item)}
+        ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
         ListEmptyComponent={
           <AppText tone="muted" centered style={styles.nothing}>
             {t('common.noMatches')}
@@ -66,5 +70,6 @@ export function SearchSheet<Item>({
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACE.lg },
+  header: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
   nothing: { padding: SPACE.xl },
 });

@@ -1,24 +1,28 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/controls/button';
-import { AppText } from '@/components/ui/display/app-text';
-import { Notice } from '@/components/ui/display/notice';
-import { Stack } from '@/components/ui/layout/stack';
 import { useDialog } from '@/components/ui/overlays/use-dialog';
+import { CRISIS_BUTTON, RADIUS, SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
+import { useTheme } from '@/hooks/use-theme';
 import { RECORD_TYPES } from '@/services/import/findings';
 import { type ImportFlow, type PreviewStep, removesRecords } from '@/store/import-flow';
 
 type Props = { flow: ImportFlow; step: PreviewStep };
 
-/** Starts the import. Replace first says what will go. */
-export function ImportButton({ flow, step: { plan, choices, error } }: Props): ReactElement {
+/** Stays in view under the preview, and starts the import. Replace first says what will go. */
+export function ImportBar({ flow, step: { plan, choices } }: Props): ReactElement {
   const { t } = useTranslation();
   const { number } = useFormat();
   const { confirm } = useDialog();
-  const { willRemove, frontConflict, format } = plan.preview;
-  const isUnanswered = frontConflict !== null && choices.front === null;
+  const { surface } = useTheme();
+  const { isCramped } = useLayout();
+  const { bottom } = useSafeAreaInsets();
+  const { willRemove, format } = plan.preview;
   const asksFirst = choices.mode === 'replace' && (removesRecords(plan) || !flow.isFirstLaunch);
 
   function confirmReplace(): Promise<boolean> {
@@ -45,18 +49,33 @@ export function ImportButton({ flow, step: { plan, choices, error } }: Props): R
   }
 
   return (
-    <Stack gap="sm">
-      {error !== null && <Notice isError message={error} />}
+    <View
+      style={[
+        surface,
+        styles.bar,
+        isCramped && styles.besideCrisisButton,
+        { paddingBottom: bottom + SPACE.sm },
+      ]}
+    >
       <Button
         variant={asksFirst ? 'danger' : 'primary'}
-        label={t(asksFirst ? 'importFlow.replace.start' : 'importFlow.preview.start')}
+        label={t(asksFirst ? 'importFlow.mode.replace' : 'importFlow.preview.start')}
+        spokenLabel={asksFirst ? t('importFlow.replace.title') : undefined}
         busy={choices !== plan.choices}
-        disabled={isUnanswered}
         onPress={start}
       />
-      <AppText variant="caption" tone="muted" centered>
-        {t(isUnanswered ? 'importing.errors.frontUnanswered' : 'importFlow.preview.canUndo')}
-      </AppText>
-    </Stack>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingTop: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+    borderBottomWidth: 0,
+  },
+  // With large text the bar grows up to where the button floats.
+  besideCrisisButton: { paddingRight: CRISIS_BUTTON.size + 2 * CRISIS_BUTTON.margin },
+});
