@@ -90,7 +90,7 @@ export const importChoices = defineMessages({
       deletedHere: 'Se borró aquí y sigue borrado',
       leftOut: 'Queda fuera',
       moves:
-        'Pasan desde {{name}}: entradas de frente {{frontEntries, number}}, textos {{writing, number}}',
+        'Pasan desde {{name}}: registros de frente {{frontEntries, number}}, textos {{writing, number}}',
     },
   },
   de: {
@@ -201,7 +201,7 @@ export const importChoices = defineMessages({
       present: 'Sim',
       removed: 'Não está mais lá. Aceitar apaga aqui.',
       running: 'ainda no front',
-      coFront: 'cofront',
+      coFront: 'co-front',
       readBoth: 'Ler os dois',
       compareAgain: 'Comparar tudo de novo',
       compareAgainDetail: 'Inclui o que você recusou antes e as edições feitas aqui.',

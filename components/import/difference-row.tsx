@@ -33,7 +33,7 @@ export function DifferenceRow({ difference, isTaken, onChange }: Props): ReactEl
   const { isCramped } = useLayout();
   const open = useOpenOverlay();
   const { kind, label, at, field, item } = difference;
-  const title = plainText(label, 80);
+  const title = plainText(label, 80) || t(field);
   const texts = { here: textOf(difference.here), there: textOf(difference.there) };
   const [here, there] = differingExcerpts(
     replaceSpoilers(texts.here, spoilerStandIn()),
