@@ -7,7 +7,9 @@ async function send(page, words) {
   await expect(field(page, 'Message')).toHaveValue('');
 }
 
-test('members post, edit and delete, and unsent text survives a restart', async ({ page }) => {
+test('members post, edit and delete, and unsent text keeps its author through a restart', async ({
+  page,
+}) => {
   await launchWith(page, 'Ash', 'Bo');
   await openTogether(page, 'Chat');
   await button(page, 'Create the first channel').click();
@@ -18,10 +20,19 @@ test('members post, edit and delete, and unsent text survives a restart', async 
   await pick(page, 'Posting as: Ash', 'Bo');
   await send(page, 'Yes pleas');
   await button(page, /^Bo, .*: Yes pleas$/).click();
+  await button(page, 'Edit or delete').click();
   await dialog(page, 'Edit message').getByRole('textbox').fill('Yes please');
+  await pick(page, 'From: Bo', 'Ash');
   await button(page, 'Save').click();
-  await expect(button(page, /^Bo, .* edited: Yes please$/)).toBeVisible();
+  await expect(button(page, /^Ash, .* edited: Yes please$/)).toBeVisible();
   await button(page, /^Ash, .*: Tea\?$/).click();
+  await button(page, 'Reply').click();
+  await send(page, 'With ||honey||');
+  await expect(button(page, 'Reply to Ash: Tea?')).toBeVisible();
+  await button(page, 'Show spoiler').click();
+  await expect(shown(page, /With honey/)).toBeVisible();
+  await button(page, /^Ash, .*: Tea\?$/).click();
+  await button(page, 'Edit or delete').click();
   await deleteWith(page, 'Delete message');
   await expect(shown(page, 'Tea?')).toHaveCount(0);
 
@@ -34,8 +45,10 @@ test('members post, edit and delete, and unsent text survives a restart', async 
 
   await restart(page);
   await openTogether(page, 'Chat');
-  await button(page, /^Kitchen, 1 message/).click();
+  await button(page, /^Kitchen, 2 messages/).click();
   await expect(field(page, 'Message')).toHaveValue(unsent);
+  await button(page, 'Send').click();
+  await expect(button(page, /^Bo, .*: One/)).toBeVisible();
   await button(page, 'Edit channel').click();
   await deleteWith(page, 'Delete channel');
   await expect(button(page, 'Create the first channel')).toBeVisible();

@@ -20,12 +20,14 @@ test('a note waits on Home for the member that it is for', async ({ page }) => {
   await expect(shown(page, 'Dentist at three')).toBeVisible();
   await expect(shown(page, 'Ash')).toBeVisible();
   await button(page, 'Mark read').click();
+  await expect(button(page, 'Reading as: Bo')).toBeVisible();
   await button(page, 'Show all notes').click();
   await expect(shown(page, 'Read by Bo')).toBeVisible();
   await button(page, 'Pin').click();
   await expect(shown(page, 'Pinned')).toBeVisible();
   await goBack(page);
   await expect(button(page, /unread note/)).toHaveCount(0);
+  await expect(button(page, 'Pinned: Dentist at three')).toBeVisible();
 
   await openTogether(page, 'Notes');
   await deleteWith(page, 'Delete note');

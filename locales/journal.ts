@@ -104,8 +104,8 @@ export const journal = defineMessages({
     jump: 'Ir para uma data',
     upTo: 'Até {{date}}',
     toNewest: 'Mais recentes',
-    noneHere: 'Não há nenhuma entrada assim.',
-    showAll: 'Ver todas as entradas',
+    noneHere: 'Não há nenhuma anotação assim.',
+    showAll: 'Ver todas as anotações',
     errors: {
       future: 'Esse dia ainda não chegou. Escolha hoje ou antes.',
       empty: 'Escreva um título ou algum texto.',

@@ -5,8 +5,10 @@ import { GlanceRow } from '@/components/together/glance-row';
 import { EmptyState } from '@/components/ui/display/empty-state';
 import { Section } from '@/components/ui/layout/section';
 import { List } from '@/components/ui/screens/list';
+import { Loaded } from '@/components/ui/screens/loaded';
 import { useData } from '@/hooks/use-data';
-import { searchEverything } from '@/services/search/search.service';
+import { searchKinds } from '@/services/search/search.service';
+import { PROFILE_KINDS, WRITING_KINDS } from '@/services/search/sources';
 import type { PlaceKind } from '@/types/place';
 import { searchWords } from '@/utils/search-words';
 
@@ -18,13 +20,15 @@ type Props = { text: string; onKind: (kind: PlaceKind) => void };
 /** The first few results of each kind. */
 export function AllResults({ text, onKind }: Props): ReactElement {
   const { t } = useTranslation();
-  const query = useData(searchEverything, text);
-  // "Nothing matches" must not stand while the search for other words is still running.
-  const data = query.isOutdated && !query.data?.length ? undefined : query.data;
+  // Profiles are few, so they show while years of writing are still being read.
+  const profiles = useData(searchKinds, PROFILE_KINDS, text);
+  const writing = useData(searchKinds, WRITING_KINDS, text);
+  const data = profiles.data ? [...profiles.data, ...(writing.data ?? [])] : [];
+  const isSearching = profiles.isOutdated || writing.isOutdated;
   const words = searchWords(text);
   return (
     <List
-      query={{ ...query, data }}
+      query={profiles}
       data={data}
       keyExtractor={({ kind }) => kind}
       keyboardDismissMode="on-drag"
@@ -42,7 +46,18 @@ export function AllResults({ text, onKind }: Props): ReactElement {
           )}
         </Section>
       )}
-      empty={<EmptyState icon="search-outline" message={t('common.noMatches')} />}
+      empty={null}
+      ListFooterComponent={
+        profiles.data && (
+          <Loaded query={{ ...writing, data: isSearching ? undefined : writing.data }}>
+            {() =>
+              data.length === 0 && (
+                <EmptyState icon="search-outline" message={t('common.noMatches')} />
+              )
+            }
+          </Loaded>
+        )
+      }
     />
   );
 }

@@ -17,7 +17,7 @@ export const PLACE_ICONS: Record<PlaceKind, IconName> = {
 /** Opens a record where it lives. `readerId` is who then reads a note or votes in a poll. */
 export function useOpenPlace(readerId?: string): (place: Place) => void {
   const { navigate } = useNavigation();
-  return ({ kind, id, at, channelId, memberId }) => {
+  return ({ kind, id, at, channelId }) => {
     switch (kind) {
       case 'member':
         return navigate('MemberProfile', { memberId: id });
@@ -32,7 +32,7 @@ export function useOpenPlace(readerId?: string): (place: Place) => void {
       case 'poll':
         return navigate('Poll', { pollId: id, voterId: readerId });
       case 'front':
-        return navigate('MemberHistory', { memberId: memberId!, range: { from: at, to: at + 1 } });
+        return navigate('HistoryDay', { at, entryId: id });
     }
   };
 }

@@ -5,56 +5,29 @@ import { searchWords } from '@/utils/search-words';
 import { compareText, foldText } from '@/utils/text';
 
 import type { Context } from '../context';
+import { type Candidate, type Position, readCandidates } from './candidates';
 import { findExcerpt } from './excerpt';
 import { SOURCES } from './sources';
-import type { Session } from '../database/database';
 
 /** `excerpt` is Markdown with its spoilers already taken out. */
 export type SearchHit = Place & { excerpt: string | null };
 export type SearchSection = { kind: PlaceKind; hits: SearchHit[]; hasMore: boolean };
 
-/** A row's time and rowid. Rows are read from the highest down. */
-type Position = [time: number, rowid: number];
-type Candidate = Omit<Place, 'kind'> & {
-  rowid: number;
-  texts: (string | null | (string | null)[])[];
-};
 type Match = { candidate: Candidate; texts: string[] };
 
 const PAGE_SIZE = 40;
 const SHOWN_PER_KIND = 3;
 const TOP: Position = [Number.MAX_SAFE_INTEGER, 0];
-const BOTTOM: Position = [Number.MIN_SAFE_INTEGER, 0];
 
-/** SQLite folds only ASCII, so any other text is let through to be judged here. */
-function mayHold(column: string): string {
-  return `instr(lower(${column}), ?) OR length(${column}) < octet_length(${column})`;
-}
+let latest = { words: '', stopper: new AbortController() };
 
-/** Of the next rows below `top`, those that may hold the word. `next` is null after the last. */
-async function readCandidates(
-  { rows }: Session,
-  kind: PlaceKind,
-  word: string,
-  top: Position,
-): Promise<{ candidates: Candidate[]; next: Position | null }> {
-  const { table, time = 'rowid', texts, lists = [], rowsPerRead, ...shown } = SOURCES[kind];
-  const below = `FROM ${table} WHERE (${time}, rowid) < (?, ?)`;
-  const order = `ORDER BY ${time} DESC, rowid DESC`;
-  const [next = null] = await rows<Position>(
-    `SELECT ${time}, rowid ${below} ${order} LIMIT 1 OFFSET ${rowsPerRead - 1}`,
-    top,
-  );
-  const found = await rows<[string]>(
-    `SELECT json_object('id', id, 'rowid', rowid, 'at', ${time},
-       'memberId', ${shown.memberId ?? 'NULL'}, 'channelId', ${shown.channelId ?? 'NULL'},
-       'title', ${shown.title ?? 'NULL'},
-       'texts', json_array(${[...texts, ...lists.map((list) => `json((${list}))`)].join()}))
-     ${below} AND (${time}, rowid) >= (?, ?)
-       AND (${lists.length > 0 ? 'true OR' : ''} ${texts.map(mayHold).join(' OR ')}) ${order}`,
-    [...top, ...(next ?? BOTTOM), ...texts.map(() => word)],
-  );
-  return { candidates: found.map(([json]) => JSON.parse(json) as Candidate), next };
+/** Someone who types on has no use for the search before, so it stops at its next pause. */
+function paceFor(words: string[]): Pace {
+  if (words.join(' ') !== latest.words) {
+    latest.stopper.abort();
+    latest = { words: words.join(' '), stopper: new AbortController() };
+  }
+  return new Pace({ signal: latest.stopper.signal });
 }
 
 function holdsAll(texts: string[], words: string[]): boolean {
@@ -69,18 +42,18 @@ async function findMatches(
   words: string[],
   { top, enough }: { top: Position; enough: number },
 ): Promise<Match[]> {
-  const pace = new Pace();
+  const pace = paceFor(words);
   const matches: Match[] = [];
   for (let next: Position | null = top; next;) {
     const from: Position = next;
     const read = await db.read((session) => readCandidates(session, kind, words[0]!, from));
+    await pace.breathe();
     for (const candidate of read.candidates) {
       const texts = candidate.texts.flat().filter((text) => text !== null);
       if (holdsAll(texts, words)) matches.push({ candidate, texts });
       if (matches.length > enough) return matches;
     }
     next = read.next;
-    await pace.breathe();
   }
   return matches;
 }
@@ -131,10 +104,14 @@ export function searchKind(
   return readPage(context, { ...filter, size: PAGE_SIZE }, cursor);
 }
 
-/** The first few of each kind that has any. */
-export async function searchEverything(context: Context, text: string): Promise<SearchSection[]> {
+/** The first few results of each of these kinds that has any. */
+export async function searchKinds(
+  context: Context,
+  kinds: PlaceKind[],
+  text: string,
+): Promise<SearchSection[]> {
   const sections: SearchSection[] = [];
-  for (const kind of Object.keys(SOURCES) as PlaceKind[]) {
+  for (const kind of kinds) {
     const { items, next } = await readPage(context, { kind, text, size: SHOWN_PER_KIND }, null);
     if (items.length > 0) sections.push({ kind, hits: items, hasMore: next !== null });
   }

@@ -16,6 +16,9 @@ export type Source = {
   rowsPerRead: number;
 };
 
+export const PROFILE_KINDS: PlaceKind[] = ['member', 'group'];
+export const WRITING_KINDS: PlaceKind[] = ['note', 'message', 'journal', 'poll', 'front'];
+
 export const SOURCES: Record<PlaceKind, Source> = {
   member: {
     table: 'members',

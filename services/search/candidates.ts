@@ -1,0 +1,44 @@
+import type { Place, PlaceKind } from '@/types/place';
+
+import { SOURCES } from './sources';
+import type { Session } from '../database/database';
+
+/** A row's time and rowid. Rows are read from the highest down. */
+export type Position = [time: number, rowid: number];
+export type Candidate = Omit<Place, 'kind'> & {
+  rowid: number;
+  texts: (string | null | (string | null)[])[];
+};
+
+const BOTTOM: Position = [Number.MIN_SAFE_INTEGER, 0];
+
+/** SQLite folds only ASCII, so any other text is let through to be judged here. */
+function mayHold(column: string): string {
+  return `instr(lower(${column}), ?) OR length(${column}) < octet_length(${column})`;
+}
+
+/** Of the next rows below `top`, those that may hold the word. `next` is null after the last. */
+export async function readCandidates(
+  { rows }: Session,
+  kind: PlaceKind,
+  word: string,
+  top: Position,
+): Promise<{ candidates: Candidate[]; next: Position | null }> {
+  const { table, time = 'rowid', texts, lists = [], rowsPerRead, ...shown } = SOURCES[kind];
+  const below = `FROM ${table} WHERE (${time}, rowid) < (?, ?)`;
+  const order = `ORDER BY ${time} DESC, rowid DESC`;
+  const [next = null] = await rows<Position>(
+    `SELECT ${time}, rowid ${below} ${order} LIMIT 1 OFFSET ${rowsPerRead - 1}`,
+    top,
+  );
+  const found = await rows<[string]>(
+    `SELECT json_object('id', id, 'rowid', rowid, 'at', ${time},
+       'memberId', ${shown.memberId ?? 'NULL'}, 'channelId', ${shown.channelId ?? 'NULL'},
+       'title', ${shown.title ?? 'NULL'},
+       'texts', json_array(${[...texts, ...lists.map((list) => `json((${list}))`)].join()}))
+     ${below} AND (${time}, rowid) >= (?, ?)
+       AND (${lists.length > 0 ? 'true OR' : ''} ${texts.map(mayHold).join(' OR ')}) ${order}`,
+    [...top, ...(next ?? BOTTOM), ...texts.map(() => word)],
+  );
+  return { candidates: found.map(([json]) => JSON.parse(json) as Candidate), next };
+}
