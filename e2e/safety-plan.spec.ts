@@ -15,6 +15,9 @@ test('the plan written under More is one tap from the crisis screen', async ({ p
   await expect(button(page, /^Add to /)).toHaveCount(5);
   await write(page, 'Add to Coping steps', 'Make tea');
   await write(page, 'Add to Coping steps', 'Walk');
+  await button(page, 'Reorder: Coping steps').click();
+  await button(page, 'Move up: Walk').click();
+  await expect(button(page, /^Move up: /).first()).toHaveAccessibleName('Move up: Walk');
   await goBack(page);
 
   await button(page, 'I need to talk to someone').click();
@@ -26,4 +29,15 @@ test('the plan written under More is one tap from the crisis screen', async ({ p
   await expect(button(page, /^Edit: /)).toHaveCount(1);
   await goBack(page);
   await expect(heading(page, 'Talk to someone')).toBeVisible();
+});
+
+test('on a small phone, a line’s Call, grounding and the plan are in view at once', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await launch(page);
+  await button(page, 'I need to talk to someone').click();
+  for (const name of [/^Call 988/, 'Grounding', 'Safety plan']) {
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  }
 });

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { SECOND } from '@/constants/time';
 import { i18n } from '@/locales/i18n';
 import { backUpIfDue } from '@/services/backups/backup.service';
+import { cleanOldCopies } from '@/services/backups/clean-old-copies';
 import { tidyAtLaunch } from '@/services/backups/tidy-at-launch';
 import type { Context } from '@/services/context';
 import { onPresenceChange } from '@/services/device/presence';
@@ -21,7 +22,9 @@ function tidyOnce(context: Context): void {
   if (tidied.has(context)) return;
   tidied.add(context);
   // What cannot be removed now is tried again at the next launch.
-  tidyAtLaunch(context).catch(() => undefined);
+  tidyAtLaunch(context)
+    .then(() => cleanOldCopies(context))
+    .catch(() => undefined);
 }
 
 /** Checks at launch and on each return, since a phone can keep the app alive for weeks. */

@@ -20,7 +20,9 @@ export async function readEverything({ db, files }) {
 /** `readEverything` in short, for comparing large states. Noting a backup's time is no change. */
 export async function fingerprint(context) {
   const { settings, ...tables } = await readEverything(context);
-  const kept = settings.filter(([key]) => !/^last(Backup|Export)At$/.test(key)).sort();
+  const kept = settings
+    .filter(([key]) => !/^(lastBackup|lastExport|exportAdvised)At$/.test(key))
+    .sort();
   const meaningful = kept.filter(([, value]) => value !== 'false');
   return createHash('sha1')
     .update(JSON.stringify([meaningful, tables]))

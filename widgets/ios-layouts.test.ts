@@ -5,6 +5,8 @@ import { createContext, runInContext } from 'node:vm';
 import { transformFileSync } from '@babel/core';
 import { build, transform } from 'esbuild';
 
+import { APP } from '@/constants/app';
+
 import { toIosProps } from './ios-props';
 
 const BUNDLE = join(dirname(require.resolve('expo-widgets/package.json')), 'bundle');
@@ -96,8 +98,8 @@ test('the widget has a dot for each fronter, and follows dark mode', () => {
   expect(JSON.stringify(tree.props.modifiers)).toContain('#1E1B4B');
 });
 
-test('the system’s placeholder, which has no props, draws empty', () => {
-  expect(textsIn(draw(widgetLayout, {}, { widgetFamily: 'systemSmall' }))).toEqual([]);
+test('the gallery’s placeholder, which has no props, shows only the app’s name', () => {
+  expect(textsIn(draw(widgetLayout, {}, { widgetFamily: 'systemSmall' }))).toEqual([APP.name]);
 });
 
 test('the activity names the front on the lock screen, and nobody in the closed Dynamic Island', () => {

@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { CRISIS_BUTTON, TAB_BAR_HEIGHT, TOUCH_SIZE } from '@/constants/theme';
+import { i18n } from '@/locales/i18n';
 
 /** Waits until nothing is loading and nothing has moved or faded for a few frames. */
 export function settle(page) {
@@ -31,8 +32,40 @@ export async function axeFaults(page) {
   );
 }
 
-/** The button is where it always is, and nothing lies over any part of it. */
-export function crisisButtonFaults(page) {
+/** Controls under the crisis button that cannot be scrolled clear of it, and a sheet's Save. */
+function coveredControlFaults(page) {
+  return page.evaluate((save) => {
+    const button = document.querySelector('[data-testid=crisis-button]');
+    const corner = button?.getBoundingClientRect();
+    const ancestorsOf = (element) =>
+      element ? [element, ...ancestorsOf(element.parentElement)] : [];
+    const scrolls = (element) => /auto|scroll/.test(getComputedStyle(element).overflowY);
+
+    function isStuck(control) {
+      const { left, right, top, bottom } = control.getBoundingClientRect();
+      const scrollers = ancestorsOf(control.parentElement).filter(scrolls);
+      const shownTo = Math.min(bottom, ...scrollers.map((s) => s.getBoundingClientRect().bottom));
+      if (right <= corner.left || left >= corner.right) return false;
+      if (shownTo <= Math.max(top, corner.top) || top >= corner.bottom) return false;
+      if (control.ariaLabel === save && control.closest('[role=dialog]')) return true;
+      const room = scrollers.map((s) => s.scrollHeight - s.clientHeight - s.scrollTop);
+      return bottom - room.reduce((sum, pixels) => sum + pixels, 0) > corner.top + 1;
+    }
+    const controls =
+      'button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]';
+    return [...document.querySelectorAll(controls)]
+      .filter((control) => corner && control !== button && !control.closest('[inert]'))
+      .filter(isStuck)
+      .map((control) => `under the crisis button: ${control.ariaLabel}`);
+  }, i18n.t('common.save'));
+}
+
+/** The button is where it always is, and neither covers a control nor is covered. */
+export async function crisisButtonFaults(page) {
+  return [...(await placeFaults(page)), ...(await coveredControlFaults(page))];
+}
+
+function placeFaults(page) {
   const { width, height } = page.viewportSize();
   const { size, margin } = CRISIS_BUTTON;
   const place = [width - margin - size, height - TAB_BAR_HEIGHT - margin - size, size, size];

@@ -5,9 +5,17 @@ import { AppError, isDamage } from '@/utils/app-error';
 import type { Context } from '../context';
 import { inFileTurn } from './file-turns';
 import { addCopy, findCopy, isIntact, pruneCopies, removeDatabaseFile } from '../database/copies';
+import { mayHoldDeletedText } from '../database/copy-names';
 import { bringBackPhotos } from '../database/copy-photos';
 import { createSession, type Session } from '../database/database';
-import { type Driver, emptyJournal, type SideConnection, withConnection } from '../database/driver';
+import {
+  type Driver,
+  dropFreePages,
+  emptyJournal,
+  OVERWRITE_DELETED,
+  type SideConnection,
+  withConnection,
+} from '../database/driver';
 import { forgetFrontUndo } from '../database/front-undo';
 import { readLastSettings } from '../database/last-settings';
 import { migrate } from '../database/migrate';
@@ -42,8 +50,15 @@ export function readPresentSettings({ files, driver }: Opened): Promise<Settings
 async function carryOverSettings(from: Opened, to: Session): Promise<void> {
   const present = await readPresentSettings(from);
   if (!present) return;
-  const { biometricLock, showNamesWhileLocked, lastBackupAt, lastExportAt } = present;
-  await writeSettings(to, { biometricLock, showNamesWhileLocked, lastBackupAt, lastExportAt });
+  const { biometricLock, showNamesWhileLocked, lastBackupAt, lastExportAt, exportAdvisedAt } =
+    present;
+  await writeSettings(to, {
+    biometricLock,
+    showNamesWhileLocked,
+    lastBackupAt,
+    lastExportAt,
+    exportAdvisedAt,
+  });
 }
 
 export async function findIntactCopy(files: FileStore, id: string): Promise<SavedCopy> {
@@ -65,6 +80,8 @@ export async function withStagedCopy(
   try {
     await files.copy(copy.fileUri, STAGING_PATH);
     return await withConnection(driver.openSide({ files, path: STAGING_PATH }), async (staged) => {
+      await staged.exec(OVERWRITE_DELETED);
+      if (mayHoldDeletedText(copy)) await dropFreePages(staged);
       await migrate(staged);
       const session = createSession(staged);
       await carryOverSettings({ files, driver }, session);

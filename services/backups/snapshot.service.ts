@@ -9,6 +9,8 @@ import {
   pendingCopyIds,
   pruneCopies,
 } from '../database/copies';
+import { createSession } from '../database/database';
+import { forgetFrontUndo } from '../database/front-undo';
 
 export { restoreSnapshot } from './restore.service';
 
@@ -21,7 +23,10 @@ export async function saveCopy(
   label: Omit<CopyLabel, 'createdAt'>,
 ): Promise<SavedCopy> {
   try {
-    return await addCopy(files, { ...label, createdAt: now() }, db.withDriver);
+    // What Undo remembers can be a deleted entry's words, and no restore brings Undo back.
+    return await addCopy(files, { ...label, createdAt: now() }, db.withDriver, (copy) =>
+      forgetFrontUndo(createSession(copy)),
+    );
   } catch (error) {
     // There is no copy too many, so this only frees what was half made.
     await pruneCopies(files).catch(() => undefined);

@@ -75,8 +75,15 @@ export function openNodeDriver(path: string): Driver {
     rows: (sql, params) => connection.rows(sql, params),
     close: () => connection.close(),
     async copyTo(target) {
-      await sqlite.backup(await locate(target), IN_ONE_STEP);
+      const location = await locate(target);
+      const source = sqlite.memory ? sqlite : new Sqlite(path);
+      try {
+        await source.backup(location, IN_ONE_STEP);
+      } finally {
+        if (source !== sqlite) source.close();
+      }
     },
+    copiesWhileInUse: !sqlite.memory,
     async setAside(target) {
       const location = await locate(target);
       sqlite.close();
@@ -88,7 +95,7 @@ export function openNodeDriver(path: string): Driver {
     },
     async openSide(source) {
       const side = new Sqlite(source ? await locate(source) : ':memory:');
-      return { ...connect(side), install: () => install(side) };
+      return { ...connect(side), install: () => install(side), save: async () => undefined };
     },
   };
 }

@@ -1,15 +1,19 @@
 import { type FileStore, FOLDERS } from '@/services/device/file-store';
-import {
-  BACKUP_REASONS,
-  type ImportSource,
-  type SavedCopy,
-  SNAPSHOT_REASONS,
-} from '@/types/backup';
+import type { ImportSource, SavedCopy } from '@/types/backup';
 import { AppError } from '@/utils/app-error';
 
-import { keepPhotos, prunePhotos } from './copy-photos';
+import { copyId, copyPath, parseCopyName, serialOf } from './copy-names';
+import { keepPhotos, prunePhotos, shareListOfPhotos } from './copy-photos';
 import { worthKeeping } from './copy-retention';
-import { type Connection, type Driver, FILE_SUFFIXES, withConnection } from './driver';
+import {
+  type Connection,
+  type Driver,
+  dropFreePages,
+  FILE_SUFFIXES,
+  OVERWRITE_DELETED,
+  type StoredFile,
+  withConnection,
+} from './driver';
 import { readPhotosInUse } from './photo-use';
 
 // Backups and snapshots as files. They can be listed and checked while the database will not
@@ -19,14 +23,9 @@ const CHECKSUM_DIGITS = 16;
 const UNFINISHED_PATH = `${FOLDERS.backups}/unfinished.db`;
 // A file's name is users' text, so it is kept in a file beside the copy and never in a path.
 const SOURCE_SUFFIX = '.source.json';
-const FILE_NAME = new RegExp(
-  `^((\\d+)_(\\d+)_(${[...BACKUP_REASONS, ...SNAPSHOT_REASONS].join('|')})_[0-9a-f]+)\\.db$`,
-);
 
 export type CopyLabel = Pick<SavedCopy, 'reason' | 'createdAt' | 'source'>;
 type LendDriver = <T>(work: (driver: Driver) => Promise<T>) => Promise<T>;
-
-const serialOf = (copy?: SavedCopy): number => (copy ? parseInt(copy.id, 10) : 0);
 
 const sourcePath = (id: string): string => `${FOLDERS.backups}/${id}${SOURCE_SUFFIX}`;
 
@@ -51,13 +50,13 @@ async function checksum(files: FileStore, path: string): Promise<string> {
 export async function listCopies(files: FileStore): Promise<SavedCopy[]> {
   const copies: SavedCopy[] = [];
   for (const { name, sizeBytes } of await files.list(FOLDERS.backups)) {
-    const [, id, , time, reason] = FILE_NAME.exec(name) ?? [];
-    if (!id) continue;
-    const label = { reason, createdAt: Number(time) } as CopyLabel;
+    const named = parseCopyName(name);
+    if (!named) continue;
+    const { id, reason } = named;
     // Release 1 noted no source, and a copy is as good without one.
     const source =
       reason === 'import' ? await readSource(files, id).catch(() => undefined) : undefined;
-    copies.push({ id, ...label, source, fileUri: `${FOLDERS.backups}/${name}`, sizeBytes });
+    copies.push({ ...named, source, fileUri: copyPath(id), sizeBytes });
   }
   return copies.sort((a, b) => serialOf(b) - serialOf(a));
 }
@@ -74,45 +73,87 @@ export async function removeDatabaseFile(files: FileStore, path: string): Promis
 async function check(copy: Connection): Promise<void> {
   // Leaving WAL mode makes the copy a single file that opens anywhere.
   await copy.exec('PRAGMA journal_mode = DELETE');
-  const [verdict] = await copy.rows('PRAGMA quick_check(1)', []);
-  if (verdict?.[0] !== 'ok') throw new AppError('backups.errors.damagedData');
+  // A table at a time: in a browser, the app's own reads wait for the same worker.
+  for (const [table] of await copy.rows(
+    "SELECT name FROM sqlite_master WHERE type = 'table'",
+    [],
+  )) {
+    const [verdict] = await copy.rows(`PRAGMA quick_check("${table}")`, []);
+    if (verdict?.[0] !== 'ok') throw new AppError('backups.errors.damagedData');
+  }
 }
 
-/**
- * Copies the database and the photos, checks the copy, and only then gives it its name.
- * The app's connection is borrowed just for the copying, so taps do not wait for the rest.
- */
-export async function addCopy(
+async function withUnfinished<T>(
   files: FileStore,
-  label: CopyLabel,
-  lend: LendDriver,
-): Promise<SavedCopy> {
-  const unfinished = { files, path: UNFINISHED_PATH };
+  work: (unfinished: StoredFile) => Promise<T>,
+): Promise<T> {
   await removeDatabaseFile(files, UNFINISHED_PATH);
   try {
-    const driver = await lend(async (lent) => {
-      await lent.copyTo(unfinished);
-      return lent;
-    });
-    const photos = await withConnection(driver.openSide(unfinished), async (copy) => {
-      await check(copy);
-      // Before a migration the tables are an older release's, so every photo is kept unasked.
-      return label.reason === 'migration' ? undefined : readPhotosInUse(copy);
-    });
-
-    const serial = serialOf((await listCopies(files))[0]) + 1;
-    const digits = await checksum(files, UNFINISHED_PATH);
-    const id = [serial, Math.max(0, label.createdAt), label.reason, digits].join('_');
-    await keepPhotos(files, id, photos);
-    if (label.source) {
-      await files.write(sourcePath(id), new TextEncoder().encode(JSON.stringify(label.source)));
-    }
-    await files.move(UNFINISHED_PATH, `${FOLDERS.backups}/${id}.db`);
-    return await findCopy(files, id);
+    return await work({ files, path: UNFINISHED_PATH });
   } catch (error) {
     await removeDatabaseFile(files, UNFINISHED_PATH);
     throw error;
   }
+}
+
+/**
+ * Copies the database and the photos, checks the copy, and only then gives it its name. Taps wait
+ * for none of it, except in a browser for the copying itself. `trim` can take rows out of the copy.
+ */
+export function addCopy(
+  files: FileStore,
+  label: CopyLabel,
+  lend: LendDriver,
+  trim?: (copy: Connection) => Promise<void>,
+): Promise<SavedCopy> {
+  return withUnfinished(files, async (unfinished) => {
+    const driver = await lend(async (lent) => {
+      if (!lent.copiesWhileInUse) await lent.copyTo(unfinished);
+      return lent;
+    });
+    if (driver.copiesWhileInUse) await driver.copyTo(unfinished);
+    const photos = await withConnection(driver.openSide(unfinished), async (copy) => {
+      await check(copy);
+      if (trim) {
+        await copy.exec(OVERWRITE_DELETED);
+        await trim(copy);
+        await copy.save();
+      }
+      // Before a migration the tables are an older release's, so every photo is kept unasked.
+      return label.reason === 'migration' ? undefined : readPhotosInUse(copy);
+    });
+
+    const [newest] = await listCopies(files);
+    const serial = newest ? serialOf(newest) + 1 : 1;
+    const id = copyId(serial, label, await checksum(files, UNFINISHED_PATH));
+    await keepPhotos(files, id, photos);
+    if (label.source) {
+      await files.write(sourcePath(id), new TextEncoder().encode(JSON.stringify(label.source)));
+    }
+    await files.move(UNFINISHED_PATH, copyPath(id));
+    return findCopy(files, id);
+  });
+}
+
+/** Replaces a copy by one with the same rows and no free pages. A damaged one is left alone. */
+export async function compactCopy(
+  files: FileStore,
+  copy: SavedCopy,
+  driver: Driver,
+): Promise<void> {
+  if (!(await isIntact(files, copy))) return;
+  await withUnfinished(files, async (unfinished) => {
+    await files.copy(copy.fileUri, UNFINISHED_PATH);
+    await withConnection(driver.openSide(unfinished), async (compacted) => {
+      await dropFreePages(compacted);
+      await check(compacted);
+      await compacted.save();
+    });
+    const id = copyId(serialOf(copy), copy, await checksum(files, UNFINISHED_PATH));
+    await shareListOfPhotos(files, copy.id, id);
+    await files.move(UNFINISHED_PATH, copyPath(id));
+    await files.remove(copy.fileUri);
+  });
 }
 
 export async function findCopy(files: FileStore, id: string): Promise<SavedCopy> {

@@ -39,6 +39,11 @@ export async function keepPhotos(files: FileStore, id: string, paths?: string[])
   await files.write(listPath(id), new TextEncoder().encode(JSON.stringify(names)));
 }
 
+/** For a copy that is about to take the place of another. */
+export function shareListOfPhotos(files: FileStore, fromId: string, toId: string): Promise<void> {
+  return files.copy(listPath(fromId), listPath(toId));
+}
+
 /** Puts these photos back from their spares. Gives the paths of any that are in neither place. */
 export async function bringBackPhotos(files: FileStore, paths: string[]): Promise<string[]> {
   const present = new Set(await copyMissing(files, SPARES, FOLDERS.photos, paths.map(nameOf)));

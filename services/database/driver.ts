@@ -18,6 +18,8 @@ export interface Connection {
 export interface SideConnection extends Connection {
   /** Overwrites the app's database with this one, page by page, in one transaction. */
   install(): Promise<void>;
+  /** Makes sure that its file has what was written. A browser opens a file as a copy in memory. */
+  save(): Promise<void>;
 }
 
 export interface StoredFile {
@@ -29,6 +31,8 @@ export interface StoredFile {
 export interface Driver extends Connection {
   /** Writes the whole database to a new file. */
   copyTo(target: StoredFile): Promise<void>;
+  /** Whether `copyTo` reads the last commit on a connection of its own, and so needs no turn. */
+  copiesWhileInUse: boolean;
   /** Opens a file, which a write may then change, or with none an empty database in memory. */
   openSide(source?: StoredFile): Promise<SideConnection>;
   /** Moves the file and its journals away unread, however damaged, and opens a blank one. */
@@ -51,4 +55,14 @@ export async function withConnection<Open extends Connection, T>(
 /** Moves what the write-ahead log holds into the database file and cuts the log to nothing. */
 export function emptyJournal(connection: Connection): Promise<void> {
   return connection.exec('PRAGMA wal_checkpoint(TRUNCATE)');
+}
+
+/** Without it, deleted text stays in the file's free pages. It holds for one connection. */
+export const OVERWRITE_DELETED = 'PRAGMA secure_delete = ON';
+
+/** Rebuilds the file from its rows, for one written without `OVERWRITE_DELETED`. */
+export async function dropFreePages(connection: Connection): Promise<void> {
+  await connection.exec(OVERWRITE_DELETED);
+  await connection.exec('VACUUM');
+  await emptyJournal(connection);
 }

@@ -9,15 +9,28 @@ export async function openFile({ files, path }: StoredFile): Promise<SQLiteDatab
   return openDatabaseAsync(name, { useNewConnection: true }, parentDirectory.uri);
 }
 
+/** With a write-ahead log, a second connection reads while the app's own goes on writing. */
+export const COPIES_WHILE_IN_USE = true;
+
 /** SQLite copies from file to file, so the database never has to fit in memory. */
-export async function saveFile(sqlite: SQLiteDatabase, target: StoredFile): Promise<void> {
-  const copy = await openFile(target);
+export async function copyDatabase(
+  _inUse: SQLiteDatabase,
+  name: string,
+  target: StoredFile,
+): Promise<void> {
+  const source = await openDatabaseAsync(name, { useNewConnection: true });
   try {
-    await backupDatabaseAsync({ sourceDatabase: sqlite, destDatabase: copy });
+    const copy = await openFile(target);
+    await backupDatabaseAsync({ sourceDatabase: source, destDatabase: copy }).finally(() =>
+      copy.closeAsync(),
+    );
   } finally {
-    await copy.closeAsync();
+    await source.closeAsync();
   }
 }
+
+/** On a phone, each commit has already written to the file. */
+export async function saveSideFile(_side: SQLiteDatabase, _file: StoredFile): Promise<void> {}
 
 /** Moves a closed database, with its journals, into the file store. */
 export async function moveDatabase(name: string, { files, path }: StoredFile): Promise<void> {

@@ -9,16 +9,25 @@ export async function openFile({ files, path }: StoredFile): Promise<SQLiteDatab
   return deserializeDatabaseAsync(await files.read(path), { useNewConnection: true });
 }
 
+export const COPIES_WHILE_IN_USE = false;
+
 /**
  * Between transactions the file is whole, and the browser copies it at once. SQLite would fetch
  * it a page at a time while every tap waits, so it is asked only if the pool cannot be read.
  */
-export async function saveFile(sqlite: SQLiteDatabase, { path }: StoredFile): Promise<void> {
+export async function copyDatabase(
+  sqlite: SQLiteDatabase,
+  name: string,
+  { path }: StoredFile,
+): Promise<void> {
   // A read makes SQLite roll back whatever a failed write left in the file.
   await sqlite.execAsync('PRAGMA user_version');
-  const name = sqlite.databasePath.replace(/^.*\//, '');
   const stored = await readFromPool(name).catch(() => null);
   await writePieces(path, [stored ?? (await sqlite.serializeAsync())]);
+}
+
+export async function saveSideFile(side: SQLiteDatabase, { path }: StoredFile): Promise<void> {
+  await writePieces(path, [await side.serializeAsync()]);
 }
 
 /** Moves a closed database into the file store. It is read raw, as SQLite may not open it. */

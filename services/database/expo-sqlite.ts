@@ -6,7 +6,13 @@ import {
 } from 'expo-sqlite';
 
 import type { Connection, Driver, SqlValue } from './driver';
-import { moveDatabase, openFile, saveFile } from './expo-sqlite-files';
+import {
+  COPIES_WHILE_IN_USE,
+  copyDatabase,
+  moveDatabase,
+  openFile,
+  saveSideFile,
+} from './expo-sqlite-files';
 
 const KEPT_STATEMENTS = 100;
 
@@ -69,7 +75,8 @@ export async function openExpoDriver(name: string): Promise<Driver> {
         connection = connect(sqlite);
       }
     },
-    copyTo: (target) => saveFile(sqlite, target),
+    copyTo: (target) => copyDatabase(sqlite, name, target),
+    copiesWhileInUse: COPIES_WHILE_IN_USE,
     async openSide(source) {
       const side = await (source
         ? openFile(source)
@@ -77,6 +84,7 @@ export async function openExpoDriver(name: string): Promise<Driver> {
       return {
         ...connect(side),
         install: () => backupDatabaseAsync({ sourceDatabase: side, destDatabase: sqlite }),
+        save: async () => source && saveSideFile(side, source),
       };
     },
   };

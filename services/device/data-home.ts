@@ -1,6 +1,6 @@
 import { addCopy, pruneCopies } from '@/services/database/copies';
 import { openDatabase } from '@/services/database/database';
-import type { Driver } from '@/services/database/driver';
+import { type Driver, dropFreePages } from '@/services/database/driver';
 import { readLastSettings } from '@/services/database/last-settings';
 import { AppError } from '@/utils/app-error';
 
@@ -17,6 +17,8 @@ export async function openContextIn(home: DataHome): Promise<Context> {
 
   async function beforeMigrating(version: number): Promise<void> {
     if (version > 0) {
+      // Release 1 left deleted text in free pages, which the snapshot must not take along.
+      if (version === 1) await dropFreePages(driver);
       const label = { reason: 'migration', createdAt: now() } as const;
       await addCopy(files, label, (work) => work(driver));
       await pruneCopies(files);

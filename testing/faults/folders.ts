@@ -3,7 +3,8 @@ import { cpSync, existsSync, readFileSync } from 'node:fs';
 
 import Sqlite from 'better-sqlite3';
 
-import { backUpNow } from '@/services/backups/backup.service';
+import { DAY } from '@/constants/time';
+import { backUpIfDue } from '@/services/backups/backup.service';
 import { isIntact, listCopies } from '@/services/database/copies';
 import { removeUnusedPhotos } from '@/services/members/photo.service';
 import { rememberSettings } from '@/services/settings/remember-settings';
@@ -32,7 +33,9 @@ export async function livedInFolder(entries) {
       await rows(`INSERT INTO chat_messages (id, channel_id, created_at, body)
                   VALUES ('hello', 'general', 1, 'Hello')`);
     });
-    for (let count = 0; count < 4; count++) await backUpNow(context);
+    for (const weeks of [4, 3, 2, 1]) {
+      await backUpIfDue({ ...context, now: () => context.now() - weeks * 7 * DAY });
+    }
     await addMember(context, 'Bo', { id: 'bo' });
     await givePhoto(context, 'ash', 'new photo');
     await removeUnusedPhotos(context, [oldPhoto]);

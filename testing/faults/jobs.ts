@@ -1,4 +1,4 @@
-import { backUpNow, listKeptCopies } from '@/services/backups/backup.service';
+import { backUpIfDue, listKeptCopies } from '@/services/backups/backup.service';
 import { restoreSnapshot } from '@/services/backups/restore.service';
 import { deleteAllData } from '@/services/backups/wipe.service';
 import MIGRATIONS from '@/services/database/migrations/bundle.json';
@@ -70,7 +70,7 @@ export const JOBS = {
   switch: (home) => inApp(home, (context) => switchFront(context, 'bo')),
   import: (home) => inApp(home, (context) => importFile(context, 'add')),
   replace: (home) => inApp(home, (context) => importFile(context, 'replace')),
-  backup: (home) => inApp(home, backUpNow),
+  backup: (home) => inApp(home, backUpIfDue),
   restore: (home) =>
     inApp(home, async (context) => restoreSnapshot(context, await newestBackup(home))),
   migration: (home) => asNextRelease(() => inApp(home, async () => undefined)),

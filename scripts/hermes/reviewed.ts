@@ -1,0 +1,1 @@
+export const REVIEWED: { module: string; uses: string[]; reason: string }[] = [];
