@@ -1,4 +1,5 @@
 /** Runs the app's own services from Node on a SQLite file. See docs/maintainers/data-command.md. */
+import { basename } from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { parseArgs } from 'node:util';
@@ -11,6 +12,7 @@ import { openNodeContext } from '@/services/device/open-context.node';
 import { fileFromPath } from '@/services/device/picked-file.node';
 import { exportFull } from '@/services/export/full-export';
 import { pluralPortJson } from '@/services/export/pluralport';
+import type { ImportChoices } from '@/services/import/choices';
 import { planImport, prepareImport, runImport } from '@/services/import/import.service';
 import { readFile, unattended } from '@/services/import/read-file';
 import { listMembers } from '@/services/members/member-list.service';
@@ -20,6 +22,10 @@ import { AppError, describeError } from '@/utils/app-error';
 const OPTIONS = {
   db: { type: 'string' },
   mode: { type: 'string', default: 'add' },
+  front: { type: 'string', default: 'keep' },
+  running: { type: 'string', default: 'keep' },
+  differences: { type: 'string', default: 'none' },
+  deleted: { type: 'string', default: 'keep' },
   passphrase: { type: 'string' },
   as: { type: 'string', default: 'full' },
   from: { type: 'string' },
@@ -41,9 +47,20 @@ function required(name: string, given: string | undefined): string {
   return given;
 }
 
+function choicesOf(call: Call): Partial<ImportChoices> {
+  return {
+    mode: oneOf('--mode', call.mode, { add: 'add', replace: 'replace' } as const),
+    front: oneOf('--front', call.front, { keep: 'keep-here', file: 'take-file' } as const),
+    running: oneOf('--running', call.running, { keep: 'keep', end: 'end' } as const),
+    differences: oneOf('--differences', call.differences, { none: 'none', fill: 'fill', all: 'all' } as const),
+    deleted: oneOf('--deleted', call.deleted, { keep: 'keep', restore: 'restore' } as const),
+  };
+}
+
 async function importFile(context: Context, call: Call): Promise<Output> {
-  const mode = oneOf('--mode', call.mode, { add: 'add', replace: 'replace' } as const);
-  const file = await fileFromPath(required('FILE', call.file));
+  const choices = choicesOf(call);
+  const path = required('FILE', call.file);
+  const file = await fileFromPath(path);
   const incoming = await readFile(file, unattended(call.passphrase)).then(
     (read) => prepareImport(context, read),
     (error: unknown) => {
@@ -51,13 +68,17 @@ async function importFile(context: Context, call: Call): Promise<Output> {
       throw new Error(`${i18n.t('formats.unreadable')}. ${describeError(error)}`);
     },
   );
-  const plan = await planImport(context, incoming, { mode, front: 'keep-here' });
-  const { format, added, alreadyHere, findings } = await runImport(context, plan);
+  const plan = await planImport(context, incoming, choices);
+  const { format, added, alreadyHere, findings } = await runImport(context, plan, { fileName: basename(path) });
   const worded = findings.map(({ reason, ...finding }) => ({
     ...finding,
     reason: i18n.t(reason, { count: finding.count }),
   }));
-  return { format, added, alreadyHere, findings: worded };
+  const { frontQuestion, differences, deleted, disagreeingMs } = plan.preview;
+  return {
+    ...{ format, added, alreadyHere, questions: frontQuestion ? ['front'] : [] },
+    ...{ differences: differences.length, deleted: deleted.length, disagreeingMs, findings: worded },
+  };
 }
 
 function instant(name: string, given: string | undefined): number {

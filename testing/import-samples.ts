@@ -8,10 +8,10 @@ import { planImport, prepareImport, runImport } from '@/services/import/import.s
 import { createTestContext } from './context';
 import { readContent, sampleBytes, zipOf } from './import-files';
 
-/** The whole import, with the preview's defaults. */
-export async function importContent(context, content, { passphrase, mode = 'add' } = {}) {
+/** The whole import, with the data command's defaults. */
+export async function importContent(context, content, { passphrase, mode = 'add', ...choices } = {}) {
   const incoming = await prepareImport(context, await readContent(content, passphrase));
-  return runImport(context, await planImport(context, incoming, { mode, front: 'keep-here' }));
+  return runImport(context, await planImport(context, incoming, { mode, running: 'keep', ...choices }));
 }
 
 /** An empty app, or one that holds the file that this sample needs first. */

@@ -33,8 +33,9 @@ export function photo(text = 'pixels') {
   return { sizeBytes: bytes.length, read: () => bytes };
 }
 
+/** The files are a month old, and their fronts run on all the same unless a test says otherwise. */
 export async function plan(context, file, choices) {
-  return planImport(context, await prepareImport(context, file), choices);
+  return planImport(context, await prepareImport(context, file), { running: 'keep', ...choices });
 }
 
 export async function add(context, file, choices) {

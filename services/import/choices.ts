@@ -32,7 +32,6 @@ export type ImportChoices = {
   /** By `index`. The groups inside them, and the members of all these, stay out with them. */
   leftOutGroups: readonly number[];
   leftOutTypes: readonly RecordType[];
-  stillFronting: boolean;
 };
 
 export const DEFAULT_CHOICES: ImportChoices = {
@@ -49,7 +48,6 @@ export const DEFAULT_CHOICES: ImportChoices = {
   leftOutMembers: [],
   leftOutGroups: [],
   leftOutTypes: [],
-  stillFronting: true,
 };
 
 export function isTaken(

@@ -71,3 +71,9 @@ export class Findings {
     finding.examples.push(...examples.slice(0, MAX_EXAMPLES - finding.examples.length));
   }
 }
+
+/** One value for each type of record. */
+export function byRecordType<T>(valueOf: (type: RecordType) => T): Record<RecordType, T> {
+  const pairs = RECORD_TYPES.map((type) => [type, valueOf(type)]);
+  return Object.fromEntries(pairs) as Record<RecordType, T>;
+}

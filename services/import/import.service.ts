@@ -2,25 +2,25 @@
  * An import, after `readFile`: `prepareImport` once, `planImport` for the preview and again for
  * each choice, then `runImport`. Every step gives the screen its turns and can be cancelled.
  */
-import { restoreSnapshot, takeSnapshot } from '@/services/backups/snapshot.service';
+import { APP_NAMES } from '@/constants/import-apps';
+import { restoreSnapshot, withSnapshot } from '@/services/backups/snapshot.service';
 import { clearRecords, PERSONAL_TABLES } from '@/services/backups/wipe.service';
 import type { Context } from '@/services/context';
 import { removeUnusedPhotos } from '@/services/members/photo.service';
+import type { SavedCopy } from '@/types/backup';
+import type { Instant } from '@/types/model';
 import { AppError } from '@/utils/app-error';
 import { Pace, type TaskOptions } from '@/utils/pace';
 
-import { Findings } from './findings';
+import { DEFAULT_CHOICES, type ImportChoices, isTaken } from './choices';
+import { byRecordType, Findings } from './findings';
 import type { Incoming, ReadFile } from './incoming';
-import type { Decisions } from './merge/decisions';
-import { workOutPlan } from './merge/plan';
+import { type Decisions, workOutPlan } from './merge/plan';
 import { normalise } from './normalise';
 import {
-  DEFAULT_CHOICES,
-  type ImportChoices,
   type ImportPreview,
   type ImportResult,
 } from './preview';
-import { byRecordType } from './tally';
 import { watchRecords } from './watch-records';
 import { storeImportedPhoto } from './write/photos';
 import { type StoredPhotos, writeRecords } from './write/records';
@@ -32,6 +32,8 @@ export type ImportPlan = {
   choices: ImportChoices;
   incoming: Incoming;
   decisions: Decisions;
+  /** The lengths of running fronts in the preview are counted to this time. */
+  plannedAt: Instant;
   isStale(): boolean;
 };
 
@@ -53,27 +55,34 @@ export async function prepareImport(
 ): Promise<Incoming> {
   const now = context.now();
   if ('own' in file) return { ...file, fileTime: Math.min(file.fileTime, now) };
-  return normalise(file, now, new Pace(task));
+  return {
+    ...(await normalise(file, now, new Pace(task))),
+    isUndated: file.exportedAt === null,
+    isSwitchLog: file.intervals.length === 0,
+    lacksLastingIds: file.ids === 'file-only',
+  };
 }
 
 /** Works out what importing would do, and writes nothing. */
 export function planImport(
-  { db }: Context,
+  { db, now, newId }: Context,
   incoming: Incoming,
   chosen: Partial<ImportChoices> = {},
   task?: TaskOptions,
 ): Promise<ImportPlan> {
   const choices = { ...DEFAULT_CHOICES, ...chosen };
+  const plannedAt = now();
   return db.read(async (session) => {
-    const plan = await workOutPlan(session, incoming, choices, new Pace(task));
-    return { ...plan, choices, incoming, isStale: watchRecords(db) };
+    const plan = await workOutPlan(session, { incoming, choices, newId, now: plannedAt, pace: new Pace(task) });
+    return { ...plan, choices, incoming, plannedAt, isStale: watchRecords(db) };
   });
 }
 
 /** The plan for the records as they are now, provided that it is still what the user was shown. */
 async function renewed(context: Context, plan: ImportPlan, task: TaskOptions): Promise<ImportPlan> {
   if (!plan.isStale()) return plan;
-  const fresh = await planImport(context, plan.incoming, plan.choices, { signal: task.signal });
+  const asThen = { ...context, now: () => plan.plannedAt };
+  const fresh = await planImport(asThen, plan.incoming, plan.choices, { signal: task.signal });
   if (JSON.stringify(fresh.preview) !== JSON.stringify(plan.preview)) throw new PlanChanged();
   return fresh;
 }
@@ -112,56 +121,72 @@ function commit(
   });
 }
 
-/** Carries out a plan in one transaction. A failure or a cancel leaves no row and no photo. */
+/** Stores the photos and then the records, or neither. Gives how many photos could be read. */
+async function store(context: Context, plan: ImportPlan, task: TaskOptions): Promise<number> {
+  const { counts } = plan.preview;
+  const records = Object.values(counts).reduce((sum, count) => sum + count.new, -counts.photos.new);
+  const photoShare = counts.photos.new / (counts.photos.new + (records + 1) / RECORDS_PER_PHOTO);
+  const stage = (from: number, to: number): TaskOptions => ({
+    signal: task.signal,
+    onProgress: (fraction) => task.onProgress?.(from + fraction * (to - from)),
+  });
+  const photos: StoredPhotos = new Map();
+  try {
+    await storePhotos(context, plan, photos, stage(0, photoShare));
+    await commit(context, plan, photos, new Pace(stage(photoShare, 1)));
+  } catch (error) {
+    await removeUnusedPhotos(context, [...photos.values()]);
+    throw error;
+  }
+  return photos.size;
+}
+
+/** Links alone are no reason for a snapshot. */
+function changesRecords({ choices, decisions }: ImportPlan): boolean {
+  const { lists, edits, removals, history, settings } = decisions;
+  const changes = [edits, removals, history.removedIds, history.written];
+  return (
+    choices.mode === 'replace' ||
+    settings !== null ||
+    changes.some((list) => list.length > 0) ||
+    Object.values(lists).some(({ fates }) => fates.includes('new'))
+  );
+}
+
+/** Carries out a plan in one transaction. A failure or a cancel leaves no row, photo or snapshot. */
 export async function runImport(
   context: Context,
   shown: ImportPlan,
   task: TaskOptions & { fileName?: string } = {},
 ): Promise<ImportResult> {
   const plan = await renewed(context, shown, task);
-  const { preview, choices, decisions } = plan;
-  if (preview.frontConflict && !choices.front)
-    throw new AppError('importing.errors.frontUnanswered');
+  const { preview, choices } = plan;
+  const { format, counts } = preview;
+  new Pace(task).checkCancelled();
 
-  const added = byRecordType((type) => preview.counts[type].new);
-  const records = Object.values(added).reduce((sum, count) => sum + count) - added.photos;
-  const photoShare = added.photos / (added.photos + (records + 1) / RECORDS_PER_PHOTO);
-  const stage = (from: number, to: number): TaskOptions => ({
-    signal: task.signal,
-    onProgress: (fraction) => task.onProgress?.(from + fraction * (to - from)),
-  });
-
-  const replaces = choices.mode === 'replace';
-  const changesRecords =
-    replaces || records + decisions.front.endsHere.size + preview.alsoBrings.length > 0;
-  const pace = new Pace(stage(photoShare, 1));
-  pace.checkCancelled();
-  // Before any photo is stored, or the snapshot would keep those of an import that then fails.
-  const snapshot =
-    changesRecords || added.photos > 0 ? await takeSnapshot(context, 'import') : null;
-
-  const photos: StoredPhotos = new Map();
-  try {
-    await storePhotos(context, plan, photos, stage(0, photoShare));
-    await commit(context, plan, photos, pace);
-  } catch (error) {
-    await removeUnusedPhotos(context, [...photos.values()]);
-    throw error;
-  }
-  const recordedSince = watchRecords(context.db);
-  if (replaces || photos.size > 0) await removeUnusedPhotos(context);
+  const source = { appName: APP_NAMES[format], fileName: task.fileName ?? null };
+  const carryOut = async (snapshot?: SavedCopy): Promise<Pick<ImportResult, 'snapshotId' | 'recordedSince'> & { photos: number }> => {
+    const photos = await store(context, plan, task);
+    const snapshotId = snapshot && (changesRecords(plan) || photos > 0) ? snapshot.id : null;
+    return { photos, snapshotId, recordedSince: watchRecords(context.db) };
+  };
+  // Before any photo is stored, or the snapshot would hold photos that no record has.
+  const { photos, ...wayBack } =
+    changesRecords(plan) || counts.photos.new > 0
+      ? await withSnapshot(context, { reason: 'import', source }, carryOut)
+      : await carryOut();
+  if (choices.mode === 'replace' || photos + plan.decisions.removals.length > 0) await removeUnusedPhotos(context);
   task.onProgress?.(1);
 
   const findings = new Findings(preview.findings);
-  findings.skipped('photos', 'importing.skipped.photoUnreadable', added.photos - photos.size);
+  findings.skipped('photos', 'importing.skipped.photoUnreadable', counts.photos.new - photos);
   return {
-    format: preview.format,
-    added: { ...added, photos: photos.size },
-    alreadyHere: byRecordType((type) => preview.counts[type].alreadyHere),
-    differencesTaken: 0,
+    format,
+    added: { ...byRecordType((type) => counts[type].new), photos },
+    alreadyHere: byRecordType((type) => counts[type].alreadyHere),
+    differencesTaken: preview.differences.filter((difference) => isTaken(difference, choices)).length,
     findings: findings.list(),
-    snapshotId: snapshot && (changesRecords || photos.size > 0) ? snapshot.id : null,
-    recordedSince,
+    ...wayBack,
   };
 }
 

@@ -96,6 +96,8 @@ export type Incoming = IncomingRecords & {
   marksCustomFronts: boolean;
   /** The file does not say when it was exported. */
   isUndated?: boolean;
+  /** Its history is a log of switches, and not entries with a start and an end. */
+  isSwitchLog?: boolean;
   /** Its ids only tie its own records together, so keys are made of content. */
   lacksLastingIds?: boolean;
   systemProfile: IncomingSystemProfile | null;

@@ -1,6 +1,6 @@
 import { common } from '@/locales/common';
 import { i18n } from '@/locales/i18n';
-import { importing } from '@/locales/importing';
+import { importedWords } from '@/locales/imported-words';
 import { LANGUAGES } from '@/types/settings';
 
 /** The form in which the merge compares text: without regard to case or Unicode form. */
@@ -14,9 +14,20 @@ export function comparable(text: string): string {
  */
 export function standInNames(): Set<string> {
   const names = LANGUAGES.flatMap((language) => {
-    const { unnamed, unknownMember } = importing[language].names;
+    const { unnamed, unknownMember } = importedWords[language].names;
     const words = Object.values(common[language].memberWords);
     return [unnamed, ...words.map(({ singular }) => unknownMember.replace(/{{.*}}/, singular))];
   });
-  return new Set([...names, i18n.t('importing.names.unknownMember')].map(comparable));
+  return new Set([...names, i18n.t('importedWords.names.unknownMember')].map(comparable));
+}
+
+const OUR_LABELS = new Map(
+  LANGUAGES.flatMap((language) =>
+    Object.entries(importedWords[language].fields).map(([name, label]) => [label, name]),
+  ),
+);
+
+/** A custom field's label as comparable text. Ours, such as "Birthday", are one in all languages. */
+export function labelInAnyLanguage(label: string): string {
+  return OUR_LABELS.get(label) ?? comparable(label);
 }

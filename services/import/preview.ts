@@ -1,13 +1,12 @@
 /** What the screens show of an import before and after it. `choices.ts` has the user's answers. */
 import type { ParseKeys } from 'i18next';
 
+import type { SingleRecord } from '@/services/records/registry';
 import type { Instant, Member, TimeRange } from '@/types/model';
 
 import type { RunningAnswer } from './choices';
 import type { Finding, RecordType } from './findings';
 import type { Incoming } from './incoming';
-
-export { DEFAULT_CHOICES, type ImportChoices } from './choices';
 
 export type MemberHere = Pick<Member, 'id' | 'name' | 'pronouns' | 'isCustomFront' | 'archived'>;
 
@@ -74,7 +73,7 @@ export type Difference = {
   key: string;
   /** `fill`: here it is empty. `removed`: a later file no longer has the record. */
   kind: 'fill' | 'change' | 'removed';
-  type: RecordType | 'systemProfile';
+  type: RecordType | SingleRecord;
   /** The record's name, title or first words. For a front entry, its member's name. */
   label: string;
   /** When the entry began, or the writing was written. */
@@ -129,13 +128,11 @@ export type ImportPreview = Pick<Incoming, 'format' | 'producer' | 'fileTime'> &
   /** For how long the file and Porch name different people. */
   disagreeingMs: number;
   /** What the file brings besides lists of records. */
-  alsoBrings: ('safetyPlan' | 'crisisMessage' | 'settings')[];
+  alsoBrings: (SingleRecord | 'settings')[];
   /** What Replace will remove. Null when adding. */
   willRemove: CountByType | null;
   /** False where there is nothing here to replace, or nothing in the file to replace it with. */
   offersReplace: boolean;
-  stillFronting: Fronter[];
-  frontConflict: FrontConflict | null;
 };
 
 export type ImportResult = {
@@ -149,10 +146,4 @@ export type ImportResult = {
   snapshotId: string | null;
   /** Whether undoing would also take back something that was recorded after the import. */
   recordedSince(): boolean;
-};
-
-export type Tally = CountByType;
-export type FrontConflict = {
-  endedInFile: (Fronter & { until: Instant })[];
-  openInFile: Fronter[];
 };

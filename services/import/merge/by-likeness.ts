@@ -1,13 +1,25 @@
-/** Pass 2 for the records that match when they are alike in every way that counts. */
-import type { Scan } from '@/services/database/bulk';
+/** Matching for the records that are the same when they are alike in every way that counts. */
 import type { SqlValue } from '@/services/database/driver';
+import type { Field } from '@/services/records/fields';
 import { RECORDS } from '@/services/records/registry';
 import type { Collection } from '@/types/import-link';
 import { addToGroup } from '@/utils/group-by';
 
-import type { Incoming, IncomingRecords } from '../incoming';
+import type { IncomingPoll } from '../incoming';
 import { comparable, standInNames } from '../names';
-import type { Here, Matches } from './here';
+import type { Planning } from './planning';
+
+/** The fields that have to agree. A poll's options have to as well. */
+const ALIKE_IN = {
+  notes: ['createdAt', 'authorId', 'body'],
+  chatChannels: ['name'],
+  chatMessages: ['createdAt', 'memberId', 'body'],
+  journalEntries: ['createdAt', 'memberId', 'title', 'body'],
+  polls: ['question'],
+  reminders: ['time', 'weekdays'],
+} satisfies Partial<Record<Collection, string[]>>;
+
+type Values = Record<string, unknown>;
 
 /** Records here that are still free, by what they look like. Each is claimed once, oldest first. */
 export class Unclaimed {
@@ -15,137 +27,83 @@ export class Unclaimed {
 
   constructor(private readonly claimed: Set<string | null>) {}
 
-  offer(id: string, likeness: string | null): void {
-    if (likeness === null || this.claimed.has(id)) return;
+  offer(id: string, likeness: string): void {
+    if (this.claimed.has(id)) return;
     const alike = this.byLikeness.get(likeness) ?? { ids: [], taken: 0 };
     this.byLikeness.set(likeness, alike);
     alike.ids.push(id);
   }
 
-  claim(likeness: string | null): string | null {
-    const alike = likeness === null ? undefined : this.byLikeness.get(likeness);
+  claim(likeness: string): string | null {
+    const alike = this.byLikeness.get(likeness);
     return alike?.ids[alike.taken++] ?? null;
   }
 }
 
-/** How to tell what a row here, whose id comes first, and a record of the file look like. */
-type Likeness<Row, Item> = Omit<Scan, 'table'> & {
-  ofRow(row: Row): string | null;
-  ofRecord(record: Item): string | null;
-};
-
-async function matchAlike<C extends Collection, Row extends [string, ...SqlValue[]]>(
-  here: Here,
-  incoming: IncomingRecords,
-  collection: C,
-  matches: Matches,
-  likeness: Likeness<Row, IncomingRecords[C][number]>,
-): Promise<void> {
-  const free = new Unclaimed(await matches.claimed(here.pace));
-  await here.each<Row>({ ...likeness, table: RECORDS[collection].table }, (row) =>
-    free.offer(row[0], likeness.ofRow(row)),
-  );
-  await here.pace.each<IncomingRecords[C][number]>(incoming[collection], (record, index) => {
-    matches.ids[index] ??= free.claim(likeness.ofRecord(record));
-  });
-}
-
 /** Whether a list has records left to match, and anything here to match them with. */
-export async function isWorthMatching(
-  here: Here,
-  collection: Collection,
-  matches: Matches,
-): Promise<boolean> {
-  return matches.hasUnmatched() && here.hasAny(RECORDS[collection].table);
+export async function isWorthMatching({ stored, lists }: Planning, collection: Collection): Promise<boolean> {
+  return lists[collection].fates.includes('new') && stored.hasAny(RECORDS[collection].table);
 }
 
-const WRITING_COLUMNS = {
-  notes: "id, author_id, created_at, '', body",
-  chatMessages: "id, member_id, created_at, '', body",
-  journalEntries: 'id, member_id, created_at, title, body',
-};
-type WritingRow = [id: string, author: string | null, time: number, title: string, body: string];
-
-async function matchWriting(
-  here: Here,
-  incoming: Incoming,
-  collection: keyof typeof WRITING_COLUMNS,
-  all: Record<Collection, Matches>,
-): Promise<void> {
-  const matches = all[collection];
-  // Only writing from an instant that both sides have is worth comparing, or keeping in memory.
-  const times = new Set<number>();
-  const timesHere = new Set<number>();
-  await here.pace.each<{ createdAt: number }>(incoming[collection], ({ createdAt }, index) => {
-    if (matches.ids[index] === null) times.add(createdAt);
+function likenessOf(fields: Field[], values: unknown[], labels: string[] = []): string {
+  const looks = fields.map(({ kind }, place) => {
+    const value = values[place];
+    if (kind === 'text') return comparable(value as string);
+    if (kind !== 'json') return value;
+    return [...((typeof value === 'string' ? JSON.parse(value) : value) as unknown[])].sort();
   });
-  const looks = (author: string | null, time: number, title: string, body: string): string =>
-    JSON.stringify([author, time, comparable(title), comparable(body)]);
-
-  await matchAlike(here, incoming, collection, matches, {
-    columns: WRITING_COLUMNS[collection],
-    ofRow([, author, time, title, body]: WritingRow) {
-      if (!times.has(time)) return null;
-      timesHere.add(time);
-      return looks(author, time, title, body);
-    },
-    ofRecord(record) {
-      const author = all.members.idHere('author' in record ? record.author : record.member);
-      if (author === undefined || !timesHere.has(record.createdAt)) return null;
-      return looks(author, record.createdAt, 'title' in record ? record.title : '', record.body);
-    },
-  });
+  return JSON.stringify([looks, labels.map(comparable).sort()]);
 }
 
-function matchChannels(here: Here, incoming: Incoming, matches: Matches): Promise<void> {
-  const standIns = standInNames();
-  return matchAlike(here, incoming, 'chatChannels', matches, {
-    columns: 'id, name',
-    ofRow: ([, name]: [string, string]) => comparable(name),
-    ofRecord: ({ name }) => (standIns.has(comparable(name)) ? null : comparable(name)),
-  });
-}
-
-async function matchPolls(here: Here, incoming: Incoming, matches: Matches): Promise<void> {
+async function readOptionLabels({ stored }: Planning): Promise<Map<string, string[]>> {
   const labelsOf = new Map<string, string[]>();
-  await here.each<[string, string]>(
+  await stored.each<[string, string]>(
     { table: 'poll_options', columns: 'poll_id, label' },
     ([pollId, label]) => addToGroup(labelsOf, pollId, label),
   );
-  const looks = (question: string, labels: string[] = []): string =>
-    JSON.stringify([comparable(question), labels.map(comparable).sort()]);
-  await matchAlike(here, incoming, 'polls', matches, {
-    columns: 'id, question',
-    ofRow: ([id, question]: [string, string]) => looks(question, labelsOf.get(id)),
-    ofRecord: ({ question, options }) =>
-      looks(
-        question,
-        options.map(({ label }) => label),
-      ),
+  return labelsOf;
+}
+
+async function matchAlike(planning: Planning, collection: Collection, names: string[]): Promise<void> {
+  const { stored, incoming, lists, pace } = planning;
+  const list = lists[collection];
+  const records: Values[] = incoming[collection];
+  const { table, fields: all } = RECORDS[collection];
+  const fields = names.map((wanted) => all.find(({ name }) => name === wanted)!);
+  const labelsOf = collection === 'polls' ? await readOptionLabels(planning) : undefined;
+
+  // Only writing from an instant that both sides have is worth comparing, or keeping in memory.
+  const isDated = fields[0]!.kind === 'time';
+  const times = new Set<unknown>();
+  const timesHere = new Set<unknown>();
+  await pace.each(records, ({ createdAt }, index) => list.isNew(index) && times.add(createdAt));
+
+  const free = new Unclaimed(await list.claimed(pace));
+  const columns = ['id', ...fields.map(({ column }) => column)].join();
+  await stored.each<[string, ...SqlValue[]]>({ table, columns }, ([id, ...values]) => {
+    if (isDated && !times.has(values[0])) return;
+    timesHere.add(values[0]);
+    free.offer(id, likenessOf(fields, values, labelsOf?.get(id)));
+  });
+
+  const standIns = standInNames();
+  const { members } = lists;
+  // A new member's place is a number, which is like no id.
+  const authorOf = (place: number | null): unknown =>
+    place !== null && members.willBeHere(place) ? members.targetOf(place) : null;
+  await pace.each(records, (record, index) => {
+    if (!list.isNew(index) || (isDated && !timesHere.has(record.createdAt))) return;
+    if (typeof record.name === 'string' && standIns.has(comparable(record.name))) return;
+    const values = fields.map(({ kind, incomingName }) =>
+      kind === 'reference' ? authorOf(record[incomingName] as number | null) : record[incomingName],
+    );
+    const labels = (record as Partial<IncomingPoll>).options?.map(({ label }) => label);
+    list.match(index, free.claim(likenessOf(fields, values, labels)));
   });
 }
 
-function matchReminders(here: Here, incoming: Incoming, matches: Matches): Promise<void> {
-  const looks = (time: string, weekdays: number[]): string => `${time} ${[...weekdays].sort()}`;
-  return matchAlike(here, incoming, 'reminders', matches, {
-    columns: 'id, time, weekdays',
-    ofRow: ([, time, days]: [string, string, string]) => looks(time, JSON.parse(days) as number[]),
-    ofRecord: ({ time, weekdays }) => looks(time, weekdays),
-  });
-}
-
-/** Channels by name, polls by question and options, writing by author, time and text. */
-export async function matchByLikeness(
-  here: Here,
-  incoming: Incoming,
-  all: Record<Collection, Matches>,
-): Promise<void> {
-  const worth = (collection: Collection): Promise<boolean> =>
-    isWorthMatching(here, collection, all[collection]);
-  if (await worth('chatChannels')) await matchChannels(here, incoming, all.chatChannels);
-  if (await worth('polls')) await matchPolls(here, incoming, all.polls);
-  if (await worth('reminders')) await matchReminders(here, incoming, all.reminders);
-  for (const collection of ['notes', 'chatMessages', 'journalEntries'] as const) {
-    if (await worth(collection)) await matchWriting(here, incoming, collection, all);
+export async function matchByLikeness(planning: Planning, collections = Object.keys(ALIKE_IN) as (keyof typeof ALIKE_IN)[]): Promise<void> {
+  for (const collection of collections) {
+    if (await isWorthMatching(planning, collection)) await matchAlike(planning, collection, ALIKE_IN[collection]);
   }
 }

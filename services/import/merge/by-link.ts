@@ -1,67 +1,111 @@
-import { inJsonChunks } from '@/services/database/bulk';
+/** Matching by source and id. A link whose record is gone means that it was deleted here. */
 import { RECORDS } from '@/services/records/registry';
-import { type Collection, OWN_SOURCE } from '@/types/import-link';
+import { type Collection, LINK_OUTCOME, OWN_SOURCE } from '@/types/import-link';
+import { addToGroup } from '@/utils/group-by';
+import type { Pace } from '@/utils/pace';
 
 import type { CarriedLinks, Incoming, Keyed } from '../incoming';
-import { type Here, Matches } from './here';
+import { type Link, NO_RECORD, readLinks, unstoredLink, wasBrought } from './links';
+import { ListPlan } from './list-plan';
+import type { StoredRecords } from './stored-records';
 
-/** Finds the record that each key is linked to, if that record is still here. */
-export async function followLinks(
-  here: Here,
+type Reading = { stored: StoredRecords; incoming: Incoming; pace: Pace };
+
+/** A source's links. The keys of our own files are ids, which need no link to be found. */
+async function readLinksFor(
+  { stored, incoming, pace }: Reading,
   source: string,
   collection: Collection,
   records: readonly Keyed[],
-): Promise<Matches> {
-  const matches = new Matches(records.length);
-  const table = RECORDS[collection].table;
-  if (records.length === 0 || !(await here.hasAny(table))) return matches;
+): Promise<Map<string, Link>> {
+  const links = await readLinks(stored, source, collection, pace);
+  const { table } = RECORDS[collection];
+  if (source !== OWN_SOURCE || !(await stored.hasAny(table))) return links;
 
-  const byLink = `(SELECT record.id FROM import_links link JOIN "${table}" record
-    ON record.id = link.record_id
-    WHERE link.source = ? AND link.record_type = ? AND link.external_id = wanted.value)`;
-  const byId = `(SELECT id FROM "${table}" WHERE id = wanted.value)`;
-  const found = source === OWN_SOURCE ? `coalesce(${byId}, ${byLink})` : byLink;
-  const sql = `SELECT json_group_array(${found}) FROM json_each(?) wanted`;
-
-  let next = 0;
-  await inJsonChunks(
-    records,
-    ({ key }) => key,
-    async (keys) => {
-      const [row] = await here.rows<[string]>(sql, [source, collection, keys]);
-      const ids = JSON.parse(row?.[0] ?? '[]') as (string | null)[];
-      for (let index = 0; index < ids.length; index++, next++) {
-        if (ids[index] === null) continue;
-        matches.ids[next] = ids[index]!;
-        matches.linked[next] = 1;
-      }
-    },
-    here.pace,
+  // Our PluralPort export holds less than its records, so only the full one speaks for them.
+  const outcome = incoming.own ? LINK_OUTCOME.brought : LINK_OUTCOME.found;
+  const unlinked: string[] = [];
+  await pace.each(records, ({ key }) => links.get(key)?.isAlive || unlinked.push(key));
+  await stored.eachWith<[string]>({ table, columns: 'id' }, unlinked, ([id]) =>
+    links.set(id, unstoredLink(id, id, outcome)),
   );
-  return matches;
+  return links;
+}
+
+/** A key that holds a place among namesakes ends in it. */
+const withoutPlace = (key: string): string => key.replace(/#\d+$/, '');
+
+/** Forgets the links of namesakes whose number has changed, and gives their places in the file. */
+function unlinkChangedNamesakes(members: Keyed[], links: Map<string, Link>, list: ListPlan): number[] {
+  const inFile = new Map<string, number[]>();
+  const earlier = new Map<string, string[]>();
+  members.forEach(({ key }, index) => addToGroup(inFile, withoutPlace(key), index));
+  for (const key of links.keys()) addToGroup(earlier, withoutPlace(key), key);
+  return [...inFile].flatMap(([name, places]) => {
+    const keys = earlier.get(name);
+    if (!keys || keys.length === places.length) return [];
+    for (const key of keys) links.delete(key);
+    list.forgottenKeys.push(...keys);
+    return places;
+  });
+}
+
+function follow(list: ListPlan, index: number, link: Link): void {
+  if (link.isAlive) list.match(index, link.recordId);
+  else list.fates[index] = 'deletedHere';
 }
 
 /**
- * Pass 1. Records of our own export also match through the links that they carry, so two installs
- * that imported the same file know each other's records. Adds to `missingLinks` those not here yet.
+ * Records of our own export also match through the links that they carry, so two phones that
+ * imported one file know each other's records. Gives the links that are not here yet.
  */
-export async function matchByLink(
-  here: Here,
-  incoming: Incoming,
-  collection: Collection,
-  missingLinks: CarriedLinks[],
-): Promise<Matches> {
-  const matches = await followLinks(here, incoming.source, collection, incoming[collection]);
-  for (const carried of incoming.own?.links ?? []) {
-    if (carried.collection !== collection) continue;
-    const { ids } = await followLinks(here, carried.source, collection, carried.links);
-    const missing: CarriedLinks['links'] = [];
-    await here.pace.each(carried.links, (link, index) => {
-      const id = ids[index] ?? null;
-      if (id === null) missing.push(link);
-      else if (link.record !== null) matches.ids[link.record] ??= id;
+async function followCarried(reading: Reading, list: ListPlan, carried: CarriedLinks): Promise<CarriedLinks> {
+  const { source, collection } = carried;
+  const links = await readLinksFor(reading, source, collection, carried.links);
+  if (links.size === 0) return carried;
+
+  const missing: CarriedLinks['links'] = [];
+  await reading.pace.each(carried.links, (theirs) => {
+    const ours = links.get(theirs.key);
+    if (!ours) return void missing.push(theirs);
+    if (ours.recordId === NO_RECORD) return;
+    const { record } = theirs;
+    if (record !== null && list.isNew(record)) {
+      follow(list, record, ours);
+      const { key } = reading.incoming[collection][record]!;
+      if (ours.isAlive) list.links[record] = unstoredLink(key, ours.recordId, LINK_OUTCOME.found);
+    } else if (record === null ? theirs.recordId !== NO_RECORD : source === OWN_SOURCE) {
+      // There it was deleted, or joined with another record.
+      if (ours.isAlive && wasBrought(ours)) list.deletedThere.add(ours.recordId);
+    }
+  });
+  return { ...carried, links: missing };
+}
+
+export type LinkedList = { list: ListPlan; missingLinks: CarriedLinks[]; changedNamesakes: number[] };
+
+export async function matchByLink(reading: Reading, collection: Collection): Promise<LinkedList> {
+  const { incoming, pace } = reading;
+  const records: Keyed[] = incoming[collection];
+  const list = new ListPlan(records.length);
+  const links = await readLinksFor(reading, incoming.source, collection, records);
+  const changedNamesakes = collection === 'members' ? unlinkChangedNamesakes(records, links, list) : [];
+
+  if (links.size > 0) {
+    await pace.each(records, ({ key }, index) => {
+      const link = (list.links[index] = links.get(key));
+      if (!link) return;
+      links.delete(key);
+      // In our own export, the same id is the same record, however it came here.
+      if (incoming.own && link.recordId === key && !wasBrought(link)) link.outcome = LINK_OUTCOME.brought;
+      follow(list, index, link);
     });
-    if (missing.length > 0) missingLinks.push({ ...carried, links: missing });
+    list.absentLinks = [...links.values()];
   }
-  return matches;
+
+  const missingLinks: CarriedLinks[] = [];
+  for (const carried of incoming.own?.links ?? []) {
+    if (carried.collection === collection) missingLinks.push(await followCarried(reading, list, carried));
+  }
+  return { list, missingLinks, changedNamesakes };
 }

@@ -4,11 +4,12 @@ import { COLLECTIONS } from '@/types/import-link';
 import type { TimeRange } from '@/types/model';
 import type { Pace } from '@/utils/pace';
 
-import { type Finding, RECORD_TYPES, type RecordType } from '../findings';
+import { byRecordType, RECORD_TYPES, type RecordType } from '../findings';
 import type { Incoming } from '../incoming';
-import type { Counts, ImportPreview, Tally } from '../preview';
-import { byRecordType } from '../tally';
-import type { Decisions } from './decisions';
+import type { CountByType, Counts, ImportPreview } from '../preview';
+import type { HistoryPlan } from './history';
+import type { PhotoPlan } from './photos';
+import type { Planning } from './planning';
 
 const MEMBERS_WHERE: Partial<Record<RecordType, string>> = {
   members: 'NOT is_custom_front',
@@ -17,7 +18,7 @@ const MEMBERS_WHERE: Partial<Record<RecordType, string>> = {
 };
 
 /** How many records of each type are here now. */
-export async function countHere(session: Session): Promise<Tally> {
+export async function countHere(session: Session): Promise<CountByType> {
   const selects = RECORD_TYPES.map((type) => {
     const table = type === 'customFronts' || type === 'photos' ? 'members' : RECORDS[type].table;
     const where = MEMBERS_WHERE[type];
@@ -27,32 +28,24 @@ export async function countHere(session: Session): Promise<Tally> {
   return byRecordType((type) => row?.[RECORD_TYPES.indexOf(type)] ?? 0);
 }
 
+/** `new` is what will be written, so an entry that comes over in two pieces counts twice. */
 export function countOutcomes(
-  incoming: Incoming,
-  { matches, front, photos }: Decisions,
-  findings: Finding[],
+  { incoming, lists, findings }: Planning,
+  history: HistoryPlan,
+  photos: PhotoPlan,
 ): ImportPreview['counts'] {
-  const counts = byRecordType<Counts>(() => ({
-    new: 0,
-    alreadyHere: 0,
-    deletedHere: 0,
-    leftOut: 0,
-    skipped: 0,
-    notBroughtOver: 0,
-  }));
+  const counts = byRecordType<Counts>(() => ({ new: 0, alreadyHere: 0, deletedHere: 0, leftOut: 0, skipped: 0, notBroughtOver: 0 }));
   for (const collection of COLLECTIONS) {
-    const { ids } = matches[collection];
-    for (let index = 0; index < ids.length; index++) {
-      const isCustomFront = collection === 'members' && incoming.members[index]?.isCustomFront;
-      const count = isCustomFront ? counts.customFronts : counts[collection];
-      if (ids[index] === null) count.new++;
-      else count.alreadyHere++;
-    }
+    lists[collection].fates.forEach((fate, index) => {
+      const isCustomFront = collection === 'members' && incoming.members[index]!.isCustomFront;
+      // What is skipped is counted with its reason, below.
+      if (fate !== 'skipped') counts[isCustomFront ? 'customFronts' : collection][fate]++;
+    });
   }
-  counts.frontEntries.new -= front.dropped.size;
-  counts.photos.new = photos.toStore.size;
-  counts.photos.alreadyHere = photos.alreadyHere;
-  for (const { kind, type, count } of findings) {
+  counts.frontEntries.new += history.addedEntries;
+  counts.frontEntries.alreadyHere -= history.entriesAdding;
+  Object.assign(counts.photos, { new: photos.toStore.size, alreadyHere: photos.alreadyHere, leftOut: photos.leftOut });
+  for (const { kind, type, count } of findings.list()) {
     if (type && (kind === 'skipped' || kind === 'notBroughtOver')) counts[type][kind] += count;
   }
   return counts;

@@ -1,20 +1,20 @@
 import { addToGroup } from '@/utils/group-by';
+import { NOT_SURE_ID } from '@/utils/not-sure';
 
-import type { Findings } from '../findings';
-import type { Incoming } from '../incoming';
 import { comparable, standInNames } from '../names';
-import type { ImportChoices, MemberHere, MemberOutcome } from '../preview';
-import type { Here, Matches } from './here';
+import type { MemberHere, MemberOutcome } from '../preview';
+import type { Planning } from './planning';
 
-type MemberRow = [id: string, name: string, pronouns: string | null, isCustomFront: number];
+type MemberRow = [id: string, name: string, pronouns: string | null, isCustomFront: number, archived: number];
+type MembersHere = Map<string | null, MemberHere>;
 type Namesakes = { inFile: MemberOutcome[]; here: MemberHere[] };
 
-async function readMembers(here: Here): Promise<Map<string | null, MemberHere>> {
-  const members = new Map<string | null, MemberHere>();
-  await here.each<MemberRow>(
-    { table: 'members', columns: 'id, name, pronouns, is_custom_front' },
-    ([id, name, pronouns, isCustomFront]) =>
-      members.set(id, { id, name, pronouns, isCustomFront: isCustomFront === 1, archived: false }),
+async function readMembers({ stored }: Planning): Promise<MembersHere> {
+  const members: MembersHere = new Map();
+  await stored.each<MemberRow>(
+    { table: 'members', columns: 'id, name, pronouns, is_custom_front, archived' },
+    ([id, name, pronouns, isCustomFront, archived]) =>
+      members.set(id, { id, name, pronouns, isCustomFront: isCustomFront === 1, archived: archived === 1 }),
   );
   return members;
 }
@@ -31,28 +31,17 @@ function singledOut({ inFile, here }: Namesakes): [MemberOutcome, MemberHere][] 
   const ours = byPronouns(here);
   return [...byPronouns(inFile)].flatMap(([pronouns, theirs]) => {
     const same = ours.get(pronouns) ?? [];
-    return theirs.length === 1 && same.length === 1
-      ? singledOut({ inFile: theirs, here: same })
-      : [];
+    return theirs.length === 1 && same.length === 1 ? singledOut({ inFile: theirs, here: same }) : [];
   });
 }
 
-/**
- * Pass 2 for members, and then the user's choices. The rules run first and alone, so that changing
- * one match never changes another.
- */
-export async function matchMembers(
-  here: Here,
-  incoming: Incoming,
-  matches: Matches,
-  { memberTargets }: ImportChoices,
-  findings: Findings,
-): Promise<MemberOutcome[]> {
-  const { pace } = here;
-  const ours = await readMembers(here);
-  const claimed = await matches.claimed(pace);
+async function matchByName(
+  { incoming, lists, pace }: Planning,
+  outcomes: MemberOutcome[],
+  ours: MembersHere,
+): Promise<void> {
+  const claimed = (await lists.members.claimed(pace)).add(NOT_SURE_ID);
   const standIns = standInNames();
-  const namesHere = new Set<string>();
   const namesakes = new Map<string, Namesakes>();
   const namesakesOf = (member: Pick<MemberHere, 'name' | 'isCustomFront'>): Namesakes => {
     const name = comparable(member.name);
@@ -61,15 +50,49 @@ export async function matchMembers(
     if (!standIns.has(name)) namesakes.set(key, group);
     return group;
   };
-
-  await pace.each([...ours.values()], (member) => {
-    namesHere.add(comparable(member.name));
-    if (!claimed.has(member.id)) namesakesOf(member).here.push(member);
+  await pace.each([...ours.values()], (member) => claimed.has(member.id) || namesakesOf(member).here.push(member));
+  await pace.each(outcomes, (outcome, index) => {
+    const isFree = lists.members.isNew(index) && incoming.members[index]!.key !== NOT_SURE_ID;
+    if (isFree) namesakesOf(outcome).inFile.push(outcome);
   });
-  const outcomes = await pace.map(incoming.members, (member, index) => {
+  await pace.each([...namesakes.values()], (group) => {
+    for (const [outcome, target] of singledOut(group)) {
+      outcome.target = target;
+      outcome.matchedBy = 'name';
+      lists.members.match(outcome.index, target.id);
+    }
+  });
+}
+
+function applyChosenTarget(planning: Planning, outcome: MemberOutcome, ours: MembersHere): void {
+  const { choices, lists, moves, restoredMembers } = planning;
+  const { index, target: from } = outcome;
+  const chosen = choices.memberTargets[index];
+  const target = chosen === null ? null : ours.get(chosen ?? null);
+  // Someone who was chosen and then deleted is no choice any more.
+  if (target === undefined) return;
+  if (lists.members.fates[index] === 'deletedHere') restoredMembers.add(index);
+  if (from && from !== target && outcome.matchedBy === 'link') {
+    outcome.moves = { from, frontEntries: 0, writing: 0 };
+    moves.set(index, outcome.moves);
+  }
+  // What the link remembers was said of someone else.
+  if (from !== target) lists.members.links[index] = undefined;
+  outcome.target = target;
+  lists.members.match(index, target?.id ?? null);
+}
+
+/**
+ * Matches members by name, and then as the user chose. The rules run first and alone, so that
+ * changing one match never changes another.
+ */
+export async function matchMembers(planning: Planning, changedNamesakes: number[]): Promise<MemberOutcome[]> {
+  const { incoming, lists, pace } = planning;
+  const ours = await readMembers(planning);
+  const outcomes = await pace.map(incoming.members, (member, index): MemberOutcome => {
     const { name, pronouns, color, isCustomFront } = member;
-    const target = ours.get(matches.ids[index] ?? null) ?? null;
-    const outcome: MemberOutcome = {
+    const target = ours.get(lists.members.ids[index] ?? null) ?? null;
+    return {
       ...{ index, name, pronouns, color, isCustomFront, target },
       matchedBy: target && 'link',
       hasNamesake: false,
@@ -77,30 +100,16 @@ export async function matchMembers(
       staysOut: null,
       moves: null,
     };
-    if (!target) namesakesOf(member).inFile.push(outcome);
-    return outcome;
   });
-  await pace.each([...namesakes.values()], (group) => {
-    for (const [outcome, target] of singledOut(group)) {
-      outcome.target = target;
-      outcome.matchedBy = 'name';
-    }
-  });
+  await matchByName(planning, outcomes, ours);
 
+  const namesHere = new Set(await pace.map([...ours.values()], ({ name }) => comparable(name)));
+  for (const name of standInNames()) namesHere.delete(name);
   await pace.each(outcomes, (outcome, index) => {
-    const chosen = memberTargets[index];
-    // Someone who was chosen and then deleted is no choice any more.
-    outcome.target = chosen === null ? null : (ours.get(chosen ?? null) ?? outcome.target);
-    const id = outcome.target?.id ?? null;
-    if (id !== matches.ids[index]) matches.linked[index] = 0;
-    matches.ids[index] = id;
-
-    const name = comparable(outcome.name);
-    if (standIns.has(name)) return;
-    outcome.hasNamesake = id === null && namesHere.has(name);
-    if (outcome.target && standIns.has(comparable(outcome.target.name))) {
-      findings.notice('importing.notices.matchedStandIn');
-    }
+    if (incoming.lacksLastingIds && outcome.target) outcome.needsChecking = 'noLastingId';
+    applyChosenTarget(planning, outcome, ours);
+    outcome.hasNamesake = lists.members.isNew(index) && namesHere.has(comparable(outcome.name));
   });
+  for (const index of changedNamesakes) outcomes[index]!.needsChecking = 'namesakesChanged';
   return outcomes;
 }

@@ -1,85 +1,123 @@
 import type { Session } from '@/services/database/database';
-import { readSettings } from '@/services/settings/settings.service';
 import { type Collection, COLLECTIONS } from '@/types/import-link';
+import type { PortableSettings } from '@/types/settings';
 import { AppError } from '@/utils/app-error';
-import type { Pace } from '@/utils/pace';
 
 import { Findings } from '../findings';
-import type { CarriedLinks, Incoming } from '../incoming';
-import type { ImportChoices, ImportPreview } from '../preview';
+import type { CarriedLinks } from '../incoming';
+import type { ImportPreview } from '../preview';
 import { matchByLikeness } from './by-likeness';
-import { matchByLink } from './by-link';
+import { type LinkedList, matchByLink } from './by-link';
 import { countHere, countOutcomes, findSpan } from './counts';
-import type { Decisions } from './decisions';
-import { matchEntries } from './entries';
+import { settleDeleted } from './deleted';
+import { compareRecords } from './differences/changed-records';
+import { listRemovedRecords } from './differences/removed-records';
+import { versionsOf } from './differences/versions';
 import { matchGroups } from './groups';
-import { Here, type Matches } from './here';
-import { reportTextLeftBehind } from './left-behind';
+import { type HistoryPlan, planHistory } from './history';
+import { leaveOut, listGroupsInFile } from './left-out';
 import { matchMembers } from './members';
-import { planFront } from './open-fronts';
-import { planPersonalParts } from './own-parts';
-import { planPhotos } from './photos';
+import { type PhotoPlan, planPhotos } from './photos';
+import type { Planning } from './planning';
+import { planSingleRecords } from './single-records';
+import { findStanding } from './standing';
+import { StoredRecords } from './stored-records';
 
-/** Works out what an import would do. It only reads. */
-export async function workOutPlan(
-  session: Session,
-  incoming: Incoming,
-  choices: ImportChoices,
-  pace: Pace,
-): Promise<{ decisions: Decisions; preview: ImportPreview }> {
+/** Everything that the merge decided. The writer carries it out and decides nothing. */
+export type Decisions = Pick<Planning, 'lists' | 'versions' | 'standing' | 'edits' | 'removals'> & {
+  history: HistoryPlan;
+  photos: PhotoPlan;
+  /** The links in our own export that are not here yet. */
+  missingLinks: CarriedLinks[];
+  settings: PortableSettings | null;
+  /** False where something was left out, so that the same file has more to offer. */
+  isWholeFile: boolean;
+};
+
+type Request = Pick<Planning, 'newId' | 'incoming' | 'choices' | 'now' | 'pace'>;
+
+async function followLinks(
+  stored: StoredRecords,
+  request: Request,
+): Promise<{ planning: Planning; linked: Record<Collection, LinkedList> }> {
+  const { incoming, pace } = request;
+  const linked = {} as Record<Collection, LinkedList>;
+  const lists = {} as Planning['lists'];
+  for (const collection of COLLECTIONS) {
+    linked[collection] = await matchByLink({ stored, incoming, pace }, collection);
+    lists[collection] = linked[collection].list;
+  }
+  const versions = await versionsOf(incoming, pace);
+  const standing = await findStanding(stored, incoming, lists.members, versions.fingerprint);
+  const planning: Planning = {
+    ...request,
+    ...{ stored, lists, versions, standing, findings: new Findings(incoming.findings) },
+    ...{ moves: new Map(), restoredMembers: new Set(), differences: [], deleted: [], edits: [], removals: [] },
+  };
+  return { planning, linked };
+}
+
+/** Works out what an import would do, in passes from the surest evidence down. It only reads. */
+export async function workOutPlan(session: Session, request: Request): Promise<{ decisions: Decisions; preview: ImportPreview }> {
+  const { incoming, choices, pace } = request;
   const replaces = choices.mode === 'replace';
   const hasRecords = incoming.own !== null || COLLECTIONS.some((name) => incoming[name].length > 0);
   if (replaces && !hasRecords) throw new AppError('importing.errors.nothingToReplaceWith');
 
-  const here = new Here(replaces ? null : session, pace);
-  const findings = new Findings(incoming.findings);
-  const missingLinks: CarriedLinks[] = [];
-  const matches = {} as Record<Collection, Matches>;
-  for (const collection of COLLECTIONS) {
-    matches[collection] = await matchByLink(here, incoming, collection, missingLinks);
-  }
-  pace.progress(0.5);
+  // 1. Links, for every list before anything else, so that likeness takes no record that is spoken for.
+  const stored = new StoredRecords(replaces ? null : session, pace);
+  const { planning, linked } = await followLinks(stored, request);
+  pace.progress(0.4);
 
-  const { members, frontEntries: entries } = matches;
-  const outcomes = await matchMembers(here, incoming, members, choices, findings);
-  await matchGroups(here, incoming.groups, matches.groups);
-  await matchByLikeness(here, incoming, matches);
-  const coverage = await matchEntries(here, incoming.frontEntries, entries, members);
-  const front = await planFront(here, { incoming, entries, members, coverage, choices, findings });
-  await reportTextLeftBehind(here, incoming, matches, findings);
+  // 2. Members, by name and by the user's choice, since every other record names them.
+  const members = await matchMembers(planning, linked.members.changedNamesakes);
+
+  // 3. What stays out or comes back, so that only what will be here claims a record here.
+  await leaveOut(planning);
+  await settleDeleted(planning);
+
+  // 4. Likeness for the rest. Writing is alike only under the same author, hence after members.
+  await matchGroups(planning);
+  await matchByLikeness(planning);
+  // Replace by another app's file keeps our reminders, which the file's must not double.
+  if (replaces && !incoming.own) await matchByLikeness({ ...planning, stored: new StoredRecords(session, pace) }, ['reminders']);
+
+  // 5. Differences, once each record that another mentions has found its place.
+  const brought = await planSingleRecords(planning);
+  await compareRecords(planning);
+  await listRemovedRecords(planning);
+  pace.progress(0.6);
+
+  // 6. History, which has steps of its own.
+  const history = await planHistory(planning);
+
+  // 7. Photos, last because a difference that was taken can bring one.
+  const photos = await planPhotos(planning);
 
   const present = await countHere(session);
   const isEmptyHere = Object.values(present).every((count) => count === 0);
-  const isFirstLaunch = isEmptyHere && !(await readSettings(session)).firstLaunchDone;
-  const personal = await planPersonalParts(here, incoming, replaces || isFirstLaunch);
-  const photos = await planPhotos(here, incoming, members, findings, personal.systemProfile?.photo);
-
-  const decisions = { matches, front, photos, missingLinks, personal };
+  const settings = replaces || isEmptyHere ? (incoming.own?.settings ?? null) : null;
+  const { lists, versions, standing, edits, removals, differences, deleted } = planning;
+  for (const outcome of members) {
+    const fate = lists.members.fates[outcome.index];
+    outcome.staysOut = fate === 'leftOut' || fate === 'deletedHere' ? fate : null;
+  }
   const preview: ImportPreview = {
-    format: incoming.format,
-    producer: incoming.producer,
-    fileTime: incoming.fileTime,
+    ...{ format: incoming.format, producer: incoming.producer, fileTime: incoming.fileTime },
     span: await findSpan(incoming, pace),
-    counts: countOutcomes(incoming, decisions, findings.list()),
-    findings: findings.list(),
-    members: outcomes,
-    groups: [],
-    frontQuestion: null,
-    runningFronts: [],
-    differences: [],
-    canCompareAgain: false,
-    deleted: [],
-    history: [],
-    disagreeingMs: 0,
-    stillFronting: front.stillFronting,
-    frontConflict: front.conflict,
-    alsoBrings: (['safetyPlan', 'crisisMessage', 'settings'] as const).filter(
-      (part) => personal[part],
-    ),
-    // Another app's file has no reminders to put in place of ours.
+    counts: countOutcomes(planning, history, photos),
+    findings: planning.findings.list(),
+    groups: listGroupsInFile(incoming),
+    ...{ members, differences, deleted, ...history.preview },
+    canCompareAgain: standing.isKnown && !incoming.own,
+    alsoBrings: settings ? [...brought, 'settings'] : brought,
+    // Another app's file does not take the place of our reminders.
     willRemove: replaces ? { ...present, ...(!incoming.own && { reminders: 0 }) } : null,
     offersReplace: hasRecords && (!isEmptyHere || incoming.own !== null),
   };
   pace.progress(1);
+  const missingLinks = COLLECTIONS.flatMap((collection) => linked[collection].missingLinks);
+  const isWholeFile = COLLECTIONS.every((name) => !lists[name].isLeftOut && !lists[name].fates.includes('leftOut'));
+  const decisions = { lists, versions, standing, edits, removals, history, photos, missingLinks, settings, isWholeFile };
   return { decisions, preview };
 }

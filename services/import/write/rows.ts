@@ -7,6 +7,12 @@ import type { Part } from '@/services/records/registry';
 export type IdsFor = (reference: Field) => (string | null)[];
 type Values = Record<string, unknown>;
 
+/** A reference is a place in a list, or in a record from here an id or an item that has one. */
+function idOf(reference: unknown, ids: (string | null)[]): unknown {
+  if (typeof reference === 'number') return ids[reference];
+  return (reference as { id?: string } | null)?.id ?? reference;
+}
+
 export function columnList(first: string[], fields: Field[]): string {
   return [...first, ...fields.map(({ column }) => column)].join(', ');
 }
@@ -20,7 +26,7 @@ export function rowMaker(
     const { kind, name, incomingName } = field;
     if (kind === 'photo') return (record) => record[name];
     if (kind === 'json') return (record) => JSON.stringify(record[incomingName]);
-    if (kind === 'reference') return (record) => idsFor(field)[record[incomingName] as number];
+    if (kind === 'reference') return (record) => idOf(record[incomingName], idsFor(field));
     return (record) => record[incomingName];
   });
   return (row, record) => {
@@ -51,12 +57,11 @@ export class PartRows {
     );
   }
 
-  add(ownerId: string, record: object, isWanted: (item: unknown) => boolean): void {
+  add(ownerId: string, record: object): void {
     this.parts.forEach(({ table, incomingName, position, fields, isBare }, index) => {
       const ids: string[] = [];
       this.itemIds.set(table, ids);
       ((record as Values)[incomingName] as unknown[]).forEach((item, place) => {
-        if (!isWanted(item)) return;
         const values = isBare ? { [fields[0]!.incomingName]: item } : { ...(item as Values) };
         if ('id' in values) ids[place] = (values.id ??= this.newId()) as string;
         const start = position ? [ownerId, place] : [ownerId];

@@ -1,0 +1,64 @@
+/** Records that this source brought, and that its later file no longer has. */
+import { RECORDS } from '@/services/records/registry';
+import { type Collection, COLLECTIONS, LINK_OUTCOME, OWN_SOURCE } from '@/types/import-link';
+import { NOT_SURE_ID } from '@/utils/not-sure';
+
+import { readRecords } from './read-records';
+import { describeRecord } from './shown';
+import { type Link, NO_RECORD, unstoredLink, wasBrought } from '../links';
+import { comparesAll, offerDifference, type Planning } from '../planning';
+
+/** Whether a record's absence from the file can mean that it was deleted there. */
+export function speaksOfRemovals(planning: Planning, collection: Collection): boolean {
+  const { incoming, standing, lists } = planning;
+  // PluralPort's writers choose which types to include, and ours leaves some records out.
+  const isPartial = incoming.format === 'pluralport' && (incoming.source === OWN_SOURCE || incoming[collection].length === 0);
+  const isLater = standing.isNews || (standing.isLatest && comparesAll(planning));
+  return isLater && standing.isKnown && !isPartial && !lists[collection].isLeftOut;
+}
+
+/** Whether a link that the file lacks is one to a record that this file's forerunners brought. */
+export function isNewlyGone(planning: Planning, link: Link): boolean {
+  const isTold = link.outcome === LINK_OUTCOME.goneFromFile && !comparesAll(planning);
+  return link.isAlive && wasBrought(link) && !isTold && link.origin === planning.standing.origin;
+}
+
+/** Stand-ins for the links of the records that our own export says were deleted. */
+export function linksDeletedThere({ lists }: Planning, collection: Collection): Link[] {
+  const { deletedThere, isLeftOut } = lists[collection];
+  return isLeftOut ? [] : [...deletedThere].map((id) => unstoredLink(id, id, LINK_OUTCOME.brought));
+}
+
+/** Remembers that the user was told, and for a record that goes, that the file took it away. */
+export function markGone({ lists }: Planning, collection: Collection, link: Link, isRemoved: boolean): void {
+  const recordId = isRemoved && collection === 'frontEntries' ? NO_RECORD : link.recordId;
+  if (!link.isStored && !isRemoved) return;
+  lists[collection].rewrittenLinks.push({ ...link, recordId, outcome: LINK_OUTCOME.goneFromFile, guessedEnd: null });
+}
+
+export async function listRemovedRecords(planning: Planning): Promise<void> {
+  const { stored, incoming, lists, removals, pace } = planning;
+  for (const collection of COLLECTIONS) {
+    if (collection === 'frontEntries') continue;
+    const absent = speaksOfRemovals(planning, collection) ? lists[collection].absentLinks : [];
+    const links = [...linksDeletedThere(planning, collection), ...absent.filter((link) => isNewlyGone(planning, link))];
+    if (links.length === 0) continue;
+
+    const gone = new Map(links.map((link) => [link.recordId, link]));
+    for (const id of (await lists[collection].claimed(pace)).add(NOT_SURE_ID)) gone.delete(id!);
+    const here = await readRecords(stored, RECORDS[collection], [...gone.keys()]);
+    await pace.each([...gone], ([id, link]) => {
+      const isTaken = offerDifference(planning, {
+        key: `${collection}/${link.key}/removed`,
+        kind: 'removed',
+        ...describeRecord(incoming, collection, here.get(id)!),
+        field: 'merging.fields.record',
+        item: null,
+        here: { kind: 'present' },
+        there: null,
+      });
+      if (isTaken) removals.push({ collection, id });
+      markGone(planning, collection, link, isTaken);
+    });
+  }
+}

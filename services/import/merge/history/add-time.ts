@@ -1,0 +1,122 @@
+/** Brings over the time that the file's entries have and their members here do not. */
+import { OWN_SOURCE } from '@/types/import-link';
+import type { TimeRange } from '@/types/model';
+import { addToGroup } from '@/utils/group-by';
+
+import { addWords, type EntryHere } from './entry-here';
+import { wordsWrittenHere } from './gone-entries';
+import { type HistoryMerge, personOf, stays, timeHereNow } from './history-merge';
+import { MemberTime } from './member-time';
+import { ALLOWANCE, intersect, isSameSpan, isWithin, spanOf, subtract, toRuns } from './spans';
+import { markGone } from '../differences/removed-records';
+
+/** Time that entries here give up goes to the linked entries that the file has there. */
+export function claimFreedTime(merge: HistoryMerge): void {
+  const { incoming, lists, file, freed, wanted } = merge;
+  for (const [person, spans] of freed) {
+    const runs = toRuns(spans);
+    for (const index of file.entriesOf(person)) {
+      if (lists.frontEntries.fates[index] !== 'alreadyHere') continue;
+      for (const span of intersect(spanOf(incoming.frontEntries[index]!), runs)) addToGroup(wanted, index, span);
+    }
+  }
+}
+
+/** Gives a test of whether someone is primary here for more than the allowance from a time. */
+function createPrimaryTest({ incoming, here }: HistoryMerge): (from: number) => boolean {
+  // A file may name several as primary, and does not contradict itself by that.
+  const isAsInFile = (ours: EntryHere): boolean => {
+    const entry = ours.isSameSource && incoming.frontEntries[ours.claimedBy ?? -1];
+    return !!entry && entry.isPrimary && isWithin(ours, spanOf(entry));
+  };
+  const runs = toRuns([...here.values()].filter((ours) => ours.isPrimary && stays(ours) && !isAsInFile(ours)));
+  return (from) => runs.length > 0 && subtract({ from, to: from + ALLOWANCE + 1 }, runs).length === 0;
+}
+
+/** The members who are one person here with another member of the file. */
+function membersSharingProfile({ lists }: HistoryMerge): Set<number> {
+  const placesOf = new Map<string, number[]>();
+  lists.members.ids.forEach((id, index) => id && addToGroup(placesOf, id, index));
+  return new Set([...placesOf.values()].filter((places) => places.length > 1).flat());
+}
+
+/** An entry that was released hands its id and its words to the first piece of its successor. */
+function addPieces(merge: HistoryMerge, index: number, spans: TimeRange[], isPrimaryFrom: (from: number) => boolean): void {
+  const { incoming, lists, here, hereOf, brought, newId } = merge;
+  const entry = incoming.frontEntries[index]!;
+  const own = brought.get(index) ?? [];
+  const former = own.filter((ours) => !stays(ours));
+  const { status, notes } = own[0] ?? entry;
+  const link = lists.frontEntries.links[index];
+  const keepsId = incoming.source === OWN_SOURCE && own.length === 0 && !(link?.isAlive && link.recordId === entry.key);
+
+  spans.forEach(({ from, to }, place) => {
+    const heirOf = place === 0 ? former[0] : undefined;
+    const piece: EntryHere = {
+      id: heirOf?.id ?? (keepsId && place === 0 ? entry.key : newId()),
+      ...{ from, to, status, notes, person: personOf(merge, index), isPrimary: isPrimaryFrom(from) },
+      state: heirOf ? 'changed' : 'added',
+      ...{ isSameSource: true, claimedBy: index, endByFile: null },
+    };
+    if (heirOf) for (const ours of former) addWords(piece, ours);
+    here.set(piece.id, piece);
+    addToGroup(hereOf, piece.person, piece);
+    addToGroup(brought, index, piece);
+  });
+}
+
+/**
+ * Leaves an entry new where it comes over just as it is, which spares a first import any copying.
+ * Gives the others: those that come in pieces, changed, or not at all.
+ */
+export async function addTime(merge: HistoryMerge): Promise<number[]> {
+  const { incoming, lists, here, hereOf, wanted, runningEnds, taken, replaced, pace } = merge;
+  const list = lists.frontEntries;
+  const isSomeonePrimary = createPrimaryTest(merge);
+  const sharing = membersSharingProfile(merge);
+  const mayInherit = new Set(replaced.map(({ entry }) => entry.person));
+  const timeOf = new Map<number, MemberTime>();
+  const reshaped: number[] = [];
+
+  function add(index: number): void {
+    const entry = incoming.frontEntries[index]!;
+    const { member } = entry;
+    const person = personOf(merge, index);
+    if (!timeOf.has(member)) timeOf.set(member, new MemberTime(hereOf.get(person) ?? []));
+    const whole = spanOf(entry);
+    const end = runningEnds.get(index) ?? Infinity;
+    const spans = toRuns(list.isNew(index) ? [whole] : wanted.get(index)!)
+      .flatMap((span) => intersect(span, span.from < end ? [{ from: span.from, to: end }] : []))
+      .flatMap((span) => timeOf.get(member)!.missingOf(span));
+    const isPrimaryFrom = (from: number): boolean => entry.isPrimary && (taken.has(index) || !isSomeonePrimary(from));
+
+    const isWhole = spans.length === 1 && isSameSpan(spans[0]!, whole) && isPrimaryFrom(whole.from) === entry.isPrimary;
+    if (isWhole && list.isNew(index) && !sharing.has(member) && !mayInherit.has(person)) return;
+    addPieces(merge, index, spans, isPrimaryFrom);
+    reshaped.push(index);
+  }
+
+  const meetsNothing = here.size === 0;
+  const ofSharing = new Map<number, number[]>();
+  await pace.each(incoming.frontEntries, ({ member, endAt }, index) => {
+    if (!list.isNew(index) && !wanted.has(index)) return;
+    if (sharing.has(member)) addToGroup(ofSharing, member, index);
+    else if (!meetsNothing || endAt === null) add(index);
+  });
+  // One member after the other, so that each finds the time of those before.
+  for (const places of ofSharing.values()) await pace.each(places, add);
+  return reshaped;
+}
+
+/** Hands on the words of entries that others have replaced. One with no successor may stay after all. */
+export function settleReplaced(merge: HistoryMerge): void {
+  const successors = new Map([...merge.hereOf].map(([person, entries]) => [person, entries.filter(({ state }) => state !== 'kept')]));
+  const timeOf = timeHereNow({ ...merge, hereOf: successors });
+  for (const { entry, link, mustGo } of merge.replaced) {
+    if (merge.here.get(entry.id) !== entry) continue;
+    const successor = timeOf(entry.person).entryCovering(entry);
+    if (successor) addWords(successor, link && mustGo ? wordsWrittenHere(merge, entry, link) : entry);
+    else if (!mustGo) entry.state = 'changed';
+    if (link && !stays(entry)) markGone(merge, 'frontEntries', link, true);
+  }
+}

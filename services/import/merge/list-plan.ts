@@ -1,0 +1,55 @@
+import type { Pace } from '@/utils/pace';
+
+import type { Link } from './links';
+
+/** A record here by its id, or one that is about to be added by its place in the file's list. */
+export type Target = string | number;
+
+export type Fate = 'new' | 'alreadyHere' | 'deletedHere' | 'leftOut' | 'skipped';
+
+/** What becomes of each record of one of the file's lists. */
+export class ListPlan {
+  /** The record here that each one is, or null. */
+  readonly ids: (string | null)[];
+  readonly fates: Fate[];
+  /** Sparse: what an earlier import remembers of each. */
+  readonly links: (Link | undefined)[] = [];
+  /** The same source's links that no record of this file has. */
+  absentLinks: Link[] = [];
+  /** Records here that our own export knows to have been deleted on the phone that made it. */
+  readonly deletedThere = new Set<string>();
+  /** Links to be written as they are given, and keys whose links are to go. */
+  readonly rewrittenLinks: Link[] = [];
+  readonly forgottenKeys: string[] = [];
+  /** The whole type is left out: nothing is added, compared or removed. */
+  isLeftOut = false;
+
+  constructor(length: number) {
+    this.ids = new Array<string | null>(length).fill(null);
+    this.fates = new Array<Fate>(length).fill('new');
+  }
+
+  match(index: number, id: string | null): void {
+    this.ids[index] = id;
+    this.fates[index] = id === null ? 'new' : 'alreadyHere';
+  }
+
+  isNew(index: number): boolean {
+    return this.fates[index] === 'new';
+  }
+
+  willBeHere(index: number): boolean {
+    return this.fates[index] === 'new' || this.fates[index] === 'alreadyHere';
+  }
+
+  targetOf(index: number): Target {
+    return this.ids[index] ?? index;
+  }
+
+  /** The ids that have been taken so far. */
+  async claimed(pace: Pace): Promise<Set<string | null>> {
+    const claimed = new Set<string | null>();
+    await pace.each(this.ids, (id) => claimed.add(id));
+    return claimed;
+  }
+}
