@@ -52,7 +52,11 @@ function choicesOf(call: Call): Partial<ImportChoices> {
     mode: oneOf('--mode', call.mode, { add: 'add', replace: 'replace' } as const),
     front: oneOf('--front', call.front, { keep: 'keep-here', file: 'take-file' } as const),
     running: oneOf('--running', call.running, { keep: 'keep', end: 'end' } as const),
-    differences: oneOf('--differences', call.differences, { none: 'none', fill: 'fill', all: 'all' } as const),
+    differences: oneOf('--differences', call.differences, {
+      none: 'none',
+      fill: 'fill',
+      all: 'all',
+    } as const),
     deleted: oneOf('--deleted', call.deleted, { keep: 'keep', restore: 'restore' } as const),
   };
 }
@@ -69,7 +73,9 @@ async function importFile(context: Context, call: Call): Promise<Output> {
     },
   );
   const plan = await planImport(context, incoming, choices);
-  const { format, added, alreadyHere, findings } = await runImport(context, plan, { fileName: basename(path) });
+  const { format, added, alreadyHere, findings } = await runImport(context, plan, {
+    fileName: basename(path),
+  });
   const worded = findings.map(({ reason, ...finding }) => ({
     ...finding,
     reason: i18n.t(reason, { count: finding.count }),
@@ -77,7 +83,12 @@ async function importFile(context: Context, call: Call): Promise<Output> {
   const { frontQuestion, differences, deleted, disagreeingMs } = plan.preview;
   return {
     ...{ format, added, alreadyHere, questions: frontQuestion ? ['front'] : [] },
-    ...{ differences: differences.length, deleted: deleted.length, disagreeingMs, findings: worded },
+    ...{
+      differences: differences.length,
+      deleted: deleted.length,
+      disagreeingMs,
+      findings: worded,
+    },
   };
 }
 

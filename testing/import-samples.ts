@@ -9,9 +9,16 @@ import { createTestContext } from './context';
 import { readContent, sampleBytes, zipOf } from './import-files';
 
 /** The whole import, with the data command's defaults. */
-export async function importContent(context, content, { passphrase, mode = 'add', ...choices } = {}) {
+export async function importContent(
+  context,
+  content,
+  { passphrase, mode = 'add', ...choices } = {},
+) {
   const incoming = await prepareImport(context, await readContent(content, passphrase));
-  return runImport(context, await planImport(context, incoming, { mode, running: 'keep', ...choices }));
+  return runImport(
+    context,
+    await planImport(context, incoming, { mode, running: 'keep', ...choices }),
+  );
 }
 
 /** An empty app, or one that holds the file that this sample needs first. */

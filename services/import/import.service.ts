@@ -17,10 +17,7 @@ import { byRecordType, Findings } from './findings';
 import type { Incoming, ReadFile } from './incoming';
 import { type Decisions, workOutPlan } from './merge/plan';
 import { normalise } from './normalise';
-import {
-  type ImportPreview,
-  type ImportResult,
-} from './preview';
+import { type ImportPreview, type ImportResult } from './preview';
 import { watchRecords } from './watch-records';
 import { storeImportedPhoto } from './write/photos';
 import { type StoredPhotos, writeRecords } from './write/records';
@@ -73,7 +70,13 @@ export function planImport(
   const choices = { ...DEFAULT_CHOICES, ...chosen };
   const plannedAt = now();
   return db.read(async (session) => {
-    const plan = await workOutPlan(session, { incoming, choices, newId, now: plannedAt, pace: new Pace(task) });
+    const plan = await workOutPlan(session, {
+      incoming,
+      choices,
+      newId,
+      now: plannedAt,
+      pace: new Pace(task),
+    });
     return { ...plan, choices, incoming, plannedAt, isStale: watchRecords(db) };
   });
 }
@@ -165,7 +168,9 @@ export async function runImport(
   new Pace(task).checkCancelled();
 
   const source = { appName: APP_NAMES[format], fileName: task.fileName ?? null };
-  const carryOut = async (snapshot?: SavedCopy): Promise<Pick<ImportResult, 'snapshotId' | 'recordedSince'> & { photos: number }> => {
+  const carryOut = async (
+    snapshot?: SavedCopy,
+  ): Promise<Pick<ImportResult, 'snapshotId' | 'recordedSince'> & { photos: number }> => {
     const photos = await store(context, plan, task);
     const snapshotId = snapshot && (changesRecords(plan) || photos > 0) ? snapshot.id : null;
     return { photos, snapshotId, recordedSince: watchRecords(context.db) };
@@ -175,7 +180,8 @@ export async function runImport(
     changesRecords(plan) || counts.photos.new > 0
       ? await withSnapshot(context, { reason: 'import', source }, carryOut)
       : await carryOut();
-  if (choices.mode === 'replace' || photos + plan.decisions.removals.length > 0) await removeUnusedPhotos(context);
+  if (choices.mode === 'replace' || photos + plan.decisions.removals.length > 0)
+    await removeUnusedPhotos(context);
   task.onProgress?.(1);
 
   const findings = new Findings(preview.findings);
@@ -184,7 +190,8 @@ export async function runImport(
     format,
     added: { ...byRecordType((type) => counts[type].new), photos },
     alreadyHere: byRecordType((type) => counts[type].alreadyHere),
-    differencesTaken: preview.differences.filter((difference) => isTaken(difference, choices)).length,
+    differencesTaken: preview.differences.filter((difference) => isTaken(difference, choices))
+      .length,
     findings: findings.list(),
     ...wayBack,
   };

@@ -2,10 +2,10 @@
 import type { SqlValue } from '@/services/database/driver';
 import type { Field } from '@/services/records/fields';
 import { RECORDS } from '@/services/records/registry';
-import type { Collection } from '@/types/import-link';
+import { type Collection, COLLECTIONS } from '@/types/import-link';
 import { addToGroup } from '@/utils/group-by';
 
-import type { IncomingPoll } from '../incoming';
+import type { IncomingPoll, Keyed } from '../incoming';
 import { comparable, standInNames } from '../names';
 import type { Planning } from './planning';
 
@@ -41,7 +41,10 @@ export class Unclaimed {
 }
 
 /** Whether a list has records left to match, and anything here to match them with. */
-export async function isWorthMatching({ stored, lists }: Planning, collection: Collection): Promise<boolean> {
+export async function isWorthMatching(
+  { stored, lists }: Planning,
+  collection: Collection,
+): Promise<boolean> {
   return lists[collection].fates.includes('new') && stored.hasAny(RECORDS[collection].table);
 }
 
@@ -64,7 +67,11 @@ async function readOptionLabels({ stored }: Planning): Promise<Map<string, strin
   return labelsOf;
 }
 
-async function matchAlike(planning: Planning, collection: Collection, names: string[]): Promise<void> {
+async function matchAlike(
+  planning: Planning,
+  collection: Collection,
+  names: string[],
+): Promise<void> {
   const { stored, incoming, lists, pace } = planning;
   const list = lists[collection];
   const records: Values[] = incoming[collection];
@@ -102,8 +109,25 @@ async function matchAlike(planning: Planning, collection: Collection, names: str
   });
 }
 
-export async function matchByLikeness(planning: Planning, collections = Object.keys(ALIKE_IN) as (keyof typeof ALIKE_IN)[]): Promise<void> {
+/** A record whose key has changed in its app is still that app's, and is compared as such. */
+export async function inheritLinks({ incoming, lists, standing, pace }: Planning): Promise<void> {
+  for (const collection of COLLECTIONS) {
+    const { ids, links, absentLinks } = lists[collection];
+    const absent = new Map(absentLinks.filter(({ origin }) => origin === standing.origin).map((link) => [link.recordId, link]));
+    if (absent.size === 0) continue;
+    await pace.each<Keyed>(incoming[collection], ({ key }, index) => {
+      const former = links[index] ? undefined : absent.get(ids[index]!);
+      if (former) links[index] = { ...former, key, isStored: false };
+    });
+  }
+}
+
+export async function matchByLikeness(
+  planning: Planning,
+  collections = Object.keys(ALIKE_IN) as (keyof typeof ALIKE_IN)[],
+): Promise<void> {
   for (const collection of collections) {
-    if (await isWorthMatching(planning, collection)) await matchAlike(planning, collection, ALIKE_IN[collection]);
+    if (await isWorthMatching(planning, collection))
+      await matchAlike(planning, collection, ALIKE_IN[collection]);
   }
 }

@@ -36,7 +36,11 @@ async function readLinksFor(
 const withoutPlace = (key: string): string => key.replace(/#\d+$/, '');
 
 /** Forgets the links of namesakes whose number has changed, and gives their places in the file. */
-function unlinkChangedNamesakes(members: Keyed[], links: Map<string, Link>, list: ListPlan): number[] {
+function unlinkChangedNamesakes(
+  members: Keyed[],
+  links: Map<string, Link>,
+  list: ListPlan,
+): number[] {
   const inFile = new Map<string, number[]>();
   const earlier = new Map<string, string[]>();
   members.forEach(({ key }, index) => addToGroup(inFile, withoutPlace(key), index));
@@ -59,7 +63,11 @@ function follow(list: ListPlan, index: number, link: Link): void {
  * Records of our own export also match through the links that they carry, so two phones that
  * imported one file know each other's records. Gives the links that are not here yet.
  */
-async function followCarried(reading: Reading, list: ListPlan, carried: CarriedLinks): Promise<CarriedLinks> {
+async function followCarried(
+  reading: Reading,
+  list: ListPlan,
+  carried: CarriedLinks,
+): Promise<CarriedLinks> {
   const { source, collection } = carried;
   const links = await readLinksFor(reading, source, collection, carried.links);
   if (links.size === 0) return carried;
@@ -82,14 +90,19 @@ async function followCarried(reading: Reading, list: ListPlan, carried: CarriedL
   return { ...carried, links: missing };
 }
 
-export type LinkedList = { list: ListPlan; missingLinks: CarriedLinks[]; changedNamesakes: number[] };
+export type LinkedList = {
+  list: ListPlan;
+  missingLinks: CarriedLinks[];
+  changedNamesakes: number[];
+};
 
 export async function matchByLink(reading: Reading, collection: Collection): Promise<LinkedList> {
   const { incoming, pace } = reading;
   const records: Keyed[] = incoming[collection];
   const list = new ListPlan(records.length);
   const links = await readLinksFor(reading, incoming.source, collection, records);
-  const changedNamesakes = collection === 'members' ? unlinkChangedNamesakes(records, links, list) : [];
+  const changedNamesakes =
+    collection === 'members' ? unlinkChangedNamesakes(records, links, list) : [];
 
   if (links.size > 0) {
     await pace.each(records, ({ key }, index) => {
@@ -97,7 +110,8 @@ export async function matchByLink(reading: Reading, collection: Collection): Pro
       if (!link) return;
       links.delete(key);
       // In our own export, the same id is the same record, however it came here.
-      if (incoming.own && link.recordId === key && !wasBrought(link)) link.outcome = LINK_OUTCOME.brought;
+      if (incoming.own && link.recordId === key && !wasBrought(link))
+        link.outcome = LINK_OUTCOME.brought;
       follow(list, index, link);
     });
     list.absentLinks = [...links.values()];
@@ -105,7 +119,8 @@ export async function matchByLink(reading: Reading, collection: Collection): Pro
 
   const missingLinks: CarriedLinks[] = [];
   for (const carried of incoming.own?.links ?? []) {
-    if (carried.collection === collection) missingLinks.push(await followCarried(reading, list, carried));
+    if (carried.collection === collection)
+      missingLinks.push(await followCarried(reading, list, carried));
   }
   return { list, missingLinks, changedNamesakes };
 }

@@ -34,7 +34,14 @@ export function countOutcomes(
   history: HistoryPlan,
   photos: PhotoPlan,
 ): ImportPreview['counts'] {
-  const counts = byRecordType<Counts>(() => ({ new: 0, alreadyHere: 0, deletedHere: 0, leftOut: 0, skipped: 0, notBroughtOver: 0 }));
+  const counts = byRecordType<Counts>(() => ({
+    new: 0,
+    alreadyHere: 0,
+    deletedHere: 0,
+    leftOut: 0,
+    skipped: 0,
+    notBroughtOver: 0,
+  }));
   for (const collection of COLLECTIONS) {
     lists[collection].fates.forEach((fate, index) => {
       const isCustomFront = collection === 'members' && incoming.members[index]!.isCustomFront;
@@ -44,7 +51,11 @@ export function countOutcomes(
   }
   counts.frontEntries.new += history.addedEntries;
   counts.frontEntries.alreadyHere -= history.entriesAdding;
-  Object.assign(counts.photos, { new: photos.toStore.size, alreadyHere: photos.alreadyHere, leftOut: photos.leftOut });
+  Object.assign(counts.photos, {
+    new: photos.toStore.size,
+    alreadyHere: photos.alreadyHere,
+    leftOut: photos.leftOut,
+  });
   for (const { kind, type, count } of findings.list()) {
     if (type && (kind === 'skipped' || kind === 'notBroughtOver')) counts[type][kind] += count;
   }

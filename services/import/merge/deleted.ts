@@ -8,7 +8,11 @@ import { NO_RECORD } from './links';
 import { offerRestoring, type Planning } from './planning';
 
 /** Names the record in the preview, and makes it new if the user wants it back. */
-export function offerDeleted(planning: Planning, collection: Collection, index: number): DeletedRecord {
+export function offerDeleted(
+  planning: Planning,
+  collection: Collection,
+  index: number,
+): DeletedRecord {
   const { incoming, lists } = planning;
   const record = incoming[collection][index]!;
   const key = `${collection}/${record.key}`;
@@ -39,7 +43,9 @@ export async function settleDeleted(planning: Planning): Promise<void> {
     const { fates, links } = lists[collection];
     const mine = new Map<unknown, DeletedRecord>();
     named.set(collection, mine);
-    const field = RECORDS[collection].fields.find(({ target, isNullable }) => target && !isNullable);
+    const field = RECORDS[collection].fields.find(
+      ({ target, isNullable }) => target && !isNullable,
+    );
     const ownerList = field && collectionOf(field);
     const owners = named.get(ownerList);
     if (!fates.includes('deletedHere') && !owners?.size) continue;
@@ -52,13 +58,18 @@ export async function settleDeleted(planning: Planning): Promise<void> {
       const link = links[index];
       if (withOwner) withOwner.recordsWithIt++;
 
-      if (ownerList && lists[ownerList].fates[owner] === 'deletedHere') fates[index] = 'deletedHere';
+      if (ownerList && lists[ownerList].fates[owner] === 'deletedHere')
+        fates[index] = 'deletedHere';
       else if (fate === 'new') return;
-      else if (withOwner || (ownerList === 'members' && restoredMembers.has(owner))) renew(planning, collection, index);
+      else if (withOwner || (ownerList === 'members' && restoredMembers.has(owner)))
+        renew(planning, collection, index);
       // It went because a file no longer had it, and now a newer file has it again.
-      else if (link?.outcome === LINK_OUTCOME.goneFromFile && standing.isNews) renew(planning, collection, index);
-      else if (link?.recordId === NO_RECORD && link.guessedEnd !== null) fates[index] = 'alreadyHere';
-      else if (collection !== 'frontEntries') mine.set(index, offerDeleted(planning, collection, index));
+      else if (link?.outcome === LINK_OUTCOME.goneFromFile && standing.isNews)
+        renew(planning, collection, index);
+      else if (link?.recordId === NO_RECORD && link.guessedEnd !== null)
+        fates[index] = 'alreadyHere';
+      else if (collection !== 'frontEntries')
+        mine.set(index, offerDeleted(planning, collection, index));
     });
   }
 }

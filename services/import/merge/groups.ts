@@ -9,7 +9,9 @@ const TOP = 'top';
 type GroupHere = { id: string; parent: string | null; name: string };
 
 /** Every parent before its children, without recursion: a chain can be of any depth. */
-export function parentsFirst<Id, Group extends { id: Id; parent: Id | null }>(groups: Group[]): Group[] {
+export function parentsFirst<Id, Group extends { id: Id; parent: Id | null }>(
+  groups: Group[],
+): Group[] {
   const childrenOf = new Map<Id | null, Group[]>();
   for (const group of groups) addToGroup(childrenOf, group.parent, group);
   const ordered = childrenOf.get(null) ?? [];
@@ -41,19 +43,26 @@ async function matchByPath({ incoming, lists, pace }: Planning, ours: GroupHere[
   await pace.each(parentsFirst(theirs), ({ id: index, parent, name }) => {
     const parentPath = pathInFile.get(parent);
     const path = parentPath && tokens.get(step(parentPath, name));
-    if (path && list.isNew(index) && !standIns.has(comparable(name))) list.match(index, free.claim(path));
+    if (path && list.isNew(index) && !standIns.has(comparable(name)))
+      list.match(index, free.claim(path));
     const id = list.ids[index];
     pathInFile.set(index, id ? pathHere.get(id) : path);
   });
 }
 
 /** By a name that only one free group has on each side, at any depth. */
-async function matchByOnlyName({ incoming, lists, pace }: Planning, ours: GroupHere[]): Promise<void> {
+async function matchByOnlyName(
+  { incoming, lists, pace }: Planning,
+  ours: GroupHere[],
+): Promise<void> {
   const list = lists.groups;
   const claimed = await list.claimed(pace);
   const here = new Map<string, string[]>();
   const inFile = new Map<string, number[]>();
-  await pace.each(ours, ({ id, name }) => claimed.has(id) || addToGroup(here, comparable(name), id));
+  await pace.each(
+    ours,
+    ({ id, name }) => claimed.has(id) || addToGroup(here, comparable(name), id),
+  );
   await pace.each(incoming.groups, ({ name }, index) => {
     if (list.isNew(index)) addToGroup(inFile, comparable(name), index);
   });
@@ -73,6 +82,7 @@ export async function matchGroups(planning: Planning): Promise<void> {
   );
   await matchByPath(planning, ours);
   // An app without nesting, such as PluralKit, cannot give a path.
-  const isFlat = (groups: { parent: unknown }[]): boolean => groups.every(({ parent }) => parent === null);
+  const isFlat = (groups: { parent: unknown }[]): boolean =>
+    groups.every(({ parent }) => parent === null);
   if (isFlat(ours) || isFlat(planning.incoming.groups)) await matchByOnlyName(planning, ours);
 }

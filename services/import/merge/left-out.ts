@@ -22,7 +22,12 @@ export function listGroupsInFile(incoming: Incoming): GroupInFile[] {
     for (const member of smaller!) larger!.add(member);
     inside[parent] = larger!;
   }
-  return incoming.groups.map(({ name, parent }, index) => ({ index, name, parent, members: counts[index] ?? 0 }));
+  return incoming.groups.map(({ name, parent }, index) => ({
+    index,
+    name,
+    parent,
+    members: counts[index] ?? 0,
+  }));
 }
 
 function leaveOutChosen({ incoming, choices, lists }: Planning): void {
@@ -48,11 +53,14 @@ export async function leaveOut(planning: Planning): Promise<void> {
     list.isLeftOut = leftOutTypes.includes(collection);
     const needed = RECORDS[collection].fields.flatMap((field) => {
       const target = collectionOf(field);
-      return target && target !== collection ? [{ name: field.incomingName, of: lists[target] }] : [];
+      return target && target !== collection
+        ? [{ name: field.incomingName, of: lists[target] }]
+        : [];
     });
     await pace.each<Record<string, unknown>>(incoming[collection], (record, index) => {
       const isOut =
-        (list.fates[index] !== 'alreadyHere' && leftOutTypes.includes(typeOf(collection, record))) ||
+        (list.fates[index] !== 'alreadyHere' &&
+          leftOutTypes.includes(typeOf(collection, record))) ||
         needed.some(({ name, of }) => of.fates[record[name] as number] === 'leftOut');
       if (isOut) list.fates[index] = 'leftOut';
     });

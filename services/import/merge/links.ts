@@ -43,12 +43,21 @@ export async function readLinks(
     FROM (SELECT * FROM import_links WHERE source = ? AND record_type = ? AND external_id > ?
       ORDER BY external_id LIMIT ${LINKS_PER_PAGE})`;
   const links = new Map<string, Link>();
-  for (let after = ''; ; ) {
+  for (let after = ''; ;) {
     const [found] = await stored.rows<[string]>(sql, [source, collection, after]);
     const page = JSON.parse(found?.[0] ?? '[]') as LinkRow[];
     for (const [key, recordId, alive, origin, outcome, version, guessedEnd] of page) {
       const isAlive = alive === 1;
-      links.set(key, { key, recordId, isAlive, isStored: true, origin, outcome, version, guessedEnd });
+      links.set(key, {
+        key,
+        recordId,
+        isAlive,
+        isStored: true,
+        origin,
+        outcome,
+        version,
+        guessedEnd,
+      });
       after = key;
     }
     await pace.breathe();

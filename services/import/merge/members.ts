@@ -5,7 +5,13 @@ import { comparable, standInNames } from '../names';
 import type { MemberHere, MemberOutcome } from '../preview';
 import type { Planning } from './planning';
 
-type MemberRow = [id: string, name: string, pronouns: string | null, isCustomFront: number, archived: number];
+type MemberRow = [
+  id: string,
+  name: string,
+  pronouns: string | null,
+  isCustomFront: number,
+  archived: number,
+];
 type MembersHere = Map<string | null, MemberHere>;
 type Namesakes = { inFile: MemberOutcome[]; here: MemberHere[] };
 
@@ -14,7 +20,13 @@ async function readMembers({ stored }: Planning): Promise<MembersHere> {
   await stored.each<MemberRow>(
     { table: 'members', columns: 'id, name, pronouns, is_custom_front, archived' },
     ([id, name, pronouns, isCustomFront, archived]) =>
-      members.set(id, { id, name, pronouns, isCustomFront: isCustomFront === 1, archived: archived === 1 }),
+      members.set(id, {
+        id,
+        name,
+        pronouns,
+        isCustomFront: isCustomFront === 1,
+        archived: archived === 1,
+      }),
   );
   return members;
 }
@@ -31,7 +43,9 @@ function singledOut({ inFile, here }: Namesakes): [MemberOutcome, MemberHere][] 
   const ours = byPronouns(here);
   return [...byPronouns(inFile)].flatMap(([pronouns, theirs]) => {
     const same = ours.get(pronouns) ?? [];
-    return theirs.length === 1 && same.length === 1 ? singledOut({ inFile: theirs, here: same }) : [];
+    return theirs.length === 1 && same.length === 1
+      ? singledOut({ inFile: theirs, here: same })
+      : [];
   });
 }
 
@@ -50,7 +64,10 @@ async function matchByName(
     if (!standIns.has(name)) namesakes.set(key, group);
     return group;
   };
-  await pace.each([...ours.values()], (member) => claimed.has(member.id) || namesakesOf(member).here.push(member));
+  await pace.each(
+    [...ours.values()],
+    (member) => claimed.has(member.id) || namesakesOf(member).here.push(member),
+  );
   await pace.each(outcomes, (outcome, index) => {
     const isFree = lists.members.isNew(index) && incoming.members[index]!.key !== NOT_SURE_ID;
     if (isFree) namesakesOf(outcome).inFile.push(outcome);
@@ -86,7 +103,10 @@ function applyChosenTarget(planning: Planning, outcome: MemberOutcome, ours: Mem
  * Matches members by name, and then as the user chose. The rules run first and alone, so that
  * changing one match never changes another.
  */
-export async function matchMembers(planning: Planning, changedNamesakes: number[]): Promise<MemberOutcome[]> {
+export async function matchMembers(
+  planning: Planning,
+  changedNamesakes: number[],
+): Promise<MemberOutcome[]> {
   const { incoming, lists, pace } = planning;
   const ours = await readMembers(planning);
   const outcomes = await pace.map(incoming.members, (member, index): MemberOutcome => {

@@ -8,10 +8,19 @@ import type { Planning } from './planning';
 
 export const THE_SYSTEM = Symbol('the system');
 export type PhotoOwner = Target | typeof THE_SYSTEM;
-export type PhotoPlan = { toStore: Map<PhotoOwner, SourcePhoto>; alreadyHere: number; leftOut: number };
+export type PhotoPlan = {
+  toStore: Map<PhotoOwner, SourcePhoto>;
+  alreadyHere: number;
+  leftOut: number;
+};
 
 /** Who each photo of Simply Plural's photo step belongs to, if anyone. */
-async function ownersInPhotoStep({ stored, incoming, lists, pace }: Planning): Promise<(Target | null)[]> {
+async function ownersInPhotoStep({
+  stored,
+  incoming,
+  lists,
+  pace,
+}: Planning): Promise<(Target | null)[]> {
   const owners = new Map<string, Target | null>();
   for (const link of (await readLinks(stored, incoming.source, 'members', pace)).values()) {
     if (link.isAlive) owners.set(link.key, link.recordId);
@@ -27,7 +36,8 @@ async function ownersInPhotoStep({ stored, incoming, lists, pace }: Planning): P
 function takeFromEdits({ edits }: Planning): Map<PhotoOwner, SourcePhoto> {
   const taken = new Map<PhotoOwner, SourcePhoto>();
   for (const { id, values } of edits) {
-    if (values.photo) taken.set(typeof id === 'string' ? id : THE_SYSTEM, values.photo as SourcePhoto);
+    if (values.photo)
+      taken.set(typeof id === 'string' ? id : THE_SYSTEM, values.photo as SourcePhoto);
     delete values.photo;
   }
   return taken;
@@ -56,14 +66,16 @@ export async function planPhotos(planning: Planning): Promise<PhotoPlan> {
     if (!photo) return;
     const owner = lists.members.targetOf(index);
     if (!lists.members.willBeHere(index)) plan.leftOut++;
-    else if (owner === index || withPhoto.has(owner) || taken.get(owner) === photo) give(owner, photo);
+    else if (owner === index || withPhoto.has(owner) || taken.get(owner) === photo)
+      give(owner, photo);
     else findings.skipped('photos', 'importing.skipped.photoOfMatched', 1, name);
   });
 
   if (incoming.photoStep) {
     const owners = await ownersInPhotoStep(planning);
     const findsNobody = owners.length > 0 && owners.every((owner) => owner === null);
-    if (findsNobody && incoming.members.length === 0) throw new AppError('importing.errors.photosNeedData');
+    if (findsNobody && incoming.members.length === 0)
+      throw new AppError('importing.errors.photosNeedData');
     await pace.each(incoming.photoStep, ({ photo }, index) => {
       const owner = owners[index] ?? null;
       if (owner === null) findings.skipped('photos', 'importing.skipped.photoOfNobody');

@@ -6,7 +6,7 @@ import { AppError } from '@/utils/app-error';
 import { Findings } from '../findings';
 import type { CarriedLinks } from '../incoming';
 import type { ImportPreview } from '../preview';
-import { matchByLikeness } from './by-likeness';
+import { inheritLinks, matchByLikeness } from './by-likeness';
 import { type LinkedList, matchByLink } from './by-link';
 import { countHere, countOutcomes, findSpan } from './counts';
 import { settleDeleted } from './deleted';
@@ -52,13 +52,23 @@ async function followLinks(
   const planning: Planning = {
     ...request,
     ...{ stored, lists, versions, standing, findings: new Findings(incoming.findings) },
-    ...{ moves: new Map(), restoredMembers: new Set(), differences: [], deleted: [], edits: [], removals: [] },
+    ...{
+      moves: new Map(),
+      restoredMembers: new Set(),
+      differences: [],
+      deleted: [],
+      edits: [],
+      removals: [],
+    },
   };
   return { planning, linked };
 }
 
 /** Works out what an import would do, in passes from the surest evidence down. It only reads. */
-export async function workOutPlan(session: Session, request: Request): Promise<{ decisions: Decisions; preview: ImportPreview }> {
+export async function workOutPlan(
+  session: Session,
+  request: Request,
+): Promise<{ decisions: Decisions; preview: ImportPreview }> {
   const { incoming, choices, pace } = request;
   const replaces = choices.mode === 'replace';
   const hasRecords = incoming.own !== null || COLLECTIONS.some((name) => incoming[name].length > 0);
@@ -79,8 +89,10 @@ export async function workOutPlan(session: Session, request: Request): Promise<{
   // 4. Likeness for the rest. Writing is alike only under the same author, hence after members.
   await matchGroups(planning);
   await matchByLikeness(planning);
+  await inheritLinks(planning);
   // Replace by another app's file keeps our reminders, which the file's must not double.
-  if (replaces && !incoming.own) await matchByLikeness({ ...planning, stored: new StoredRecords(session, pace) }, ['reminders']);
+  if (replaces && !incoming.own)
+    await matchByLikeness({ ...planning, stored: new StoredRecords(session, pace) }, ['reminders']);
 
   // 5. Differences, once each record that another mentions has found its place.
   const brought = await planSingleRecords(planning);
@@ -117,7 +129,20 @@ export async function workOutPlan(session: Session, request: Request): Promise<{
   };
   pace.progress(1);
   const missingLinks = COLLECTIONS.flatMap((collection) => linked[collection].missingLinks);
-  const isWholeFile = COLLECTIONS.every((name) => !lists[name].isLeftOut && !lists[name].fates.includes('leftOut'));
-  const decisions = { lists, versions, standing, edits, removals, history, photos, missingLinks, settings, isWholeFile };
+  const isWholeFile = COLLECTIONS.every(
+    (name) => !lists[name].isLeftOut && !lists[name].fates.includes('leftOut'),
+  );
+  const decisions = {
+    lists,
+    versions,
+    standing,
+    edits,
+    removals,
+    history,
+    photos,
+    missingLinks,
+    settings,
+    isWholeFile,
+  };
   return { decisions, preview };
 }

@@ -38,7 +38,10 @@ export type Planning = {
 };
 
 /** Lists a difference, and says whether the user takes it. */
-export function offerDifference({ differences, choices }: Planning, difference: Difference): boolean {
+export function offerDifference(
+  { differences, choices }: Planning,
+  difference: Difference,
+): boolean {
   differences.push(difference);
   return isTaken(difference, choices);
 }
@@ -55,7 +58,11 @@ export function comparesAll({ incoming, choices }: Planning): boolean {
 }
 
 /** Whether a record that is here may differ in a way that the user has not seen yet. */
-export function needsComparing(planning: Planning, link: Link | undefined, version: string | undefined): boolean {
+export function needsComparing(
+  planning: Planning,
+  link: Link | undefined,
+  version: string | undefined,
+): boolean {
   if (!link || link.version === null || comparesAll(planning)) return true;
   return planning.standing.isNews && link.version !== version;
 }

@@ -1,23 +1,33 @@
 /** The system's profile, and from our own export the safety plan and the crisis message. */
 import { ONLY_ROW } from '@/services/database/schema';
-import { SINGLE_RECORD_NAMES, SINGLE_RECORDS, type SingleRecord } from '@/services/records/registry';
+import {
+  SINGLE_RECORD_NAMES,
+  SINGLE_RECORDS,
+  type SingleRecord,
+} from '@/services/records/registry';
 import type { SafetyPlan } from '@/types/safety-plan';
 
-import type { Values } from './differences/facts';
 import { RecordComparer } from './differences/compare';
+import type { Values } from './differences/facts';
 import { readRecords } from './differences/read-records';
 import { comparesAll, type Planning } from './planning';
 
 const IS_BLANK: Record<SingleRecord, (record: Values) => boolean> = {
   systemProfile: (profile) => !Object.values(profile).some(Boolean),
-  safetyPlan: ({ sections }) => (sections as SafetyPlan['sections']).every(({ items }) => items.length === 0),
+  safetyPlan: ({ sections }) =>
+    (sections as SafetyPlan['sections']).every(({ items }) => items.length === 0),
   crisisMessage: ({ body }) => !(body as string).trim(),
 };
 
 /** Gives those that come over whole, since there is none here. The others are compared. */
 export async function planSingleRecords(planning: Planning): Promise<SingleRecord[]> {
   const { stored, incoming, standing, versions, edits } = planning;
-  const inFile = { safetyPlan: null, crisisMessage: null, ...incoming.own, systemProfile: incoming.systemProfile };
+  const inFile = {
+    safetyPlan: null,
+    crisisMessage: null,
+    ...incoming.own,
+    systemProfile: incoming.systemProfile,
+  };
   const brought: SingleRecord[] = [];
 
   for (const name of SINGLE_RECORD_NAMES) {
@@ -35,7 +45,8 @@ export async function planSingleRecords(planning: Planning): Promise<SingleRecor
       if (!ours?.photo) edits.push({ kind, id: ONLY_ROW, values: { photo: theirs.photo } });
     } else if (!IS_BLANK[name](theirs)) {
       const remembered = isProfile ? standing.profileVersion : null;
-      const isChanged = remembered === null || (standing.isNews && remembered !== versions.systemProfile);
+      const isChanged =
+        remembered === null || (standing.isNews && remembered !== versions.systemProfile);
       if (!isChanged && !comparesAll(planning)) continue;
       const about = { type: name, label: (theirs.name as string | null) ?? '', at: null };
       const pair = { key: name, about, ours: ours ?? {}, theirs, remembered, isOwnedByFile: true };

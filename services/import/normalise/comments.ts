@@ -38,7 +38,10 @@ export async function addComments(
     running = running.filter(({ endAt }) => endAt === null || endAt > time);
 
     if (running.length > 0) {
-      drafts.addToNotes(comment.reach === 'all-running' ? running : running.slice(0, 1), longText(comment.signedText) ?? text);
+      drafts.addToNotes(
+        comment.reach === 'all-running' ? running : running.slice(0, 1),
+        longText(comment.signedText) ?? text,
+      );
     } else if (comment.otherwise === 'journal') {
       const id = comment.id && `comment:${comment.id}`;
       journal.push({ id, member: comment.author, body: text, createdAt: comment.time });

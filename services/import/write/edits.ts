@@ -18,14 +18,20 @@ async function rewriteParts(writer: Writer, { kind, id, values }: RecordEdit): P
     await writer.session.rows(`DELETE FROM ${table} WHERE ${owner.column} = ?`, [id]);
   }
   // A vote holds its option itself, which so needs its id before either is written.
-  for (const option of (values.options ?? []) as { id: string | null }[]) option.id ??= writer.newId();
+  for (const option of (values.options ?? []) as { id: string | null }[])
+    option.id ??= writer.newId();
   const rows = new PartRows(parts, writer.idsFor, writer.newId);
   rows.add(id as string, values);
   await writer.insertParts(rows);
 }
 
-async function updateFields({ session, idsFor }: Writer, { kind, id, values }: RecordEdit): Promise<void> {
-  const fields = kind.fields.filter((field) => field.kind !== 'photo' && field.incomingName in values);
+async function updateFields(
+  { session, idsFor }: Writer,
+  { kind, id, values }: RecordEdit,
+): Promise<void> {
+  const fields = kind.fields.filter(
+    (field) => field.kind !== 'photo' && field.incomingName in values,
+  );
   const json = JSON.stringify(rowMaker(fields, idsFor)([id], values));
   const columns = fields.map(({ column }) => column);
   if (typeof id === 'number') {
@@ -36,7 +42,10 @@ async function updateFields({ session, idsFor }: Writer, { kind, id, values }: R
   }
   if (fields.length === 0) return;
   const changes = columns.map((column, place) => `${column} = edit.json->>${place + 1}`);
-  await session.rows(`UPDATE "${kind.table}" SET ${changes.join()} FROM (SELECT ? AS json) edit WHERE id = ?`, [json, id]);
+  await session.rows(
+    `UPDATE "${kind.table}" SET ${changes.join()} FROM (SELECT ? AS json) edit WHERE id = ?`,
+    [json, id],
+  );
 }
 
 export async function writeEdits(writer: Writer): Promise<void> {
@@ -58,13 +67,19 @@ export async function writeEdits(writer: Writer): Promise<void> {
 export async function writeRemovals(writer: Writer): Promise<void> {
   const lists = COLLECTIONS.map((collection) => RECORDS[collection].table);
   for (const collection of [...COLLECTIONS].reverse()) {
-    const ids = writer.decisions.removals.filter((removal) => removal.collection === collection).map(({ id }) => id);
+    const ids = writer.decisions.removals
+      .filter((removal) => removal.collection === collection)
+      .map(({ id }) => id);
     const { table } = RECORDS[collection];
     const isUnused = findColumns(({ target }) => target === table)
       .filter((user) => user.table !== table && lists.includes(user.table))
-      .map((user) => ` AND id NOT IN (SELECT ${user.column} FROM "${user.table}" WHERE ${user.column} NOT NULL)`);
+      .map(
+        (user) =>
+          ` AND id NOT IN (SELECT ${user.column} FROM "${user.table}" WHERE ${user.column} NOT NULL)`,
+      );
     const isRemoved = 'id IN (SELECT value FROM json_each(?))';
     await writer.runFor(`DELETE FROM "${table}" WHERE ${isRemoved}${isUnused.join('')}`, ids);
-    if (collection === 'members') await writer.runFor(`UPDATE members SET archived = 1 WHERE ${isRemoved}`, ids);
+    if (collection === 'members')
+      await writer.runFor(`UPDATE members SET archived = 1 WHERE ${isRemoved}`, ids);
   }
 }

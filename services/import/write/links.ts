@@ -8,7 +8,8 @@ import type { Writer } from './writer';
 import type { EntryLink } from '../merge/history/entry-links';
 import type { Link } from '../merge/links';
 
-const COLUMNS = 'source, record_type, external_id, record_id, outcome, version, guessed_end, origin';
+const COLUMNS =
+  'source, record_type, external_id, record_id, outcome, version, guessed_end, origin';
 const PICKS = 'value->>0, value->>1, value->>2, value->>3, value->>4';
 /** Takes the source, the type, an origin for rows that give none, and the rows. */
 const WRITE_LINKS = `REPLACE INTO import_links (${COLUMNS})
@@ -31,14 +32,23 @@ function writeCarried(writer: Writer, { source, collection, links }: CarriedLink
 }
 
 /** For a record that the history has no word on. */
-function plainLink(writer: Writer, collection: Collection, record: Keyed, index: number): EntryLink | null {
+function plainLink(
+  writer: Writer,
+  collection: Collection,
+  record: Keyed,
+  index: number,
+): EntryLink | null {
   const list = writer.decisions.lists[collection];
   const recordId = writer.ids[collection][index];
   const earlier = list.links[index];
   if (!recordId) return null;
   if (list.isNew(index)) {
     const runsOn = (record as IncomingEntry).endAt === null;
-    return { recordId, outcome: runsOn ? LINK_OUTCOME.broughtRunning : LINK_OUTCOME.brought, guessedEnd: null };
+    return {
+      recordId,
+      outcome: runsOn ? LINK_OUTCOME.broughtRunning : LINK_OUTCOME.brought,
+      guessedEnd: null,
+    };
   }
   if (!earlier) return { recordId, outcome: LINK_OUTCOME.found, guessedEnd: null };
   const isBack = earlier.outcome === LINK_OUTCOME.goneFromFile && writer.decisions.standing.isNews;
@@ -58,7 +68,8 @@ async function writeListLinks(writer: Writer, collection: Collection): Promise<v
   }
   await writer.send(WRITE_LINKS, params, rewrittenLinks, (link) => toRow(link, link.recordId));
 
-  const ofHistory = collection === 'frontEntries' && history.links.size > 0 ? history.links : undefined;
+  const ofHistory =
+    collection === 'frontEntries' && history.links.size > 0 ? history.links : undefined;
   await writer.send<Keyed>(WRITE_LINKS, params, incoming[collection], (record, index) => {
     const link = ofHistory?.get(index) ?? plainLink(writer, collection, record, index);
     if (!link) return null;
@@ -90,5 +101,6 @@ export async function writeLinks(writer: Writer): Promise<void> {
     const { fingerprint, systemProfile: profileVersion } = versions;
     files.push({ source, fingerprint, origin: standing.origin, fileTime, profileVersion });
   }
-  for (const file of files) await session.orm.insert(importFiles).values(file).onConflictDoNothing();
+  for (const file of files)
+    await session.orm.insert(importFiles).values(file).onConflictDoNothing();
 }

@@ -15,7 +15,10 @@ export type StoredPhotos = Map<PhotoOwner, string>;
 type WriteList = (writer: Writer, photos: StoredPhotos) => Promise<void>;
 
 const writeMembers: WriteList = async (writer, photos) => {
-  await writer.insertNew('members', (member, index) => ({ ...member, photoUri: photos.get(index) }));
+  await writer.insertNew('members', (member, index) => ({
+    ...member,
+    photoUri: photos.get(index),
+  }));
   await writer.runFor(
     'UPDATE members SET photo_uri = value->>1 FROM json_each(?) WHERE members.id = value->>0',
     [...photos].filter(([owner]) => typeof owner === 'string'),
@@ -33,7 +36,10 @@ const writeEntries: WriteList = async (writer) => {
   const { removedIds, written } = writer.decisions.history;
   const { table, fields } = RECORDS.frontEntries;
   const toRow = rowMaker(fields, writer.idsFor);
-  await writer.runFor(`DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`, removedIds);
+  await writer.runFor(
+    `DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`,
+    removedIds,
+  );
   await writer.insertNew('frontEntries');
   await writer.send(insertFromJson(table, columnList(['id'], fields)), [], written, (entry) =>
     toRow([entry.id], { ...entry, member: entry.person, startAt: entry.from, endAt: endOf(entry) }),
@@ -60,7 +66,11 @@ export async function writeRecords(writer: Writer, photos: StoredPhotos): Promis
   await writeEdits(writer);
   await writeRemovals(writer);
   const systemPhoto = photos.get(THE_SYSTEM);
-  if (systemPhoto) await session.rows('UPDATE system_profile SET photo_uri = ? WHERE id = ?', [systemPhoto, ONLY_ROW]);
+  if (systemPhoto)
+    await session.rows('UPDATE system_profile SET photo_uri = ? WHERE id = ?', [
+      systemPhoto,
+      ONLY_ROW,
+    ]);
   if (decisions.settings) await writeSettings(session, decisions.settings);
   await writeLinks(writer);
 }

@@ -38,10 +38,15 @@ export class Writer {
     const membersHere = new Set(existing.map(([id]) => id));
     for (const collection of COLLECTIONS) {
       const list = this.decisions.lists[collection];
-      this.ids[collection] = await this.pace.map<Keyed, string | null>(this.incoming[collection], ({ key }, index) => {
-        if (!list.isNew(index)) return list.willBeHere(index) ? list.ids[index]! : null;
-        return keepsIds && !(collection === 'members' && membersHere.has(key)) ? key : this.newId();
-      });
+      this.ids[collection] = await this.pace.map<Keyed, string | null>(
+        this.incoming[collection],
+        ({ key }, index) => {
+          if (!list.isNew(index)) return list.willBeHere(index) ? list.ids[index]! : null;
+          return keepsIds && !(collection === 'members' && membersHere.has(key))
+            ? key
+            : this.newId();
+        },
+      );
     }
   }
 
@@ -73,7 +78,12 @@ export class Writer {
 
   /** Runs a statement whose one parameter is a JSON array, for each chunk of the values. */
   runFor(sql: string, values: readonly unknown[]): Promise<void> {
-    return inJsonChunks(values, (value) => value, (json) => this.session.rows(sql, [json]), this.pace);
+    return inJsonChunks(
+      values,
+      (value) => value,
+      (json) => this.session.rows(sql, [json]),
+      this.pace,
+    );
   }
 
   /** The same for the lists that the progress bar follows. The JSON is the last parameter. */

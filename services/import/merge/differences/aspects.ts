@@ -7,8 +7,8 @@ import { collectionOf, type Part, type RecordKind } from '@/services/records/reg
 import type { Collection } from '@/types/import-link';
 import type { CustomField } from '@/types/model';
 
-import { pollAspects } from './poll-aspects';
 import { type Aspect, type Fact, listAspect, numbered } from './facts';
+import { pollAspects } from './poll-aspects';
 import { labelInAnyLanguage } from '../../names';
 import type { SourcePhoto } from '../../source-data';
 import type { Target } from '../list-plan';
@@ -35,7 +35,9 @@ function fieldAspect(field: Field): Aspect {
     name,
     kind,
     writes: [incomingName],
-    canBeCleared: kind !== 'photo' && (isNullable || fallback !== undefined || name === 'title' || kind === 'flag'),
+    canBeCleared:
+      kind !== 'photo' &&
+      (isNullable || fallback !== undefined || name === 'title' || kind === 'flag'),
     read(record, keyOf) {
       const raw = record[incomingName];
       if (raw === null || raw === undefined || raw === '' || raw === false) return [];
@@ -75,7 +77,9 @@ const customFieldsAspect: Aspect = {
 export function aspectsOf({ table, fields, parts }: RecordKind): Aspect[] {
   const compared = fields.filter(({ name }) => !NOT_COMPARED[table]?.includes(name));
   return [
-    ...compared.map((field) => (field.name === 'customFields' ? customFieldsAspect : fieldAspect(field))),
+    ...compared.map((field) =>
+      field.name === 'customFields' ? customFieldsAspect : fieldAspect(field),
+    ),
     ...(parts.votes ? pollAspects(parts.votes) : Object.values(parts).map(membersAspect)),
   ];
 }

@@ -16,29 +16,48 @@ import { needsComparing, type Planning } from '../planning';
 const RECORDS_AT_ONCE = 1000;
 
 /** Gives a test of whether a record names a member who is added, brought back or matched anew. */
-function createMentionTest({ lists, moves, restoredMembers }: Planning, collection: Collection): (record: Values) => boolean {
+function createMentionTest(
+  { lists, moves, restoredMembers }: Planning,
+  collection: Collection,
+): (record: Values) => boolean {
   const hasAny = moves.size + restoredMembers.size > 0 || lists.members.fates.includes('new');
   if (!hasAny) return () => false;
   const aspects = aspectsOf(RECORDS[collection]);
-  const isAffected = (member: number): boolean => lists.members.isNew(member) || moves.has(member) || restoredMembers.has(member);
+  const isAffected = (member: number): boolean =>
+    lists.members.isNew(member) || moves.has(member) || restoredMembers.has(member);
   return (record) =>
     aspects.some((aspect) =>
-      aspect.read(record, () => '').some(({ mentions }) => mentions?.collection === 'members' && isAffected(mentions.target as number)),
+      aspect
+        .read(record, () => '')
+        .some(
+          ({ mentions }) =>
+            mentions?.collection === 'members' && isAffected(mentions.target as number),
+        ),
     );
 }
 
 /** The names of all that these records refer to. */
-async function readMentionedNames({ stored }: Planning, collection: Collection, records: Values[], names: Map<unknown, string>): Promise<void> {
+async function readMentionedNames(
+  { stored }: Planning,
+  collection: Collection,
+  records: Values[],
+  names: Map<unknown, string>,
+): Promise<void> {
   for (const field of RECORDS[collection].fields) {
     const target = collectionOf(field);
     const ids = target ? records.map((record) => record[field.incomingName]) : [];
     const unknown = [...new Set(ids)].filter((id) => id && !names.has(id)) as string[];
     if (!target || unknown.length === 0) continue;
-    for (const [id, record] of await readRecords(stored, RECORDS[target], unknown)) names.set(id, labelOf(record));
+    for (const [id, record] of await readRecords(stored, RECORDS[target], unknown))
+      names.set(id, labelOf(record));
   }
 }
 
-async function compareList(planning: Planning, collection: Collection, names: Map<unknown, string>): Promise<void> {
+async function compareList(
+  planning: Planning,
+  collection: Collection,
+  names: Map<unknown, string>,
+): Promise<void> {
   const { stored, incoming, lists, versions, edits, pace } = planning;
   const { ids, fates, links } = lists[collection];
   const records: Values[] = incoming[collection];
@@ -50,12 +69,20 @@ async function compareList(planning: Planning, collection: Collection, names: Ma
   const places: number[] = [];
   await pace.each(records, (record, index) => {
     if (fates[index] !== 'alreadyHere' || ids[index] === NOT_SURE_ID) return;
-    if (needsComparing(planning, links[index], versions[collection][index]) || mentionsAffected(record)) places.push(index);
+    if (
+      needsComparing(planning, links[index], versions[collection][index]) ||
+      mentionsAffected(record)
+    )
+      places.push(index);
   });
 
   for (let start = 0; start < places.length; start += RECORDS_AT_ONCE) {
     const some = places.slice(start, start + RECORDS_AT_ONCE);
-    const here = await readRecords(stored, kind, some.map((index) => ids[index]!));
+    const here = await readRecords(
+      stored,
+      kind,
+      some.map((index) => ids[index]!),
+    );
     await readMentionedNames(planning, collection, [...here.values()], names);
     await pace.each(some, (index) => {
       const [id, link, record] = [ids[index]!, links[index], records[index]!];
@@ -80,7 +107,10 @@ async function compareList(planning: Planning, collection: Collection, names: Ma
 
 export async function compareRecords(planning: Planning): Promise<void> {
   const names = new Map<unknown, string>();
-  await planning.stored.each<[string, string]>({ table: 'members', columns: 'id, name' }, ([id, name]) => names.set(id, name));
+  await planning.stored.each<[string, string]>(
+    { table: 'members', columns: 'id, name' },
+    ([id, name]) => names.set(id, name),
+  );
   for (const collection of COLLECTIONS) {
     const { isLeftOut, fates } = planning.lists[collection];
     if (collection === 'frontEntries' || isLeftOut || !fates.includes('alreadyHere')) continue;

@@ -49,10 +49,14 @@ export class RecordComparer {
     const remembered = new Remembered(differing.length > 0 ? pair.remembered : null);
     const moved = differing.filter((facts) => this.followsMember(facts, differing, pair));
     const taken = differing.filter(
-      (facts) => moved.includes(facts) || (this.isNews(facts, pair, remembered) && this.offer(facts, pair)),
+      (facts) =>
+        moved.includes(facts) || (this.isNews(facts, pair, remembered) && this.offer(facts, pair)),
     );
-    const followsFile = pair.isOwnedByFile && (taken.length > moved.length || this.planning.choices.differences === 'all');
-    if (followsFile) taken.push(...differing.filter(({ aspect }) => BOOKKEEPING.includes(aspect.name)));
+    const followsFile =
+      pair.isOwnedByFile &&
+      (taken.length > moved.length || this.planning.choices.differences === 'all');
+    if (followsFile)
+      taken.push(...differing.filter(({ aspect }) => BOOKKEEPING.includes(aspect.name)));
     return this.apply(taken, pair, followsFile);
   }
 
@@ -62,7 +66,10 @@ export class RecordComparer {
     const id = typeof target === 'string' ? target : ids[target];
     if (!id) return incoming[collection][target as number]!.key;
     if (!this.keysHere.has(collection)) {
-      this.keysHere.set(collection, new Map(ids.map((here, index) => [here, incoming[collection][index]!.key])));
+      this.keysHere.set(
+        collection,
+        new Map(ids.map((here, index) => [here, incoming[collection][index]!.key])),
+      );
     }
     return this.keysHere.get(collection)!.get(id) ?? id;
   };
@@ -84,10 +91,15 @@ export class RecordComparer {
   }
 
   /** What is a member's goes with them unasked: when they are added, brought back or matched anew. */
-  private followsMember(facts: FactPair, all: FactPair[], { theirs: record, isOwnedByFile }: RecordPair): boolean {
+  private followsMember(
+    facts: FactPair,
+    all: FactPair[],
+    { theirs: record, isOwnedByFile }: RecordPair,
+  ): boolean {
     const { lists, moves, restoredMembers } = this.planning;
     const { aspect, ours, theirs } = facts;
-    const memberOf = (fact?: Fact): unknown => fact?.mentions?.collection === 'members' && fact.mentions.target;
+    const memberOf = (fact?: Fact): unknown =>
+      fact?.mentions?.collection === 'members' && fact.mentions.target;
     const member = memberOf(theirs) as number;
     if (moves.size > 0 && isOwnedByFile) {
       const move = moves.get(member);
@@ -96,7 +108,9 @@ export class RecordComparer {
         return true;
       }
       const takesOver = (to: FactPair, from: FactPair): boolean =>
-        to.aspect === from.aspect && !from.theirs && memberOf(from.ours) === moves.get(memberOf(to.theirs) as number)?.from.id;
+        to.aspect === from.aspect &&
+        !from.theirs &&
+        memberOf(from.ours) === moves.get(memberOf(to.theirs) as number)?.from.id;
       if (all.some((other) => takesOver(facts, other) || takesOver(other, facts))) return true;
     }
     const joinsGroup = record.members !== undefined && lists.members.isNew(member);
@@ -104,7 +118,11 @@ export class RecordComparer {
   }
 
   /** Whether the file says something that is neither here nor was offered before. */
-  private isNews({ aspect, ours, theirs }: FactPair, pair: RecordPair, remembered: Remembered): boolean {
+  private isNews(
+    { aspect, ours, theirs }: FactPair,
+    pair: RecordPair,
+    remembered: Remembered,
+  ): boolean {
     const { incoming, lists } = this.planning;
     if (BOOKKEEPING.includes(aspect.name)) return false;
     if (incoming.own && pair.isOwnedByFile) return aspect.kind !== 'photo' || !ours;
@@ -123,7 +141,8 @@ export class RecordComparer {
 
   private offer({ aspect, item, ours, theirs }: FactPair, { key, about }: RecordPair): boolean {
     const fact = (theirs ?? ours)!;
-    const isStandIn = aspect.name === 'name' && ours && this.standIns.has(comparable(ours.value as string));
+    const isStandIn =
+      aspect.name === 'name' && ours && this.standIns.has(comparable(ours.value as string));
     return offerDifference(this.planning, {
       key: `${key}/${aspect.name}/${item}`,
       kind: ours && !isStandIn ? 'change' : 'fill',
@@ -142,17 +161,24 @@ export class RecordComparer {
     return labelOf(this.planning.incoming[collection][target]!);
   }
 
-  private apply(taken: FactPair[], { ours, theirs }: RecordPair, followsFile: boolean): Values | null {
+  private apply(
+    taken: FactPair[],
+    { ours, theirs }: RecordPair,
+    followsFile: boolean,
+  ): Values | null {
     const changed = new Set(taken.map(({ aspect }) => aspect));
     for (const { aspect, item } of taken) aspect.copy(theirs, ours, item, this.keyOf);
     for (const aspect of followsFile ? this.aspects.filter(({ hasOrder }) => hasOrder) : []) {
       const before = ours[aspect.name] as unknown[];
       orderLike(aspect, theirs, ours, this.keyOf);
-      if (before.some((item, place) => item !== (ours[aspect.name] as unknown[])[place])) changed.add(aspect);
+      if (before.some((item, place) => item !== (ours[aspect.name] as unknown[])[place]))
+        changed.add(aspect);
     }
     if (changed.size === 0) return null;
     for (const aspect of changed) aspect.tidy?.(ours);
-    return Object.fromEntries([...changed].flatMap(({ writes }) => writes.map((name) => [name, ours[name]])));
+    return Object.fromEntries(
+      [...changed].flatMap(({ writes }) => writes.map((name) => [name, ours[name]])),
+    );
   }
 }
 

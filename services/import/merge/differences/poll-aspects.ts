@@ -1,7 +1,15 @@
 /** A poll's options, votes, and whatever else a vote holds. An option is known by its label. */
 import type { Part } from '@/services/records/registry';
 
-import { type Aspect, type Fact, listAspect, numbered, placeOf, type Values, withItem } from './facts';
+import {
+  type Aspect,
+  type Fact,
+  listAspect,
+  numbered,
+  placeOf,
+  type Values,
+  withItem,
+} from './facts';
 import { comparable } from '../../names';
 import type { Target } from '../list-plan';
 
@@ -81,5 +89,9 @@ function voteDetail(name: string, kind: Aspect['kind']): Aspect {
 /** Options come last, so that the votes have left one before it is removed. */
 export function pollAspects({ fields }: Part): Aspect[] {
   const details = fields.filter(({ kind }) => kind !== 'reference');
-  return [votes, ...details.map(({ incomingName, kind }) => voteDetail(incomingName, kind)), options];
+  return [
+    votes,
+    ...details.map(({ incomingName, kind }) => voteDetail(incomingName, kind)),
+    options,
+  ];
 }

@@ -26,7 +26,8 @@ export async function readRecords(
 ): Promise<Map<SqlValue, Values>> {
   const records = new Map<SqlValue, Values>();
   const scan = { table, columns: `${columnsOf(fields)}, id` };
-  const keep = (row: SqlValue[]): unknown => records.set(row[fields.length]!, toValues(fields, row));
+  const keep = (row: SqlValue[]): unknown =>
+    records.set(row[fields.length]!, toValues(fields, row));
   await (ids ? stored.eachWith(scan, ids, keep) : stored.each(scan, keep));
 
   // An item that refers to an earlier one, as a vote does to an option, holds that item itself.
@@ -34,7 +35,9 @@ export async function readRecords(
   for (const { table, incomingName, owner, position, fields, isBare } of Object.values(parts)) {
     const rows: SqlValue[][] = [];
     const columns = columnsOf([...fields, owner, position ?? owner]);
-    await stored.eachWith({ table, columns, column: owner.column }, ids ?? [], (row) => rows.push(row));
+    await stored.eachWith({ table, columns, column: owner.column }, ids ?? [], (row) =>
+      rows.push(row),
+    );
     if (position) rows.sort((a, b) => (a.at(-1) as number) - (b.at(-1) as number));
 
     for (const record of records.values()) record[incomingName] = [];

@@ -12,7 +12,9 @@ import { comparesAll, offerDifference, type Planning } from '../planning';
 export function speaksOfRemovals(planning: Planning, collection: Collection): boolean {
   const { incoming, standing, lists } = planning;
   // PluralPort's writers choose which types to include, and ours leaves some records out.
-  const isPartial = incoming.format === 'pluralport' && (incoming.source === OWN_SOURCE || incoming[collection].length === 0);
+  const isPartial =
+    incoming.format === 'pluralport' &&
+    (incoming.source === OWN_SOURCE || incoming[collection].length === 0);
   const isLater = standing.isNews || (standing.isLatest && comparesAll(planning));
   return isLater && standing.isKnown && !isPartial && !lists[collection].isLeftOut;
 }
@@ -30,10 +32,20 @@ export function linksDeletedThere({ lists }: Planning, collection: Collection): 
 }
 
 /** Remembers that the user was told, and for a record that goes, that the file took it away. */
-export function markGone({ lists }: Planning, collection: Collection, link: Link, isRemoved: boolean): void {
+export function markGone(
+  { lists }: Planning,
+  collection: Collection,
+  link: Link,
+  isRemoved: boolean,
+): void {
   const recordId = isRemoved && collection === 'frontEntries' ? NO_RECORD : link.recordId;
   if (!link.isStored && !isRemoved) return;
-  lists[collection].rewrittenLinks.push({ ...link, recordId, outcome: LINK_OUTCOME.goneFromFile, guessedEnd: null });
+  lists[collection].rewrittenLinks.push({
+    ...link,
+    recordId,
+    outcome: LINK_OUTCOME.goneFromFile,
+    guessedEnd: null,
+  });
 }
 
 export async function listRemovedRecords(planning: Planning): Promise<void> {
@@ -41,7 +53,10 @@ export async function listRemovedRecords(planning: Planning): Promise<void> {
   for (const collection of COLLECTIONS) {
     if (collection === 'frontEntries') continue;
     const absent = speaksOfRemovals(planning, collection) ? lists[collection].absentLinks : [];
-    const links = [...linksDeletedThere(planning, collection), ...absent.filter((link) => isNewlyGone(planning, link))];
+    const links = [
+      ...linksDeletedThere(planning, collection),
+      ...absent.filter((link) => isNewlyGone(planning, link)),
+    ];
     if (links.length === 0) continue;
 
     const gone = new Map(links.map((link) => [link.recordId, link]));

@@ -44,15 +44,29 @@ export function fieldLabel(name: string): ParseKeys {
 /** The words and numbers in a list such as a member's roles, or in a safety plan. */
 function wordsIn(value: unknown): string[] {
   if (typeof value !== 'object') return [String(value)];
-  return Object.entries(value ?? {}).flatMap(([key, inner]) => (/^(id|key|kind)$/.test(key) ? [] : wordsIn(inner)));
+  return Object.entries(value ?? {}).flatMap(([key, inner]) =>
+    /^(id|key|kind)$/.test(key) ? [] : wordsIn(inner),
+  );
 }
 
-export function showFact({ name, kind }: Aspect, fact: Fact | undefined, mentioned: string): ShownValue | null {
+export function showFact(
+  { name, kind }: Aspect,
+  fact: Fact | undefined,
+  mentioned: string,
+): ShownValue | null {
   if (!fact) return null;
   const { value } = fact;
   if (kind === 'flag' || kind === 'photo') return { kind: 'present' };
   if (kind === 'time') return { kind: 'time', at: value as number };
   if (kind === 'reference') return { kind: 'text', text: mentioned };
-  if (kind === 'json') return { kind: 'text', text: wordsIn(JSON.parse(value as string)).filter(Boolean).join(', ') };
-  return name === 'color' ? { kind: 'color', color: value as string } : { kind: 'text', text: String(value) };
+  if (kind === 'json')
+    return {
+      kind: 'text',
+      text: wordsIn(JSON.parse(value as string))
+        .filter(Boolean)
+        .join(', '),
+    };
+  return name === 'color'
+    ? { kind: 'color', color: value as string }
+    : { kind: 'text', text: String(value) };
 }

@@ -20,8 +20,9 @@ export type Versions = Record<Collection, string[]> & {
 
 const NAME_LENGTH = 3;
 const TOKEN_LENGTH = 8;
-const DIGITS = Uint8Array.from('ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_', (digit) =>
-  digit.charCodeAt(0),
+const DIGITS = Uint8Array.from(
+  'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_',
+  (digit) => digit.charCodeAt(0),
 );
 
 // FNV-1a. Tokens are stored, so a change to any of this would list declined differences again.
@@ -36,10 +37,17 @@ function hashOf(value: Fact['value'], seed = 0x811c9dc5): number {
 }
 
 function token(name: number, value: number): string {
-  const digit = (hash: number, shift: number): number => DIGITS[((hash ^ (hash >>> 15)) >>> shift) & 63]!;
+  const digit = (hash: number, shift: number): number =>
+    DIGITS[((hash ^ (hash >>> 15)) >>> shift) & 63]!;
   return String.fromCharCode(
-    digit(name, 0), digit(name, 6), digit(name, 12),
-    digit(value, 0), digit(value, 6), digit(value, 12), digit(value, 18), digit(value, 24),
+    digit(name, 0),
+    digit(name, 6),
+    digit(name, 12),
+    digit(value, 0),
+    digit(value, 6),
+    digit(value, 12),
+    digit(value, 18),
+    digit(value, 24),
   );
 }
 
@@ -50,7 +58,10 @@ export function tokenOf(aspect: string, { item, value }: Pick<Fact, 'item' | 'va
 const TIMES = hashOf('times');
 export const PRIMARY_TOKEN = tokenOf('isPrimary', { item: '', value: true });
 
-export function timesToken({ members }: Incoming, { member, startAt, endAt }: IncomingEntry): string {
+export function timesToken(
+  { members }: Incoming,
+  { member, startAt, endAt }: IncomingEntry,
+): string {
   return token(TIMES, hashOf(members[member]!.key, hashOf(endAt ?? 0, hashOf(startAt))));
 }
 
@@ -77,14 +88,19 @@ export class Remembered {
 }
 
 /** Gives a record without what Porch made up for it while reading, which is no word of the file. */
-export function withoutMadeUp(incoming: Incoming, collection: Collection): (record: Values, index: number) => Values {
+export function withoutMadeUp(
+  incoming: Incoming,
+  collection: Collection,
+): (record: Values, index: number) => Values {
   if (incoming.own) return (record) => record;
   const standIns = standInNames();
   const { fileTime } = incoming;
   return (record, index) => {
     let said = record;
-    if (collection === 'members' && said.color === paletteColor(index)) said = { ...said, color: null };
-    if (typeof said.name === 'string' && standIns.has(comparable(said.name))) said = { ...said, name: null };
+    if (collection === 'members' && said.color === paletteColor(index))
+      said = { ...said, color: null };
+    if (typeof said.name === 'string' && standIns.has(comparable(said.name)))
+      said = { ...said, name: null };
     if (said.createdAt === fileTime) said = { ...said, createdAt: null, updatedAt: null };
     return said;
   };
@@ -113,14 +129,20 @@ async function workOutVersions(incoming: Incoming, pace: Pace): Promise<Versions
       (entry.status || entry.notes ? versionOf(aspects, entry, keyOf) : '');
     fingerprint = mix(fingerprint, incoming[collection].length);
     // Our own export is always compared with what is here.
-    lists[collection] = await pace.map<Values, string>(own ? [] : incoming[collection], (record, index) => {
-      const version =
-        collection === 'frontEntries' ? ofEntry(record as IncomingEntry) : versionOf(aspects, said(record, index), keyOf);
-      fingerprint = (fingerprint + hashOf(version)) | 0;
-      return version;
-    });
+    lists[collection] = await pace.map<Values, string>(
+      own ? [] : incoming[collection],
+      (record, index) => {
+        const version =
+          collection === 'frontEntries'
+            ? ofEntry(record as IncomingEntry)
+            : versionOf(aspects, said(record, index), keyOf);
+        fingerprint = (fingerprint + hashOf(version)) | 0;
+        return version;
+      },
+    );
   }
-  const profile = systemProfile && versionOf(aspectsOf(SINGLE_RECORDS.systemProfile), systemProfile, keyOf);
+  const profile =
+    systemProfile && versionOf(aspectsOf(SINGLE_RECORDS.systemProfile), systemProfile, keyOf);
   return { ...lists, systemProfile: profile, fingerprint: hashOf(profile ?? '', fingerprint) };
 }
 

@@ -17,7 +17,8 @@ export function claimFreedTime(merge: HistoryMerge): void {
     const runs = toRuns(spans);
     for (const index of file.entriesOf(person)) {
       if (lists.frontEntries.fates[index] !== 'alreadyHere') continue;
-      for (const span of intersect(spanOf(incoming.frontEntries[index]!), runs)) addToGroup(wanted, index, span);
+      for (const span of intersect(spanOf(incoming.frontEntries[index]!), runs))
+        addToGroup(wanted, index, span);
     }
   }
 }
@@ -29,8 +30,11 @@ function createPrimaryTest({ incoming, here }: HistoryMerge): (from: number) => 
     const entry = ours.isSameSource && incoming.frontEntries[ours.claimedBy ?? -1];
     return !!entry && entry.isPrimary && isWithin(ours, spanOf(entry));
   };
-  const runs = toRuns([...here.values()].filter((ours) => ours.isPrimary && stays(ours) && !isAsInFile(ours)));
-  return (from) => runs.length > 0 && subtract({ from, to: from + ALLOWANCE + 1 }, runs).length === 0;
+  const runs = toRuns(
+    [...here.values()].filter((ours) => ours.isPrimary && stays(ours) && !isAsInFile(ours)),
+  );
+  return (from) =>
+    runs.length > 0 && subtract({ from, to: from + ALLOWANCE + 1 }, runs).length === 0;
 }
 
 /** The members who are one person here with another member of the file. */
@@ -41,20 +45,35 @@ function membersSharingProfile({ lists }: HistoryMerge): Set<number> {
 }
 
 /** An entry that was released hands its id and its words to the first piece of its successor. */
-function addPieces(merge: HistoryMerge, index: number, spans: TimeRange[], isPrimaryFrom: (from: number) => boolean): void {
+function addPieces(
+  merge: HistoryMerge,
+  index: number,
+  spans: TimeRange[],
+  isPrimaryFrom: (from: number) => boolean,
+): void {
   const { incoming, lists, here, hereOf, brought, newId } = merge;
   const entry = incoming.frontEntries[index]!;
   const own = brought.get(index) ?? [];
   const former = own.filter((ours) => !stays(ours));
   const { status, notes } = own[0] ?? entry;
   const link = lists.frontEntries.links[index];
-  const keepsId = incoming.source === OWN_SOURCE && own.length === 0 && !(link?.isAlive && link.recordId === entry.key);
+  const keepsId =
+    incoming.source === OWN_SOURCE &&
+    own.length === 0 &&
+    !(link?.isAlive && link.recordId === entry.key);
 
   spans.forEach(({ from, to }, place) => {
     const heirOf = place === 0 ? former[0] : undefined;
     const piece: EntryHere = {
       id: heirOf?.id ?? (keepsId && place === 0 ? entry.key : newId()),
-      ...{ from, to, status, notes, person: personOf(merge, index), isPrimary: isPrimaryFrom(from) },
+      ...{
+        from,
+        to,
+        status,
+        notes,
+        person: personOf(merge, index),
+        isPrimary: isPrimaryFrom(from),
+      },
       state: heirOf ? 'changed' : 'added',
       ...{ isSameSource: true, claimedBy: index, endByFile: null },
     };
@@ -88,9 +107,13 @@ export async function addTime(merge: HistoryMerge): Promise<number[]> {
     const spans = toRuns(list.isNew(index) ? [whole] : wanted.get(index)!)
       .flatMap((span) => intersect(span, span.from < end ? [{ from: span.from, to: end }] : []))
       .flatMap((span) => timeOf.get(member)!.missingOf(span));
-    const isPrimaryFrom = (from: number): boolean => entry.isPrimary && (taken.has(index) || !isSomeonePrimary(from));
+    const isPrimaryFrom = (from: number): boolean =>
+      entry.isPrimary && (taken.has(index) || !isSomeonePrimary(from));
 
-    const isWhole = spans.length === 1 && isSameSpan(spans[0]!, whole) && isPrimaryFrom(whole.from) === entry.isPrimary;
+    const isWhole =
+      spans.length === 1 &&
+      isSameSpan(spans[0]!, whole) &&
+      isPrimaryFrom(whole.from) === entry.isPrimary;
     if (isWhole && list.isNew(index) && !sharing.has(member) && !mayInherit.has(person)) return;
     addPieces(merge, index, spans, isPrimaryFrom);
     reshaped.push(index);
@@ -110,12 +133,18 @@ export async function addTime(merge: HistoryMerge): Promise<number[]> {
 
 /** Hands on the words of entries that others have replaced. One with no successor may stay after all. */
 export function settleReplaced(merge: HistoryMerge): void {
-  const successors = new Map([...merge.hereOf].map(([person, entries]) => [person, entries.filter(({ state }) => state !== 'kept')]));
+  const successors = new Map(
+    [...merge.hereOf].map(([person, entries]) => [
+      person,
+      entries.filter(({ state }) => state !== 'kept'),
+    ]),
+  );
   const timeOf = timeHereNow({ ...merge, hereOf: successors });
   for (const { entry, link, mustGo } of merge.replaced) {
     if (merge.here.get(entry.id) !== entry) continue;
     const successor = timeOf(entry.person).entryCovering(entry);
-    if (successor) addWords(successor, link && mustGo ? wordsWrittenHere(merge, entry, link) : entry);
+    if (successor)
+      addWords(successor, link && mustGo ? wordsWrittenHere(merge, entry, link) : entry);
     else if (!mustGo) entry.state = 'changed';
     if (link && !stays(entry)) markGone(merge, 'frontEntries', link, true);
   }

@@ -15,13 +15,17 @@ import { PRIMARY_TOKEN, Remembered, timesToken } from '../differences/versions';
 import type { Link } from '../links';
 import { comparesAll, needsComparing, offerDifference } from '../planning';
 
-export function showFront({ names }: HistoryMerge, front: TimeRange & Pick<EntryHere, 'person' | 'isPrimary'>): ShownValue {
+export function showFront(
+  { names }: HistoryMerge,
+  front: TimeRange & Pick<EntryHere, 'person' | 'isPrimary'>,
+): ShownValue {
   const { person, from, isPrimary } = front;
   return { kind: 'front', name: names.get(person)!, startAt: from, endAt: endOf(front), isPrimary };
 }
 
 /** The end of a disputed front is the front question's matter, and no difference. */
-export const undisputedSpan = (ours: EntryHere): TimeRange => (isDisputed(ours) ? { from: ours.from, to: ours.endByFile! } : ours);
+export const undisputedSpan = (ours: EntryHere): TimeRange =>
+  isDisputed(ours) ? { from: ours.from, to: ours.endByFile! } : ours;
 
 /** Whether the file's entries may take its place without anyone being told: no time is lost. */
 export function mayBeRecut({ choices }: HistoryMerge, ours: EntryHere, link: Link): boolean {
@@ -41,8 +45,11 @@ function differs(merge: HistoryMerge, index: number, own: EntryHere[], time: Mem
   const { incoming, lists, here } = merge;
   const entry = incoming.frontEntries[index]!;
   const link = lists.frontEntries.links[index]!;
-  const remembered = comparesAll(merge) || link.version === null ? null : new Remembered(link.version);
-  const roleIsNews = remembered ? remembered.said(PRIMARY_TOKEN) !== entry.isPrimary : link.outcome !== null;
+  const remembered =
+    comparesAll(merge) || link.version === null ? null : new Remembered(link.version);
+  const roleIsNews = remembered
+    ? remembered.said(PRIMARY_TOKEN) !== entry.isPrimary
+    : link.outcome !== null;
   if (roleIsNews && own.some(({ isPrimary }) => isPrimary !== entry.isPrimary)) return true;
   if (remembered?.said(timesToken(incoming, entry))) return false;
 
@@ -50,13 +57,20 @@ function differs(merge: HistoryMerge, index: number, own: EntryHere[], time: Mem
   const found = here.get(link.recordId);
   if (own.length === 0 && found && isSameFront(span, found)) return false;
   // An end that was recorded here is another app's time for the same switch.
-  const isEndedHere = !incoming.own && link.outcome !== LINK_OUTCOME.brought && link.guessedEnd === null;
+  const isEndedHere =
+    !incoming.own && link.outcome !== LINK_OUTCOME.brought && link.guessedEnd === null;
   const lastEnd = Math.max(...own.map(({ to }) => to));
   if (isEndedHere && apart(lastEnd, span.to) <= ALLOWANCE) span.to = lastEnd;
 
   const person = personOf(merge, index);
-  if (own.some((ours) => ours.person !== person || !isWithin(undisputedSpan(ours), span))) return true;
-  return time.missingOf({ from: span.from, to: Math.min(span.to, standingGuess(link, own, time) ?? Infinity) }).length > 0;
+  if (own.some((ours) => ours.person !== person || !isWithin(undisputedSpan(ours), span)))
+    return true;
+  return (
+    time.missingOf({
+      from: span.from,
+      to: Math.min(span.to, standingGuess(link, own, time) ?? Infinity),
+    }).length > 0
+  );
 }
 
 function offerTimes(merge: HistoryMerge, index: number, own: EntryHere[]): boolean {
@@ -93,7 +107,8 @@ export async function compareLinkedEntries(merge: HistoryMerge): Promise<EntryHe
     if (fates[index] === 'deletedHere') {
       // Its time may live on in an entry that it was joined with.
       const brings = { from: span.from, to: Math.min(span.to, link?.guessedEnd ?? Infinity) };
-      if (time.missingOf(brings).length === 0 && brings.to > brings.from) fates[index] = 'alreadyHere';
+      if (time.missingOf(brings).length === 0 && brings.to > brings.from)
+        fates[index] = 'alreadyHere';
       else offerDeleted(merge, 'frontEntries', index);
       return;
     }
@@ -109,7 +124,10 @@ export async function compareLinkedEntries(merge: HistoryMerge): Promise<EntryHe
       addToGroup(wanted, index, span);
       toRelease.push(...own);
     } else if (own.some((ours) => !isSameSpan(undisputedSpan(ours), span))) {
-      if (!own.every((ours) => mayBeRecut(merge, ours, link!) && isWithin(undisputedSpan(ours), span))) return;
+      if (
+        !own.every((ours) => mayBeRecut(merge, ours, link!) && isWithin(undisputedSpan(ours), span))
+      )
+        return;
       if (own.some(({ isPrimary }) => isPrimary !== entry.isPrimary)) return;
       toRelease.push(...own);
       replaced.push(...own.map((ours) => ({ entry: ours, link: undefined, mustGo: false })));

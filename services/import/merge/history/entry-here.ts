@@ -23,7 +23,10 @@ export type EntryHere = TimeRange &
 
 type Row = [string, string, number, number | null, number, string | null, string | null];
 
-const TABLE = { table: 'front_entries', columns: 'id, member_id, start_at, end_at, is_primary, status, notes' };
+const TABLE = {
+  table: 'front_entries',
+  columns: 'id, member_id, start_at, end_at, is_primary, status, notes',
+};
 
 /**
  * The entries that a plan can touch: the running ones, those with these ids, and all that end after
@@ -38,14 +41,33 @@ export async function readEntriesHere(
   const entries = new Map<string, EntryHere>();
   let earliest = from;
   const keep = ([id, person, start, end, isPrimary, status, notes]: Row): void => {
-    const unrelated = { state: 'kept', isSameSource: false, claimedBy: null, endByFile: null } as const;
-    entries.set(id, { id, person, from: start, to: end ?? Infinity, isPrimary: isPrimary === 1, status, notes, ...unrelated });
+    const unrelated = {
+      state: 'kept',
+      isSameSource: false,
+      claimedBy: null,
+      endByFile: null,
+    } as const;
+    entries.set(id, {
+      id,
+      person,
+      from: start,
+      to: end ?? Infinity,
+      isPrimary: isPrimary === 1,
+      status,
+      notes,
+      ...unrelated,
+    });
   };
   const reachBack = (row: Row): void => void (earliest = Math.min(earliest, row[2]));
-  (await stored.rows<Row>('SELECT id, member_id, start_at FROM front_entries WHERE end_at IS NULL')).forEach(reachBack);
+  (
+    await stored.rows<Row>('SELECT id, member_id, start_at FROM front_entries WHERE end_at IS NULL')
+  ).forEach(reachBack);
   await stored.eachWith<Row>({ ...TABLE, columns: 'id, member_id, start_at' }, ids, reachBack);
   if (earliest < Infinity) {
-    await stored.each<Row>({ ...TABLE, where: 'end_at IS NULL OR end_at >= ?', params: [earliest - margin] }, keep);
+    await stored.each<Row>(
+      { ...TABLE, where: 'end_at IS NULL OR end_at >= ?', params: [earliest - margin] },
+      keep,
+    );
   }
   return { entries, from: earliest - margin };
 }
@@ -63,6 +85,7 @@ export function hasWords({ status, notes }: Words, text: string | null): boolean
 export function addWords(entry: EntryHere, { status, notes }: Words): void {
   if (status !== null && entry.status === null) changeEntry(entry, { status });
   for (const text of [status, notes]) {
-    if (!hasWords(entry, text)) changeEntry(entry, { notes: entry.notes ? `${entry.notes}\n\n${text}` : text });
+    if (!hasWords(entry, text))
+      changeEntry(entry, { notes: entry.notes ? `${entry.notes}\n\n${text}` : text });
   }
 }

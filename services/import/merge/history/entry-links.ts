@@ -8,7 +8,10 @@ import { type Link, NO_RECORD, PIECE_MARK, unstoredLink } from '../links';
 export type EntryLink = Pick<Link, 'recordId' | 'outcome' | 'guessedEnd'>;
 
 /** An end stays a guess for as long as the file has none and the entry does not run here. */
-function guessAfter({ incoming, lists, runningEnds, brought, standing }: HistoryMerge, index: number): number | null {
+function guessAfter(
+  { incoming, lists, runningEnds, brought, standing }: HistoryMerge,
+  index: number,
+): number | null {
   const end = runningEnds.get(index);
   if (end !== undefined) return end === Infinity ? null : end;
   const isKnownNow = standing.isNews && incoming.frontEntries[index]!.endAt !== null;
@@ -17,7 +20,10 @@ function guessAfter({ incoming, lists, runningEnds, brought, standing }: History
 }
 
 /** Also settles each entry's fate, since one of which nothing is here was skipped. */
-export async function linkEntries(merge: HistoryMerge, places: number[]): Promise<Map<number, EntryLink>> {
+export async function linkEntries(
+  merge: HistoryMerge,
+  places: number[],
+): Promise<Map<number, EntryLink>> {
   const { incoming, lists, here, brought, standing, findings, names, runningEnds, pace } = merge;
   const list = lists.frontEntries;
   const timeOf = timeHereNow(merge);
@@ -26,7 +32,8 @@ export async function linkEntries(merge: HistoryMerge, places: number[]): Promis
   await pace.each(places, (index) => {
     const entry = incoming.frontEntries[index]!;
     const earlier = list.links[index];
-    const own = brought.get(index)?.filter((ours) => stays(ours) && here.get(ours.id) === ours) ?? [];
+    const own =
+      brought.get(index)?.filter((ours) => stays(ours) && here.get(ours.id) === ours) ?? [];
     const guessedEnd = guessAfter(merge, index);
     const linked = here.get(list.ids[index] ?? NO_RECORD);
     const span = { from: entry.startAt, to: Math.min(spanOf(entry).to, guessedEnd ?? Infinity) };
@@ -36,12 +43,23 @@ export async function linkEntries(merge: HistoryMerge, places: number[]): Promis
       (linked && stays(linked) ? linked : timeOf(personOf(merge, index)).entryCovering(span));
     if (!main && list.ids[index] !== null && !linked) return;
 
-    const runsOn = own.some(({ to }) => to === Infinity) || (entry.endAt === null && earlier?.outcome === LINK_OUTCOME.broughtRunning);
-    const outcome = own.length === 0 ? LINK_OUTCOME.found : runsOn ? LINK_OUTCOME.broughtRunning : LINK_OUTCOME.brought;
+    const runsOn =
+      own.some(({ to }) => to === Infinity) ||
+      (entry.endAt === null && earlier?.outcome === LINK_OUTCOME.broughtRunning);
+    const outcome =
+      own.length === 0
+        ? LINK_OUTCOME.found
+        : runsOn
+          ? LINK_OUTCOME.broughtRunning
+          : LINK_OUTCOME.brought;
     links.set(index, { recordId: main?.id ?? NO_RECORD, outcome, guessedEnd });
     for (const piece of own.filter((ours) => ours !== main && ours.state === 'added')) {
       const link = unstoredLink(`${entry.key}${PIECE_MARK}${piece.from}`, piece.id, outcome);
-      list.rewrittenLinks.push({ ...link, origin: standing.origin, version: merge.versions.frontEntries[index] ?? null });
+      list.rewrittenLinks.push({
+        ...link,
+        origin: standing.origin,
+        version: merge.versions.frontEntries[index] ?? null,
+      });
     }
 
     list.match(index, main?.id ?? null);
@@ -49,7 +67,11 @@ export async function linkEntries(merge: HistoryMerge, places: number[]): Promis
     if (!main) {
       list.fates[index] = 'skipped';
       findings.skipped('frontEntries', 'importing.skipped.openNoLength', 1, name);
-    } else if (guessedEnd !== null && runningEnds.has(index) && own.some(({ state }) => state === 'added')) {
+    } else if (
+      guessedEnd !== null &&
+      runningEnds.has(index) &&
+      own.some(({ state }) => state === 'added')
+    ) {
       findings.repaired('frontEntries', 'importing.repaired.openEnded', 1, name);
     }
   });

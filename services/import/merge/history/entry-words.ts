@@ -21,7 +21,9 @@ export async function compareWords(
     const isOwnedByFile = brought.get(index)?.includes(first) ?? false;
     // Another's entry is only ever added to, so only what it lacks is compared.
     const lacking = (text: string | null): string | null => (hasWords(first, text) ? null : text);
-    const theirs = isOwnedByFile ? entry : { status: lacking(entry.status), notes: lacking(entry.notes) };
+    const theirs = isOwnedByFile
+      ? entry
+      : { status: lacking(entry.status), notes: lacking(entry.notes) };
     const values = comparer.compare({
       key: `frontEntries/${entry.key}`,
       about: { type: 'frontEntries', label: names.get(personOf(merge, index))!, at: entry.startAt },

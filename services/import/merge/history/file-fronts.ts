@@ -57,7 +57,12 @@ export class FileFronts {
     const key = JSON.stringify([person, isPrimary]);
     if (!this.runs.has(key)) {
       const entries = this.entriesOf(person).map((index) => this.entries[index]!);
-      this.runs.set(key, toRuns(entries.filter((entry) => entry.isPrimary === (isPrimary ?? entry.isPrimary)).map(spanOf)));
+      this.runs.set(
+        key,
+        toRuns(
+          entries.filter((entry) => entry.isPrimary === (isPrimary ?? entry.isPrimary)).map(spanOf),
+        ),
+      );
     }
     return this.runs.get(key)!;
   }

@@ -32,7 +32,8 @@ export function askAboutFront(merge: HistoryMerge): FrontQuestion | null {
     // Where the file goes on in another role, ours ends with its own entry and the rest comes over.
     const isOwn = ours.claimedBy !== null && brought.get(ours.claimedBy)?.includes(ours);
     const ownEnd = isOwn ? incoming.frontEntries[ours.claimedBy!]!.endAt : null;
-    if (until !== null && ownEnd !== null && ownEnd > ours.from) ours.endByFile = Math.min(until, ownEnd);
+    if (until !== null && ownEnd !== null && ownEnd > ours.from)
+      ours.endByFile = Math.min(until, ownEnd);
     return { name: names.get(ours.person)!, since: ours.from, until };
   });
   if (!running.some(isDisputed)) return null;
@@ -40,12 +41,18 @@ export function askAboutFront(merge: HistoryMerge): FrontQuestion | null {
   const fronting = new Set(running.map(({ person }) => person));
   const endFor = endIfNotRunning(merge);
   const inFile = runningInFile
-    .filter((index) => lists.frontEntries.willBeHere(index) && !fronting.has(personOf(merge, index)))
+    .filter(
+      (index) => lists.frontEntries.willBeHere(index) && !fronting.has(personOf(merge, index)),
+    )
     .map((index) => {
       const end = endFor(index);
       const comesOver = lists.frontEntries.isNew(index) && end > timeSettled(merge, index);
       const since = incoming.frontEntries[index]!.startAt;
-      return { name: names.get(personOf(merge, index))!, since, untilIfKept: comesOver ? end : null };
+      return {
+        name: names.get(personOf(merge, index))!,
+        since,
+        untilIfKept: comesOver ? end : null,
+      };
     });
   return { here, inFile };
 }

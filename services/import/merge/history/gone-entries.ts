@@ -13,7 +13,9 @@ export function wordsWrittenHere({ incoming }: HistoryMerge, ours: Words, link: 
   const remembered = new Remembered(link.version);
   const ownWords = (name: keyof Words): string | null => {
     const value = ours[name];
-    return value === null || incoming.own || remembered.said(tokenOf(name, { item: '', value })) ? null : value;
+    return value === null || incoming.own || remembered.said(tokenOf(name, { item: '', value }))
+      ? null
+      : value;
   };
   return { status: ownWords('status'), notes: ownWords('notes') };
 }
@@ -48,7 +50,8 @@ export async function listGoneEntries(merge: HistoryMerge): Promise<EntryHere[]>
     if (!ours || !stays(ours) || ours.claimedBy !== null) return;
     const fate = fateOf.get(ours.person as string);
     // A link of release 1 may be from another system's file, or from a newer one.
-    const isDoubtful = link.origin === null && link.isStored && (!fate || ours.from > incoming.fileTime);
+    const isDoubtful =
+      link.origin === null && link.isStored && (!fate || ours.from > incoming.fileTime);
     if (fate === 'leftOut' || isDoubtful) return;
 
     const mustGo = !isStillInFile(merge, ours, link);

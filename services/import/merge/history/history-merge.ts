@@ -61,7 +61,11 @@ export function release({ freed }: HistoryMerge, entry: EntryHere): void {
 }
 
 /** Sorts the links that no entry has into further pieces of an entry, by its key, and the rest. */
-async function sortAbsentLinks({ incoming, lists, pace }: Planning): Promise<{ pieces: Map<string, Link[]>; others: Link[] }> {
+async function sortAbsentLinks({
+  incoming,
+  lists,
+  pace,
+}: Planning): Promise<{ pieces: Map<string, Link[]>; others: Link[] }> {
   const byKey = new Map<string, Link[]>();
   for (const link of lists.frontEntries.absentLinks) {
     if (link.isAlive) addToGroup(byKey, link.key.split(PIECE_MARK)[0]!, link);
@@ -76,7 +80,11 @@ async function sortAbsentLinks({ incoming, lists, pace }: Planning): Promise<{ p
 }
 
 /** Notes which entries here stand for which of the file, and which this source brought. */
-async function relate(merge: HistoryMerge, pieces: Map<string, Link[]>, others: Link[]): Promise<void> {
+async function relate(
+  merge: HistoryMerge,
+  pieces: Map<string, Link[]>,
+  others: Link[],
+): Promise<void> {
   const { incoming, lists, here, brought, standing, pace } = merge;
   for (const link of others) {
     const ours = here.get(link.recordId);
@@ -87,7 +95,10 @@ async function relate(merge: HistoryMerge, pieces: Map<string, Link[]>, others: 
     const ours = here.get(link.recordId);
     if (!ours) return;
     // Release 1 did not note whether it brought an entry or found it.
-    const isOwn = link.outcome === null ? ours.from === incoming.frontEntries[index]!.startAt : link.outcome !== LINK_OUTCOME.found;
+    const isOwn =
+      link.outcome === null
+        ? ours.from === incoming.frontEntries[index]!.startAt
+        : link.outcome !== LINK_OUTCOME.found;
     if (isOwn || !ours.isSameSource) ours.claimedBy = index;
     if (!isOwn) return;
     ours.isSameSource = true;
@@ -107,7 +118,9 @@ export async function startHistoryMerge(planning: Planning): Promise<HistoryMerg
   const { pieces, others } = await sortAbsentLinks(planning);
   const goneLinks = linksDeletedThere(planning, 'frontEntries').concat(
     speaksOfRemovals(planning, 'frontEntries')
-      ? others.filter((link) => isNewlyGone(planning, { ...link, origin: link.origin ?? planning.standing.origin }))
+      ? others.filter((link) =>
+          isNewlyGone(planning, { ...link, origin: link.origin ?? planning.standing.origin }),
+        )
       : [],
   );
 
@@ -119,11 +132,13 @@ export async function startHistoryMerge(planning: Planning): Promise<HistoryMerg
   await pace.each(incoming.frontEntries, ({ key, member, startAt, endAt }, index) => {
     if (fates[index] === 'leftOut' || !lists.members.willBeHere(member)) return;
     if (endAt === null) {
- runningInFile.push(index); earliestRunning = Math.min(earliestRunning, startAt);
-}
+      runningInFile.push(index);
+      earliestRunning = Math.min(earliestRunning, startAt);
+    }
     if (fates[index] !== 'new') {
       const link = links[index];
-      const isSettled = link?.isAlive && link.guessedEnd === null && endAt !== null && !moves.has(member);
+      const isSettled =
+        link?.isAlive && link.guessedEnd === null && endAt !== null && !moves.has(member);
       if (isSettled && !needsComparing(planning, link, versions.frontEntries[index])) return;
       revisited.push(index);
       if (link?.isAlive) ids.push(link.recordId);
@@ -133,7 +148,9 @@ export async function startHistoryMerge(planning: Planning): Promise<HistoryMerg
   });
 
   const { entries: here, from } = await readEntriesHere(stored, earliest, ids, ALLOWANCE);
-  const names = new Map<Target, string>(await stored.rows<[string, string]>('SELECT id, name FROM members'));
+  const names = new Map<Target, string>(
+    await stored.rows<[string, string]>('SELECT id, name FROM members'),
+  );
   incoming.members.forEach(({ name }, index) => names.set(index, name));
   const merge: HistoryMerge = {
     ...planning,

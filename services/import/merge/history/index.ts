@@ -38,14 +38,18 @@ export async function planHistory(planning: Planning): Promise<HistoryPlan> {
   if (list.isLeftOut) return NOTHING;
   const merge = await startHistoryMerge(planning);
   const { here, brought } = merge;
-  const counterparts = (index: number): EntryHere[] => brought.get(index) ?? [here.get(list.ids[index]!)!].filter(Boolean);
+  const counterparts = (index: number): EntryHere[] =>
+    brought.get(index) ?? [here.get(list.ids[index]!)!].filter(Boolean);
 
   // 1. Entries go to the right person, since all that follows compares one person's time.
   await moveEntries(merge);
 
   // 2. The questions are put to the history as it is, so that no answer changes another question.
   const frontQuestion = askAboutFront(merge);
-  const changed = merge.revisited.filter((index) => list.ids[index] && needsComparing(merge, list.links[index], versions.frontEntries[index]));
+  const changed = merge.revisited.filter(
+    (index) =>
+      list.ids[index] && needsComparing(merge, list.links[index], versions.frontEntries[index]),
+  );
   await compareWords(merge, changed, counterparts);
   const toRelease = (await compareLinkedEntries(merge)).concat(await listGoneEntries(merge));
 
@@ -62,9 +66,20 @@ export async function planHistory(planning: Planning): Promise<HistoryPlan> {
   settleReplaced(merge);
 
   // 5. Each entry now has its counterpart here, which may lack its words.
-  const newlyMatched = sameFronts.concat(reshaped.filter((index) => list.isNew(index) && !brought.has(index)));
-  const looked = new Set([...merge.revisited.filter((index) => list.ids[index] || list.links[index]?.recordId === NO_RECORD), ...sameFronts, ...reshaped]);
-  const links = await linkEntries(merge, [...looked].filter((index) => list.willBeHere(index)));
+  const newlyMatched = sameFronts.concat(
+    reshaped.filter((index) => list.isNew(index) && !brought.has(index)),
+  );
+  const looked = new Set([
+    ...merge.revisited.filter(
+      (index) => list.ids[index] || list.links[index]?.recordId === NO_RECORD,
+    ),
+    ...sameFronts,
+    ...reshaped,
+  ]);
+  const links = await linkEntries(
+    merge,
+    [...looked].filter((index) => list.willBeHere(index)),
+  );
   await compareWords(merge, newlyMatched, counterparts);
 
   const touched = [...here.values()].filter(({ state }) => state !== 'kept');

@@ -16,7 +16,9 @@ export class MemberTime {
   private readonly ofOthers: TimeRange[];
 
   constructor(entries: EntryHere[]) {
-    this.entries = entries.filter(({ state }) => state !== 'released').sort((a, b) => a.from - b.from);
+    this.entries = entries
+      .filter(({ state }) => state !== 'released')
+      .sort((a, b) => a.from - b.from);
     for (const { to } of this.entries) this.reach.push(Math.max(to, this.reach.at(-1) ?? to));
     this.ofSameSource = toRuns(this.entries.filter(({ isSameSource }) => isSameSource));
     this.ofOthers = toRuns(this.entries.filter(({ isSameSource }) => !isSameSource));
@@ -25,7 +27,9 @@ export class MemberTime {
   /** What they do not have of the span. A scrap beside another app's time is the two disagreeing. */
   missingOf(span: TimeRange): TimeRange[] {
     return subtract(span, this.ofSameSource).flatMap((part) =>
-      subtract(part, this.ofOthers).filter((rest) => isSameSpan(rest, part) || lengthOf(rest) > ALLOWANCE),
+      subtract(part, this.ofOthers).filter(
+        (rest) => isSameSpan(rest, part) || lengthOf(rest) > ALLOWANCE,
+      ),
     );
   }
 

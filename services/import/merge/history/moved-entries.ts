@@ -32,7 +32,9 @@ export async function moveEntries(merge: HistoryMerge): Promise<void> {
   const { incoming, lists, moves, hereOf, brought, pace } = merge;
   if (moves.size === 0) return;
   const list = lists.frontEntries;
-  const places = merge.revisited.filter((index) => moves.has(incoming.frontEntries[index]!.member) && list.ids[index]);
+  const places = merge.revisited.filter(
+    (index) => moves.has(incoming.frontEntries[index]!.member) && list.ids[index],
+  );
   const movingTo = new Map<number, EntryHere[]>();
   await pace.each(places, (index) => {
     const { member } = incoming.frontEntries[index]!;
@@ -44,7 +46,11 @@ export async function moveEntries(merge: HistoryMerge): Promise<void> {
 
   // All leave before any arrives, since two members may be changing places.
   const moving = new Set([...movingTo.values()].flat());
-  for (const [person, entries] of hereOf) hereOf.set(person, entries.filter((entry) => !moving.has(entry)));
+  for (const [person, entries] of hereOf)
+    hereOf.set(
+      person,
+      entries.filter((entry) => !moving.has(entry)),
+    );
   for (const [member, entries] of movingTo) giveTo(merge, member, entries);
 
   // An entry that was only found among the wrong person's, or has no time left, is matched afresh.

@@ -11,12 +11,15 @@ const BUCKETS = 48;
 async function findContested({ here, file, pace }: HistoryMerge): Promise<TimeRange[]> {
   const spans: TimeRange[] = [];
   await pace.each([...here.values()], (ours) => {
-    if (stays(ours) && ours.state !== 'added') spans.push(...subtract(ours, file.runsOf(ours.person)));
+    if (stays(ours) && ours.state !== 'added')
+      spans.push(...subtract(ours, file.runsOf(ours.person)));
   });
   return toRuns(spans.filter((span) => lengthOf(span) > ALLOWANCE));
 }
 
-export async function drawHistory(merge: HistoryMerge): Promise<Pick<ImportPreview, 'history' | 'disagreeingMs'>> {
+export async function drawHistory(
+  merge: HistoryMerge,
+): Promise<Pick<ImportPreview, 'history' | 'disagreeingMs'>> {
   const { incoming, lists, here, freed, pace } = merge;
   const { frontEntries, fileTime } = incoming;
   let [from, to] = [Infinity, -Infinity];
@@ -27,11 +30,18 @@ export async function drawHistory(merge: HistoryMerge): Promise<Pick<ImportPrevi
   if (to <= from) return { history: [], disagreeingMs: 0 };
 
   const width = Math.ceil((to - from) / BUCKETS);
-  const [inFile, added, disagreeing] = [new Float64Array(BUCKETS), new Float64Array(BUCKETS), new Float64Array(BUCKETS)];
+  const [inFile, added, disagreeing] = [
+    new Float64Array(BUCKETS),
+    new Float64Array(BUCKETS),
+    new Float64Array(BUCKETS),
+  ];
   function count(sums: Float64Array, start: number, end: number): void {
     const [first, last] = [Math.max(start, from) - from, Math.min(end, to) - from];
     for (let bucket = Math.floor(first / width); bucket * width < last; bucket++) {
-      sums[bucket]! += Math.max(0, Math.min(last, (bucket + 1) * width) - Math.max(first, bucket * width));
+      sums[bucket]! += Math.max(
+        0,
+        Math.min(last, (bucket + 1) * width) - Math.max(first, bucket * width),
+      );
     }
   }
 
@@ -39,7 +49,8 @@ export async function drawHistory(merge: HistoryMerge): Promise<Pick<ImportPrevi
   const clashes: TimeRange[] = [];
   function countAdded(start: number, end: number): void {
     count(added, start, end);
-    if (contested.length > 0) clashes.push(...intersect({ from: start, to: Math.min(end, to) }, contested));
+    if (contested.length > 0)
+      clashes.push(...intersect({ from: start, to: Math.min(end, to) }, contested));
   }
   await pace.each(frontEntries, ({ startAt, endAt }, index) => {
     if (lists.frontEntries.willBeHere(index)) count(inFile, startAt, endAt ?? to);
@@ -50,7 +61,8 @@ export async function drawHistory(merge: HistoryMerge): Promise<Pick<ImportPrevi
     const spans = ours.state === 'added' ? subtract(ours, wasHere.get(ours.person) ?? []) : [];
     for (const span of spans) countAdded(span.from, span.to);
   }
-  for (const run of toRuns(clashes)) if (lengthOf(run) > ALLOWANCE) count(disagreeing, run.from, run.to);
+  for (const run of toRuns(clashes))
+    if (lengthOf(run) > ALLOWANCE) count(disagreeing, run.from, run.to);
 
   const history = Array.from(inFile, (total, bucket) => ({
     from: from + bucket * width,

@@ -47,7 +47,9 @@ export function endIfNotRunning(merge: HistoryMerge): (index: number) => Instant
 
 function prefersRunning(merge: HistoryMerge, isAnyoneFronting: boolean): boolean {
   const { choices, incoming, now } = merge;
-  const isFresh = choices.running ? choices.running === 'keep' : now - incoming.fileTime < FRESH_FOR;
+  const isFresh = choices.running
+    ? choices.running === 'keep'
+    : now - incoming.fileTime < FRESH_FOR;
   return isFresh && (isAnyoneFronting || firstLaterSwitchHere(merge) === Infinity);
 }
 
@@ -61,7 +63,8 @@ export function askAboutRunningFronts(merge: HistoryMerge, takesFile: boolean): 
     if (!stays(ours) && ours.endByFile === Infinity) hasRunningEntry.add(ours.person);
   }
   const asked = merge.runningInFile.filter((index) => {
-    const comesOver = lists.frontEntries.isNew(index) || wanted.get(index)?.some(({ to }) => to === Infinity);
+    const comesOver =
+      lists.frontEntries.isNew(index) || wanted.get(index)?.some(({ to }) => to === Infinity);
     return comesOver && !hasRunningEntry.has(personOf(merge, index));
   });
   if (asked.length === 0) return [];
@@ -79,7 +82,8 @@ export function askAboutRunningFronts(merge: HistoryMerge, takesFile: boolean): 
       const endAt = Math.max(Math.min(end, now), timeSettled(merge, index));
       return { answer, endAt, lengthMs: endAt - startAt };
     };
-    const nextHere = startsHere[firstIndexWhere(startsHere, (start) => start > startAt + ALLOWANCE)];
+    const nextHere =
+      startsHere[firstIndexWhere(startsHere, (start) => start > startAt + ALLOWANCE)];
     const nextFront = Math.min(file.startAfter(startAt), nextHere ?? Infinity);
     const options = [
       ...(canRun ? [option('still', Infinity)] : []),
@@ -91,11 +95,20 @@ export function askAboutRunningFronts(merge: HistoryMerge, takesFile: boolean): 
     const end = runsUnasked ? Infinity : likeliestEnd(index);
     const likeliest = option(end, end);
     const chosen =
-      (typeof given === 'number' ? option(given, given) : options.find(({ answer }) => answer === given)) ??
+      (typeof given === 'number'
+        ? option(given, given)
+        : options.find(({ answer }) => answer === given)) ??
       options.find(({ endAt }) => endAt === likeliest.endAt) ??
       likeliest;
     runningEnds.set(index, chosen.endAt ?? Infinity);
     const { color } = incoming.members[member]!;
-    return { index, name: names.get(personOf(merge, index))!, color, since: startAt, options, chosen };
+    return {
+      index,
+      name: names.get(personOf(merge, index))!,
+      color,
+      since: startAt,
+      options,
+      chosen,
+    };
   });
 }

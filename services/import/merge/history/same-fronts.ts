@@ -28,13 +28,18 @@ export async function matchSameFronts(merge: HistoryMerge): Promise<number[]> {
   }
 
   for (const [person, entries] of hereOf) {
-    const unclaimed = entries.filter((ours) => stays(ours) && ours.claimedBy === null && !ours.isSameSource);
+    const unclaimed = entries.filter(
+      (ours) => stays(ours) && ours.claimedBy === null && !ours.isSameSource,
+    );
     const free = await sortByTime(unclaimed, ({ from }) => from, pace);
     await pace.each(free.length > 0 ? file.entriesOf(person) : [], (index) => {
       if (!list.isNew(index)) return;
       const span = spanOf(incoming.frontEntries[index]!);
       const next = firstIndexWhere(free, ({ from }) => from >= span.from);
-      const near = free.slice(Math.max(0, next - NEIGHBOURS_EACH_SIDE), next + NEIGHBOURS_EACH_SIDE);
+      const near = free.slice(
+        Math.max(0, next - NEIGHBOURS_EACH_SIDE),
+        next + NEIGHBOURS_EACH_SIDE,
+      );
       for (const ours of near.filter((other) => isSameFront(span, other))) {
         const distance = apart(span.from, ours.from) + apart(span.to, ours.to);
         // Equal times are the nearest there are, and by far the most usual.
@@ -43,6 +48,8 @@ export async function matchSameFronts(merge: HistoryMerge): Promise<number[]> {
       }
     });
   }
-  await pace.each(await sortByTime(pairs, ({ distance }) => distance, pace), ({ index, ours }) => claim(index, ours));
+  await pace.each(await sortByTime(pairs, ({ distance }) => distance, pace), ({ index, ours }) =>
+    claim(index, ours),
+  );
   return matched;
 }

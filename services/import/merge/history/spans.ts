@@ -14,11 +14,14 @@ export function spanOf({ startAt, endAt }: IncomingEntry): TimeRange {
 
 export const endOf = ({ to }: TimeRange): number | null => (to === Infinity ? null : to);
 export const lengthOf = ({ from, to }: TimeRange): number => to - from;
-export const isSameSpan = (a: TimeRange, b: TimeRange): boolean => a.from === b.from && a.to === b.to;
-export const isWithin = (inner: TimeRange, outer: TimeRange): boolean => inner.from >= outer.from && inner.to <= outer.to;
+export const isSameSpan = (a: TimeRange, b: TimeRange): boolean =>
+  a.from === b.from && a.to === b.to;
+export const isWithin = (inner: TimeRange, outer: TimeRange): boolean =>
+  inner.from >= outer.from && inner.to <= outer.to;
 
 /** Negative where there is a gap between them. */
-export const overlapOf = (a: TimeRange, b: TimeRange): number => Math.min(a.to, b.to) - Math.max(a.from, b.from);
+export const overlapOf = (a: TimeRange, b: TimeRange): number =>
+  Math.min(a.to, b.to) - Math.max(a.from, b.from);
 
 /** Two ends that are both Infinity are not apart. */
 export const apart = (a: number, b: number): number => (a === b ? 0 : Math.abs(a - b));
@@ -43,7 +46,10 @@ export function runsMeeting(span: TimeRange, runs: TimeRange[]): TimeRange[] {
 }
 
 export function intersect(span: TimeRange, runs: TimeRange[]): TimeRange[] {
-  return runsMeeting(span, runs).map(({ from, to }) => ({ from: Math.max(from, span.from), to: Math.min(to, span.to) }));
+  return runsMeeting(span, runs).map(({ from, to }) => ({
+    from: Math.max(from, span.from),
+    to: Math.min(to, span.to),
+  }));
 }
 
 export function subtract(span: TimeRange, runs: TimeRange[]): TimeRange[] {
