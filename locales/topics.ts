@@ -21,6 +21,7 @@ export { journal } from './journal';
 export { lock } from './lock';
 export { markdown } from './markdown';
 export { members } from './members';
+export { merging } from './merging';
 export { navigation } from './navigation';
 export { notes } from './notes';
 export { onboarding } from './onboarding';

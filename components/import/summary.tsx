@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/display/app-text';
 import { Notice } from '@/components/ui/display/notice';
 import { Stack } from '@/components/ui/layout/stack';
 import { useDialog } from '@/components/ui/overlays/use-dialog';
-import { byRecordType } from '@/services/import/tally';
+import { byRecordType } from '@/services/import/findings';
 import type { DoneStep } from '@/store/import-flow';
 
 import { AddPhotos } from './add-photos';

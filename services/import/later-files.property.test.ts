@@ -24,7 +24,8 @@ beforeEach(async () => {
   [context, other] = [await createTestContext(), await createTestContext()];
 });
 const holds = (...parts) => {
-  const clear = () => Promise.all([context, other].map(({ db }) => db.write((session) => clearRecords(session))));
+  const clear = () =>
+    Promise.all([context, other].map(({ db }) => db.write((session) => clearRecords(session))));
   return fc.assert(fc.asyncProperty(...parts).beforeEach(clear), RUNS);
 };
 
@@ -36,7 +37,7 @@ const answers = fc.record({
 
 const EDITS = [
   'DELETE FROM front_entries WHERE rowid % 3 = 0',
-  'UPDATE front_entries SET start_at = start_at + 60000, notes = \'mine\' WHERE rowid % 2 = 0',
+  "UPDATE front_entries SET start_at = start_at + 60000, notes = 'mine' WHERE rowid % 2 = 0",
   'UPDATE front_entries SET end_at = start_at + 120000 WHERE end_at IS NULL',
   "DELETE FROM members WHERE name = 'Bo'",
   "UPDATE members SET name = name || '!', description = NULL",
@@ -73,36 +74,55 @@ it('with no answer, no record that was here changes', () =>
   }));
 
 it('no member comes to overlap themselves, whatever the answers', () =>
-  holds(arbitraryExports, arbitraryExports, fc.array(answers, { minLength: 4, maxLength: 4 }), async (first, second, given) => {
-    for (const [step, file] of [first[0], second[0], first[1], second[1]].entries()) await add(context, file, given[step]);
-    const overlaps = await runSql(
-      context,
-      `SELECT a.id FROM front_entries a JOIN front_entries b USING (member_id)
+  holds(
+    arbitraryExports,
+    arbitraryExports,
+    fc.array(answers, { minLength: 4, maxLength: 4 }),
+    async (first, second, given) => {
+      for (const [step, file] of [first[0], second[0], first[1], second[1]].entries())
+        await add(context, file, given[step]);
+      const overlaps = await runSql(
+        context,
+        `SELECT a.id FROM front_entries a JOIN front_entries b USING (member_id)
        WHERE a.id <> b.id AND a.start_at <= b.start_at AND coalesce(a.end_at, 9e15) > b.start_at`,
-    );
-    expect(overlaps).toEqual([]);
-  }));
+      );
+      expect(overlaps).toEqual([]);
+    },
+  ));
 
 it('two apps’ files give each member the same time in either order', () =>
-  holds(arbitraryLog, fc.infiniteStream(fc.integer({ min: -7, max: 7 })), fc.nat(5), fc.nat(5), async (log, shifts, skipped, cut) => {
-    // One app has the first part as an entry for each hour, and the other the last part, minutes apart.
-    const entries = log.filter((_, place) => place < log.length - cut).flatMap(([time, ...names]) => names.map((name) => [name, time, time + 1]));
-    const switches = log.slice(skipped).map(([time, ...names]) => [time + shifts.next().value / 60, ...names]);
-    const files = [entryList(entries), switchLog(switches)];
-    for (const file of files) await add(context, file);
-    for (const file of files.reverse()) await add(other, file);
+  holds(
+    arbitraryLog,
+    fc.infiniteStream(fc.integer({ min: -7, max: 7 })),
+    fc.nat(5),
+    fc.nat(5),
+    async (log, shifts, skipped, cut) => {
+      // One app has the first part as an entry for each hour, and the other the last part, minutes apart.
+      const entries = log
+        .filter((_, place) => place < log.length - cut)
+        .flatMap(([time, ...names]) => names.map((name) => [name, time, time + 1]));
+      const switches = log
+        .slice(skipped)
+        .map(([time, ...names]) => [time + shifts.next().value / 60, ...names]);
+      const files = [entryList(entries), switchLog(switches)];
+      for (const file of files) await add(context, file);
+      for (const file of files.reverse()) await add(other, file);
 
-    const frontingAt = ({ frontEntries, nameOf }, time) =>
-      frontEntries.filter(({ startAt, endAt }) => at(startAt) <= time && time < at(endAt)).map(({ memberId }) => nameOf(memberId)).sort();
-    const [one, two] = [await stored(context), await stored(other)];
-    for (const [place, [time, ...names]] of log.entries()) {
-      const isInAFile = place >= skipped || place < log.length - cut;
-      for (const instant of [hour(time) + 8 * MINUTE, hour(time + 1) - 8 * MINUTE]) {
-        expect(frontingAt(one, instant)).toEqual(isInAFile ? [...names].sort() : []);
-        expect(frontingAt(two, instant)).toEqual(frontingAt(one, instant));
+      const frontingAt = ({ frontEntries, nameOf }, time) =>
+        frontEntries
+          .filter(({ startAt, endAt }) => at(startAt) <= time && time < at(endAt))
+          .map(({ memberId }) => nameOf(memberId))
+          .sort();
+      const [one, two] = [await stored(context), await stored(other)];
+      for (const [place, [time, ...names]] of log.entries()) {
+        const isInAFile = place >= skipped || place < log.length - cut;
+        for (const instant of [hour(time) + 8 * MINUTE, hour(time + 1) - 8 * MINUTE]) {
+          expect(frontingAt(one, instant)).toEqual(isInAFile ? [...names].sort() : []);
+          expect(frontingAt(two, instant)).toEqual(frontingAt(one, instant));
+        }
       }
-    }
-  }));
+    },
+  ));
 
 it('an older file and then a newer one, with everything taken, give the newer one alone', () =>
   holds(arbitraryExports, fc.constantFrom('keep', 'end'), async ([older, newer], running) => {
@@ -116,26 +136,53 @@ const ACTIONS = {
   tap: (phone, id) => switchFront(phone, id),
   press: (phone, id) => toggleCoFront(phone, id),
   end: (phone) => endAllFronts(phone),
-  note: (phone, id) => runSql(phone, "UPDATE front_entries SET notes = coalesce(notes, '') || 'x' WHERE member_id = ?", [id]),
-  shorten: (phone, id) => runSql(phone, 'UPDATE front_entries SET start_at = start_at + 1000 WHERE member_id = ? AND end_at > start_at + 1000', [id]),
-  delete: (phone, id) => runSql(phone, 'DELETE FROM front_entries WHERE member_id = ? AND start_at = (SELECT max(start_at) FROM front_entries)', [id]),
-  describe: (phone, id) => runSql(phone, "UPDATE members SET description = iif(description IS NULL, 'Kind', NULL) WHERE id = ?", [id]),
+  note: (phone, id) =>
+    runSql(
+      phone,
+      "UPDATE front_entries SET notes = coalesce(notes, '') || 'x' WHERE member_id = ?",
+      [id],
+    ),
+  shorten: (phone, id) =>
+    runSql(
+      phone,
+      'UPDATE front_entries SET start_at = start_at + 1000 WHERE member_id = ? AND end_at > start_at + 1000',
+      [id],
+    ),
+  delete: (phone, id) =>
+    runSql(
+      phone,
+      'DELETE FROM front_entries WHERE member_id = ? AND start_at = (SELECT max(start_at) FROM front_entries)',
+      [id],
+    ),
+  describe: (phone, id) =>
+    runSql(
+      phone,
+      "UPDATE members SET description = iif(description IS NULL, 'Kind', NULL) WHERE id = ?",
+      [id],
+    ),
 };
-const action = fc.tuple(fc.constantFrom('tap', 'press', ...Object.keys(ACTIONS)), fc.nat(2), fc.constantFrom(1, 5, 60, 3000));
+const action = fc.tuple(
+  fc.constantFrom('tap', 'press', ...Object.keys(ACTIONS)),
+  fc.nat(2),
+  fc.constantFrom(1, 5, 60, 3000),
+);
 
 it('two phones used in turns, passing exports, end like one phone', () =>
-  holds(fc.array(fc.array(action, { maxLength: 4 }), { minLength: 2, maxLength: 5 }), async (turns) => {
-    await add(context, source({ members: NAMES }));
-    const ids = (await stored(context)).members.map(({ id }) => id);
-    let [inUse, idle] = [context, other];
-    for (const actions of turns) {
-      for (const [name, member, minutes] of actions) {
-        idle.clock.time = inUse.clock.time += minutes * MINUTE;
-        await ACTIONS[name](inUse, ids[member]);
+  holds(
+    fc.array(fc.array(action, { maxLength: 4 }), { minLength: 2, maxLength: 5 }),
+    async (turns) => {
+      await add(context, source({ members: NAMES }));
+      const ids = (await stored(context)).members.map(({ id }) => id);
+      let [inUse, idle] = [context, other];
+      for (const actions of turns) {
+        for (const [name, member, minutes] of actions) {
+          idle.clock.time = inUse.clock.time += minutes * MINUTE;
+          await ACTIONS[name](inUse, ids[member]);
+        }
+        idle.clock.time = inUse.clock.time += MINUTE;
+        await importContent(idle, await exported(inUse), { ...TAKE_ALL, running: null });
+        expect(await contentOf(idle)).toEqual(await contentOf(inUse));
+        [inUse, idle] = [idle, inUse];
       }
-      idle.clock.time = inUse.clock.time += MINUTE;
-      await importContent(idle, await exported(inUse), { ...TAKE_ALL, running: null });
-      expect(await contentOf(idle)).toEqual(await contentOf(inUse));
-      [inUse, idle] = [idle, inUse];
-    }
-  }));
+    },
+  ));

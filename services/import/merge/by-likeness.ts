@@ -113,7 +113,11 @@ async function matchAlike(
 export async function inheritLinks({ incoming, lists, standing, pace }: Planning): Promise<void> {
   for (const collection of COLLECTIONS) {
     const { ids, links, absentLinks } = lists[collection];
-    const absent = new Map(absentLinks.filter(({ origin }) => origin === standing.origin).map((link) => [link.recordId, link]));
+    const absent = new Map(
+      absentLinks
+        .filter(({ origin }) => origin === standing.origin)
+        .map((link) => [link.recordId, link]),
+    );
     if (absent.size === 0) continue;
     await pace.each<Keyed>(incoming[collection], ({ key }, index) => {
       const former = links[index] ? undefined : absent.get(ids[index]!);

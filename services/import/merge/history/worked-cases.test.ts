@@ -1,14 +1,27 @@
 import { createTestContext } from '@/testing/context';
 import { add } from '@/testing/import-sources';
-import { entryList, historyOf, listed, previewOf, switchLog, TAKE_ALL } from '@/testing/merge-files';
+import {
+  entryList,
+  historyOf,
+  listed,
+  previewOf,
+  switchLog,
+  TAKE_ALL,
+} from '@/testing/merge-files';
 
 const SECOND = 1 / 3600;
 const MINUTE = 1 / 60;
-const fromPluralKit = switchLog([[8, 'Ash'], [12, 'Bo']]);
+const fromPluralKit = switchLog([
+  [8, 'Ash'],
+  [12, 'Bo'],
+]);
 
 const CASES = {
   'each switch four minutes later in another app': {
-    here: entryList([['Ash', 8, 12], ['Bo', 12, 14]]),
+    here: entryList([
+      ['Ash', 8, 12],
+      ['Bo', 12, 14],
+    ]),
     file: switchLog([[8 + 4 * MINUTE, 'Ash'], [12 + 4 * MINUTE, 'Bo'], [14 + 4 * MINUTE]]),
     unanswered: ['Ash 8-12', 'Bo 12-14'],
   },
@@ -24,14 +37,21 @@ const CASES = {
   },
   'a front left running in the app that they left': {
     here: entryList([['Ash', 1]]),
-    file: switchLog([[10, 'Bo'], [20, 'Cy']]),
+    file: switchLog([
+      [10, 'Bo'],
+      [20, 'Cy'],
+    ]),
     isAsked: true,
     unanswered: ['Ash 1-', '+Bo 10-20'],
     allTaken: ['Ash 1-10', 'Bo 10-20', 'Cy 20-'],
   },
   'a switch that was edited': {
     here: fromPluralKit,
-    file: switchLog([[8, 'Ash'], [12, 'Cy'], [14, 'Ash']]),
+    file: switchLog([
+      [8, 'Ash'],
+      [12, 'Cy'],
+      [14, 'Ash'],
+    ]),
     isAsked: true,
     differences: ['removed Bo record'],
     unanswered: ['Ash 8-12', 'Bo 12-', '+Cy 12-14'],
@@ -61,18 +81,28 @@ const CASES = {
   },
   'a co-front who joined a front that both sides have': {
     here: entryList([['Ash', 8]]),
-    file: switchLog([[8, 'Ash'], [9, 'Ash', 'Bo']]),
+    file: switchLog([
+      [8, 'Ash'],
+      [9, 'Ash', 'Bo'],
+    ]),
     unanswered: ['Ash 8-', '+Bo 9-'],
   },
   'someone else in the middle of a front that is running on both sides': {
     here: entryList([['Ash', 8]]),
-    file: switchLog([[8, 'Ash'], [10, 'Bo'], [12, 'Ash']]),
+    file: switchLog([
+      [8, 'Ash'],
+      [10, 'Bo'],
+      [12, 'Ash'],
+    ]),
     isAsked: true,
     unanswered: ['Ash 8-', '+Bo 10-12'],
     allTaken: ['Ash 8-10', 'Bo 10-12', 'Ash 12-'],
   },
   'a front around two that are here': {
-    here: entryList([['Ash', 8, 9], ['Ash', 9 + 10 * MINUTE, 10]]),
+    here: entryList([
+      ['Ash', 8, 9],
+      ['Ash', 9 + 10 * MINUTE, 10],
+    ]),
     file: switchLog([[6, 'Ash'], [12]]),
     unanswered: ['Ash 6-8', 'Ash 8-9', `Ash ${9 + 10 * MINUTE}-10`, 'Ash 10-12'],
   },
@@ -107,6 +137,8 @@ describe.each(Object.entries(CASES))('%s', (_, { here, hereChoices, file, ...exp
     await add(context, file);
     await add(context, file, { ...TAKE_ALL, comparesAgain: true });
     const withoutRoles = (lines) => lines.map((line) => line.replace('+', ''));
-    expect(withoutRoles(await historyOf(context))).toEqual(withoutRoles(expected.allTaken ?? expected.unanswered));
+    expect(withoutRoles(await historyOf(context))).toEqual(
+      withoutRoles(expected.allTaken ?? expected.unanswered),
+    );
   });
 });
