@@ -1,20 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { MAX_LENGTH } from '@/constants/limits';
-import { checkFieldName, type MemberProfile, saveMember } from '@/services/members/member.service';
+import type { DraftFields } from '@/services/drafts/draft-rules';
+import { toOwnFields, withOfferedFields } from '@/services/members/field-order';
+import {
+  checkFieldName,
+  type MemberChanges,
+  type MemberProfile,
+  OPTIONAL_TEXTS,
+  type OptionalText,
+  saveMember,
+} from '@/services/members/member.service';
 import { run } from '@/store/run-service';
 import { colorCode, requiredText, withRule } from '@/utils/form-rules';
 
-import { type DraftForm, useDraftForm } from './use-draft-form';
+import { changedFields, type DraftForm, useDraftForm } from './use-draft-form';
+
+/** Typed on one line, which matters when a draft is laid over a changed profile. */
+const ONE_LINE: OptionalText[] = ['pronouns', 'emoji'];
+
+function forEachText<Value>(make: (name: OptionalText) => Value): Record<OptionalText, Value> {
+  const entries = OPTIONAL_TEXTS.map((name) => [name, make(name)]);
+  return Object.fromEntries(entries) as Record<OptionalText, Value>;
+}
 
 const schema = z.object({
+  ...forEachText(() => z.string()),
   name: requiredText(MAX_LENGTH.name),
-  pronouns: z.string(),
   roles: z.string(),
   color: colorCode,
   photoUri: z.string().nullable(),
-  description: z.string(),
-  helps: z.string(),
   customFields: z.array(
     withRule(z.object({ key: z.string(), value: z.string() }), checkFieldName, ['key']),
   ),
@@ -28,31 +45,71 @@ export type MemberFormValues = z.infer<typeof schema>;
 export type MemberFormStart = Partial<MemberProfile> &
   Pick<MemberProfile, 'color' | 'isCustomFront'>;
 
-export function useMemberForm(
-  start: MemberFormStart,
-): DraftForm<MemberFormValues> & { save: () => Promise<boolean> } {
-  const stored: MemberFormValues = {
+function toValues(start: MemberFormStart, systemKeys: string[]): MemberFormValues {
+  return {
+    ...forEachText((name) => start[name] ?? ''),
     name: start.name ?? '',
-    pronouns: start.pronouns ?? '',
     roles: start.roles?.join(', ') ?? '',
     color: start.color,
     photoUri: start.photoUri ?? null,
-    description: start.description ?? '',
-    helps: start.helps ?? '',
-    customFields: start.customFields?.map(({ key, value }) => ({ key, value })) ?? [],
+    customFields: withOfferedFields(start.customFields ?? [], systemKeys),
     groupIds: start.groupIds ?? [],
     favorite: start.favorite ?? false,
     isCustomFront: start.isCustomFront,
   };
-  const draftKey = `member:${start.id ?? (start.isCustomFront ? 'new-custom-front' : 'new')}`;
-  const draft = useDraftForm({ draftKey, schema, stored });
+}
+
+function useDraftFields(isNew: boolean): DraftFields<MemberFormValues> {
+  const { t } = useTranslation();
+  return {
+    name: { kind: 'line', label: t('members.field.name') },
+    ...forEachText((name) => ({
+      kind: ONE_LINE.includes(name) ? ('line' as const) : ('text' as const),
+      label: t(`members.field.${name}`),
+    })),
+    roles: { kind: 'line', label: t('members.field.roles') },
+    color: { kind: isNew ? 'suggested' : 'choice', label: t('common.color.label') },
+    photoUri: { kind: 'choice', label: t('members.field.photo') },
+    customFields: { kind: 'list', itemKey: 'key', label: t('members.field.customFields') },
+    groupIds: { kind: 'list', label: t('members.groups') },
+    favorite: { kind: 'choice', label: t('members.favorite') },
+    isCustomFront: { kind: 'choice', label: t('members.customFront') },
+  };
+}
+
+/** `systemKeys` names the custom fields that anyone has, in order. */
+export function useMemberForm(
+  profile: MemberFormStart,
+  systemKeys: string[],
+): DraftForm<MemberFormValues> & { save: () => Promise<boolean> } {
+  const [start] = useState(profile);
+  const [stored] = useState(() => toValues(start, systemKeys));
+  const draft = useDraftForm({
+    draftKey: `member:${start.id ?? (start.isCustomFront ? 'new-custom-front' : 'new')}`,
+    schema,
+    stored,
+    fields: useDraftFields(!start.id),
+  });
+
+  /** Only what was touched, so that nothing else is undone, nor an imported role split at a comma. */
+  function toChanges(values: MemberFormValues): MemberChanges {
+    const touched = start.id ? changedFields(values, stored) : values;
+    const { roles, customFields, groupIds = stored.groupIds, ...plain } = touched ?? {};
+    return {
+      ...plain,
+      ...(roles !== undefined && { roles: roles.split(',') }),
+      ...(customFields && {
+        customFields: toOwnFields(customFields, start.customFields ?? [], systemKeys),
+      }),
+      joinsGroups: groupIds.filter((id) => !stored.groupIds.includes(id)),
+      leavesGroups: stored.groupIds.filter((id) => !groupIds.includes(id)),
+    };
+  }
 
   async function save(): Promise<boolean> {
-    const outcome = await draft.submit((values) => {
-      // An imported role can hold a comma, so roles that were not touched are not split again.
-      const roles = values.roles === stored.roles ? (start.roles ?? []) : values.roles.split(',');
-      return run(saveMember, start.id ?? null, { ...values, roles });
-    });
+    const outcome = await draft.submit((values) =>
+      run(saveMember, start.id ?? null, toChanges(values)),
+    );
     return outcome?.ok ?? false;
   }
   return { ...draft, save };

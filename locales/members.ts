@@ -43,6 +43,8 @@ export const members = defineMessages({
       favoriteHint: 'Comes first on Home.',
       customFrontHint: 'A state such as “Asleep”, not a person.',
       noGroups: 'None',
+      emojiHint: 'Shown where there is no photo.',
+      photo: 'Photo',
     },
     photo: {
       choose: 'Choose photo',
@@ -51,11 +53,11 @@ export const members = defineMessages({
     },
     custom: {
       add: 'Add field',
-      name: 'Field {{number}}: name',
-      value: 'Field {{number}}: value',
-      up: 'Move field {{number}} up',
-      down: 'Move field {{number}} down',
-      remove: 'Remove field {{number}}',
+      name: 'New field: name',
+      value: 'New field: value',
+      remove: 'Remove the new field',
+      hint: 'A field left empty is not shown on the profile.',
+      showAll: 'Show all {{count, number}} fields',
     },
     archive: {
       action: 'Archive',
@@ -66,13 +68,19 @@ export const members = defineMessages({
     merge: {
       action: 'Merge into another profile',
       detail: 'For two profiles of the same person, or for a fusion.',
-      pick: 'Which profile stays?',
-      title: 'Merge {{from}} into {{into}}?',
+      pick: 'Merge with which profile?',
+      title: 'Merge two profiles',
       message:
-        'The history, writing, groups and profile text of {{from}} move to {{into}}, and only that profile stays. A copy is saved first, under Backups.',
+        'History, writing, groups and profile text all go to the profile that stays. A copy is saved first, under Backups.',
       confirm: 'Merge',
       otherName: 'Other name',
       same: 'Choose two different profiles.',
+      stays: 'Stays',
+      goes: 'Is merged into it',
+      swap: 'Keep the other one',
+      entries_one: '{{count, number}} front entry',
+      entries_other: '{{count, number}} front entries',
+      overlaps: '{{count, number}} front entries overlap. They are joined, with all their words.',
     },
     delete: {
       action: 'Delete profile',
@@ -83,6 +91,17 @@ export const members = defineMessages({
       message: 'What they wrote stays, without their name. A copy is saved first, under Backups.',
       leftBehind: 'Their votes are removed, and notes to them become notes to everyone.',
     },
+    menu: 'More actions',
+    act: {
+      front: 'Front',
+      leaveNote: 'Leave a note',
+    },
+    writing: {
+      title: 'Writing',
+      notesFrom: 'Notes from {{name}}',
+      notesTo: 'Notes to {{name}}',
+    },
+    added: 'Added {{date}}',
   },
   es: {
     title: '{{Members}}',
@@ -127,6 +146,8 @@ export const members = defineMessages({
       favoriteHint: 'Aparece primero en Inicio.',
       customFrontHint: 'Un estado como «Durmiendo», no una persona.',
       noGroups: 'Ninguno',
+      emojiHint: 'Se muestra cuando no hay foto.',
+      photo: 'Foto',
     },
     photo: {
       choose: 'Elegir foto',
@@ -135,11 +156,11 @@ export const members = defineMessages({
     },
     custom: {
       add: 'Añadir campo',
-      name: 'Campo {{number}}: nombre',
-      value: 'Campo {{number}}: valor',
-      up: 'Subir el campo {{number}}',
-      down: 'Bajar el campo {{number}}',
-      remove: 'Quitar el campo {{number}}',
+      name: 'Campo nuevo: nombre',
+      value: 'Campo nuevo: valor',
+      remove: 'Quitar el campo nuevo',
+      hint: 'Un campo vacío no se muestra en el perfil.',
+      showAll: 'Mostrar los {{count, number}} campos',
     },
     archive: {
       action: 'Archivar',
@@ -150,13 +171,19 @@ export const members = defineMessages({
     merge: {
       action: 'Fusionar con otro perfil',
       detail: 'Para dos perfiles de la misma persona o para una fusión.',
-      pick: '¿Qué perfil se queda?',
-      title: '¿Fusionar {{from}} con {{into}}?',
+      pick: '¿Con qué perfil fusionar?',
+      title: 'Fusionar dos perfiles',
       message:
-        'El historial, los escritos, los grupos y el texto del perfil de {{from}} pasan a {{into}}, y solo queda ese perfil. Antes se guarda una copia en Copias de seguridad.',
+        'El historial, los escritos, los grupos y el texto del perfil pasan al perfil que se queda. Antes se guarda una copia en Copias de seguridad.',
       confirm: 'Fusionar',
       otherName: 'Otro nombre',
       same: 'Elige dos perfiles distintos.',
+      stays: 'Se queda',
+      goes: 'Se fusiona con el otro',
+      swap: 'Conservar el otro',
+      entries_one: '{{count, number}} registro de frente',
+      entries_other: '{{count, number}} registros de frente',
+      overlaps: '{{count, number}} registros de frente se solapan. Se unen con todo su texto.',
     },
     delete: {
       action: 'Eliminar perfil',
@@ -169,6 +196,17 @@ export const members = defineMessages({
       leftBehind:
         'Sus votos se eliminan, y las notas para esta persona pasan a ser para todo el sistema.',
     },
+    menu: 'Más acciones',
+    act: {
+      front: 'Al frente',
+      leaveNote: 'Dejar una nota',
+    },
+    writing: {
+      title: 'Escritos',
+      notesFrom: 'Notas de {{name}}',
+      notesTo: 'Notas para {{name}}',
+    },
+    added: 'Añadido: {{date}}',
   },
   de: {
     title: '{{Members}}',
@@ -213,6 +251,8 @@ export const members = defineMessages({
       favoriteHint: 'Steht auf der Startseite an erster Stelle.',
       customFrontHint: 'Ein Zustand wie „Schlaf“, keine Person.',
       noGroups: 'Keine',
+      emojiHint: 'Wird gezeigt, wenn es kein Foto gibt.',
+      photo: 'Foto',
     },
     photo: {
       choose: 'Foto wählen',
@@ -221,11 +261,11 @@ export const members = defineMessages({
     },
     custom: {
       add: 'Feld hinzufügen',
-      name: 'Feld {{number}}: Name',
-      value: 'Feld {{number}}: Inhalt',
-      up: 'Feld {{number}} nach oben',
-      down: 'Feld {{number}} nach unten',
-      remove: 'Feld {{number}} entfernen',
+      name: 'Neues Feld: Name',
+      value: 'Neues Feld: Inhalt',
+      remove: 'Neues Feld entfernen',
+      hint: 'Ein leeres Feld erscheint nicht im Profil.',
+      showAll: 'Alle {{count, number}} Felder zeigen',
     },
     archive: {
       action: 'Archivieren',
@@ -236,13 +276,20 @@ export const members = defineMessages({
     merge: {
       action: 'Mit anderem Profil zusammenführen',
       detail: 'Für zwei Profile derselben Person oder für eine Fusion.',
-      pick: 'Welches Profil bleibt?',
-      title: '{{from}} mit {{into}} zusammenführen?',
+      pick: 'Mit welchem Profil zusammenführen?',
+      title: 'Zwei Profile zusammenführen',
       message:
-        'Verlauf, Texte, Gruppen und Profilangaben von {{from}} gehen an {{into}}, und nur dieses Profil bleibt. Vorher wird unter Sicherungen eine Kopie gespeichert.',
+        'Verlauf, Texte, Gruppen und Profilangaben gehen an das Profil, das bleibt. Vorher wird unter Sicherungen eine Kopie gespeichert.',
       confirm: 'Zusammenführen',
       otherName: 'Anderer Name',
       same: 'Wähle zwei verschiedene Profile.',
+      stays: 'Bleibt',
+      goes: 'Geht darin auf',
+      swap: 'Umgekehrt',
+      entries_one: '{{count, number}} Front-Eintrag',
+      entries_other: '{{count, number}} Front-Einträge',
+      overlaps:
+        '{{count, number}} Front-Einträge überschneiden sich. Sie werden mit allen Texten verbunden.',
     },
     delete: {
       action: 'Profil löschen',
@@ -254,6 +301,17 @@ export const members = defineMessages({
         'Geschriebenes bleibt ohne Namen erhalten. Vorher wird unter Sicherungen eine Kopie gespeichert.',
       leftBehind: 'Abgegebene Stimmen entfallen, und Notizen an diese Person gehen dann an alle.',
     },
+    menu: 'Weitere Aktionen',
+    act: {
+      front: 'Front',
+      leaveNote: 'Notiz hinterlassen',
+    },
+    writing: {
+      title: 'Geschriebenes',
+      notesFrom: 'Notizen von {{name}}',
+      notesTo: 'Notizen an {{name}}',
+    },
+    added: 'Angelegt: {{date}}',
   },
   fr: {
     title: '{{Members}}',
@@ -298,6 +356,8 @@ export const members = defineMessages({
       favoriteHint: 'Apparaît en premier sur l’accueil.',
       customFrontHint: 'Un état comme « Sommeil », pas une personne.',
       noGroups: 'Aucun',
+      emojiHint: 'S’affiche quand il n’y a pas de photo.',
+      photo: 'Photo',
     },
     photo: {
       choose: 'Choisir une photo',
@@ -306,11 +366,11 @@ export const members = defineMessages({
     },
     custom: {
       add: 'Ajouter un champ',
-      name: 'Champ {{number}} : nom',
-      value: 'Champ {{number}} : valeur',
-      up: 'Monter le champ {{number}}',
-      down: 'Descendre le champ {{number}}',
-      remove: 'Retirer le champ {{number}}',
+      name: 'Nouveau champ : nom',
+      value: 'Nouveau champ : valeur',
+      remove: 'Retirer le nouveau champ',
+      hint: 'Un champ vide n’apparaît pas sur le profil.',
+      showAll: 'Afficher les {{count, number}} champs',
     },
     archive: {
       action: 'Archiver',
@@ -321,13 +381,20 @@ export const members = defineMessages({
     merge: {
       action: 'Fusionner avec un autre profil',
       detail: 'Pour deux profils d’une même personne, ou pour une fusion.',
-      pick: 'Quel profil reste ?',
-      title: 'Fusionner {{from}} avec {{into}} ?',
+      pick: 'Fusionner avec quel profil ?',
+      title: 'Fusionner deux profils',
       message:
-        'L’historique, les écrits, les groupes et le texte du profil « {{from}} » passent au profil « {{into}} », qui reste seul. Une copie est d’abord enregistrée dans Sauvegardes.',
+        'L’historique, les écrits, les groupes et le texte du profil passent au profil qui reste. Une copie est d’abord enregistrée dans Sauvegardes.',
       confirm: 'Fusionner',
       otherName: 'Autre nom',
       same: 'Choisis deux profils différents.',
+      stays: 'Reste',
+      goes: 'Y est fusionné',
+      swap: 'Garder l’autre',
+      entries_one: '{{count, number}} entrée de front',
+      entries_other: '{{count, number}} entrées de front',
+      overlaps:
+        '{{count, number}} entrées de front se chevauchent. Elles sont réunies, avec tout leur texte.',
     },
     delete: {
       action: 'Supprimer le profil',
@@ -340,6 +407,17 @@ export const members = defineMessages({
       leftBehind:
         'Ses votes sont retirés, et les notes à son intention s’adressent alors à tout le monde.',
     },
+    menu: 'Autres actions',
+    act: {
+      front: 'Front',
+      leaveNote: 'Laisser une note',
+    },
+    writing: {
+      title: 'Écrits',
+      notesFrom: 'Notes de {{name}}',
+      notesTo: 'Notes pour {{name}}',
+    },
+    added: 'Ajout : {{date}}',
   },
   'pt-BR': {
     title: '{{Members}}',
@@ -384,6 +462,8 @@ export const members = defineMessages({
       favoriteHint: 'Aparece primeiro no Início.',
       customFrontHint: 'Um estado como “Dormindo”, não uma pessoa.',
       noGroups: 'Nenhum',
+      emojiHint: 'Aparece quando não há foto.',
+      photo: 'Foto',
     },
     photo: {
       choose: 'Escolher foto',
@@ -392,11 +472,11 @@ export const members = defineMessages({
     },
     custom: {
       add: 'Adicionar campo',
-      name: 'Campo {{number}}: nome',
-      value: 'Campo {{number}}: valor',
-      up: 'Subir o campo {{number}}',
-      down: 'Descer o campo {{number}}',
-      remove: 'Remover o campo {{number}}',
+      name: 'Novo campo: nome',
+      value: 'Novo campo: valor',
+      remove: 'Remover o novo campo',
+      hint: 'Um campo vazio não aparece no perfil.',
+      showAll: 'Mostrar os {{count, number}} campos',
     },
     archive: {
       action: 'Arquivar',
@@ -407,13 +487,20 @@ export const members = defineMessages({
     merge: {
       action: 'Mesclar com outro perfil',
       detail: 'Para dois perfis da mesma pessoa ou para uma fusão.',
-      pick: 'Qual perfil fica?',
-      title: 'Mesclar {{from}} com {{into}}?',
+      pick: 'Mesclar com qual perfil?',
+      title: 'Mesclar dois perfis',
       message:
-        'O histórico, os textos, os grupos e os dados do perfil de {{from}} passam para {{into}}, e só esse perfil fica. Antes, uma cópia é salva em Backups.',
+        'O histórico, os textos, os grupos e os dados do perfil passam para o perfil que fica. Antes, uma cópia é salva em Backups.',
       confirm: 'Mesclar',
       otherName: 'Outro nome',
       same: 'Escolha dois perfis diferentes.',
+      stays: 'Fica',
+      goes: 'É mesclado ao outro',
+      swap: 'Manter o outro',
+      entries_one: '{{count, number}} registro de front',
+      entries_other: '{{count, number}} registros de front',
+      overlaps:
+        '{{count, number}} registros de front se sobrepõem. Eles são unidos, com todo o texto.',
     },
     delete: {
       action: 'Excluir perfil',
@@ -425,5 +512,16 @@ export const members = defineMessages({
       leftBehind:
         'Seus votos são removidos, e os recados para essa pessoa passam a ser para todo mundo.',
     },
+    menu: 'Mais ações',
+    act: {
+      front: 'Front',
+      leaveNote: 'Deixar um recado',
+    },
+    writing: {
+      title: 'Textos',
+      notesFrom: 'Recados de {{name}}',
+      notesTo: 'Recados para {{name}}',
+    },
+    added: 'Adicionado: {{date}}',
   },
 });

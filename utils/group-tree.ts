@@ -1,16 +1,15 @@
 import type { Group } from '@/types/model';
 
+import { addToGroup } from './group-by';
+import { nameKey } from './text';
+
 /** A group and where it sits. `path` holds the names from the top down to its own. */
 export type PlacedGroup = Group & { depth: number; path: string[] };
 
 /** Puts each group before its subgroups. Siblings keep the order in which they are given. */
 export function inTreeOrder(groups: Group[]): PlacedGroup[] {
   const children = new Map<string | null, Group[]>();
-  for (const group of groups) {
-    const siblings = children.get(group.parentId);
-    if (siblings) siblings.push(group);
-    else children.set(group.parentId, [group]);
-  }
+  for (const group of groups) addToGroup(children, group.parentId, group);
 
   const placed = new Map<string, PlacedGroup>();
   // Any group left over after the top ones is in a loop, which an edited file could bring.
@@ -45,4 +44,40 @@ export function membersOfBranch(tree: PlacedGroup[], groupId: string): Set<strin
 
 export function pathLabel(path: string[]): string {
   return path.join(' › ');
+}
+
+/** The tree without what is inside a closed group. */
+export function unfoldedPart(tree: PlacedGroup[], isOpen: (id: string) => boolean): PlacedGroup[] {
+  let closedDepth = Infinity;
+  return tree.filter(({ id, depth }) => {
+    if (depth > closedDepth) return false;
+    closedDepth = isOpen(id) ? Infinity : depth;
+    return true;
+  });
+}
+
+export type DoubledGroup = { from: PlacedGroup; into: PlacedGroup };
+
+/**
+ * Groups that look like second copies: a top one with no subgroups that is named like exactly one
+ * nested group, as an app without nesting brings them, and later siblings of one name. They are in
+ * an order in which no merge removes a group that a later one needs.
+ */
+export function findDoubledGroups(tree: PlacedGroup[]): DoubledGroup[] {
+  const nested = new Map<string, PlacedGroup[]>();
+  for (const group of tree) if (group.depth > 0) addToGroup(nested, nameKey(group.name), group);
+  const parentIds = new Set(tree.map(({ parentId }) => parentId));
+  const firsts = new Map<string, PlacedGroup>();
+  const flattened: DoubledGroup[] = [];
+  const siblings: DoubledGroup[] = [];
+  for (const from of tree) {
+    const [only, ...others] = from.depth === 0 ? (nested.get(nameKey(from.name)) ?? []) : [];
+    const place = `${from.parentId} ${nameKey(from.name)}`;
+    const first = firsts.get(place);
+    if (only && others.length === 0 && !parentIds.has(from.id))
+      flattened.push({ from, into: only });
+    else if (first) siblings.push({ from, into: first });
+    else firsts.set(place, from);
+  }
+  return [...flattened, ...siblings.sort((a, b) => b.from.depth - a.from.depth)];
 }

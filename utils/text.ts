@@ -13,6 +13,17 @@ export function firstCharacter(text: string): string {
   return first;
 }
 
+/** What fits in a small circle. Other apps also allow words as an emoji, such as `:name:`. */
+export function firstEmoji(text: string | null | undefined): string | null {
+  return text && /^(?:[^\0-\x7f]|.\ufe0f)/.test(text) ? firstCharacter(text) : null;
+}
+
+/** A name with its emoji before it, if it has one. */
+export function withEmoji({ name, emoji }: { name: string; emoji?: string | null }): string {
+  const sign = firstEmoji(emoji);
+  return sign && !name.includes(sign) ? `${sign} ${name}` : name;
+}
+
 /** Cuts to at most `max` code points, never inside a character. */
 export function cutText(text: string, max: number): string {
   if (text.length <= max) return text;
@@ -29,6 +40,15 @@ export function cutText(text: string, max: number): string {
 /** Trimmed, or null when nothing was written. */
 export function textOrNull(text: string | null | undefined): string | null {
   return text?.trim() || null;
+}
+
+/** A name in the form in which two count as the same: case and outer spaces apart. */
+export function nameKey(name: string): string {
+  return name.trim().normalize().toLowerCase();
+}
+
+export function isSameName(one: string, other: string): boolean {
+  return nameKey(one) === nameKey(other);
 }
 
 // Letters that Unicode does not decompose: strokes, ligatures and small capitals.

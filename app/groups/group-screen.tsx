@@ -2,34 +2,26 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GroupMembers } from '@/components/groups/group-members';
+import { GroupMenu } from '@/components/groups/group-menu';
 import { GroupOverview } from '@/components/groups/group-overview';
-import { useConfirmDelete } from '@/components/together/use-confirm-delete';
 import { WithRecord } from '@/components/together/with-record';
 import { IconButton } from '@/components/ui/controls/icon-button';
 import { ScreenFrame } from '@/components/ui/screens/screen-frame';
-import { deleteGroup, getGroup } from '@/services/members/group.service';
-import { run } from '@/store/run-service';
+import { getGroup } from '@/services/members/group.service';
 import type { ScreenProps } from '@/types/navigation';
 import { pathLabel } from '@/utils/group-tree';
+import { withEmoji } from '@/utils/text';
 
 export function GroupScreen({ navigation, route }: ScreenProps<'Group'>): ReactElement {
   const { t } = useTranslation();
-  const confirmDelete = useConfirmDelete();
   const { groupId } = route.params;
-  const askToDelete = (): Promise<void> =>
-    confirmDelete({
-      title: t('groups.deleteTitle'),
-      message: t('groups.deleteMessage'),
-      remove: () => run(deleteGroup, groupId),
-      onDeleted: navigation.goBack,
-    });
 
   return (
     <WithRecord title={t('groups.one')} load={getGroup} id={groupId}>
       {(group) => (
         <ScreenFrame
           eyebrow={pathLabel(group.path.slice(0, -1)) || t('groups.one')}
-          title={group.name}
+          title={withEmoji(group)}
           actions={
             <>
               <IconButton
@@ -37,7 +29,7 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>): ReactE
                 label={t('groups.edit')}
                 onPress={() => navigation.navigate('GroupEditor', { groupId })}
               />
-              <IconButton icon="trash-outline" label={t('groups.delete')} onPress={askToDelete} />
+              <GroupMenu group={group} />
             </>
           }
         >

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { Markdown } from '@/components/markdown/markdown';
 import { Row } from '@/components/ui/controls/row';
-import { AppText } from '@/components/ui/display/app-text';
-import { ColorDot } from '@/components/ui/display/color-dot';
 import { Card } from '@/components/ui/layout/card';
 import { Section } from '@/components/ui/layout/section';
 import { useData } from '@/hooks/use-data';
@@ -12,6 +11,7 @@ import { listGroups } from '@/services/members/group.service';
 import type { ScreenProps } from '@/types/navigation';
 import type { PlacedGroup } from '@/utils/group-tree';
 
+import { GroupMark } from './group-mark';
 import { useGroupSize } from './use-group-size';
 
 /** What stands above a group's members: its description and its subgroups. */
@@ -24,16 +24,16 @@ export function GroupOverview({ group }: { group: PlacedGroup }): ReactElement {
     <>
       {group.description ? (
         <Card>
-          <AppText selectable>{group.description}</AppText>
+          <Markdown text={group.description} />
         </Card>
       ) : null}
       <Section title={t('groups.subgroups')}>
-        {subgroups?.map(({ id, name, color, memberIds }) => (
+        {subgroups?.map(({ id, name, memberIds, ...look }) => (
           <Row
             key={id}
             label={name}
             detail={sizeOf(memberIds)}
-            leading={<ColorDot color={color} />}
+            leading={<GroupMark group={look} />}
             onPress={() => navigation.push('Group', { groupId: id })}
           />
         ))}

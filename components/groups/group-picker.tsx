@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ColorDot } from '@/components/ui/display/color-dot';
 import {
   type PickerOption,
   PickerSheet,
@@ -9,33 +8,39 @@ import {
 } from '@/components/ui/overlays/picker-sheet';
 import { useData } from '@/hooks/use-data';
 import { listGroups } from '@/services/members/group.service';
-import { branchOf, pathLabel } from '@/utils/group-tree';
+import { pathLabel, type PlacedGroup } from '@/utils/group-tree';
+
+import { GroupMark } from './group-mark';
 
 type Props = {
   title: string;
   /** Adds a first row that picks null, such as "All groups". */
   noneLabel?: string;
-  /** Leaves out this group and everything inside it. */
-  withoutBranch?: string;
+  /** A further row after that one, which is no group. */
+  extra?: PickerOption<string>;
+  include?: (group: PlacedGroup) => boolean;
 } & Picking<string | null>;
 
 /** A sheet that picks groups by id. */
-export function GroupPicker({ noneLabel, withoutBranch, ...picker }: Props): ReactElement | null {
+export function GroupPicker({ noneLabel, extra, include, ...picker }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { data: tree } = useData(listGroups);
   if (!tree) return null;
 
-  const leftOut = new Set(withoutBranch ? branchOf(tree, withoutBranch) : []);
   const options: PickerOption<string | null>[] = tree
-    .filter((group) => !leftOut.has(group))
-    .map(({ id, name, color, path }) => ({
+    .filter((group) => include?.(group) ?? true)
+    .map(({ id, name, path, ...look }) => ({
       value: id,
       label: name,
       detail: pathLabel(path.slice(0, -1)),
-      leading: <ColorDot color={color} />,
+      leading: <GroupMark group={look} />,
     }));
   const none = noneLabel ? [{ value: null, label: noneLabel }] : [];
   return (
-    <PickerSheet {...picker} options={[...none, ...options]} emptyMessage={t('groups.noneYet')} />
+    <PickerSheet
+      {...picker}
+      options={[...none, ...(extra ? [extra] : []), ...options]}
+      emptyMessage={t('groups.noneYet')}
+    />
   );
 }

@@ -8,11 +8,14 @@ import { usePhotoAddress } from '@/hooks/use-photo-address';
 import { useTheme } from '@/hooks/use-theme';
 import type { MemberSummary } from '@/types/model';
 import { inkOn } from '@/utils/color';
-import { firstCharacter } from '@/utils/text';
+import { NOT_SURE_ID } from '@/utils/not-sure';
+import { firstCharacter, firstEmoji, withEmoji } from '@/utils/text';
+
+export type Face = Pick<MemberSummary, 'name' | 'color' | 'photoUri' | 'emoji'> & { id?: string };
 
 type Props = {
   /** Missing for writing whose author was deleted. */
-  member: Pick<MemberSummary, 'name' | 'color' | 'photoUri' | 'emoji'> | null | undefined;
+  member: Face | null | undefined;
   size?: number;
 };
 
@@ -21,9 +24,9 @@ function initialOf(name: string): string {
   return firstCharacter(fromFirstLetter).toUpperCase();
 }
 
-/** Other apps also allow words here, such as a Discord `:name:`, which would not fit. */
-function signOf(emoji: string | null | undefined): string | null {
-  return emoji && /^(?:[^\0-\x7f]|.\ufe0f)/.test(emoji) ? firstCharacter(emoji) : null;
+/** The emoji goes with the name where a photo has taken its place. */
+export function nameBesideAvatar(member: Face): string {
+  return member.photoUri ? withEmoji(member) : member.name;
 }
 
 function Photo({ path }: { path: string }): ReactElement {
@@ -43,13 +46,14 @@ function Photo({ path }: { path: string }): ReactElement {
 export function MemberAvatar({ member, size = 40 }: Props): ReactElement {
   const { colors } = useTheme();
   const color = member?.color ?? colors.inset;
-  const sign = signOf(member?.emoji);
+  const sign = firstEmoji(member?.emoji);
+  const isNotSure = member?.id === NOT_SURE_ID;
   return (
     <View
       aria-hidden
       style={[styles.circle, { width: size, height: size, backgroundColor: color }]}
     >
-      {sign || member?.name ? (
+      {(sign || member?.name) && !isNotSure ? (
         <AppText
           variant="heading"
           size={size * (sign ? 0.5 : 0.42)}
@@ -59,7 +63,7 @@ export function MemberAvatar({ member, size = 40 }: Props): ReactElement {
           {sign ?? initialOf(member?.name ?? '')}
         </AppText>
       ) : (
-        <Icon name="person-outline" size={size / 2} color={inkOn(color)} />
+        <Icon name={isNotSure ? 'help' : 'person-outline'} size={size / 2} color={inkOn(color)} />
       )}
       {member?.photoUri ? <Photo path={member.photoUri} /> : null}
     </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Controller, type UseFormReturn } from 'react-hook-form';
+import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ToggleRow } from '@/components/ui/controls/toggle-row';
@@ -9,6 +9,8 @@ import { Card } from '@/components/ui/layout/card';
 import { Section } from '@/components/ui/layout/section';
 import { MAX_LENGTH } from '@/constants/limits';
 import type { MemberFormValues } from '@/hooks/use-member-form';
+import { useTheme } from '@/hooks/use-theme';
+import { typedColor } from '@/utils/color';
 
 import { CustomFieldsEditor } from './custom-fields-editor';
 import { GroupsField } from './groups-field';
@@ -29,13 +31,41 @@ const SWITCHES = [
   },
 ] as const;
 
-export function MemberForm({ form }: { form: UseFormReturn<MemberFormValues> }): ReactElement {
+type Form = UseFormReturn<MemberFormValues>;
+
+/** Apart from the form, so that typing a name redraws only this. */
+function MemberPhoto({ form }: { form: Form }): ReactElement {
+  const { colors } = useTheme();
+  const [name, color, photoUri, emoji] = useWatch({
+    control: form.control,
+    name: ['name', 'color', 'photoUri', 'emoji'],
+  });
+  return (
+    <PhotoField
+      face={{
+        name: name.trim(),
+        color: typedColor(color) ?? colors.inset,
+        photoUri,
+        emoji: emoji.trim(),
+      }}
+      onChange={(path) => form.setValue('photoUri', path)}
+    />
+  );
+}
+
+export function MemberForm({
+  form,
+  systemKeys,
+}: {
+  form: Form;
+  systemKeys: string[];
+}): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
   return (
     <>
       <Card>
-        <PhotoField form={form} />
+        <MemberPhoto form={form} />
         <FormTextField
           control={control}
           name="name"
@@ -60,6 +90,13 @@ export function MemberForm({ form }: { form: UseFormReturn<MemberFormValues> }):
       </Card>
       <Card>
         <FormColorField control={control} name="color" />
+        <FormTextField
+          control={control}
+          name="emoji"
+          label={t('members.field.emoji')}
+          hint={t('members.field.emojiHint')}
+          autoCorrect={false}
+        />
       </Card>
       <Card>
         <FormTextField
@@ -81,7 +118,7 @@ export function MemberForm({ form }: { form: UseFormReturn<MemberFormValues> }):
           render={({ field }) => <GroupsField value={field.value} onChange={field.onChange} />}
         />
       </Card>
-      <CustomFieldsEditor control={control} />
+      <CustomFieldsEditor control={control} systemKeys={systemKeys} />
       <Section>
         {SWITCHES.map(({ name, icon, label, detail }) => (
           <Controller

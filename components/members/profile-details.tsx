@@ -1,31 +1,44 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FieldValue } from '@/components/markdown/field-value';
+import { Markdown } from '@/components/markdown/markdown';
 import { AppText } from '@/components/ui/display/app-text';
 import { Card } from '@/components/ui/layout/card';
+import { SectionTitle } from '@/components/ui/layout/section-title';
 import { Stack } from '@/components/ui/layout/stack';
 import type { Member } from '@/types/model';
 
 /** What helps comes first: it is what someone looks for in a hard moment. */
-export function ProfileDetails({ member }: { member: Member }): ReactElement | null {
-  const { t } = useTranslation();
-  const details = [
-    { key: t('members.field.helps'), value: member.helps },
-    { key: t('members.field.description'), value: member.description },
-    ...member.customFields,
-  ].filter(({ value }) => value);
-  if (details.length === 0) return null;
+const TEXTS = ['helps', 'description'] as const;
 
+export function ProfileDetails({ member }: { member: Member }): ReactElement {
+  const { t } = useTranslation();
+  const fields = member.customFields.filter(({ value }) => value);
   return (
-    <Card>
-      {details.map(({ key, value }, index) => (
-        <Stack key={index} gap="none">
-          <AppText variant="label" tone="muted">
-            {key}
-          </AppText>
-          <AppText selectable>{value}</AppText>
-        </Stack>
-      ))}
-    </Card>
+    <>
+      {TEXTS.map((name) =>
+        member[name] ? (
+          <Stack key={name} gap="sm">
+            <SectionTitle title={t(`members.field.${name}`)} />
+            <Card>
+              <Markdown text={member[name]} />
+            </Card>
+          </Stack>
+        ) : null,
+      )}
+      {fields.length > 0 && (
+        <Card>
+          {fields.map((field, index) => (
+            <Stack key={index} gap="none">
+              <AppText variant="label" tone="muted">
+                {field.key}
+              </AppText>
+              <FieldValue field={field} />
+            </Stack>
+          ))}
+        </Card>
+      )}
+    </>
   );
 }

@@ -6,15 +6,18 @@ import { AppError } from '@/utils/app-error';
 import { requireColor } from '@/utils/color';
 import { inTreeOrder, type PlacedGroup } from '@/utils/group-tree';
 import { requireText } from '@/utils/length-rules';
-import { textOrNull } from '@/utils/text';
+import { isSameName, textOrNull } from '@/utils/text';
 
 import type { Context } from '../context';
+import { addToGroups } from './membership';
 import type { Session } from '../database/database';
 import { groups } from '../database/schema';
 import { forgetDraftsOf } from '../drafts/draft.service';
 import { asList, found } from '../records/queries';
 
-export type GroupInput = Pick<Group, 'name' | 'description' | 'color' | 'parentId'>;
+type StoredGroup = Omit<Group, 'memberIds'>;
+type Place = Pick<Group, 'name' | 'parentId'>;
+export type GroupChanges = Partial<Omit<StoredGroup, 'id' | 'order'>>;
 
 // UNION, not UNION ALL, so that the walk ends even if the parent links form a loop.
 const BRANCH = `WITH RECURSIVE branch(id) AS (
@@ -48,17 +51,23 @@ export async function readGroupMemberIds(session: Session, groupId: string): Pro
   return rows.map(([memberId]) => memberId);
 }
 
-async function readGroup({ orm }: Session, id: string): Promise<Omit<Group, 'memberIds'>> {
+export async function readGroup({ orm }: Session, id: string): Promise<StoredGroup> {
   return found(await orm.select().from(groups).where(eq(groups.id, id)));
 }
 
-async function checkParent(session: Session, id: string, parentId: string): Promise<void> {
-  const [parent] = await session.rows<[number]>(
-    `${BRANCH} SELECT id IN branch FROM groups WHERE id = ?`,
-    [id, parentId],
+/** With no parent, the groups at the top. */
+export function readSubgroups({ orm }: Session, parentId: string | null): Promise<StoredGroup[]> {
+  return orm
+    .select()
+    .from(groups)
+    .where(sql`parent_id IS ${parentId}`);
+}
+
+/** Whether a group is `topId`, or inside it at any depth. */
+export async function isInBranch(session: Session, id: string, topId: string): Promise<boolean> {
+  return (
+    (await session.rows(`${BRANCH} SELECT 1 FROM branch WHERE id = ?`, [topId, id])).length > 0
   );
-  if (!parent) throw new AppError('groups.errors.parentGone');
-  if (parent[0]) throw new AppError('groups.errors.cycle');
 }
 
 /** Unlike a member, a group may have no colour. */
@@ -66,25 +75,50 @@ export function groupColor(text: string | null): string | null {
   return text?.trim() ? requireColor(text) : null;
 }
 
-/** Creates the group when `groupId` is null. A new or moved group comes last among its siblings. */
+/** Two groups side by side may not share a name, unless they already did: an import can bring such. */
+export function checkSiblingNames(
+  { name, parentId }: Place,
+  before: (Place & { id: string }) | null,
+  others: (Place & { id: string })[],
+): void {
+  const isAlike = (group: Place): boolean =>
+    group.parentId === parentId && isSameName(group.name, name);
+  if (before && isAlike(before)) return;
+  if (others.some((group) => group.id !== before?.id && isAlike(group))) {
+    throw new AppError('groups.errors.nameTaken');
+  }
+}
+
+/**
+ * Creates the group when `groupId` is null. What is not among the changes stays. A new or moved
+ * group comes last among its siblings, and one whose parent has been deleted goes to the top.
+ */
 export function saveGroup(
   { db, newId }: Context,
   groupId: string | null,
-  input: GroupInput,
+  changes: GroupChanges,
 ): Promise<string> {
   return db.write(async (session) => {
     const before = groupId ? await readGroup(session, groupId) : null;
     const id = groupId ?? newId();
-    const { parentId } = input;
+    const input = { ...before, ...changes };
+    const [parent] = await session.rows<[string]>('SELECT id FROM groups WHERE id = ?', [
+      input.parentId ?? null,
+    ]);
+    const parentId = parent?.[0] ?? null;
     const stays = before?.parentId === parentId;
-    if (parentId && !stays) await checkParent(session, id, parentId);
+    if (parentId && !stays && (await isInBranch(session, parentId, id))) {
+      throw new AppError('groups.errors.cycle');
+    }
     const fields = {
-      name: requireText(input.name, MAX_LENGTH.name, before?.name),
+      name: requireText(input.name ?? '', MAX_LENGTH.name, before?.name),
       description: textOrNull(input.description),
-      color: groupColor(input.color),
+      emoji: textOrNull(input.emoji),
+      color: groupColor(input.color ?? null),
       parentId,
       order: stays ? before.order : LAST_PLACE,
     };
+    checkSiblingNames(fields, before, await readSubgroups(session, parentId));
     await session.orm
       .insert(groups)
       .values({ id, ...fields })
@@ -97,17 +131,7 @@ export function setGroupMembers({ db }: Context, id: string, memberIds: string[]
   return db.write(async (session) => {
     await readGroup(session, id);
     await session.rows('DELETE FROM group_members WHERE group_id = ?', [id]);
-    await session.rows(
-      `INSERT INTO group_members (group_id, member_id)
-       SELECT ?, id FROM members WHERE id IN (SELECT value FROM json_each(?))`,
-      [id, JSON.stringify(memberIds)],
-    );
-  });
-}
-
-export function removeFromGroup({ db }: Context, id: string, memberId: string): Promise<void> {
-  return db.write(async ({ rows }) => {
-    await rows('DELETE FROM group_members WHERE group_id = ? AND member_id = ?', [id, memberId]);
+    await addToGroups(session, [id], memberIds);
   });
 }
 

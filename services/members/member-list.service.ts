@@ -1,4 +1,5 @@
-import type { MemberSummary } from '@/types/model';
+import type { Instant, MemberSummary } from '@/types/model';
+import { shownName } from '@/utils/not-sure';
 import { textOrder } from '@/utils/text';
 
 import type { Context } from '../context';
@@ -32,8 +33,8 @@ export async function listMembers({ db }: Context): Promise<ListedMember[]> {
   );
   const members = ids.map((id, at) => ({
     id,
-    name: names[at]!,
-    label: names[at]!,
+    name: shownName(id, names[at]!),
+    label: shownName(id, names[at]!),
     pronouns: pronouns[at] as Text,
     color: colors[at]!,
     photoUri: photos[at] as Text,
@@ -59,4 +60,27 @@ function labelNamesakes(members: ListedMember[]): void {
       if (namesake.pronouns) namesake.label = `${namesake.name} (${namesake.pronouns})`;
     }
   }
+}
+
+export type MemberTime = 'lastFronted' | 'newest';
+
+/** Stands for the time of a member who is fronting now. */
+export const STILL_FRONTING = Number.MAX_SAFE_INTEGER;
+
+const TIMES: Record<MemberTime, string> = {
+  lastFronted: `(SELECT max(coalesce(end_at, ${STILL_FRONTING})) FROM front_entries
+    WHERE member_id = members.id)`,
+  newest: 'created_at',
+};
+
+/** For sorting: when each member last fronted, if ever, or was added. Null asks for nothing. */
+export async function getMemberTimes(
+  { db }: Context,
+  time: MemberTime | null,
+): Promise<Record<string, Instant | null>> {
+  if (time === null) return {};
+  const [ids, times] = await db.read((session) =>
+    readColumns<[string[], (Instant | null)[]]>(session, ['id', TIMES[time]], 'members'),
+  );
+  return Object.fromEntries(ids.map((id, at) => [id, times[at] ?? null]));
 }

@@ -1,5 +1,6 @@
 import { addMember, createTestContext } from '@/testing/context';
 
+import { saveGroup, setGroupMembers } from './group.service';
 import { listMembers } from './member-list.service';
 import { getMemberProfile, saveMember, setArchived } from './member.service';
 import { storePhoto } from './photo.service';
@@ -15,7 +16,6 @@ const input = (fields = {}) => ({
   description: '',
   helps: '',
   customFields: [],
-  groupIds: [],
   favorite: false,
   isCustomFront: false,
   ...fields,
@@ -36,11 +36,12 @@ test('every field is stored tidied, with custom fields in their order', async ()
       color: '14B8A6',
       helps: 'Tea',
       customFields: [
-        { key: 'Z', value: '1' },
-        { key: ' ', value: '' },
-        { key: 'A', value: '2' },
+        { key: 'Z ', value: '1', order: 0 },
+        { key: 'A', value: ' 2', order: 1 },
+        { key: ' ', value: '', order: 2 },
       ],
-      groupIds: ['day', 'deleted meanwhile'],
+      emoji: ' 🌙 ',
+      joinsGroups: ['day', 'deleted meanwhile'],
     }),
   );
 
@@ -50,6 +51,7 @@ test('every field is stored tidied, with custom fields in their order', async ()
     roles: ['Host', 'Cook'],
     color: '#14b8a6',
     description: null,
+    emoji: '🌙',
     helps: 'Tea',
     customFields: [
       { key: 'Z', value: '1', order: 0 },
@@ -58,8 +60,24 @@ test('every field is stored tidied, with custom fields in their order', async ()
     groupIds: ['day'],
   });
 
-  await saveMember(context, id, input());
+  await saveMember(context, id, input({ leavesGroups: ['day'] }));
   expect(await getMemberProfile(context, id)).toMatchObject({ name: 'Ash', groupIds: [] });
+});
+
+test('a save leaves the groups and texts that it does not name', async () => {
+  const context = await createTestContext();
+  const [day, night] = [
+    await saveGroup(context, null, { name: 'Day' }),
+    await saveGroup(context, null, { name: 'Night' }),
+  ];
+  const id = await addMember(context, 'Ash', { helps: 'Tea', roles: ['Host, mostly'] });
+  await setGroupMembers(context, night, [id]);
+
+  await saveMember(context, id, { pronouns: 'xe', joinsGroups: [day] });
+
+  const saved = await getMemberProfile(context, id);
+  expect(saved).toMatchObject({ pronouns: 'xe', helps: 'Tea', roles: ['Host, mostly'] });
+  expect(saved.groupIds.sort()).toEqual([day, night]);
 });
 
 test.each([

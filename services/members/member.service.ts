@@ -1,38 +1,45 @@
 import { eq } from 'drizzle-orm';
 
 import { MAX_LENGTH } from '@/constants/limits';
-import type { Member } from '@/types/model';
-import { AppError } from '@/utils/app-error';
+import { PALETTE } from '@/constants/palette';
+import type { CustomField, Member } from '@/types/model';
 import { requireColor } from '@/utils/color';
 import { requireText } from '@/utils/length-rules';
 import { textOrNull } from '@/utils/text';
 
 import type { Context } from '../context';
+import { changeMembers } from './bulk-change.service';
+import { addToGroups, removeFromGroups } from './membership';
 import { removeUnusedPhotos } from './photo.service';
 import type { Session } from '../database/database';
 import { groupMembers, members } from '../database/schema';
-import { endOpenEntry } from '../front/front.service';
+import { found } from '../records/queries';
+import { RECORDS } from '../records/registry';
+
+/** What only an import, or an action of its own, may set. */
+const NOT_EDITED = ['id', 'archived', 'createdAt', 'importSource', 'externalId'] as const;
+
+type Editable = Omit<Member, (typeof NOT_EDITED)[number]>;
 
 export type MemberProfile = Member & { groupIds: string[] };
 
-export type MemberInput = Pick<
-  MemberProfile,
-  | 'name'
-  | 'pronouns'
-  | 'roles'
-  | 'color'
-  | 'photoUri'
-  | 'description'
-  | 'helps'
-  | 'favorite'
-  | 'isCustomFront'
-  | 'groupIds'
-> & { customFields: { key: string; value: string }[] };
+/** What is left out stays as it is stored. */
+export type MemberChanges = Partial<Editable> & { joinsGroups?: string[]; leavesGroups?: string[] };
+
+/** A text that a profile may lack, such as the pronouns. */
+export type OptionalText = Exclude<
+  { [Name in keyof Editable]: string | null extends Editable[Name] ? Name : never }[keyof Editable],
+  'photoUri'
+>;
+
+/** From the schema, so that a new text is tidied, drafted and saved without being named here. */
+export const OPTIONAL_TEXTS = RECORDS.members.fields
+  .filter(({ kind, isNullable }) => kind === 'text' && isNullable)
+  .map(({ name }) => name)
+  .filter((name) => !NOT_EDITED.some((other) => other === name)) as OptionalText[];
 
 export async function readMember({ orm }: Session, memberId: string): Promise<Member> {
-  const [member] = await orm.select().from(members).where(eq(members.id, memberId));
-  if (!member) throw new AppError('common.errors.notFound');
-  return member;
+  return found(await orm.select().from(members).where(eq(members.id, memberId)));
 }
 
 /** Null once the member has been deleted or merged away. */
@@ -45,73 +52,57 @@ export function getMemberProfile({ db }: Context, memberId: string): Promise<Mem
 }
 
 /** A field with a value needs a name. A row with neither is simply left out. */
-export function checkFieldName({ key, value }: MemberInput['customFields'][number]): void {
+export function checkFieldName({ key, value }: Omit<CustomField, 'order'>): void {
   if (value.trim()) requireText(key);
 }
 
-function tidy({
-  groupIds: _,
-  ...input
-}: MemberInput): Omit<
-  Member,
-  'id' | 'archived' | 'createdAt' | 'importSource' | 'externalId' | 'emoji'
-> {
-  input.customFields.forEach(checkFieldName);
-  return {
-    ...input,
-    name: requireText(input.name, MAX_LENGTH.name),
-    color: requireColor(input.color),
-    pronouns: textOrNull(input.pronouns),
-    description: textOrNull(input.description),
-    helps: textOrNull(input.helps),
-    roles: [...new Set(input.roles.map((role) => role.trim()).filter(Boolean))],
-    customFields: input.customFields
-      .filter(({ key }) => key.trim())
-      .map(({ key, value }, order) => ({ key: key.trim(), value: value.trim(), order })),
-  };
-}
-
-async function setGroups({ rows }: Session, memberId: string, groupIds: string[]): Promise<void> {
-  const params = [memberId, JSON.stringify(groupIds)];
-  const chosen = '(SELECT value FROM json_each(?))';
-  await rows(`DELETE FROM group_members WHERE member_id = ? AND group_id NOT IN ${chosen}`, params);
-  // Selected from the table, since a draft can name a group that has been deleted.
-  await rows(
-    `INSERT OR IGNORE INTO group_members (member_id, group_id) SELECT ?, id FROM groups WHERE id IN ${chosen}`,
-    params,
-  );
+function tidy(changes: Partial<Editable>): Partial<Editable> {
+  const { name, color, roles, customFields } = changes;
+  const tidied = { ...changes };
+  for (const text of OPTIONAL_TEXTS) if (text in changes) tidied[text] = textOrNull(changes[text]);
+  if (name !== undefined) tidied.name = requireText(name, MAX_LENGTH.name);
+  if (color !== undefined) tidied.color = requireColor(color);
+  if (roles) tidied.roles = [...new Set(roles.map((role) => role.trim()).filter(Boolean))];
+  if (customFields) {
+    customFields.forEach(checkFieldName);
+    tidied.customFields = customFields
+      .map(({ key, value, order }) => ({ key: key.trim(), value: value.trim(), order }))
+      .filter(({ key }) => key);
+  }
+  return tidied;
 }
 
 /** Creates a member when `memberId` is null, and gives the id. */
 export async function saveMember(
   context: Context,
   memberId: string | null,
-  input: MemberInput,
+  { joinsGroups = [], leavesGroups = [], ...changes }: MemberChanges,
 ): Promise<string> {
-  const fields = tidy(input);
+  const fields = tidy(changes);
   const id = memberId ?? context.newId();
   const before = await context.db.write(async (session) => {
     const stored = memberId === null ? null : await readMember(session, id);
-    await (stored
-      ? session.orm.update(members).set(fields).where(eq(members.id, id))
-      : session.orm.insert(members).values({ ...fields, id, createdAt: context.now() }));
-    await setGroups(session, id, input.groupIds);
+    if (!stored) {
+      const name = requireText(fields.name ?? '');
+      const start = { id, name, color: PALETTE.violet, createdAt: context.now() };
+      await session.orm.insert(members).values({ ...start, ...fields });
+    } else if (Object.keys(fields).length > 0) {
+      await session.orm.update(members).set(fields).where(eq(members.id, id));
+    }
+    await removeFromGroups(session, leavesGroups, [id]);
+    await addToGroups(session, joinsGroups, [id]);
     return stored;
   });
-  if (before?.photoUri && before.photoUri !== fields.photoUri)
+  if (before?.photoUri && 'photoUri' in fields)
     await removeUnusedPhotos(context, [before.photoUri]);
   return id;
 }
 
 /** Archiving hides a member and keeps everything. It ends their front. */
-export function setArchived(
-  { db, now }: Context,
+export async function setArchived(
+  context: Context,
   memberId: string,
   archived: boolean,
 ): Promise<void> {
-  const time = now();
-  return db.write(async (session) => {
-    if (archived) await endOpenEntry(session, memberId, time);
-    await session.orm.update(members).set({ archived }).where(eq(members.id, memberId));
-  });
+  await changeMembers(context, [memberId], { set: 'archived', to: archived });
 }
