@@ -1,12 +1,8 @@
 import { i18n } from '@/locales/i18n';
 import { vibrate } from '@/services/device/haptics';
 import { announce } from '@/services/device/screen-reader';
-import {
-  endAllFronts,
-  switchFront,
-  toggleCoFront,
-  undoFrontChange,
-} from '@/services/front/front.service';
+import { undoFrontChange } from '@/services/front/front-undo';
+import { endAllFronts, switchFront, toggleCoFront } from '@/services/front/front.service';
 import type { ListedMember } from '@/services/members/member-list.service';
 import type { FrontChange } from '@/types/front';
 
@@ -20,7 +16,7 @@ export function describeChange({ kind }: FrontChange, name = ''): string {
 }
 
 /** A change is spoken only once it is stored. */
-function announceStored(outcome: Outcome<FrontChange | null>, name?: string): void {
+export function announceStored(outcome: Outcome<FrontChange | null>, name?: string): void {
   if (outcome.ok && outcome.value) announce(describeChange(outcome.value, name));
 }
 

@@ -1,61 +1,70 @@
 import { type ReactElement, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/controls/button';
 import { DraftNotice } from '@/components/ui/display/draft-notice';
 import { Stack } from '@/components/ui/layout/stack';
+import { Sheet } from '@/components/ui/overlays/sheet';
 import { changedFields, useDraftForm } from '@/hooks/use-draft-form';
-import { useMemberNames } from '@/hooks/use-member-names';
 import { useCloseOverlay } from '@/hooks/use-overlay';
-import { announce } from '@/services/device/screen-reader';
 import { deleteEntry } from '@/services/front/front-entry.service';
 import { endFront } from '@/services/front/front.service';
-import { offerUndo } from '@/store/front-actions';
+import { announceStored, offerUndo } from '@/store/front-actions';
 import { type Outcome, run } from '@/store/run-service';
-import type { ShownEntry } from '@/types/front';
+import type { FrontChange, ShownEntry } from '@/types/front';
+import { NOT_SURE_ID } from '@/utils/not-sure';
 
-import { entrySchema, type EntryValues, toValues } from './entry-schema';
+import { entrySchema, toValues } from './entry-schema';
 import { EntryTimes } from './entry-times';
 import { EntryWho } from './entry-who';
-import { EntryWords } from './entry-words';
-import { SaveProblem } from './save-problem';
-import { useEntrySaving } from './use-entry-saving';
+import { EntryWords, wordDraftFields } from './entry-words';
+import { submitEntry } from './submit-entry';
+import { useCorrection } from './use-correction';
+import { useFronters } from './use-fronters';
+
+type Saved = Outcome<FrontChange | null>;
 
 export function EntryEditor({ entry }: { entry: ShownEntry }): ReactElement {
   const { t } = useTranslation();
   const close = useCloseOverlay();
-  const { edit } = useEntrySaving();
+  const correct = useCorrection();
+  const { namesOf } = useFronters();
   const [stored] = useState(() => toValues(entry));
-  const [refusal, setRefusal] = useState('');
+  // Only words are kept: a time or a name picked hours ago and never saved must not come back.
   const draft = useDraftForm({
     draftKey: `front-entry:${entry.id}`,
     schema: entrySchema(stored),
     stored,
+    fields: wordDraftFields(),
   });
   const { form } = draft;
-  const { nameOf } = useMemberNames();
+  const isNotSure = stored.memberId === NOT_SURE_ID;
 
-  async function saveChanges(values: EntryValues): Promise<Outcome<unknown>> {
-    const changes = changedFields(values, stored);
-    // Writing nothing keeps the last switch's undo on offer.
-    return changes ? edit(entry.id, changes) : { ok: true, value: null };
+  function offerUndoOf(outcome: Saved): void {
+    if (outcome.ok && outcome.value) offerUndo(outcome.value, namesOf(outcome.value.memberIds));
   }
 
-  async function saveAndClose(): Promise<boolean> {
-    const outcome = await draft.submit(saveChanges);
-    setRefusal(outcome?.ok === false ? outcome.message : '');
-    if (outcome?.ok) close();
-    return outcome?.ok ?? false;
+  async function saveAndClose(): Promise<Saved | null> {
+    const outcome = await submitEntry(draft, (values) =>
+      correct({ kind: 'edited', id: entry.id, changes: changedFields(values, stored) ?? {} }),
+    );
+    if (!outcome?.ok) return null;
+    close();
+    return outcome;
   }
 
   async function save(): Promise<void> {
-    if (await saveAndClose()) announce(t('front.entry.saved'));
+    const { status: _, notes: __, ...others } = changedFields(form.getValues(), stored) ?? {};
+    const saved = await saveAndClose();
+    if (!saved) return;
+    // A status is set many times a day, and needs no message over the screen.
+    if (Object.keys(others).length > 0) offerUndoOf(saved);
+    else announceStored(saved, namesOf([stored.memberId]));
   }
 
   async function endNow(): Promise<void> {
-    if (!(await saveAndClose())) return;
-    const outcome = await run(endFront, form.getValues('memberId'));
-    if (outcome.ok && outcome.value) offerUndo(outcome.value, nameOf(outcome.value.memberId));
+    if (await saveAndClose()) offerUndoOf(await run(endFront, form.getValues('memberId')));
   }
 
   async function remove(): Promise<void> {
@@ -63,25 +72,21 @@ export function EntryEditor({ entry }: { entry: ShownEntry }): ReactElement {
     if (!outcome.ok) return;
     draft.discard();
     close();
-    offerUndo(outcome.value, nameOf(outcome.value.memberId));
+    offerUndoOf(outcome);
   }
 
   return (
-    <>
-      <DraftNotice draft={draft} />
-      <EntryWords control={form.control} noteLines={2} onDone={save} />
-      <EntryTimes form={form} onEndNow={stored.endAt === null ? endNow : undefined} />
-      <EntryWho control={form.control} />
-      <SaveProblem control={form.control} refusal={refusal} />
-      <Stack wrap gap="sm">
-        <Button
-          variant="danger"
-          label={t('common.delete')}
-          spokenLabel={t('front.entry.delete')}
-          onPress={remove}
-        />
-        <Button grow label={t('common.save')} onPress={save} />
-      </Stack>
-    </>
+    <Sheet title={entry.member.name} footer={<Button label={t('common.save')} onPress={save} />}>
+      <FormProvider {...form}>
+        <DraftNotice draft={draft} />
+        {isNotSure && <EntryWho label={t('front.entry.whoWasIt')} />}
+        <EntryWords storedNotes={stored.notes} onDone={save} />
+        <EntryTimes onEndNow={stored.endAt === null ? endNow : undefined} />
+        {!isNotSure && <EntryWho label={t('front.entry.who')} />}
+        <Stack wrap>
+          <Button small variant="danger" label={t('front.entry.delete')} onPress={remove} />
+        </Stack>
+      </FormProvider>
+    </Sheet>
   );
 }

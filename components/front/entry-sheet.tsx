@@ -10,16 +10,14 @@ import { getEntry } from '@/services/front/front-entry.service';
 import { EntryEditor } from './entry-editor';
 
 /** A stored entry, running or ended, opened from its chip or from History. */
-export function EntrySheet({ entryId }: { entryId: string }): ReactElement {
+export function EntrySheet({ entryId }: { entryId: string }): ReactElement | null {
   const { t } = useTranslation();
   const query = useData(getEntry, entryId);
+  if (query.data) return <EntryEditor entry={query.data} />;
+  if (query.data === undefined && !query.error) return null;
   return (
-    <Sheet title={query.data?.member.name ?? t('front.entry.title')}>
-      <Loaded query={query}>
-        {(entry) =>
-          entry ? <EntryEditor entry={entry} /> : <Notice message={t('common.errors.notFound')} />
-        }
-      </Loaded>
+    <Sheet title={t('front.entry.title')}>
+      <Loaded query={query}>{() => <Notice message={t('common.errors.notFound')} />}</Loaded>
     </Sheet>
   );
 }

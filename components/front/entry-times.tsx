@@ -1,31 +1,30 @@
 import type { ReactElement } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/controls/button';
 import { DateTimeField } from '@/components/ui/fields/date-time-field';
 import { Field } from '@/components/ui/fields/field';
 import { Stack } from '@/components/ui/layout/stack';
+import type { EntryTimes as Times } from '@/types/front';
 import type { Instant } from '@/types/model';
 
-import type { EntryValues } from './entry-schema';
-
 type Props = {
-  form: UseFormReturn<EntryValues>;
   /** The end follows the start until it is set by hand, as for a new event in a calendar. */
-  isNew?: boolean;
+  endFollowsStart?: boolean;
   /** For an entry that is stored as open. */
   onEndNow?: () => void;
 };
 
-export function EntryTimes({ form, isNew, onEndNow }: Props): ReactElement {
+export function EntryTimes({ endFollowsStart, onEndNow }: Props): ReactElement {
   const { t } = useTranslation();
+  const form = useFormContext<Times>();
   const start = useController({ control: form.control, name: 'startAt' });
   const end = useController({ control: form.control, name: 'endAt' });
   const endAt = end.field.value;
 
   function setStart(startAt: Instant): void {
-    if (isNew && endAt !== null && !end.fieldState.isTouched) {
+    if (endFollowsStart && endAt !== null && !end.fieldState.isTouched) {
       end.field.onChange(Math.min(endAt + startAt - start.field.value, Date.now()));
     }
     form.clearErrors('endAt');

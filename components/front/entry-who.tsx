@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { MemberField } from '@/components/members/member-field';
@@ -10,17 +10,18 @@ import { type Role, roleOf } from './role';
 
 const ROLES: Role[] = ['primary', 'coFront'];
 
-export function EntryWho({ control }: { control: Control<EntryValues> }): ReactElement {
+export function EntryWho({ label }: { label: string }): ReactElement {
   const { t } = useTranslation();
-  const member = useController({ control, name: 'memberId' });
-  const { field: isPrimary } = useController({ control, name: 'isPrimary' });
+  const { field: member } = useController<EntryValues, 'memberId'>({ name: 'memberId' });
+  const { field: isPrimary } = useController<EntryValues, 'isPrimary'>({ name: 'isPrimary' });
+  const isRunning = useWatch<EntryValues, 'endAt'>({ name: 'endAt' }) === null;
   return (
     <>
       <MemberField
-        label={t('front.entry.who')}
-        value={member.field.value}
-        error={member.fieldState.error?.message}
-        onChange={member.field.onChange}
+        label={label}
+        value={member.value}
+        include={({ archived }) => !(archived && isRunning)}
+        onChange={member.onChange}
       />
       <Segmented
         label={t('front.entry.role')}

@@ -1,80 +1,102 @@
-import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/display/app-text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
+import { useMembers } from '@/hooks/use-members';
 import { useNow } from '@/hooks/use-now';
 import { useTheme } from '@/hooks/use-theme';
 import type { ShownEntry } from '@/types/front';
 
+import { layOutChips, shortenNames } from './chip-layout';
 import { FrontChip } from './front-chip';
+import { OtherFronters } from './other-fronters';
 
-/** How much of a further chip shows at the edge, to say that the row scrolls. */
-const PEEK = 28;
-/** The share of the screen's width that a chip needs, in ordinary-sized text. */
-const CHIP_ROOM = 120;
+/** The screen's gutters and the card's padding. */
+const AROUND_CHIPS = 2 * (SPACE.lg + SPACE.sm);
+const HALF_GAP = 2;
 
-/** The height of a chip's lines at the text size in use. */
-function useChipHeight(): number {
+/** Two rows of a picture over a name, or of two lines of text, at the text size in use. */
+function useChipsHeight(): number {
   const { font } = useTheme();
-  const smallLines = useLayout().isCramped ? 3 : 2;
-  const lines = (font(18, '700').lineHeight ?? 0) + smallLines * (font(13, '600').lineHeight ?? 0);
-  return Math.ceil(lines) + 2 * SPACE.sm + SPACE.xs;
+  const line = (size: number): number => font(size, '600').lineHeight ?? 0;
+  return 2 * Math.ceil(Math.max(line(12) + 34, line(15) + line(13) + 6) + 2 * HALF_GAP);
 }
 
-/** Who is fronting, in one row that is as tall for ten as for none, so nothing under it moves. */
-export function FrontChips({ entries }: { entries: ShownEntry[] | undefined }): ReactElement {
+function Nobody(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isCramped, textWidth } = useLayout();
-  const now = useNow();
-  // A guess until the row is measured, so that the first frame already has its chips.
-  const [rowWidth, setRowWidth] = useState(useWindowDimensions().width - 3 * SPACE.lg);
-  const count = entries?.length ?? 0;
-  const inView = Math.min(count, isCramped ? 1 : Math.floor(textWidth / CHIP_ROOM));
-  const width = (rowWidth - (count > inView ? PEEK : 0) - (inView - 1) * SPACE.sm) / inView;
-
+  const { isCramped } = useLayout();
   return (
-    <View
-      role="group"
-      aria-label={t('front.now')}
-      style={{ height: useChipHeight() }}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRowWidth(layout.width)}
-    >
-      {entries?.length === 0 && (
-        <View style={[styles.nobody, { borderColor: colors.outline }]}>
-          <AppText variant="label" centered numberOfLines={isCramped ? 3 : 2}>
-            {t('front.nobody')}
-          </AppText>
-          {!isCramped && (
-            <AppText variant="caption" tone="muted" numberOfLines={1}>
-              {t('front.nobodyHint')}
-            </AppText>
-          )}
-        </View>
-      )}
-      {count > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.row}
-        >
-          {entries?.map((entry) => (
-            <FrontChip key={entry.id} entry={entry} now={now} width={width} inView={inView} />
-          ))}
-        </ScrollView>
+    <View style={[styles.nobody, { borderColor: colors.outline }]}>
+      <AppText variant="label" centered numberOfLines={isCramped ? 4 : 2}>
+        {t('front.nobody')}
+      </AppText>
+      {!isCramped && (
+        <AppText variant="caption" tone="muted" numberOfLines={1}>
+          {t('front.nobodyHint')}
+        </AppText>
       )}
     </View>
   );
 }
 
+function Chips({ entries }: { entries: ShownEntry[] }): ReactElement {
+  const { textWidth } = useLayout();
+  const { textScale } = useTheme();
+  const { byId } = useMembers();
+  const now = useNow();
+  const width = textWidth - AROUND_CHIPS / textScale;
+  const { size, columns, rows, shown } = layOutChips(entries.length, width);
+  const cell = [
+    styles.cell,
+    { width: `${Math.floor(1000 / columns) / 10}%`, height: `${100 / rows}%` } as const,
+  ];
+  const names = entries.map(({ member }) => byId.get(member.id)?.label ?? member.name);
+  // A custom front's name is a phrase, whose first word alone would say nothing.
+  const shortNames = shortenNames(names);
+
+  return (
+    <>
+      {entries.slice(0, shown).map((entry, index) => (
+        <View key={entry.id} style={cell}>
+          <FrontChip
+            entry={entry}
+            name={names[index]!}
+            shortName={(entry.member.isCustomFront ? names : shortNames)[index]!}
+            size={size}
+            now={now}
+          />
+        </View>
+      ))}
+      {shown < entries.length && (
+        <View style={cell}>
+          <OtherFronters entries={entries} shown={shown} withPictures={columns === 1} />
+        </View>
+      )}
+    </>
+  );
+}
+
+/** Who is fronting, in a box that is as tall for ten as for none, so nothing under it moves. */
+export function FrontChips({ entries }: { entries: ShownEntry[] | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const height = useChipsHeight();
+  return (
+    <View role="group" aria-label={t('front.now')} style={[styles.box, { height }]}>
+      {entries && (entries.length > 0 ? <Chips entries={entries} /> : <Nobody />)}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { gap: SPACE.sm },
+  box: { margin: -HALF_GAP, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch' },
+  cell: { padding: HALF_GAP },
   nobody: {
     flex: 1,
+    margin: HALF_GAP,
     paddingHorizontal: SPACE.sm,
     borderWidth: 1.5,
     borderStyle: 'dashed',

@@ -2,41 +2,30 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { MemberPicker } from '@/components/members/member-picker';
+import { SetFrontSheet } from '@/components/front/set-front-sheet';
+import { useFronters } from '@/components/front/use-fronters';
 import { Card } from '@/components/ui/layout/card';
+import { Divider } from '@/components/ui/layout/divider';
 import { Stack } from '@/components/ui/layout/stack';
 import { Loaded } from '@/components/ui/screens/loaded';
 import { SPACE } from '@/constants/theme';
 import { useData } from '@/hooks/use-data';
-import { useMembers } from '@/hooks/use-members';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import { getCurrentFront } from '@/services/front/front.service';
-import { endEveryFront, holdMember } from '@/store/front-actions';
+import { endEveryFront, holdMember, tapMember } from '@/store/front-actions';
 
 import { FrontChips } from './front-chips';
 import { PanelAction } from './panel-action';
+import { SwitchTimeLine } from './switch-time-line';
 import { UndoAction } from './undo-action';
 
 /** The chips and what can be done to them. Actions dim and never go, so its height is fixed. */
 export function FrontPanel(): ReactElement {
   const { t } = useTranslation();
   const open = useOpenOverlay();
-  const { byId } = useMembers();
+  const { notSure } = useFronters();
   const front = useData(getCurrentFront);
-  const fronting = new Set(front.data?.map((entry) => entry.memberId));
-
-  function pickCoFront(): void {
-    open(
-      <MemberPicker
-        title={t('front.addCoFront')}
-        include={({ id, archived }) => !archived && !fronting.has(id)}
-        onPick={(id) => {
-          const member = byId.get(id ?? '');
-          if (member) void holdMember(member);
-        }}
-      />,
-    );
-  }
+  const current = front.data?.map(({ memberId, isPrimary }) => ({ memberId, isPrimary })) ?? [];
 
   return (
     <Card flush style={styles.panel}>
@@ -45,18 +34,30 @@ export function FrontPanel(): ReactElement {
       ) : (
         <FrontChips entries={front.data} />
       )}
-      <Stack wrap gap="none">
+      <SwitchTimeLine />
+      <Divider />
+      <Stack wrap gap="none" style={styles.actions}>
         <PanelAction
-          icon="person-add-outline"
-          label={t('front.role.coFront')}
-          spokenLabel={t('front.addCoFront')}
+          icon="help-circle-outline"
+          label={t('front.notSure.short')}
+          spokenLabel={notSure.label}
+          onPress={() => tapMember(notSure)}
+          onLongPress={() => holdMember(notSure)}
+        />
+        <PanelAction
+          icon="people-outline"
+          label={t('several.action')}
+          spokenLabel={t('common.labelAndValue', {
+            label: t('several.action'),
+            value: t('several.title'),
+          })}
           disabled={!front.data}
-          onPress={pickCoFront}
+          onPress={() => open(<SetFrontSheet current={current} />)}
         />
         <PanelAction
           icon="stop-circle-outline"
           label={t('front.endAll')}
-          disabled={fronting.size === 0}
+          disabled={current.length === 0}
           onPress={endEveryFront}
         />
         <UndoAction />
@@ -66,5 +67,6 @@ export function FrontPanel(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingHorizontal: SPACE.sm, paddingTop: SPACE.sm, paddingBottom: 2, gap: 2 },
+  panel: { paddingHorizontal: SPACE.sm, paddingTop: SPACE.sm },
+  actions: { paddingVertical: 2 },
 });

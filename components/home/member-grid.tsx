@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/display/app-text';
 import { EmptyState } from '@/components/ui/display/empty-state';
 import { SectionTitle } from '@/components/ui/layout/section-title';
+import { Sideways } from '@/components/ui/layout/sideways';
 import { Stack } from '@/components/ui/layout/stack';
 import { List } from '@/components/ui/screens/list';
 import { SPACE } from '@/constants/theme';
@@ -19,6 +20,7 @@ import { CustomFrontsHeading } from './custom-fronts-heading';
 import { FirstMemberPrompt } from './first-member-prompt';
 import { type GridFilter, GridFilters } from './grid-filters';
 import { type GridRow, gridRows, isLargeSystem } from './grid-rows';
+import { MemberTile } from './member-tile';
 import { RecentRow } from './recent-row';
 import { TileRow } from './tile-row';
 
@@ -35,13 +37,12 @@ export function MemberGrid({ header, footer }: Props): ReactElement {
   const { data: groups = [] } = useData(listGroups);
   const recentIds = useRecentFronters();
   const [chosenFilter, setFilter] = useState(NO_FILTER);
-  const [unfolded, setUnfolded] = useState<boolean>();
+  const [showsCustomFronts, setShowsCustomFronts] = useState(true);
 
   const isLarge = isLargeSystem(members.data ?? []);
   const filter = isLarge ? chosenFilter : NO_FILTER;
   const group = groups.find(({ id }) => id === filter.groupId);
   const columns = isCramped ? 1 : Math.floor(textWidth / TILE_WIDTH);
-  const showsCustomFronts = unfolded ?? !isLarge;
   // The recent row is waited for: arriving later, it would push the tiles down.
   const rows =
     members.data && recentIds
@@ -60,6 +61,14 @@ export function MemberGrid({ header, footer }: Props): ReactElement {
         return <TileRow members={row.members} columns={columns} />;
       case 'recent':
         return <RecentRow members={row.members} />;
+      case 'customFrontTiles':
+        return (
+          <Sideways>
+            {row.members.map((member) => (
+              <MemberTile key={member.id} member={member} shape="pill" />
+            ))}
+          </Sideways>
+        );
       case 'firstMember':
         return <FirstMemberPrompt />;
       case 'customFronts':
@@ -67,7 +76,7 @@ export function MemberGrid({ header, footer }: Props): ReactElement {
           <CustomFrontsHeading
             isOpen={showsCustomFronts}
             isEmpty={row.isEmpty}
-            onToggle={() => setUnfolded(!showsCustomFronts)}
+            onToggle={() => setShowsCustomFronts(!showsCustomFronts)}
           />
         );
       case 'members':

@@ -19,24 +19,30 @@ import { useFrontRole } from './front-roles';
 const HOLD_MS = 400;
 const RECENT_WIDTH = 76;
 
-type Props = { member: ListedMember; /** The small tile of the recent row. */ isRecent?: boolean };
+type Props = {
+  member: ListedMember;
+  /** For a row that scrolls sideways: a small tile, or a picture with the name beside it. */
+  shape?: 'recent' | 'pill';
+};
 
 /** Tap to switch, hold to co-front. Fronting is drawn over the tile and never changes its size. */
 export function MemberTile(props: Props): ReactElement {
   return <Tile {...props} role={useFrontRole(props.member.id)} />;
 }
 
-function Tile({ member, isRecent, role }: Props & { role: Role | undefined }): ReactElement {
+function Tile({ member, shape, role }: Props & { role: Role | undefined }): ReactElement {
   const { t } = useTranslation();
   const { colors, surface, textScale, highContrast } = useTheme();
-  const isWide = useLayout().isCramped && !isRecent;
+  const { isCramped } = useLayout();
+  const isRecent = shape === 'recent';
+  const isWide = isCramped && !shape;
   const { color, name, label, pronouns } = member;
   const details = role ? `${label}, ${t(`front.role.${role}`)}` : label;
   const hold = (): void => void holdMember(member);
 
   return (
     <Touchable
-      testID={isRecent ? undefined : 'member-tile'}
+      testID={shape ? undefined : 'member-tile'}
       label={isRecent ? t('front.recentTile', { details }) : details}
       accessibilityHint={t('front.tileHint')}
       accessibilityActions={[
@@ -50,7 +56,9 @@ function Tile({ member, isRecent, role }: Props & { role: Role | undefined }): R
         styles.tile,
         surface,
         isWide && styles.wide,
-        isRecent ? { width: RECENT_WIDTH * textScale } : styles.cell,
+        isRecent && { width: RECENT_WIDTH * textScale },
+        shape === 'pill' && styles.pill,
+        !shape && styles.cell,
       ]}
     >
       {role && (
@@ -62,13 +70,13 @@ function Tile({ member, isRecent, role }: Props & { role: Role | undefined }): R
           ]}
         />
       )}
-      <MemberAvatar member={member} size={isRecent || isWide ? 36 : 48} />
+      <MemberAvatar member={member} size={shape === 'pill' ? 28 : isRecent || isWide ? 36 : 48} />
       <View style={[styles.words, isWide && styles.beside]}>
         <AppText
           variant="label"
           size={isRecent ? 12 : 14}
           centered={!isWide}
-          numberOfLines={isRecent ? 1 : 2}
+          numberOfLines={shape ? 1 : 2}
         >
           {name}
         </AppText>
@@ -78,7 +86,7 @@ function Tile({ member, isRecent, role }: Props & { role: Role | undefined }): R
           </AppText>
         )}
       </View>
-      {member.favorite && !isRecent && (
+      {member.favorite && !shape && (
         <View style={styles.favorite}>
           <Icon name="star" size={12} />
         </View>
@@ -105,6 +113,13 @@ const styles = StyleSheet.create({
   },
   cell: { flex: 1 },
   wide: { paddingLeft: SPACE.lg, paddingRight: SPACE.xxl, flexDirection: 'row', gap: SPACE.md },
+  pill: {
+    paddingLeft: SPACE.sm,
+    paddingRight: SPACE.xxl - 4,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.xs,
+    flexDirection: 'row',
+  },
   words: { maxWidth: '100%' },
   beside: { flex: 1 },
   fronting: { position: 'absolute', inset: -1, borderWidth: 2.5, borderRadius: CORNER },

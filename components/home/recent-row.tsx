@@ -15,7 +15,7 @@ export function RecentRow({ members }: { members: ListedMember[] }): ReactElemen
       <SectionTitle title={t('front.recent')} />
       <Sideways>
         {members.map((member) => (
-          <MemberTile key={member.id} member={member} isRecent />
+          <MemberTile key={member.id} member={member} shape="recent" />
         ))}
       </Sideways>
     </Stack>

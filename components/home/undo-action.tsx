@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFronters } from '@/components/front/use-fronters';
 import { useDialog } from '@/components/ui/overlays/use-dialog';
 import { MINUTE } from '@/constants/time';
 import { useData } from '@/hooks/use-data';
 import { useFormat } from '@/hooks/use-format';
-import { useMembers } from '@/hooks/use-members';
-import { getUndoableChange } from '@/services/front/front.service';
+import { getUndoableChange } from '@/services/front/front-undo';
 import { describeChange, undoChange } from '@/store/front-actions';
 import type { FrontChange } from '@/types/front';
 
@@ -24,7 +24,7 @@ export function UndoAction(): ReactElement {
   const format = useFormat();
   const { choose } = useDialog();
   const { data: change } = useData(getUndoableChange);
-  const name = useMembers().byId.get(change?.memberId ?? '')?.label;
+  const name = useFronters().namesOf(change?.memberIds ?? []);
   const label = t('common.undo');
   const what = change && describeChange(change, name);
 

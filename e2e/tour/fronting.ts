@@ -1,12 +1,20 @@
 import { t } from './walker';
 
-export async function fronting({ tab, overlay }) {
+export async function fronting({ tab, overlay, tap, stop }) {
   await tab('home');
   await overlay('entry-sheet', t('front.chip', { details: 'Ash' }));
-  await overlay('co-front-picker', t('front.addCoFront'));
+  await overlay('several', t('several.action'), async () => {
+    await tap(t('several.past'), 'radio');
+    await tap('Kai', 'checkbox');
+    await stop('several-past');
+    await overlay('make-room', t('common.save'));
+  });
+  await overlay('earlier', t('corrections.earlier.changeSpoken'));
+  await tap(t('front.notSure.name'));
+  await stop('not-sure');
+  await overlay('not-sure-entry', t('front.chip', { details: t('front.notSure.name') }));
+  await tap(t('common.undo'));
   await tab('history');
   await overlay('new-entry', t('front.entry.add'));
-  await overlay('jump', t('history.jump.title'));
-  await overlay('who-was-fronting', t('history.at.title'));
   await overlay('past-entry', 'Juniper');
 }

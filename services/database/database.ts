@@ -3,7 +3,6 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { createQueue } from '@/utils/queue';
 
 import type { Connection, Driver, SqlValue } from './driver';
-import { forgetFrontUndo, outdatesFrontUndo } from './front-undo';
 import { migrate } from './migrate';
 import { TABLE_NAMES, tablesChanged, tablesMentioned } from './table-use';
 
@@ -21,6 +20,8 @@ const PRAGMAS = [
   'PRAGMA synchronous = FULL',
   // On iOS a plain sync leaves writes in the drive's cache, where a power cut could reorder them.
   'PRAGMA checkpoint_fullfsync = ON',
+  // Deleted text is overwritten, so that it is in no free page and no later backup.
+  'PRAGMA secure_delete = ON',
   // Without this, a row that REPLACE pushes out fires no trigger, and statistics would keep it.
   'PRAGMA recursive_triggers = ON',
 ];
@@ -30,7 +31,8 @@ type ChangeListener = (tables: ReadonlySet<string>) => void;
 
 /**
  * Work runs one piece at a time, in the order asked. Calling `read` or `write` from inside
- * another would wait forever: hand the session down instead.
+ * another would wait forever: hand the session down instead. Long background work goes in short
+ * pieces, each awaited, so that a tap gets its turn between them.
  */
 export interface Database {
   read<T>(work: Work<T>): Promise<T>;
@@ -94,10 +96,6 @@ export async function openDatabase(
     });
   }
 
-  function changedTables(): string[] {
-    return [...statements].flatMap(tablesChanged);
-  }
-
   function announce(tables: string[]): void {
     const changed = new Set(tables);
     for (const table of changed) changeCounts.set(table, (changeCounts.get(table) ?? 0) + 1);
@@ -109,14 +107,13 @@ export async function openDatabase(
     let result: T;
     try {
       result = await work(session);
-      if (outdatesFrontUndo(changedTables(), statements)) await forgetFrontUndo(session);
       await driver.exec('COMMIT');
     } catch (error) {
       // After some errors, a full disk among them, SQLite has already rolled back.
       await driver.exec('ROLLBACK').catch(() => undefined);
       throw error;
     }
-    announce(changedTables());
+    announce([...statements].flatMap(tablesChanged));
     return result;
   }
 

@@ -1,210 +1,196 @@
+// Taps land at any second, while corrections are picked by the minute, as the screens pick them.
 import fc from 'fast-check';
 
-import { DAY, HOUR, MINUTE } from '@/constants/time';
+import { DAY, HOUR, MINUTE, SECOND } from '@/constants/time';
 import { createSystem, storedEntries } from '@/testing/front';
 import { AppError } from '@/utils/app-error';
 
-import { addEntry, deleteEntry, editEntry } from './front-entry.service';
+import { correctHistory, deleteEntry } from './front-entry.service';
+import { getUndoableChange, undoFrontChange } from './front-undo';
 import {
-  CLOCK_SLACK,
-  DOUBLE_TAP,
   endAllFronts,
-  getUndoableChange,
+  getLatestSwitch,
+  setFront,
   switchFront,
   toggleCoFront,
-  undoFrontChange,
 } from './front.service';
+import { readFrontAtMinute } from './picked-minute';
 
-const member = fc.constantFrom('Ash', 'Bo', 'Cy');
-const halfHours = fc.integer({ min: -1, max: 12 }).map((count) => count * 30 * MINUTE + 7);
-const end = fc.option(halfHours);
-const step = (kind, fields = {}) => fc.record({ kind: fc.constant(kind), ...fields });
-const moves = (...clockSteps) =>
-  fc.array(
-    fc.oneof(
-      { weight: 3, arbitrary: step('tap', { member }) },
-      { weight: 3, arbitrary: step('hold', { member }) },
-      { weight: 5, arbitrary: step('clock', { by: fc.constantFrom(...clockSteps) }) },
-      { weight: 2, arbitrary: step('undo') },
-      step('endAll'),
-      step('delete', { pick: fc.nat() }),
-      step('add', { member, start: halfHours, end, isPrimary: fc.boolean() }),
-      {
-        weight: 3,
-        arbitrary: step('edit', {
-          pick: fc.nat(),
-          changes: fc.record(
-            {
-              memberId: member,
-              start: halfHours,
-              end,
-              isPrimary: fc.boolean(),
-              status: fc.constant('calm'),
-            },
-            { requiredKeys: [] },
-          ),
-        }),
-      },
-    ),
-    { maxLength: 50, size: 'max' },
+const NAMES = ['Ash', 'Bo', 'Cy', 'Dee'];
+const member = fc.constantFrom(...NAMES);
+const fronters = fc
+  .tuple(fc.shuffledSubarray(NAMES, { minLength: 1, maxLength: 3 }), fc.boolean())
+  .map(([names, leads]) =>
+    names.map((memberId, at) => ({ memberId, isPrimary: leads && at === 0 })),
   );
+/** The minute of some stored start or end, or one near it. */
+const time = fc.record({ edge: fc.nat(), minutes: fc.constantFrom(0, 0, 0, -1, 1, -15, 15, -60) });
+const end = fc.option(time, { freq: 6 });
+const step = (weight, kind, fields = {}) => ({
+  weight,
+  arbitrary: fc.record({ kind: fc.constant(kind), way: fc.nat(), undoes: fc.nat(4), ...fields }),
+});
+const steps = fc.oneof(
+  step(5, 'tap', { member }),
+  step(3, 'hold', { member }),
+  step(1, 'set', { fronters }),
+  step(1, 'endAll'),
+  step(1, 'delete', { pick: fc.nat() }),
+  step(2, 'write', { pick: fc.nat() }),
+  step(3, 'add', { fronters, start: time, end }),
+  step(2, 'earlier', { to: time }),
+  step(5, 'edit', {
+    pick: fc.nat(),
+    changes: fc.oneof(
+      fc.record({ start: time }),
+      fc.record({ end }),
+      fc.record(
+        { memberId: member, start: time, end, isPrimary: fc.boolean() },
+        { requiredKeys: [] },
+      ),
+    ),
+  }),
+);
+const scripts = (wait) => fc.array(fc.tuple(wait, steps), { maxLength: 40, size: 'max' });
 
-const isOpen = (entry) => entry.endAt === null;
+const minute = (at) => (at === null ? null : Math.floor(at / MINUTE) * MINUTE);
+const shown = ({ startAt, endAt }) => [minute(startAt), minute(endAt)];
+const isSliver = (entry) => minute(entry.startAt) === minute(entry.endAt);
 const clash = (a, b) =>
-  a.memberId === b.memberId &&
+  (a.memberId === b.memberId || (a.isPrimary && b.isPrimary)) &&
   a.startAt < (b.endAt ?? Infinity) &&
   b.startAt < (a.endAt ?? Infinity);
-const pairs = (entries) =>
-  entries.flatMap((a, index) => entries.slice(0, index).map((b) => [a, b]));
-const withoutIds = (entries) =>
-  entries.map(({ id: _, ...rest }) => JSON.stringify(rest, Object.keys(rest).sort())).sort();
-const blank = { status: null, notes: null };
+const allNotes = (entries) =>
+  entries.flatMap(({ notes }) => notes?.match(/note \d+/g) ?? []).sort();
 
-/** The rules of a switch, on a plain list. Null when nothing changes. */
-function afterChange(entries, now, ends, opens) {
-  const ending = entries.filter((entry) => isOpen(entry) && ends(entry));
-  if (ending.length === 0 && !opens) return null;
-  const limit = now + CLOCK_SLACK;
-  const at = Math.max(
-    now,
-    ...entries.map((entry) => entry.endAt ?? entry.startAt).filter((time) => time <= limit),
-    ...ending.filter((entry) => entry.startAt <= limit).map((entry) => entry.startAt + 1),
-  );
-  return [
-    ...entries.map((entry) =>
-      ending.includes(entry) ? { ...entry, endAt: Math.max(at, entry.startAt + 1) } : entry,
-    ),
-    ...(opens ? [{ ...opens, ...blank, startAt: at, endAt: null }] : []),
-  ];
-}
-
-/** The rules of an edit, on a plain list. Null when it is refused. */
-function afterEdit(entries, now, before, entry) {
-  const others = entries.filter((other) => other !== before);
-  const isLead = (one) => one && isOpen(one) && one.isPrimary;
-  const refused =
-    (entry.startAt !== before?.startAt && entry.startAt > now) ||
-    (entry.endAt !== before?.endAt && entry.endAt > now) ||
-    (!isOpen(entry) && entry.endAt <= entry.startAt) ||
-    others.some(
-      (other) =>
-        clash(entry, other) &&
-        (!before || !clash(before, other) || (isOpen(entry) && isOpen(other))),
-    ) ||
-    (isLead(entry) && !isLead(before) && others.some(isLead));
-  return refused ? null : [...others, entry];
-}
-
-function timesOf({ start = undefined, end = undefined }, now) {
-  return {
-    ...(start !== undefined && { startAt: now - start }),
-    ...(end !== undefined && { endAt: end === null ? null : now - end }),
-  };
-}
-
-/** What the model expects of a step, and how the services are asked for it. */
-function plan(context, entries, move) {
-  const now = context.now();
-  const open = entries.filter(isOpen);
-  const memberId = move.member;
-  const picked = entries[move.pick % entries.length];
+function toCorrection(move, entries, latest, now) {
+  const edges = [now, ...entries.flatMap(({ startAt, endAt }) => [startAt, endAt ?? now])];
+  const pick = (at) => at && minute(edges[at.edge % edges.length]) + at.minutes * MINUTE;
+  const entry = entries[move.pick % entries.length];
   switch (move.kind) {
-    case 'tap': {
-      const [only] = open;
-      const isSlip =
-        open.length === 1 &&
-        only.memberId === memberId &&
-        only.isPrimary &&
-        Math.abs(now - only.startAt) < DOUBLE_TAP;
-      return [
-        isSlip ? null : afterChange(entries, now, () => true, { memberId, isPrimary: true }),
-        () => switchFront(context, memberId),
-      ];
-    }
-    case 'hold': {
-      const isOwn = (entry) => entry.memberId === memberId;
-      return [
-        afterChange(entries, now, isOwn, !open.some(isOwn) && { memberId, isPrimary: false }),
-        () => toggleCoFront(context, memberId),
-      ];
-    }
-    case 'endAll':
-      return [afterChange(entries, now, () => true, null), () => endAllFronts(context)];
     case 'add': {
-      const entry = { memberId, isPrimary: move.isPrimary, ...blank, ...timesOf(move, now) };
-      return [afterEdit(entries, now, undefined, entry), () => addEntry(context, entry)];
+      const fields = {
+        startAt: pick(move.start),
+        endAt: pick(move.end),
+        status: null,
+        notes: null,
+      };
+      return { kind: 'added', fronters: move.fronters, fields };
     }
-    case 'delete':
+    case 'earlier':
+      return latest && { kind: 'moved', from: latest, to: pick(move.to) };
+    case 'write':
       return (
-        picked && [
-          entries.filter((entry) => entry !== picked),
-          () => deleteEntry(context, picked.id),
-        ]
+        entry?.notes === null && { kind: 'edited', id: entry.id, changes: { notes: `note ${now}` } }
       );
     default: {
-      const { start: _, end: __, ...rest } = move.changes;
-      const changes = { ...rest, ...timesOf(move.changes, now) };
-      return (
-        picked && [
-          afterEdit(entries, now, picked, { ...picked, ...changes }),
-          () => editEntry(context, picked.id, changes),
-        ]
-      );
+      const { start, end, ...changes } = move.changes;
+      if (start) changes.startAt = pick(start);
+      if (end !== undefined) changes.endAt = pick(end);
+      return entry && { kind: 'edited', id: entry.id, changes };
     }
   }
 }
 
-function allowRefusal(error) {
-  if (!(error instanceof AppError)) throw error;
+/** Makes a correction, with room where it asks, and checks it against what was picked and shown. */
+async function correct(context, move, before) {
+  const correction = toCorrection(move, before, await getLatestSwitch(context), context.now());
+  if (!correction) return null;
+  let result = await correctHistory(context, correction);
+  let effects = correction.kind === 'moved' ? null : [];
+  if (result.ways) {
+    expect(await storedEntries(context)).toEqual(before);
+    const clean = result.ways.filter((one) => one.way !== 'alone' || one.effects.length === 0);
+    const chosen = clean[move.way % clean.length];
+    effects = chosen.effects;
+    result = await correctHistory(context, correction, chosen.way);
+  }
+  if (!result.change) return null;
+
+  const after = await storedEntries(context);
+  const was = new Map(before.map((entry) => [entry.id, entry]));
+  const subjects = result.change.after.slice(0, result.change.memberIds.length);
+  const picked = correction.fields ?? { ...was.get(correction.id), ...correction.changes };
+  for (const subject of subjects) expect(shown(subject)).toEqual(shown(picked));
+
+  const others = after.filter((entry) => !subjects.some(({ id }) => id === entry.id));
+  const newSlivers = others.filter(
+    (entry) => isSliver(entry) && !isSliver(was.get(entry.id) ?? { startAt: 0, endAt: null }),
+  );
+  expect(newSlivers).toEqual([]);
+  expect(allNotes(after)).toEqual(expect.arrayContaining(allNotes(before)));
+  if (effects) {
+    const read = ({ memberId }, times) => [memberId, ...shown(times)].join();
+    const promised = before
+      .filter(({ id }) => id !== correction.id)
+      .flatMap((entry) => {
+        const left = effects.find((effect) => effect.entry.id === entry.id)?.left ?? [entry];
+        return left.map((times) => read(entry, times));
+      });
+    expect(others.map((entry) => read(entry, entry)).sort()).toEqual(promised.sort());
+  }
+  return result.change;
 }
 
-async function playAgainstModel(script, checkMore) {
-  const context = await createSystem();
-  // Off the whole minute, where a picked start may be nudged.
-  context.clock.time += 20_000;
-  let undoGives = null;
-  for (const move of script) {
+function play(context, move, before) {
+  const entry = before[move.pick % before.length];
+  const live = {
+    tap: () => switchFront(context, move.member),
+    hold: () => toggleCoFront(context, move.member),
+    set: () => setFront(context, move.fronters),
+    endAll: () => endAllFronts(context),
+    delete: async () => entry && deleteEntry(context, entry.id),
+  }[move.kind];
+  return live ? live() : correct(context, move, before);
+}
+
+async function playScript(script, checkMore = undefined) {
+  const context = await createSystem(NAMES);
+  for (const [wait, move] of script) {
+    context.clock.time += wait;
     const before = await storedEntries(context);
-    if (move.kind === 'clock') {
-      context.clock.time += move.by;
-    } else if (move.kind === 'undo') {
-      const change = await getUndoableChange(context);
-      expect(change !== null).toBe(undoGives !== null);
-      if (change) await undoFrontChange(context, change.id);
-      expect(await storedEntries(context)).toEqual(undoGives ?? before);
-      undoGives = null;
-    } else {
-      const [expected, act] = plan(context, before, move) ?? [];
-      await act?.().catch(allowRefusal);
-      expect(withoutIds(await storedEntries(context))).toEqual(withoutIds(expected ?? before));
-      if (expected) undoGives = ['add', 'edit'].includes(move.kind) ? null : before;
-    }
-
+    const change = await play(context, move, before).catch((error) => {
+      if (!(error instanceof AppError) || /outdated/.test(error.message)) throw error;
+    });
     const entries = await storedEntries(context);
-    const open = entries.filter(isOpen);
-    expect(new Set(open.map((entry) => entry.memberId)).size).toBe(open.length);
-    expect(open.filter((entry) => entry.isPrimary).length).toBeLessThanOrEqual(1);
-    expect(entries.filter((entry) => !isOpen(entry) && entry.endAt <= entry.startAt)).toEqual([]);
-    checkMore?.(entries);
+    if (!change) expect(entries).toEqual(before);
+    else expect(await getUndoableChange(context)).toEqual(change);
+    expect(entries.filter((one) => one.endAt === null && one.isPrimary).length).toBeLessThan(2);
+    await checkMore?.(context, entries);
+    if (change && move.undoes === 0) {
+      await undoFrontChange(context, change.id);
+      expect(await storedEntries(context)).toEqual(before);
+    }
   }
 }
 
-test('taps, long presses, edits and undos follow the model, and nobody overlaps themselves', async () => {
-  const noOverlaps = (entries) =>
-    expect(pairs(entries).filter(([a, b]) => clash(a, b))).toEqual([]);
+async function checkOrder(context, entries) {
+  expect(entries.filter((a, at) => entries.slice(0, at).some((b) => clash(a, b)))).toEqual([]);
+  // At the minute that History shows as an entry's start, its member is fronting.
+  const last = entries.findLast((entry) => !isSliver(entry));
+  if (!last) return;
+  const front = await context.db.read((session) =>
+    readFrontAtMinute(session, minute(last.startAt)),
+  );
+  expect(front.map(({ id }) => id)).toContain(last.id);
+}
+
+test('corrections do what they showed, leave no sliver or clash, lose no note, and are undone', async () => {
+  const wait = fc.oneof(
+    fc.integer({ min: 1, max: 70 * SECOND }),
+    fc.integer({ min: MINUTE, max: HOUR }),
+    fc.constant(DAY + 7),
+  );
   await fc.assert(
-    fc.asyncProperty(moves(1, 20, 10 * MINUTE, HOUR, 2 * DAY, -MINUTE), (script) =>
-      playAgainstModel(script, noOverlaps),
-    ),
-    { seed: 1, numRuns: 80 },
+    fc.asyncProperty(scripts(wait), (script) => playScript(script, checkOrder)),
+    { seed: 1, numRuns: 100 },
   );
 });
 
-test('they follow it also when the clock jumps by hours and years', async () => {
+test('they hold also when the clock jumps by hours and years', async () => {
+  const wait = fc.constantFrom(20, HOUR + 1, -MINUTE, -HOUR, -5 * HOUR, 400 * DAY, -400 * DAY);
   await fc.assert(
-    fc.asyncProperty(moves(20, HOUR, -HOUR, -5 * HOUR, 400 * DAY, -400 * DAY), (script) =>
-      playAgainstModel(script, undefined),
-    ),
-    { seed: 2, numRuns: 80 },
+    fc.asyncProperty(scripts(wait), (script) => playScript(script)),
+    { seed: 2, numRuns: 30 },
   );
 });

@@ -1,6 +1,7 @@
 import { DAY } from '@/constants/time';
 import type { ShownEntry } from '@/types/front';
-import type { Instant } from '@/types/model';
+import type { FrontEntry, Instant } from '@/types/model';
+import { AppError } from '@/utils/app-error';
 import { shownName } from '@/utils/not-sure';
 
 import type { Session } from '../database/database';
@@ -78,17 +79,33 @@ export function readEntriesWithin(
   session: Session,
   from: Instant,
   to: Instant,
+  narrowed: { sql: string; params: SqlValue[] } = { sql: '', params: [] },
 ): Promise<ShownEntry[]> {
   const { sql, params } = rowidsAcross(from - 1);
   return readShownEntries(
     session,
     `WHERE e.rowid IN (${sql}
-       UNION ALL SELECT rowid FROM front_entries WHERE start_at BETWEEN ? AND ?)`,
-    [...params, from - 1, to],
+       UNION ALL SELECT rowid FROM front_entries WHERE start_at BETWEEN ? AND ?) ${narrowed.sql}`,
+    [...params, from - 1, to, ...narrowed.params],
   );
 }
 
 /** Primary first, then in the order that they came. */
 export function byRoleThenStart(a: ShownEntry, b: ShownEntry): number {
   return Number(b.isPrimary) - Number(a.isPrimary) || a.startAt - b.startAt;
+}
+
+export function withoutMember({ member: _, ...entry }: ShownEntry): FrontEntry {
+  return entry;
+}
+
+export function readEntriesById(session: Session, ids: string[]): Promise<ShownEntry[]> {
+  const clauses = 'WHERE e.id IN (SELECT value FROM json_each(?))';
+  return readShownEntries(session, clauses, [JSON.stringify(ids)]);
+}
+
+export async function requireEntry(session: Session, id: string): Promise<FrontEntry> {
+  const [entry] = await readEntriesById(session, [id]);
+  if (!entry) throw new AppError('common.errors.notFound');
+  return withoutMember(entry);
 }

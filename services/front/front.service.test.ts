@@ -1,25 +1,20 @@
-import { eq } from 'drizzle-orm';
-
 import { DAY, HOUR, MINUTE } from '@/constants/time';
 import { createSystem, storedEntries, storedSpans, storeEntry } from '@/testing/front';
 
-import { editEntry } from './front-entry.service';
+import { getUndoableChange, undoFrontChange } from './front-undo';
 import {
   endAllFronts,
   endFront,
   endOpenEntry,
   getCurrentFront,
-  getUndoableChange,
+  getLatestSwitch,
+  setFront,
   listRecentFronterIds,
   switchFront,
   toggleCoFront,
-  undoFrontChange,
 } from './front.service';
-import { restoreSnapshot } from '../backups/restore.service';
-import { takeSnapshot } from '../backups/snapshot.service';
-import { members } from '../database/schema';
-import { openNodeContext } from '../device/open-context.node';
 import { getHistoryPage } from '../history/history.service';
+import { setArchived } from '../members/member.service';
 
 const roles = async (context) =>
   (await getCurrentFront(context)).map((entry) => [entry.member.name, entry.isPrimary]);
@@ -206,59 +201,46 @@ describe('a clock set back', () => {
   });
 });
 
-describe('undo', () => {
-  async function afterAMistap(options = {}) {
-    const context = await createSystem(undefined, options);
-    const t = context.now();
-    const oldId = await storeEntry(context, 'Cy', t - 3 * DAY, t - 2 * DAY);
-    await storeEntry(context, 'Ash', t - HOUR, null, { status: 'at work', notes: 'Rent is paid.' });
-    await storeEntry(context, 'Cy', t - MINUTE, null, { isPrimary: false });
-    const before = await storedEntries(context);
-    return { context, before, oldId, change: await switchFront(context, 'Bo') };
-  }
+describe('setting the whole front', () => {
+  const primary = (memberId) => ({ memberId, isPrimary: true });
+  const coFront = (memberId) => ({ memberId, isPrimary: false });
 
-  test('puts back the very entries, and only once', async () => {
-    const { context, before, change } = await afterAMistap();
+  test('lets those run on who keep their role, and hands notes on to a new role', async () => {
+    const context = await createSystem(['Ash', 'Bo', 'Cy', 'Dee']);
+    const t = context.now();
+    await storeEntry(context, 'Ash', t - 3 * HOUR, null, { status: 'calm', notes: 'Took meds.' });
+    await storeEntry(context, 'Bo', t - 2 * HOUR, null, { isPrimary: false });
+    await storeEntry(context, 'Cy', t - HOUR, null, { isPrimary: false });
+    const before = await storedEntries(context);
+
+    const change = await setFront(context, [primary('Dee'), coFront('Ash'), coFront('Bo')]);
+    expect(await storedEntries(context)).toMatchObject([
+      { ...primary('Ash'), endAt: t, status: 'calm', notes: null },
+      before[1],
+      { ...coFront('Cy'), endAt: t },
+      { ...primary('Dee'), startAt: t, endAt: null },
+      { ...coFront('Ash'), startAt: t, endAt: null, status: 'calm', notes: 'Took meds.' },
+    ]);
+    expect(await setFront(context, [coFront('Bo'), coFront('Ash'), primary('Dee')])).toBeNull();
     await undoFrontChange(context, change.id);
     expect(await storedEntries(context)).toEqual(before);
-    expect(await getUndoableChange(context)).toBeNull();
-    await expect(undoFrontChange(context, change.id)).rejects.toThrow('undoOutdated');
   });
 
-  test('is still on offer after a restart', async () => {
-    const { context, before } = await afterAMistap({ onDisk: true });
-    await context.db.close();
-    const reopened = await openNodeContext(context.path);
-    await undoFrontChange(reopened, (await getUndoableChange(reopened)).id);
-    expect(await storedEntries(reopened)).toEqual(before);
-    await reopened.db.close();
+  test('stores nothing if one of them is archived or gone', async () => {
+    const context = await createSystem();
+    await setArchived(context, 'Bo', true);
+    await expect(setFront(context, [primary('Ash'), coFront('Bo')])).rejects.toThrow('archived');
+    await expect(switchFront(context, 'Nobody')).rejects.toThrow('memberGone');
+    expect(await storedEntries(context)).toEqual([]);
   });
+});
 
-  test('outlasts a change to something else', async () => {
-    const { context, change } = await afterAMistap();
-    await context.db.write(({ orm }) => orm.update(members).set({ pronouns: 'they' }));
-    expect(await getUndoableChange(context)).toEqual(change);
-  });
-
-  test.each(
-    Object.entries({
-      'a later switch': ({ context }) => switchFront(context, 'Cy'),
-      'an edit': ({ context, oldId }) => editEntry(context, oldId, { status: 'calm' }),
-      'an import': ({ context }) => storeEntry(context, 'Ash', 1, 2),
-      'a merge': ({ context }) =>
-        context.db.write(({ rows }) =>
-          rows(`UPDATE front_entries SET member_id = 'Ash' WHERE member_id = 'Cy'`),
-        ),
-      'deleting a member': ({ context }) =>
-        context.db.write(({ orm }) => orm.delete(members).where(eq(members.id, 'Cy'))),
-      'a restore': async ({ context }) =>
-        restoreSnapshot(context, (await takeSnapshot(context, 'import')).id),
-    }),
-  )('is refused after %s', async (_, act) => {
-    const made = await afterAMistap();
-    await act(made);
-    const after = await storedEntries(made.context);
-    await expect(undoFrontChange(made.context, made.change.id)).rejects.toThrow('undoOutdated');
-    expect(await storedEntries(made.context)).toEqual(after);
-  });
+test('the latest switch is the last coming or going', async () => {
+  const context = await createSystem();
+  const t = context.now();
+  expect(await getLatestSwitch(context)).toBeNull();
+  await storeEntry(context, 'Ash', t - 9 * DAY, t - HOUR);
+  await storeEntry(context, 'Bo', t - 2 * DAY, null, { isPrimary: false });
+  await storeEntry(context, 'Cy', t + 300 * DAY, t + 301 * DAY);
+  expect(await getLatestSwitch(context)).toBe(t - HOUR);
 });

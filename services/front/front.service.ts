@@ -1,13 +1,15 @@
 import { DAY, HOUR, SECOND } from '@/constants/time';
-import type { FrontChange, ShownEntry } from '@/types/front';
-import type { Instant } from '@/types/model';
-import { AppError } from '@/utils/app-error';
+import type { FrontChange, Fronter, ShownEntry } from '@/types/front';
+import type { FrontEntry, Instant } from '@/types/model';
+import { edgesOf } from '@/utils/entry-rules';
 
 import type { Context } from '../context';
-import { byRoleThenStart, readShownEntries } from './front-rows';
+import { byRoleThenStart, readEntriesWithin, readShownEntries, withoutMember } from './front-rows';
+import { storeChange } from './front-undo';
+import { admitFronters } from './fronters';
+import { rewriteEntries } from './rewrite-entries';
 import type { Session } from '../database/database';
-import { readFrontUndo, saveFrontUndo } from '../database/front-undo';
-import { frontEntries, IS_LONG_ENTRY } from '../database/schema';
+import { IS_LONG_ENTRY } from '../database/schema';
 
 /**
  * When the clock is behind the history by up to this much, a change is recorded just after the
@@ -19,85 +21,79 @@ export const CLOCK_SLACK = 2 * HOUR;
 export const DOUBLE_TAP = 2 * SECOND;
 const RECENT_ENTRIES = 100;
 
-type OpenEntry = [id: string, memberId: string, startAt: Instant, isPrimary: number];
+export async function readCurrentFront(session: Session): Promise<ShownEntry[]> {
+  return (await readShownEntries(session, 'WHERE e.end_at IS NULL')).sort(byRoleThenStart);
+}
 
-function readOpenEntries(session: Session): Promise<OpenEntry[]> {
-  return session.rows<OpenEntry>(
-    'SELECT id, member_id, start_at, is_primary FROM front_entries WHERE end_at IS NULL',
-  );
+async function readOpenEntries(session: Session): Promise<FrontEntry[]> {
+  return (await readCurrentFront(session)).map(withoutMember);
 }
 
 /** The instant at which to record a change: now, unless the history has already reached it. */
 async function changeInstant(
   session: Session,
   now: Instant,
-  ending: OpenEntry[],
+  ending: FrontEntry[],
 ): Promise<Instant> {
   const limit = now + CLOCK_SLACK;
-  const [latest] = await session.rows<[Instant | null]>(
+  const [[latest] = []] = await session.rows<[Instant | null]>(
     `SELECT max(at) FROM (
        SELECT coalesce(end_at, start_at) AS at FROM front_entries WHERE start_at BETWEEN ? AND ?
        UNION ALL SELECT end_at FROM front_entries WHERE ${IS_LONG_ENTRY} AND end_at > ?)
      WHERE at <= ?`,
     [now - DAY, limit, now, limit],
   );
-  const earliestEnds = ending.map(([, , startAt]) => (startAt <= limit ? startAt + 1 : now));
-  return Math.max(now, latest?.[0] ?? now, ...earliestEnds);
+  const earliestEnds = ending.map(({ startAt }) => (startAt <= limit ? startAt + 1 : now));
+  return Math.max(now, latest ?? now, ...earliestEnds);
 }
 
-/** Ends the entries, none with a length of zero or less, and gives the instant of the change. */
-async function endEntries(session: Session, now: Instant, ending: OpenEntry[]): Promise<Instant> {
-  const at = await changeInstant(session, now, ending);
-  for (const [id, , startAt] of ending) {
-    await session.rows('UPDATE front_entries SET end_at = ? WHERE id = ?', [
-      Math.max(at, startAt + 1),
-      id,
-    ]);
-  }
-  return at;
+/** No entry ends with a length of zero or less. */
+function endedAt(at: Instant, entry: FrontEntry): FrontEntry {
+  return { ...entry, endAt: Math.max(at, entry.startAt + 1) };
 }
 
-type Plan = Pick<FrontChange, 'kind' | 'memberId'> & { ending: OpenEntry[] };
+type Switch = Pick<FrontChange, 'kind' | 'memberIds'> & {
+  ending: FrontEntry[];
+  starting?: (Fronter & Partial<Pick<FrontEntry, 'status' | 'notes'>>)[];
+};
 
 /** Reads the clock when the person acts, not when the change's turn comes. */
 function changeFront(
   { db, now, newId }: Context,
-  decide: (open: OpenEntry[], now: Instant) => Plan | null,
+  decide: (open: FrontEntry[], now: Instant) => Switch | null,
 ): Promise<FrontChange | null> {
   const time = now();
   return db.write(async (session) => {
-    const plan = decide(await readOpenEntries(session), time);
-    if (!plan) return null;
-    const { kind, memberId, ending } = plan;
-    const at = await endEntries(session, time, ending);
-    const change: FrontChange = { id: newId(), kind, memberId, at, endedIds: ending.map(idOf) };
-    if (kind === 'switched' || kind === 'joined') {
-      change.openedId = newId();
-      await session.rows(
-        'INSERT INTO front_entries (id, member_id, start_at, is_primary) VALUES (?, ?, ?, ?)',
-        [change.openedId, memberId, at, Number(kind === 'switched')],
-      );
-    }
-    await saveFrontUndo(session, change);
-    return change;
+    const decided = decide(await readOpenEntries(session), time);
+    if (!decided) return null;
+    const { kind, memberIds, ending, starting = [] } = decided;
+    if (ending.length + starting.length === 0) return null;
+
+    const at = await changeInstant(session, time, ending);
+    const blank = { startAt: at, endAt: null, status: null, notes: null };
+    const opened = starting.map((fronter) => ({ id: newId(), ...blank, ...fronter }));
+    await admitFronters(session, opened, time);
+    const ended = ending.map((entry) => {
+      const handsOnNotes = opened.some((next) => next.memberId === entry.memberId && next.notes);
+      return endedAt(at, handsOnNotes ? { ...entry, notes: null } : entry);
+    });
+    const after = [...ended, ...opened];
+    return storeChange(session, { id: newId(), kind, memberIds, at, before: ending, after });
   });
 }
 
-function idOf([id]: OpenEntry): string {
-  return id;
-}
-
-function entriesOf(open: OpenEntry[], memberId: string): OpenEntry[] {
-  return open.filter(([, owner]) => owner === memberId);
+function entriesOf(open: FrontEntry[], memberId: string): FrontEntry[] {
+  return open.filter((entry) => entry.memberId === memberId);
 }
 
 /** A tap: ends every open entry and opens a primary one. Null when it was a double tap. */
 export function switchFront(context: Context, memberId: string): Promise<FrontChange | null> {
   return changeFront(context, (open, now) => {
-    const isRepeat = ([, owner, startAt, isPrimary]: OpenEntry): boolean =>
-      owner === memberId && isPrimary === 1 && Math.abs(now - startAt) < DOUBLE_TAP;
+    const isRepeat = (entry: FrontEntry): boolean =>
+      entry.memberId === memberId && entry.isPrimary && Math.abs(now - entry.startAt) < DOUBLE_TAP;
     if (open.length === 1 && open.every(isRepeat)) return null;
-    return { kind: 'switched', memberId, ending: open };
+    const starting = [{ memberId, isPrimary: true }];
+    return { kind: 'switched', memberIds: [memberId], ending: open, starting };
   });
 }
 
@@ -105,23 +101,45 @@ export function switchFront(context: Context, memberId: string): Promise<FrontCh
 export function toggleCoFront(context: Context, memberId: string): Promise<FrontChange | null> {
   return changeFront(context, (open) => {
     const ending = entriesOf(open, memberId);
-    return { kind: ending.length > 0 ? 'left' : 'joined', memberId, ending };
+    const memberIds = [memberId];
+    return ending.length > 0
+      ? { kind: 'left', memberIds, ending }
+      : { kind: 'joined', memberIds, ending, starting: [{ memberId, isPrimary: false }] };
   });
+}
+
+/**
+ * Makes these the whole front, as one change. Whoever stays in their role runs on, and whoever
+ * changes role takes their status and notes along. Null when the front is that already.
+ */
+export function setFront(context: Context, fronters: Fronter[]): Promise<FrontChange | null> {
+  const isAmong = (others: Fronter[], { memberId, isPrimary }: Fronter): boolean =>
+    others.some((other) => other.memberId === memberId && other.isPrimary === isPrimary);
+  return changeFront(context, (open) => ({
+    kind: fronters.length > 0 ? 'set' : 'endedAll',
+    memberIds: fronters.map(({ memberId }) => memberId),
+    ending: open.filter((entry) => !isAmong(fronters, entry)),
+    starting: fronters
+      .filter((fronter) => !isAmong(open, fronter))
+      .map(({ memberId, isPrimary }) => {
+        const { status = null, notes = null } = entriesOf(open, memberId)[0] ?? {};
+        return { memberId, isPrimary, status, notes };
+      }),
+  }));
 }
 
 /** Ends one member's front. Null when they were not fronting. */
 export function endFront(context: Context, memberId: string): Promise<FrontChange | null> {
-  return changeFront(context, (open) => {
-    const ending = entriesOf(open, memberId);
-    return ending.length > 0 ? { kind: 'left', memberId, ending } : null;
-  });
+  return changeFront(context, (open) => ({
+    kind: 'left',
+    memberIds: [memberId],
+    ending: entriesOf(open, memberId),
+  }));
 }
 
 /** Null when nobody was fronting. */
 export function endAllFronts(context: Context): Promise<FrontChange | null> {
-  return changeFront(context, (open) =>
-    open.length > 0 ? { kind: 'endedAll', memberId: null, ending: open } : null,
-  );
+  return setFront(context, []);
 }
 
 /** Ends the member's open entry, if there is one, as part of a larger change such as archiving. */
@@ -130,16 +148,28 @@ export async function endOpenEntry(
   memberId: string,
   now: Instant,
 ): Promise<void> {
-  await endEntries(session, now, entriesOf(await readOpenEntries(session), memberId));
-}
-
-export async function readCurrentFront(session: Session): Promise<ShownEntry[]> {
-  return (await readShownEntries(session, 'WHERE e.end_at IS NULL')).sort(byRoleThenStart);
+  const before = entriesOf(await readOpenEntries(session), memberId);
+  const at = await changeInstant(session, now, before);
+  await rewriteEntries(session, { before, after: before.map((entry) => endedAt(at, entry)) });
 }
 
 /** The open entries, primary first. Imported history can have no primary, or several. */
 export function getCurrentFront({ db }: Context): Promise<ShownEntry[]> {
   return db.read(readCurrentFront);
+}
+
+/** When someone last came or went. Null before the first entry. */
+export function getLatestSwitch({ db, now }: Context): Promise<Instant | null> {
+  const limit = now() + CLOCK_SLACK;
+  return db.read(async (session) => {
+    const [[lastStart] = []] = await session.rows<[Instant]>(
+      'SELECT start_at FROM front_entries WHERE start_at <= ? ORDER BY start_at DESC LIMIT 1',
+      [limit],
+    );
+    if (lastStart === undefined) return null;
+    const edges = (await readEntriesWithin(session, lastStart, limit)).flatMap(edgesOf);
+    return Math.max(...edges.filter((edge) => edge <= limit));
+  });
 }
 
 /** Who fronted lately, latest first, each once. It looks only at the newest entries. */
@@ -155,23 +185,4 @@ export async function listRecentFronterIds({ db }: Context): Promise<string[]> {
   return rows.map(([memberId]) => memberId);
 }
 
-/** The change that can still be undone, if any. It outlasts a restart. */
-export function getUndoableChange({ db }: Context): Promise<FrontChange | null> {
-  return db.read(readFrontUndo);
-}
-
-/** Takes back that very change, and refuses if the entries have changed since. */
-export function undoFrontChange({ db }: Context, changeId: string): Promise<FrontChange> {
-  return db.write(async (session) => {
-    const change = await readFrontUndo(session);
-    if (change?.id !== changeId) throw new AppError('front.errors.undoOutdated');
-    if (change.openedId) {
-      await session.rows('DELETE FROM front_entries WHERE id = ?', [change.openedId]);
-    }
-    for (const id of change.endedIds) {
-      await session.rows('UPDATE front_entries SET end_at = NULL WHERE id = ?', [id]);
-    }
-    if (change.deleted) await session.orm.insert(frontEntries).values(change.deleted);
-    return change;
-  });
-}
+export { getUndoableChange, undoFrontChange } from './front-undo';

@@ -3,6 +3,7 @@
 import { MINUTE } from '@/constants/time';
 import type { ShownEntry } from '@/types/front';
 import type { FrontEntry, Instant } from '@/types/model';
+import { edgesOf } from '@/utils/entry-rules';
 import { isSameMinute, minuteOf } from '@/utils/minutes';
 
 import { byRoleThenStart, readEntriesWithin } from './front-rows';
@@ -32,7 +33,7 @@ export async function readPickedInstant(
   const others = (await readMinute(session, picked)).filter(({ id }) => id !== editedId);
   const firstEdge = (entries: FrontEntry[]): Instant | undefined =>
     entries
-      .flatMap(({ startAt, endAt }) => (endAt === null ? [startAt] : [startAt, endAt]))
+      .flatMap(edgesOf)
       .filter((edge) => isSameMinute(edge, picked))
       .sort((a, b) => a - b)[0];
   const primaries = others.filter(({ isPrimary }) => isPrimary);

@@ -15,7 +15,8 @@ export function DateTimeInput({ mode, label, value, onPick }: DateTimeInputProps
       accessibilityLabel={label}
       mode={mode}
       display="compact"
-      locale={locale}
+      // A given locale replaces the phone's own, and its 24-hour setting with it.
+      locale={mode === 'date' ? locale : undefined}
       accentColor={colors.primary}
       themeVariant={isDark ? 'dark' : 'light'}
       value={new Date(value)}
