@@ -1,4 +1,4 @@
-import type { FrontEntry, Instant, MemberSummary, TimeRange } from './model';
+import type { FrontEntry, Instant, MemberSummary } from './model';
 
 /** An entry with what is needed to show whose it is. */
 export type ShownEntry = FrontEntry & { member: MemberSummary };
@@ -19,21 +19,6 @@ export type FrontChange = EntryRewrite & {
   /** The other entries that clashed with `before` already, as imported ones can. */
   clashIds: string[];
 };
-
-/** Whose entries History shows, and from when to when. Whatever is left out is not filtered. */
-export type HistoryFilter = Partial<TimeRange> & {
-  memberId?: string;
-  /** Subgroups included. */
-  groupId?: string;
-  /** Looked for in statuses and notes. */
-  search?: string;
-};
-
-/**
- * One local day and the entries that touch it, latest first. Days in a row on which nothing
- * started or ended come as one.
- */
-export type HistoryDay = TimeRange & { entries: ShownEntry[] };
 
 export type EntryFields = Omit<FrontEntry, 'id'>;
 
