@@ -29,30 +29,16 @@ export const formats = defineMessages({
         'The archive unpacks to more than it says, so it is damaged or too large. Porch unpacks up to 1 GB.',
       utf16:
         'It was saved as UTF-16 (“Unicode”), probably by a text editor. Use the original file, or save it as UTF-8.',
-    },
-    tupperbox: {
-      groupTags: 'Tags of groups',
-      holdsLittle:
-        'A Tupperbox export has no front history, colours or custom fields, and its pictures are only links. Nothing is wrong with your file.',
-    },
-    pluralkit: {
-      groupNames: 'Display names of groups',
-    },
-    octocon: {
-      notInFile:
-        'Octocon left journals, friends and the primary fronter out of its export, and also who was archived, pinned or untracked.',
-      fullFileBringsMore:
-        'This is the file that Octocon made for PluralKit. If you also have octocon_export_full.json, choose that: it brings front history, custom fields and polls too.',
-    },
-    simplyPlural: {
-      archivedReason: 'Archived reason',
-      encryptedMessages: 'Chat messages that Simply Plural encrypted',
-      encryptedChat:
-        'Until March 2026, Simply Plural exported chat under a key that only its server had, so no app can read those messages. The channels still come over.',
-      photosComeApart:
-        'Simply Plural gave photos as a second file. If you have it, you can add them after this import, or any time later.',
-      filters: 'Saved filters',
-      undelivered: 'Messages to friends that were never delivered',
+      gzipTooLarge:
+        'The file is cut short, or would unpack to more than Porch reads: {{megabytes, number}} MB.',
+      tooDeep:
+        'The file is nested too deeply: Porch reads up to {{levels, number}} levels. No app writes an export like that.',
+      tooManyArchives:
+        'It is packed inside more than {{levels, number}} archives. Unpack it first, then choose the file inside.',
+      encryptedForKey:
+        'It is encrypted for a key, not with a passphrase. Decrypt it first, then choose the result.',
+      passphraseTooCostly:
+        'Its passphrase protection needs more memory than Porch can use. Decrypt it on a computer first, then choose the result.',
     },
   },
   es: {
@@ -84,30 +70,16 @@ export const formats = defineMessages({
         'El archivo se descomprime a más de lo que indica, así que está dañado o es demasiado grande. Porch descomprime hasta 1 GB.',
       utf16:
         'Se guardó como UTF-16 («Unicode»), probablemente con un editor de texto. Usa el archivo original o guárdalo como UTF-8.',
-    },
-    tupperbox: {
-      groupTags: 'Etiquetas de grupos',
-      holdsLittle:
-        'Una exportación de Tupperbox no tiene historial del frente, colores ni campos personalizados, y sus imágenes son solo enlaces. Tu archivo está bien.',
-    },
-    pluralkit: {
-      groupNames: 'Nombres visibles de grupos',
-    },
-    octocon: {
-      notInFile:
-        'Octocon no incluyó en su exportación los diarios, las amistades ni quién estaba en el frente principal, y tampoco qué perfiles estaban archivados, fijados o sin seguimiento.',
-      fullFileBringsMore:
-        'Este es el archivo que Octocon hizo para PluralKit. Si también tienes octocon_export_full.json, elige ese: trae además el historial del frente, los campos personalizados y las encuestas.',
-    },
-    simplyPlural: {
-      archivedReason: 'Motivo para archivar',
-      encryptedMessages: 'Mensajes de chat que Simply Plural cifró',
-      encryptedChat:
-        'Hasta marzo de 2026, Simply Plural exportaba el chat con una clave que solo tenía su servidor, así que ninguna app puede leer esos mensajes. Los canales sí se importan.',
-      photosComeApart:
-        'Simply Plural entregaba las fotos en un segundo archivo. Si lo tienes, puedes añadirlas después de esta importación o más adelante.',
-      filters: 'Filtros guardados',
-      undelivered: 'Mensajes a amistades que nunca se entregaron',
+      gzipTooLarge:
+        'El archivo está incompleto, o al descomprimirse ocuparía más de lo que Porch lee: {{megabytes, number}} MB.',
+      tooDeep:
+        'El archivo tiene demasiados niveles de anidación: Porch lee hasta {{levels, number}}. Ninguna app exporta algo así.',
+      tooManyArchives:
+        'Está dentro de más de {{levels, number}} archivos comprimidos. Descomprímelo primero y elige el archivo que contiene.',
+      encryptedForKey:
+        'Está cifrado para una clave, no con una frase de contraseña. Descífralo primero y elige el resultado.',
+      passphraseTooCostly:
+        'Su protección necesita más memoria de la que Porch puede usar. Descífralo primero en un ordenador y elige el resultado.',
     },
   },
   de: {
@@ -139,30 +111,16 @@ export const formats = defineMessages({
         'Das Archiv ist entpackt größer als angegeben, also beschädigt oder zu groß. Porch entpackt bis zu 1 GB.',
       utf16:
         'Sie wurde als UTF-16 („Unicode“) gespeichert, vermutlich von einem Texteditor. Nimm die Originaldatei oder speichere sie als UTF-8.',
-    },
-    tupperbox: {
-      groupTags: 'Tags von Gruppen',
-      holdsLittle:
-        'Ein Tupperbox-Export enthält keinen Front-Verlauf, keine Farben und keine eigenen Felder, und seine Bilder sind nur Links. Mit deiner Datei ist alles in Ordnung.',
-    },
-    pluralkit: {
-      groupNames: 'Anzeigenamen von Gruppen',
-    },
-    octocon: {
-      notInFile:
-        'Octocon hat Tagebücher, Freundschaften und die Hauptfront nicht exportiert, auch nicht, wer archiviert, angeheftet oder nicht erfasst war.',
-      fullFileBringsMore:
-        'Das ist die Datei, die Octocon für PluralKit erstellt hat. Wenn du auch octocon_export_full.json hast, wähle diese: Sie bringt auch Front-Verlauf, eigene Felder und Umfragen mit.',
-    },
-    simplyPlural: {
-      archivedReason: 'Grund der Archivierung',
-      encryptedMessages: 'Chat-Nachrichten, die Simply Plural verschlüsselt hat',
-      encryptedChat:
-        'Bis März 2026 hat Simply Plural den Chat mit einem Schlüssel exportiert, den nur sein Server hatte. Deshalb kann keine App diese Nachrichten lesen. Die Kanäle kommen trotzdem mit.',
-      photosComeApart:
-        'Simply Plural hat Fotos als zweite Datei ausgegeben. Wenn du sie hast, kannst du die Fotos nach diesem Import oder jederzeit später hinzufügen.',
-      filters: 'Gespeicherte Filter',
-      undelivered: 'Nachrichten an Befreundete, die nie zugestellt wurden',
+      gzipTooLarge:
+        'Die Datei ist unvollständig oder wäre entpackt größer, als Porch liest: {{megabytes, number}} MB.',
+      tooDeep:
+        'Die Datei ist zu tief verschachtelt: Porch liest bis zu {{levels, number}} Ebenen. Keine App exportiert so etwas.',
+      tooManyArchives:
+        'Sie steckt in mehr als {{levels, number}} Archiven. Entpacke sie zuerst und wähle dann die Datei darin.',
+      encryptedForKey:
+        'Sie ist für einen Schlüssel verschlüsselt, nicht mit einer Passphrase. Entschlüssle sie zuerst und wähle dann das Ergebnis.',
+      passphraseTooCostly:
+        'Ihr Schutz braucht mehr Speicher, als Porch nutzen kann. Entschlüssle sie zuerst an einem Computer und wähle dann das Ergebnis.',
     },
   },
   fr: {
@@ -194,30 +152,16 @@ export const formats = defineMessages({
         'L’archive décompressée dépasse la taille annoncée : elle est endommagée ou trop volumineuse. Porch décompresse jusqu’à 1 Go.',
       utf16:
         'Il a été enregistré en UTF-16 (« Unicode »), sans doute par un éditeur de texte. Utilise le fichier d’origine, ou enregistre-le en UTF-8.',
-    },
-    tupperbox: {
-      groupTags: 'Étiquettes des groupes',
-      holdsLittle:
-        'Un export Tupperbox n’a ni historique de front, ni couleurs, ni champs personnalisés, et ses images ne sont que des liens. Ton fichier n’a aucun problème.',
-    },
-    pluralkit: {
-      groupNames: 'Noms affichés des groupes',
-    },
-    octocon: {
-      notInFile:
-        'L’export d’Octocon ne contient ni les journaux, ni les amitiés, ni le front principal. Il ne dit pas non plus quels profils étaient archivés, épinglés ou non suivis.',
-      fullFileBringsMore:
-        'C’est le fichier qu’Octocon a créé pour PluralKit. Si tu as aussi octocon_export_full.json, choisis-le : il apporte en plus l’historique de front, les champs personnalisés et les sondages.',
-    },
-    simplyPlural: {
-      archivedReason: 'Raison de l’archivage',
-      encryptedMessages: 'Messages de discussion chiffrés par Simply Plural',
-      encryptedChat:
-        'Jusqu’en mars 2026, Simply Plural exportait les discussions avec une clé que seul son serveur possédait : aucune appli ne peut donc lire ces messages. Les salons sont quand même importés.',
-      photosComeApart:
-        'Simply Plural fournissait les photos dans un second fichier. Si tu l’as, tu peux les ajouter après cet import ou plus tard.',
-      filters: 'Filtres enregistrés',
-      undelivered: 'Messages à des proches jamais distribués',
+      gzipTooLarge:
+        'Le fichier est incomplet, ou dépasserait une fois décompressé ce que Porch lit : {{megabytes, number}} Mo.',
+      tooDeep:
+        'Le fichier est trop imbriqué : Porch lit jusqu’à {{levels, number}} niveaux. Aucune application n’exporte ainsi.',
+      tooManyArchives:
+        'Il se trouve dans plus de {{levels, number}} archives imbriquées. Décompresse-le d’abord, puis choisis le fichier qu’il contient.',
+      encryptedForKey:
+        'Il est chiffré pour une clé, et non avec une phrase secrète. Déchiffre-le d’abord, puis choisis le résultat.',
+      passphraseTooCostly:
+        'Sa protection demande plus de mémoire que Porch ne peut en utiliser. Déchiffre-le d’abord sur un ordinateur, puis choisis le résultat.',
     },
   },
   'pt-BR': {
@@ -248,30 +192,16 @@ export const formats = defineMessages({
         'O pacote descompactado é maior do que informa, então está danificado ou é grande demais. O Porch descompacta até 1 GB.',
       utf16:
         'Ele foi salvo como UTF-16 (“Unicode”), provavelmente por um editor de texto. Use o arquivo original ou salve-o como UTF-8.',
-    },
-    tupperbox: {
-      groupTags: 'Tags de grupos',
-      holdsLittle:
-        'Uma exportação do Tupperbox não tem histórico de front, cores nem campos personalizados, e as imagens são só links. Não há nada de errado com o seu arquivo.',
-    },
-    pluralkit: {
-      groupNames: 'Nomes de exibição de grupos',
-    },
-    octocon: {
-      notInFile:
-        'O Octocon deixou fora da exportação os diários, as amizades e o front principal, e também quais perfis estavam arquivados, fixados ou sem registro.',
-      fullFileBringsMore:
-        'Este é o arquivo que o Octocon fez para o PluralKit. Se você também tiver o octocon_export_full.json, escolha esse: ele traz também histórico de front, campos personalizados e enquetes.',
-    },
-    simplyPlural: {
-      archivedReason: 'Motivo do arquivamento',
-      encryptedMessages: 'Mensagens de chat que o Simply Plural criptografou',
-      encryptedChat:
-        'Até março de 2026, o Simply Plural exportava o chat com uma chave que só o servidor dele tinha, então nenhum app consegue ler essas mensagens. Os canais vêm mesmo assim.',
-      photosComeApart:
-        'O Simply Plural entregava as fotos em um segundo arquivo. Se você o tiver, pode adicioná-las depois desta importação ou quando quiser.',
-      filters: 'Filtros salvos',
-      undelivered: 'Mensagens para amizades que nunca foram entregues',
+      gzipTooLarge:
+        'O arquivo está incompleto ou, descompactado, passaria do que o Porch lê: {{megabytes, number}} MB.',
+      tooDeep:
+        'O arquivo tem níveis demais de aninhamento: o Porch lê até {{levels, number}}. Nenhum app exporta algo assim.',
+      tooManyArchives:
+        'Ele está dentro de mais de {{levels, number}} arquivos compactados. Descompacte-o primeiro e escolha o arquivo de dentro.',
+      encryptedForKey:
+        'Ele foi criptografado para uma chave, não com uma frase secreta. Descriptografe-o primeiro e escolha o resultado.',
+      passphraseTooCostly:
+        'A proteção dele exige mais memória do que o Porch pode usar. Descriptografe-o primeiro em um computador e escolha o resultado.',
     },
   },
 });

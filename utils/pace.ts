@@ -42,6 +42,17 @@ export class Pace {
     this.options.onProgress?.(Math.min(1, fraction));
   }
 
+  /** For work of so many equal steps. Gives the function to call after each. */
+  inSteps(steps: number): () => void {
+    let done = 0;
+    return () => this.progress(++done / steps);
+  }
+
+  /** For a side job, whose progress is not the task's. */
+  withoutProgress(): Pace {
+    return new Pace({ signal: this.options.signal });
+  }
+
   /** `forEach` for a list of any length. */
   async each<T>(items: readonly T[], visit: (item: T, index: number) => void): Promise<void> {
     for (let index = 0; index < items.length;) {

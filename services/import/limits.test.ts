@@ -1,9 +1,8 @@
 /** Real files past each limit, each read by a process whose memory is capped and watched. */
 import { execFileSync } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { constants, deflateRawSync } from 'node:zlib';
+import { constants, crc32, deflateRawSync } from 'node:zlib';
 
 import { MAX_BYTES, MEGABYTE } from '@/constants/file-limits';
 import { fileFromBytes } from '@/services/device/picked-file';
@@ -61,8 +60,10 @@ const FILES = {
   'a zip of 2 GB that says 1 MB': [zipOfFiller(2048, MEGABYTE), null, 'largerThanStated'],
   'a zip of 2 GB that says 200 MB': [zipOfFiller(2048, json), null, 'largerThanStated'],
   'a zip of 900 MB that says 200 MB': [zipOfFiller(900, json), null, 'largerThanStated'],
-  'a gzip of 2 GB': [gzipOfFiller(2048), null, 'unpackedTooLarge'],
-  'a gzip of 2 GB that says 1,000 MB': [gzipOfFiller(2048, 1e9), null, 'largerThanStated'],
+  'a gzip of 2 GB': [gzipOfFiller(2048), null, 'gzipTooLarge'],
+  'a gzip of 2 GB that says 1,000 MB': [gzipOfFiller(2048, 1e9), null, 'gzipTooLarge'],
+  'a gzip of 2 GB that says 200 MB': [gzipOfFiller(2048, json), null, 'largerThanStated'],
+  'JSON of nothing but opening brackets': [Buffer.alloc(20 * MEGABYTE, '['), null, 'tooDeep'],
 };
 
 it('refuses each file past a limit by name, in less memory than any of them holds', () => {
@@ -87,12 +88,7 @@ it('refuses each file past a limit by name, in less memory than any of them hold
 });
 
 it('lets filler through that is as large as it says', async () => {
-  const zip = await openZip(fileFromBytes(zipOfFiller(40)));
-  expect((await zip.entries[0].read()).length).toBe(40 * MEGABYTE);
-});
-
-it('lets a small file through that only begins with filler', async () => {
-  const bytes = Buffer.concat([Buffer.alloc(12 * MEGABYTE), randomBytes(2 * MEGABYTE)]);
-  const zip = await openZip(fileFromBytes(deflatedZip(deflateRawSync(bytes), bytes.length)));
-  expect(Buffer.compare(await zip.entries[0].read(), bytes)).toBe(0);
+  const spaces = Buffer.alloc(40 * MEGABYTE, ' ');
+  const zip = await openZip(fileFromBytes(withHeaderField(zipOfFiller(40), 16, crc32(spaces))));
+  expect(spaces.equals(await zip.entries[0].read())).toBe(true);
 });

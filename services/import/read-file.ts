@@ -1,36 +1,35 @@
-import { strFromU8 } from 'fflate';
-
+import { MAX_BYTES, MAX_NESTING, MEGABYTE } from '@/constants/file-limits';
 import type { PickedFile } from '@/services/device/picked-file';
-import { AppError } from '@/utils/app-error';
-import { Cancelled, Pace } from '@/utils/pace';
+import { Pace } from '@/utils/pace';
 
-import { checkJsonStart, readJsonEntry, readJsonFile } from './file/json';
-import { checkSize, unreadable } from './file/unreadable';
-import { depthOf, openZip, type Zip, type ZipEntry } from './file/zip';
+import { type Content, contentOf, toFile } from './file/content';
+import { formatOfJson, identify } from './file/identify';
+import { openGzip } from './file/inflate';
+import { readJsonEntry } from './file/json';
+import { readStreamed } from './file/json-document';
+import { openProtected } from './file/passphrase';
+import { isUnreadable, unreadable } from './file/unreadable';
+import { openZip, type ZipEntry, zipOfEntries } from './file/zip';
+import { surveyZip } from './file/zip-survey';
 import type { Format, Reading, ZipPlace } from './format';
 import { FORMATS } from './formats';
 import type { ReadFile } from './incoming';
-import { isRow } from './values';
+import { asRow } from './values';
 
-const HEAD_BYTES = 64;
-/** The start of a zip with entries, and of an empty one. */
-const ZIP_MAGIC = ['PK\x03\x04', 'PK\x05\x06'];
+/** What lies around a content. */
+type Surroundings = {
+  /** The nearest zip that it is in. */
+  place: ZipPlace | null;
+  /** Those of picture zips beside it, or beside an archive that it is in. */
+  pictures: ZipEntry[];
+  /** How many archives it is in. */
+  archives: number;
+};
 
-function readDocument(
-  json: unknown,
-  reading: Reading,
-  place: ZipPlace | null,
-): Promise<ReadFile> | undefined {
-  if (!isRow(json)) return undefined;
-  const format = FORMATS.find((candidate) => candidate.json?.matches(json));
-  return format?.json?.read(json, reading, place);
-}
-
-/** Where two exports share a folder, as Octocon's do, the larger holds more. */
-function documentsIn({ entries }: Zip): ZipEntry[] {
-  return entries
-    .filter(({ baseName }) => /\.json$/i.test(baseName))
-    .sort((a, b) => depthOf(a) - depthOf(b) || b.sizeBytes - a.sizeBytes);
+function oneArchiveDeeper(around: Surroundings): Surroundings {
+  const levels = MAX_NESTING.archives;
+  if (around.archives === levels) throw unreadable('tooManyArchives', { levels });
+  return { ...around, archives: around.archives + 1 };
 }
 
 async function firstRead(
@@ -43,29 +42,86 @@ async function firstRead(
   return null;
 }
 
-async function readZip(zip: Zip, reading: Reading): Promise<ReadFile> {
+async function readZip(
+  file: PickedFile,
+  reading: Reading,
+  around: Surroundings,
+): Promise<ReadFile> {
+  const whole = await openZip(file);
+  const { exports, pictureZips, failure } = await surveyZip(whole, reading.pace);
+  const names = exports.map(({ entries: [first] }) => first.path);
+  const chosen = exports[names.length > 1 ? await reading.askExport(names) : 0];
+
+  const leftOut = new Set([
+    ...pictureZips.keys(),
+    ...exports.flatMap((one) => (one === chosen ? [] : one.entries)),
+  ]);
+  const pictures = [...around.pictures, ...[...pictureZips.values()].flat()];
+  const zip = zipOfEntries([...pictures, ...whole.entries.filter((entry) => !leftOut.has(entry))]);
   const claimed = await firstRead((format) => format.readZip?.(zip, reading));
   if (claimed) return claimed;
 
-  // A stray broken document is no reason to refuse a good one beside it.
-  let firstFailure: AppError | undefined;
-  for (const entry of documentsIn(zip)) {
-    const json = await readJsonEntry(entry, reading.pace).catch((error: unknown) => {
-      if (!(error instanceof AppError) || error instanceof Cancelled) throw error;
-      firstFailure ??= error;
-    });
-    await reading.pace.breathe();
-    const data = await readDocument(json, reading, { zip, folder: entry.folder });
-    if (data) return data;
+  if (chosen && !chosen.isLoose) {
+    const [document] = chosen.entries;
+    const place = { zip, folder: document.folder };
+    try {
+      return await readContent(document, reading, { ...around, pictures, place });
+    } catch (error) {
+      if (!isUnreadable(error, 'unknownApp')) throw error;
+    }
   }
-  if (firstFailure) throw firstFailure;
-
-  const pictures = await firstRead((format) => format.readZipWithoutData?.(zip, reading));
-  if (!pictures) throw unreadable('unknownApp');
-  return pictures;
+  if (failure && !chosen?.isLoose) throw failure;
+  const withoutData = await firstRead((format) => format.readZipWithoutData?.(zip, reading));
+  if (!withoutData) throw unreadable('unknownApp');
+  return withoutData;
 }
 
-/** For where no one can be asked: one try of a passphrase, and a file's first system. */
+async function readGzip(
+  file: PickedFile,
+  reading: Reading,
+  around: Surroundings,
+): Promise<ReadFile> {
+  try {
+    return await readContent(await openGzip(file), reading, around);
+  } catch (error) {
+    // A gzip states its size in its last bytes, so one that is cut short states any size at all.
+    if (!isUnreadable(error, 'jsonTooLarge', 'archiveTooLarge', 'unpackedTooLarge')) throw error;
+    throw unreadable('gzipTooLarge', { megabytes: MAX_BYTES.json / MEGABYTE });
+  }
+}
+
+async function readContent(
+  content: Content,
+  reading: Reading,
+  around: Surroundings,
+): Promise<ReadFile> {
+  const { pace } = reading;
+  const { kind, format } = await identify(content, pace);
+  switch (kind) {
+    case 'zip':
+      return readZip(await toFile(content, pace), reading, oneArchiveDeeper(around));
+    case 'gzip':
+      return readGzip(await toFile(content, pace), reading, oneArchiveDeeper(around));
+    case 'age': {
+      const inside = oneArchiveDeeper(around);
+      return readContent(await openProtected(content, reading), reading, inside);
+    }
+    case 'binary':
+      return format.binary!.read(await toFile(content, pace), reading);
+    case 'streamed':
+      return readStreamed(content, format.streamed!, reading, around.place);
+    case 'json': {
+      const json = await readJsonEntry(content, pace);
+      const reader = formatOfJson(json)?.json;
+      if (!reader) throw unreadable('unknownApp');
+      return reader.read(asRow(json), reading, around.place);
+    }
+    default:
+      throw unreadable(kind);
+  }
+}
+
+/** For where no one can be asked: one try of a passphrase, and the first of several choices. */
 export function unattended(passphrase?: string, pace = new Pace()): Reading {
   return {
     pace,
@@ -75,26 +131,11 @@ export function unattended(passphrase?: string, pace = new Pace()): Reading {
       return passphrase;
     },
     askSystem: async () => 0,
+    askExport: async () => 0,
   };
 }
 
 /** Finds a file's format from its content and reads it. Every refusal is an `AppError`. */
-export async function readFile(file: PickedFile, reading: Reading): Promise<ReadFile> {
-  if (file.sizeBytes === 0) throw unreadable('empty');
-  const head = await file.read(0, HEAD_BYTES);
-
-  const binary = FORMATS.find((format) => format.binary?.matches(head))?.binary;
-  const isZip = ZIP_MAGIC.includes(strFromU8(head.subarray(0, 4), true));
-  if (binary || isZip) {
-    checkSize(file.sizeBytes, 'archive');
-    return binary ? binary.read(file, reading) : readZip(await openZip(file), reading);
-  }
-
-  // A video picked by mistake is told apart without reading it all.
-  checkJsonStart(new TextDecoder().decode(head));
-  const json = await readJsonFile(file, reading.pace);
-  await reading.pace.breathe();
-  const data = await readDocument(json, reading, null);
-  if (!data) throw unreadable('unknownApp');
-  return data;
+export function readFile(file: PickedFile, reading: Reading): Promise<ReadFile> {
+  return readContent(contentOf(file), reading, { place: null, pictures: [], archives: 0 });
 }

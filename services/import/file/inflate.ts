@@ -1,88 +1,75 @@
+import { buf as crc32 } from 'crc-32';
 import { Gunzip, Inflate } from 'fflate';
 
-import { MAX_BYTES, MEGABYTE } from '@/constants/file-limits';
 import type { PickedFile } from '@/services/device/picked-file';
-import { AppError } from '@/utils/app-error';
 import type { Pace } from '@/utils/pace';
 
+import { type ByteRange, type Content, readRange } from './content';
 import { checkSize, unreadable } from './unreadable';
 
 /** Deflate packs at most this many bytes into one. */
 const BEST_RATIO = 1032;
 /** Small enough that even at the best ratio one push stays within a few megabytes. */
 const PUSH_BYTES = 4096;
-const READ_BYTES = 64 * PUSH_BYTES;
+const GZIP_TRAILER_BYTES = 8;
 
-/** Exports and photos never pack this well over a stretch this long. Only filler does. */
-const FILLER = { ratio: 100, bytes: 8 * MEGABYTE };
-/** How far a size that is guessed from the start of filler may be off. */
-const GUESS_MARGIN = 1.25;
-/** Up to this size, unpacking is quick enough that nothing has to be guessed. */
-const QUICK_BYTES = 32 * MEGABYTE;
+const UNPACKERS = { stored: null, deflate: Inflate, gzip: Gunzip };
 
-export interface Packed {
-  start: number;
-  packedBytes: number;
-  /** What the container says that it unpacks to. */
+export interface Packed extends ByteRange {
+  method: keyof typeof UNPACKERS;
+  /** What the container says of the unpacked bytes. */
   sizeBytes: number;
+  checksum: number;
 }
 
-/** A stated size just under a limit would take seconds to prove false. Filler shows it early. */
-function isHeadingPastLimit(
-  unpacked: number,
-  consumed: number,
-  packed: Omit<Packed, 'start'>,
-): boolean {
-  if (packed.sizeBytes <= QUICK_BYTES) return false;
-  const ratio = unpacked / consumed;
-  const limit = Math.min(packed.sizeBytes * GUESS_MARGIN, MAX_BYTES.unpacked);
-  return unpacked > FILLER.bytes && ratio > FILLER.ratio && ratio * packed.packedBytes > limit;
-}
+async function* inflate(file: PickedFile, packed: Packed, pace: Pace): AsyncGenerator<Uint8Array> {
+  const Unpacker = UNPACKERS[packed.method];
+  if (!Unpacker) return yield* readRange(file, packed, pace);
 
-/** Stops at the first byte past the stated size, so a false size never costs more memory. */
-async function unpack(
-  Stream: typeof Inflate | typeof Gunzip,
-  file: PickedFile,
-  { start, packedBytes, sizeBytes }: Packed,
-  pace: Pace,
-): Promise<Uint8Array> {
-  if (sizeBytes > packedBytes * BEST_RATIO) throw unreadable('damaged');
-  checkSize(sizeBytes, 'unpacked');
-  const bytes = new Uint8Array(sizeBytes);
-  let filled = 0;
-  const stream = new Stream((piece) => {
-    if (filled + piece.length > sizeBytes) throw unreadable('largerThanStated');
-    bytes.set(piece, filled);
-    filled += piece.length;
-  });
-
-  for (let done = 0; done < packedBytes; done += READ_BYTES) {
-    const packed = await file.read(start + done, start + Math.min(done + READ_BYTES, packedBytes));
-    for (let at = 0; at < packed.length; at += PUSH_BYTES) {
+  const unpacked: Uint8Array[] = [];
+  const unpacker = new Unpacker((piece) => unpacked.push(piece));
+  let left = packed.length;
+  for await (const bytes of readRange(file, packed, pace)) {
+    for (let at = 0; at < bytes.length; at += PUSH_BYTES) {
+      const piece = bytes.subarray(at, at + PUSH_BYTES);
+      left -= piece.length;
       try {
-        stream.push(packed.subarray(at, at + PUSH_BYTES), done + at + PUSH_BYTES >= packedBytes);
-      } catch (error) {
-        throw error instanceof AppError ? error : unreadable('damaged');
+        unpacker.push(piece, left === 0);
+      } catch {
+        throw unreadable('damaged');
       }
-      if (isHeadingPastLimit(filled, done + at + PUSH_BYTES, { packedBytes, sizeBytes })) {
-        throw unreadable('largerThanStated');
-      }
+      yield* unpacked.splice(0);
       await pace.breathe();
     }
-    pace.progress((done + READ_BYTES) / packedBytes);
   }
-  if (filled < sizeBytes) throw unreadable('damaged');
-  return bytes;
 }
 
-export function inflate(file: PickedFile, packed: Packed, pace: Pace): Promise<Uint8Array> {
-  return unpack(Inflate, file, packed, pace);
+/** Stops at the first piece past the stated size, and checks the checksum after the last. */
+export async function* unpack(
+  file: PickedFile,
+  packed: Packed,
+  pace: Pace,
+): AsyncGenerator<Uint8Array> {
+  if (packed.sizeBytes > packed.length * BEST_RATIO) throw unreadable('damaged');
+  checkSize(packed.sizeBytes, 'unpacked');
+  let [sizeBytes, checksum] = [0, 0];
+  for await (const piece of inflate(file, packed, pace)) {
+    sizeBytes += piece.length;
+    if (sizeBytes > packed.sizeBytes) throw unreadable('largerThanStated');
+    checksum = crc32(piece, checksum);
+    yield piece;
+  }
+  if (sizeBytes < packed.sizeBytes || checksum >>> 0 !== packed.checksum) {
+    throw unreadable('damaged');
+  }
 }
 
-/** Unpacks a whole gzip file, within the limits. */
-export async function gunzip(file: PickedFile, pace: Pace): Promise<Uint8Array> {
-  const trailer = await file.read(Math.max(0, file.sizeBytes - 4), file.sizeBytes);
-  if (trailer.length < 4) throw unreadable('cutShort');
-  const sizeBytes = new DataView(trailer.buffer, trailer.byteOffset).getUint32(0, true);
-  return unpack(Gunzip, file, { start: 0, packedBytes: file.sizeBytes, sizeBytes }, pace);
+export async function openGzip(file: PickedFile): Promise<Content> {
+  const length = file.sizeBytes;
+  if (length < GZIP_TRAILER_BYTES) throw unreadable('cutShort');
+  const bytes = await file.read(length - GZIP_TRAILER_BYTES, length);
+  const trailer = new DataView(bytes.buffer, bytes.byteOffset);
+  const [checksum, sizeBytes] = [trailer.getUint32(0, true), trailer.getUint32(4, true)];
+  const packed: Packed = { method: 'gzip', start: 0, length, sizeBytes, checksum };
+  return { sizeBytes, packedBytes: length, pieces: (pace) => unpack(file, packed, pace) };
 }

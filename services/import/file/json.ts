@@ -1,67 +1,64 @@
-import type { PickedFile } from '@/services/device/picked-file';
-import type { Pace } from '@/utils/pace';
+import { fileFromBytes } from '@/services/device/picked-file';
+import { Pace } from '@/utils/pace';
 
-import { checkSize, unreadable } from './unreadable';
-import type { ZipEntry } from './zip';
+import { type Content, contentOf, verify, verifyIfSuspect } from './content';
+import { JsonReader } from './json-reader';
+import { checkSize, isUnreadable, unreadable } from './unreadable';
 
-const PIECE_BYTES = 2 ** 18;
-
-/** Whether every string and bracket that opens also closes. Only asked of text that did not parse. */
-function isClosed(text: string): boolean {
-  let depth = 0;
-  let inString = false;
-  const marks = /\\[^]|["[\]{}]/g;
-  for (let found; (found = marks.exec(text));) {
-    const [mark] = found;
-    if (mark === '"') inString = !inString;
-    else if (!inString && mark.length === 1) depth += mark === '{' || mark === '[' ? 1 : -1;
-  }
-  return !inString && depth <= 0;
+/** What Windows editors call "Unicode" reads as an unknown mark and a NUL beside each letter. */
+export function isUtf16Json(start: string): boolean {
+  return /^\ufffd{0,2}\0?[\s[{]\0[\t-~]/.test(start);
 }
 
-/** Refuses text whose start shows that it is no JSON in UTF-8. Blank text may yet go on. */
-export function checkJsonStart(text: string): void {
-  // What Windows editors call "Unicode" reads as an unknown mark and a NUL beside each letter.
-  if (/^\ufffd{0,2}\0?[\s[{]\0[\t-~]/.test(text)) throw unreadable('utf16');
-  if (/^\s*[^\s[{]/.test(text)) throw unreadable('notJson');
+/** Whether text that starts like this may be a JSON list or object. Blank text may yet go on. */
+export function mayBeJson(start: string): boolean {
+  return /^\s*([[{]|$)/.test(start);
 }
 
-function parseText(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    if (!/\S/.test(text)) throw unreadable('empty');
-    checkJsonStart(text);
-    throw unreadable(isClosed(text) ? 'brokenJson' : 'cutShort');
-  }
-}
-
-/** Parses UTF-8 JSON, with or without a byte order mark, or says why it cannot. */
-export function parseJson(bytes: Uint8Array): unknown {
-  checkSize(bytes.length, 'json');
-  return parseText(new TextDecoder().decode(bytes));
-}
-
-export async function readJsonFile(file: PickedFile, pace: Pace): Promise<unknown> {
-  checkSize(file.sizeBytes, 'json');
-  const text = await file.text();
-  await pace.breathe();
-  return parseText(text.startsWith('\ufeff') ? text.slice(1) : text);
-}
-
-/** A piece at a time, since on a phone the decoder is JavaScript and takes seconds. */
-async function readText(entry: ZipEntry, pace: Pace): Promise<string> {
-  const bytes = await entry.read(pace);
+async function* decodePieces(content: Content, pace: Pace): AsyncGenerator<string> {
   const decoder = new TextDecoder();
-  let text = '';
-  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
-    text += decoder.decode(bytes.subarray(start, start + PIECE_BYTES), { stream: true });
-    await pace.breathe();
-  }
-  return text + decoder.decode();
+  for await (const piece of content.pieces(pace)) yield decoder.decode(piece, { stream: true });
+  yield decoder.decode();
 }
 
-export async function readJsonEntry(entry: ZipEntry, pace: Pace): Promise<unknown> {
-  checkSize(entry.sizeBytes, 'json');
-  return parseText(await readText(entry, pace));
+/** On a phone the decoder is JavaScript, and the platform decodes a file many times faster. */
+async function* decodeAtOnce(content: Content, pace: Pace): AsyncGenerator<string> {
+  if (!content.file) return yield* decodePieces(content, pace);
+  const text = await content.file.text();
+  yield text.startsWith('\ufeff') ? text.slice(1) : text;
+}
+
+/** A reader of UTF-8 JSON, with or without a byte order mark, that holds little of it at a time. */
+export function openJson(content: Content, pace: Pace): JsonReader {
+  return new JsonReader(decodePieces(content, pace), pace);
+}
+
+/** A flipped bit in an archive often breaks the JSON before the checksum is reached. */
+export async function blamingDamage<T>(content: Content, pace: Pace, work: Promise<T>): Promise<T> {
+  try {
+    return await work;
+  } catch (error) {
+    if (!content.file && isUnreadable(error, 'brokenJson', 'cutShort')) await verify(content, pace);
+    throw error;
+  }
+}
+
+async function readAll(reader: JsonReader): Promise<unknown> {
+  const first = await reader.peek();
+  if (!first) throw unreadable('empty');
+  if (!mayBeJson(first)) throw unreadable('notJson');
+  const json = await reader.value();
+  if (await reader.peek()) throw unreadable('brokenJson');
+  return json;
+}
+
+/** The whole document of a file or a zip's entry, within the limits, or why it cannot be read. */
+export async function readJsonEntry(content: Content, pace: Pace): Promise<unknown> {
+  checkSize(content.sizeBytes, 'json');
+  await verifyIfSuspect(content, pace);
+  return blamingDamage(content, pace, readAll(new JsonReader(decodeAtOnce(content, pace), pace)));
+}
+
+export function parseJson(bytes: Uint8Array, pace = new Pace()): Promise<unknown> {
+  return readJsonEntry({ ...contentOf(fileFromBytes(bytes)), file: undefined }, pace);
 }

@@ -15,3 +15,7 @@ export function checkSize(sizeBytes: number, limit: 'json' | 'archive' | 'unpack
     throw unreadable(`${limit}TooLarge`, { megabytes: MAX_BYTES[limit] / MEGABYTE });
   }
 }
+
+export function isUnreadable(error: unknown, ...causes: Cause[]): boolean {
+  return error instanceof AppError && causes.some((cause) => error.key === unreadable(cause).key);
+}

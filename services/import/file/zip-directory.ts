@@ -2,8 +2,9 @@ import type { PickedFile } from '@/services/device/picked-file';
 
 import { unreadable } from './unreadable';
 
-// fflate reads a central directory only from a whole zip in memory. This reads just the directory,
-// so that a phone holds one photo at a time. Offsets are those of PKWARE's APPNOTE, section 4.3.
+// No library lists a zip with its checksums on a phone. fflate needs the whole zip in memory and
+// gives no checksums; unzipit gives none and needs DecompressionStream; zip.js holds an import()
+// that Hermes refuses to compile; yauzl needs Node. Offsets are those of PKWARE's APPNOTE, 4.3.
 
 const END_RECORD = { signature: 0x06054b50, bytes: 22, longestComment: 0xffff };
 const ZIP64_LOCATOR = { signature: 0x07064b50, bytes: 20 };
@@ -18,6 +19,7 @@ export interface DirectoryRow {
   name: string;
   isEncrypted: boolean;
   method: number;
+  checksum: number;
   sizeBytes: number;
   packedBytes: number;
   headerAt: number;
@@ -75,6 +77,7 @@ export async function readDirectory(file: PickedFile): Promise<DirectoryRow[]> {
       name: decoder.decode(new Uint8Array(view.buffer, view.byteOffset + nameAt, extraAt - nameAt)),
       isEncrypted: (u16(view, at + 8) & 1) === 1,
       method: u16(view, at + 10),
+      checksum: u32(view, at + 16),
       packedBytes: u32(view, at + 20),
       sizeBytes: u32(view, at + 24),
       headerAt: u32(view, at + 42),

@@ -6,7 +6,7 @@ import { AppError } from '@/utils/app-error';
 import { addToGroup } from '@/utils/group-by';
 import type { Pace } from '@/utils/pace';
 
-import { gunzip } from '../../file/inflate';
+import { checkNesting } from '../../file/nesting';
 import { unreadable } from '../../file/unreadable';
 import { asRow, asText, isRow, type Row } from '../toolkit';
 
@@ -14,11 +14,12 @@ const HEADER_BYTES = 10;
 const RECORDS_PER_BREATH = 200;
 
 /** The eighth byte of either header is a version. Records are read by their fields instead. */
-export function containerOf(head: Uint8Array): 'ampar' | 'ampdb' | 'gzip' | null {
-  const start = strFromU8(head.subarray(0, 7), true);
-  if (start === 'AMPAR\0\0') return 'ampar';
-  if (start === 'AMPDB\0\0') return 'ampdb';
-  return start.startsWith('\x1f\x8b') ? 'gzip' : null;
+export function containerOf(head: Uint8Array): 'ampar' | 'ampdb' | 'bare' | null {
+  const start = strFromU8(head.subarray(0, HEADER_BYTES), true);
+  if (start.startsWith('AMPAR\0\0')) return 'ampar';
+  if (start.startsWith('AMPDB\0\0')) return 'ampdb';
+  // What a gzipped .ampdb unpacks to: a MessagePack map with one of these keys first.
+  return /^[\x81-\x8f][\xa6\xa8](config|database|revision|\$types)/.test(start) ? 'bare' : null;
 }
 
 function* recordsIn(bytes: Uint8Array): Generator<unknown> {
@@ -56,7 +57,8 @@ function readSingleValue(bytes: Uint8Array): Row {
 /** Gives the tables by name, as a JSON export holds them under `database`. */
 export async function readTables(file: PickedFile, pace: Pace): Promise<Row> {
   const container = containerOf(await file.read(0, HEADER_BYTES));
-  if (container === 'gzip') return readSingleValue(await gunzip(file, pace));
-  const bytes = await file.read(HEADER_BYTES, file.sizeBytes);
-  return container === 'ampar' ? readRecords(bytes, pace) : readSingleValue(bytes);
+  const bytes = await file.read(container === 'bare' ? 0 : HEADER_BYTES, file.sizeBytes);
+  const tables = container === 'ampar' ? await readRecords(bytes, pace) : readSingleValue(bytes);
+  checkNesting(tables);
+  return tables;
 }

@@ -42,13 +42,13 @@ function detailsOf(assignment: Row, file: ForeignFile): (string | null)[] {
   ];
 }
 
-function addPeriod(period: Row, file: ForeignFile, terms: Terms): void {
+function addPeriod(period: Row, file: ForeignFile, terms?: Terms): void {
   const row = asId(period.id);
   const assignments = asRows(period.assignments);
   const start = asTime(period.started_at);
   const end = endOrOpen(period.ended_at);
   const note = file.text(period.note);
-  const termNames = terms.ofPeriods.get(row);
+  const termNames = terms?.ofPeriods.get(row);
   const isOurEntry = file.data.ids === 'ours' && assignments.length === 1;
 
   // A period of nobody is handed on all the same, so that it is reported.
@@ -146,9 +146,13 @@ async function readComments(json: Row, file: ForeignFile): Promise<void> {
   });
 }
 
+export function readPeriods(periods: unknown, file: ForeignFile, terms?: Terms): Promise<void> {
+  return file.each(periods, 'frontEntries', (period) => addPeriod(period, file, terms));
+}
+
 export async function readFronts(json: Row, file: ForeignFile, terms: Terms): Promise<void> {
   const { data } = file;
-  await file.each(json.front_periods, 'frontEntries', (period) => addPeriod(period, file, terms));
+  await readPeriods(json.front_periods, file, terms);
   await file.each(json.front_events, 'frontEntries', (event) => addEvent(event, file));
   // Some apps write the same history both ways; others keep older events beside newer periods.
   data.switchesUntil = data.intervals.reduce<Instant | null>(

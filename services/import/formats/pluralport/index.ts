@@ -1,11 +1,13 @@
 import { APP } from '@/constants/app';
 
 import { dialectMarkup, readOtherExtensions } from './dialects';
-import { readFronts } from './fronts';
+import { readFronts, readPeriods } from './fronts';
 import { readGroups, readProfiles } from './profiles';
 import { readTerms } from './terms';
 import { readWriting } from './writing';
+import { readHead } from '../../file/content';
 import { readJsonEntry } from '../../file/json';
+import { type JsonDocument, readStreamed } from '../../file/json-document';
 import { unreadable } from '../../file/unreadable';
 import { depthOf, type Zip, type ZipEntry } from '../../file/zip';
 import type { Format, Reading, ZipPlace } from '../../format';
@@ -59,7 +61,7 @@ function systemOfShortIds(json: Row): string | null {
   return hasShortIds(asRows(json.members)) ? (asId(system?.id) ?? asText(system?.name)) : null;
 }
 
-async function read(json: Row, { pace }: Reading, place: ZipPlace | null): Promise<SourceData> {
+function startFile(json: Row, { pace }: Reading): ForeignFile {
   if ((json.pluralport_version ?? json.openplural_version) !== VERSION) {
     throw unreadable('unknownVersion', { app: 'PluralPort' });
   }
@@ -73,7 +75,14 @@ async function read(json: Row, { pace }: Reading, place: ZipPlace | null): Promi
     systemId: isOurs ? null : systemOfShortIds(json),
     marksCustomFronts: true,
   });
-  const file = new ForeignFile(data, pace, isOurs ? undefined : dialectMarkup);
+  return new ForeignFile(data, pace, isOurs ? undefined : dialectMarkup);
+}
+
+async function readRecords(
+  json: Row,
+  file: ForeignFile,
+  place: ZipPlace | null,
+): Promise<SourceData> {
   const terms = await readTerms(json, file);
   await readProfiles(json, file, terms, place);
   await readGroups(json, file);
@@ -81,8 +90,35 @@ async function read(json: Row, { pace }: Reading, place: ZipPlace | null): Promi
   await readWriting(json, file);
   readOtherExtensions(json, file);
   reportLeft(json, file);
-  return data;
+  return file.data;
 }
+
+async function read(json: Row, reading: Reading, place: ZipPlace | null): Promise<SourceData> {
+  return readRecords(json, startFile(json, reading), place);
+}
+
+function startsAsOurs(start: string): boolean {
+  return /^\s*\{\s*"pluralport_version"/.test(start) && start.includes(`"${APP.id}"`);
+}
+
+/** Porch's own periods need nothing else from the file, so they are never all held as JSON. */
+async function readOurs(
+  document: JsonDocument,
+  reading: Reading,
+  place: ZipPlace | null,
+): Promise<SourceData> {
+  if (asRow(await document.value('producer')).app_id !== APP.id) {
+    return read(await document.readToEnd(), reading, place);
+  }
+  const header: Record<string, unknown> = {};
+  for (const key of ['pluralport_version', 'exported_at', 'producer'])
+    header[key] = await document.value(key);
+  const file = startFile(header, reading);
+  for await (const periods of document.batches('front_periods')) await readPeriods(periods, file);
+  return readRecords(await document.readToEnd(), file, place);
+}
+
+const STREAMED = { matches: startsAsOurs, read: readOurs };
 
 /** The least deeply nested documents, one a folder. A whole PluralSpace account has several. */
 function documentsIn(zip: Zip): ZipEntry[] {
@@ -110,8 +146,16 @@ async function readZip(zip: Zip, reading: Reading): Promise<SourceData | null> {
   const documents = documentsIn(zip);
   const entry = documents[documents.length > 1 ? await chooseSystem(zip, documents, reading) : 0];
   if (!entry) return null;
+  const place = { zip, folder: entry.folder };
+  if (startsAsOurs(new TextDecoder().decode(await readHead(entry, reading.pace)))) {
+    return readStreamed(entry, STREAMED, reading, place);
+  }
   const json = asRow(await readJsonEntry(entry, reading.pace));
-  return matches(json) ? read(json, reading, { zip, folder: entry.folder }) : null;
+  return matches(json) ? read(json, reading, place) : null;
 }
 
-export const pluralPort: Format = { json: { matches, read }, readZip };
+export const pluralPort: Format = {
+  streamed: STREAMED,
+  json: { matches, read },
+  readZip,
+};
