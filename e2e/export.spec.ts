@@ -5,13 +5,18 @@ import AxeBuilder from '@axe-core/playwright';
 import { button, control, expect, launch, openSettings, shown, test } from './support/app';
 
 const SAMPLE = 'fixtures/imports/pluralport/typical.pluralport.zip';
+const PASSPHRASE = 'a lantern in the hall';
 
 /** A new install that takes this file at first launch, and then opens the export screen. */
-async function startFrom(page, file) {
+async function startFrom(page, file, passphrase = undefined) {
   await launch(page, /^Import from another app/);
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose a file').click();
   await (await chooser).setFiles(file);
+  if (passphrase) {
+    await page.getByLabel('Passphrase', { exact: true }).fill(passphrase);
+    await page.keyboard.press('Enter');
+  }
   await button(page, 'Import').click();
   await button(page, 'Done').click();
   await openSettings(page);
@@ -22,9 +27,7 @@ async function download(page, label) {
   const started = page.waitForEvent('download');
   await button(page, label).click();
   const file = await started;
-  await expect(
-    page.getByText(`If you saved or sent it, look for ${file.suggestedFilename()}`).first(),
-  ).toBeVisible();
+  await expect(page.getByText(`Exported as ${file.suggestedFilename()}`).first()).toBeVisible();
   return {
     name: file.suggestedFilename(),
     mimeType: '',
@@ -36,9 +39,9 @@ async function fullExport(page) {
   return JSON.parse((await download(page, 'Export everything')).buffer);
 }
 
-async function onAnotherInstall(browser, file) {
+async function onAnotherInstall(browser, file, passphrase = undefined) {
   const page = await (await browser.newContext()).newPage();
-  await startFrom(page, file);
+  await startFrom(page, file, passphrase);
   const exported = await fullExport(page);
   await page.context().close();
   return exported;
@@ -51,9 +54,12 @@ function temporaryFolders(page) {
   });
 }
 
-test('a full export gives everything back on a new install', async ({ page, browser }) => {
+test('a full export, with a passphrase too, gives everything back on a new install', async ({
+  page,
+  browser,
+}) => {
   await startFrom(page, SAMPLE);
-  await expect(shown(page, /^Neither file is encrypted/)).toBeVisible();
+  await expect(shown(page, /^Anyone who gets an export/)).toBeVisible();
   await expect(shown(page, 'No export yet')).toBeVisible();
   expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
 
@@ -64,7 +70,13 @@ test('a full export gives everything back on a new install', async ({ page, brow
 
   const before = JSON.parse(file.buffer);
   expect(before.members.filter((member) => member.photoBase64)).toHaveLength(2);
-  expect(await onAnotherInstall(browser, file)).toEqual({
+
+  await button(page, 'Export with a passphrase').click();
+  await page.getByLabel('Passphrase', { exact: true }).fill(PASSPHRASE);
+  await page.getByLabel('Passphrase again').fill(PASSPHRASE);
+  const sealed = await download(page, /^Export$/);
+  expect(sealed.buffer.includes('members')).toBe(false);
+  expect(await onAnotherInstall(browser, sealed, PASSPHRASE)).toEqual({
     ...before,
     exportedAt: expect.any(String),
   });

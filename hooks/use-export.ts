@@ -1,50 +1,63 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { i18n } from '@/locales/i18n';
+import { saveFile, SAVES_TO_FOLDER } from '@/services/device/save-file';
 import { shareFile } from '@/services/device/share-file';
-import { type ExportKind, shareExport } from '@/services/export/share-export';
+import type { ShareFile } from '@/services/device/share-file.types';
+import { type ExportKind, type ExportRequest, shareExport } from '@/services/export/share-export';
 import { attempt } from '@/store/run-service';
 import { showToast } from '@/store/toasts';
-import { AppError } from '@/utils/app-error';
+
+export type Destination = 'save' | 'send';
 
 export type Exporter = {
   /** The export that is being made, if any. */
   running: { kind: ExportKind; fraction: number } | null;
-  /** The full export was refused for its size, and is on offer without photos. */
-  photosTooLarge: boolean;
-  start(kind: ExportKind): Promise<void>;
+  start(request: ExportRequest): Promise<void>;
   cancel(): void;
 };
 
-/** One export at a time. Leaving the screen cancels it, so that no share sheet opens elsewhere. */
-export function useExport(): Exporter {
+/**
+ * One export at a time. Leaving the screen cancels it, so that no share sheet opens elsewhere.
+ * `askDestination` is only called where saving and sending are two things.
+ */
+export function useExport(askDestination: () => Promise<Destination | null>): Exporter {
   const [running, setRunning] = useState<Exporter['running']>(null);
-  const [photosTooLarge, setPhotosTooLarge] = useState(false);
   const task = useRef<AbortController | null>(null);
   useEffect(() => () => task.current?.abort(), []);
 
-  async function start(kind: ExportKind): Promise<void> {
-    if (task.current) return;
-    task.current = new AbortController();
-    const { signal } = task.current;
+  async function start(request: ExportRequest): Promise<void> {
+    const destination = SAVES_TO_FOLDER ? await askDestination() : 'save';
+    if (!destination || task.current) return;
+    const own = (task.current = new AbortController());
+    const { signal } = own;
     const onProgress = (done: number): void => {
       const fraction = Math.floor(done * 100) / 100;
-      setRunning((shown) => (shown?.fraction === fraction ? shown : { kind, fraction }));
+      setRunning((shown) =>
+        shown?.fraction === fraction ? shown : { kind: request.kind, fraction },
+      );
     };
+    const release = (): void => {
+      if (task.current !== own) return;
+      task.current = null;
+      setRunning(null);
+    };
+    const handOver: ShareFile = (file) => {
+      // iOS's share sheet never answers if an app was chosen and then left, so nothing waits for it.
+      if (!SAVES_TO_FOLDER) release();
+      return (destination === 'save' ? saveFile : shareFile)(file);
+    };
+
     onProgress(0);
-    const outcome = await attempt((context) =>
-      shareExport(context, kind, shareFile, { signal, onProgress }).catch((error: unknown) => {
-        if (error instanceof AppError && error.key === 'importing.errors.exportTooLarge') {
-          setPhotosTooLarge(true);
-        }
-        throw error;
-      }),
-    );
-    task.current = null;
-    setRunning(null);
-    if (outcome.ok) showToast({ message: i18n.t('exporting.ready', { name: outcome.value }) });
-    else if (!signal.aborted) showToast({ message: outcome.message, isError: true });
+    const result = await attempt(shareExport, request, handOver, { signal, onProgress });
+    release();
+    if (!result.ok) {
+      if (!signal.aborted) showToast({ message: result.message, isError: true });
+    } else if (result.value.outcome !== 'cancelled') {
+      const { name, outcome } = result.value;
+      showToast({ message: i18n.t(outcome ? 'exporting.saved' : 'exporting.ready', { name }) });
+    }
   }
 
-  return { running, photosTooLarge, start, cancel: () => task.current?.abort() };
+  return { running, start, cancel: () => task.current?.abort() };
 }

@@ -4,14 +4,21 @@ export const exporting = defineMessages({
   en: {
     title: 'Export',
     notEncrypted:
-      'Neither file is encrypted. Anyone who gets one can read it, so choose with care where it goes.',
+      'Anyone who gets an export can read it, unless it has a passphrase. Choose with care where it goes.',
     preparing: 'Preparing the file',
     ready: 'If you saved or sent it, look for {{name}}',
+    saved: 'Exported as {{name}}',
+    destination: {
+      title: 'Where should the file go?',
+      message:
+        'Only a full export that is saved to a folder counts as your last export. Android doesn’t tell Porch whether a file was sent.',
+      save: 'Save to a folder',
+      send: 'Send to an app',
+    },
     full: {
       title: 'Full export',
       about: 'Everything in Porch, photos included. Import it on a new phone to get it all back.',
       action: 'Export everything',
-      withoutPhotos: 'Export without photos',
     },
     pluralPort: {
       title: 'For another app',
@@ -35,6 +42,7 @@ export const exporting = defineMessages({
         'This is an export from Porch in the PluralPort (OpenPlural) format, version 0.1. Import the whole zip into an app that reads that format.\n\nIt is not encrypted. Anyone who has this file can read it.',
     },
     errors: {
+      changedMeanwhile: 'Something was changed while the file was being made. Please export again.',
       tooLarge:
         'This file would be over {{megabytes, number}} MB, more than Porch can read back, so it was not made.',
     },
@@ -42,15 +50,22 @@ export const exporting = defineMessages({
   es: {
     title: 'Exportar',
     notEncrypted:
-      'Ninguno de los archivos está cifrado. Cualquiera que lo tenga podrá leerlo, así que elige con cuidado dónde lo guardas.',
+      'Cualquiera que tenga una exportación podrá leerla, salvo que lleve frase de contraseña. Elige con cuidado dónde la guardas.',
     preparing: 'Preparando el archivo',
     ready: 'Si lo guardaste o lo enviaste, busca {{name}}',
+    saved: 'Exportado como {{name}}',
+    destination: {
+      title: '¿Adónde va el archivo?',
+      message:
+        'Solo cuenta como última exportación una completa guardada en una carpeta. Android no le dice a Porch si un archivo se envió.',
+      save: 'Guardar en una carpeta',
+      send: 'Enviar a una app',
+    },
     full: {
       title: 'Exportación completa',
       about:
         'Todo lo que hay en Porch, fotos incluidas. Impórtalo en un teléfono nuevo para recuperarlo todo.',
       action: 'Exportar todo',
-      withoutPhotos: 'Exportar sin fotos',
     },
     pluralPort: {
       title: 'Para otra app',
@@ -76,6 +91,7 @@ export const exporting = defineMessages({
         'Esta es una exportación de Porch en el formato PluralPort (OpenPlural), versión 0.1. Importa el zip entero en una app que lea ese formato.\n\nNo está cifrada. Cualquiera que tenga este archivo puede leerlo.',
     },
     errors: {
+      changedMeanwhile: 'Algo cambió mientras se creaba el archivo. Vuelve a exportar.',
       tooLarge:
         'Este archivo superaría los {{megabytes, number}} MB, más de lo que Porch puede volver a leer, así que no se creó.',
     },
@@ -83,15 +99,22 @@ export const exporting = defineMessages({
   de: {
     title: 'Exportieren',
     notEncrypted:
-      'Keine der Dateien ist verschlüsselt. Wer eine bekommt, kann sie lesen. Überlege also gut, wohin sie geht.',
+      'Wer einen Export bekommt, kann ihn lesen, außer er hat eine Passphrase. Überlege also gut, wohin er geht.',
     preparing: 'Die Datei wird vorbereitet',
     ready: 'Wenn du die Datei gespeichert oder gesendet hast, suche nach {{name}}',
+    saved: 'Exportiert als {{name}}',
+    destination: {
+      title: 'Wohin soll die Datei?',
+      message:
+        'Als letzter Export zählt nur ein vollständiger, der in einem Ordner gespeichert wird. Android sagt Porch nicht, ob eine Datei gesendet wurde.',
+      save: 'In einem Ordner speichern',
+      send: 'An eine App senden',
+    },
     full: {
       title: 'Vollständiger Export',
       about:
         'Alles in Porch, mit Fotos. Importiere die Datei auf einem neuen Handy, und alles ist wieder da.',
       action: 'Alles exportieren',
-      withoutPhotos: 'Ohne Fotos exportieren',
     },
     pluralPort: {
       title: 'Für eine andere App',
@@ -115,6 +138,8 @@ export const exporting = defineMessages({
         'Dies ist ein Export aus Porch im Format PluralPort (OpenPlural), Version 0.1. Importiere das ganze Zip in eine App, die dieses Format liest.\n\nEr ist nicht verschlüsselt. Wer diese Datei hat, kann sie lesen.',
     },
     errors: {
+      changedMeanwhile:
+        'Während die Datei entstand, wurde etwas geändert. Bitte exportiere noch einmal.',
       tooLarge:
         'Diese Datei wäre größer als {{megabytes, number}} MB. So viel kann Porch nicht wieder einlesen, darum wurde sie nicht erstellt.',
     },
@@ -122,15 +147,22 @@ export const exporting = defineMessages({
   fr: {
     title: 'Exporter',
     notEncrypted:
-      'Aucun de ces fichiers n’est chiffré. Toute personne qui en obtient un peut le lire, alors choisis bien où il va.',
+      'Toute personne qui obtient un export peut le lire, sauf s’il a une phrase secrète. Choisis bien où il va.',
     preparing: 'Préparation du fichier',
     ready: 'Si tu l’as enregistré ou envoyé, cherche {{name}}',
+    saved: 'Exporté sous le nom {{name}}',
+    destination: {
+      title: 'Où mettre le fichier ?',
+      message:
+        'Seul un export complet enregistré dans un dossier compte comme dernier export. Android ne dit pas à Porch si un fichier a été envoyé.',
+      save: 'Enregistrer dans un dossier',
+      send: 'Envoyer à une appli',
+    },
     full: {
       title: 'Export complet',
       about:
         'Tout ce qui est dans Porch, photos comprises. Importe-le sur un nouveau téléphone pour tout retrouver.',
       action: 'Tout exporter',
-      withoutPhotos: 'Exporter sans les photos',
     },
     pluralPort: {
       title: 'Pour une autre appli',
@@ -156,6 +188,7 @@ export const exporting = defineMessages({
         'Ceci est un export de Porch au format PluralPort (OpenPlural), version 0.1. Importe le zip entier dans une appli qui lit ce format.\n\nIl n’est pas chiffré. Toute personne qui a ce fichier peut le lire.',
     },
     errors: {
+      changedMeanwhile: 'Quelque chose a changé pendant la création du fichier. Exporte à nouveau.',
       tooLarge:
         'Ce fichier dépasserait {{megabytes, number}} Mo, plus que ce que Porch peut relire. Il n’a donc pas été créé.',
     },
@@ -163,15 +196,22 @@ export const exporting = defineMessages({
   'pt-BR': {
     title: 'Exportar',
     notEncrypted:
-      'Nenhum dos arquivos é criptografado. Quem tiver um deles poderá ler tudo, então escolha com cuidado onde guardar.',
+      'Quem tiver uma exportação poderá ler tudo, a menos que ela tenha frase secreta. Escolha com cuidado onde guardar.',
     preparing: 'Preparando o arquivo',
     ready: 'Se você salvou ou enviou, procure por {{name}}',
+    saved: 'Exportado como {{name}}',
+    destination: {
+      title: 'Para onde vai o arquivo?',
+      message:
+        'Só conta como última exportação uma completa salva em uma pasta. O Android não diz ao Porch se um arquivo foi enviado.',
+      save: 'Salvar em uma pasta',
+      send: 'Enviar para um app',
+    },
     full: {
       title: 'Exportação completa',
       about:
         'Tudo o que está no Porch, com as fotos. Importe em um celular novo para ter tudo de volta.',
       action: 'Exportar tudo',
-      withoutPhotos: 'Exportar sem fotos',
     },
     pluralPort: {
       title: 'Para outro app',
@@ -197,6 +237,7 @@ export const exporting = defineMessages({
         'Esta é uma exportação do Porch no formato PluralPort (OpenPlural), versão 0.1. Importe o zip inteiro em um app que leia esse formato.\n\nEla não é criptografada. Quem tiver este arquivo pode lê-lo.',
     },
     errors: {
+      changedMeanwhile: 'Algo mudou enquanto o arquivo era criado. Exporte de novo.',
       tooLarge:
         'Este arquivo passaria de {{megabytes, number}} MB, mais do que o Porch consegue ler de volta, por isso não foi criado.',
     },

@@ -6,3 +6,4 @@ export { members } from './members';
 export { settings } from './settings';
 export { statistics } from './statistics';
 export { together } from './together';
+export { exporting } from './exporting';

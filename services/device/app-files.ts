@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { getInfoAsync } from 'expo-file-system/legacy';
 import { Image } from 'expo-image';
 
 import type { FileStore } from './file-store';
@@ -44,9 +45,10 @@ export const appFiles: FileStore = {
   move: async (from, to) => fileAt(from).move(withFolder(to), { overwrite: true }),
   copy: async (from, to) => fileAt(from).copy(withFolder(to), { overwrite: true }),
   async checksum(path) {
-    const { md5 } = fileAt(path);
-    if (md5 === null) throw new Error('The file cannot be read.');
-    return md5;
+    // `File.md5` would hash a whole backup on the thread that answers taps.
+    const info = await getInfoAsync(fileAt(path).uri, { md5: true });
+    if (!info.exists || !info.md5) throw new Error('The file cannot be read.');
+    return info.md5;
   },
   async clearCaches() {
     for (const name of PICKER_FOLDERS) {

@@ -1,123 +1,82 @@
+/** The full export, written from the registry. docs/maintainers/export-format.md describes it. */
 import { EXPORT_FORMAT } from '@/constants/export-format';
-import { MAX_BYTES } from '@/constants/file-limits';
 import type { Context } from '@/services/context';
-import type { Session } from '@/services/database/database';
-import { type FileStore, FOLDERS } from '@/services/device/file-store';
-import { SINGLE_RECORD_NAMES, SINGLE_RECORDS } from '@/services/records/registry';
+import { type RecordKind, RECORDS, SINGLE_RECORDS } from '@/services/records/registry';
 import { readSettings } from '@/services/settings/settings.service';
+import { COLLECTIONS } from '@/types/import-link';
 import { portableSettingsSchema } from '@/types/settings';
-import { AppError } from '@/utils/app-error';
 import { toBase64 } from '@/utils/base64';
 import { Pace, type TaskOptions } from '@/utils/pace';
 
-import {
-  type Exported,
-  isoTime,
-  LISTS,
-  readImportLinks,
-  readSingleRecord,
-} from './full-export-lists';
+import { importedFiles, linkBlocks } from './full-export-links';
+import { fieldsJson, objectJson, partJson } from './json-sql';
+import { encoded, isoTime, listText } from './json-text';
+import { SteadyReader } from './steady-reader';
+import { listStoredPhotos } from './stored-photos';
 
-export type FullExportOptions = TaskOptions & {
-  /** The way out for a system whose photos would make the file too large to be read back. */
-  withoutPhotos?: boolean;
+type Job = {
+  reader: SteadyReader;
+  /** The JSON for the photo at a path. */
+  photoJson(path: string | null): Promise<string>;
+  /** Call it after each page. */
+  onStep(): void;
 };
 
-/** The records, in the form in which they wait to be written. */
-type Content = { members: Exported[]; rest: Uint8Array[] };
-
-/** The share of the progress bar that reading the records takes. */
-const READING = 0.5;
-const encoder = new TextEncoder();
-
-async function readPersonalParts(session: Session, files: FileStore | null): Promise<Exported> {
-  const parts: Exported = {};
-  for (const name of SINGLE_RECORD_NAMES) {
-    const record = await readSingleRecord(session, SINGLE_RECORDS[name]);
-    if (record && 'photoUri' in record) {
-      const photo = await files?.read(String(record.photoUri)).catch(() => null);
-      record.photoBase64 = photo ? toBase64(photo) : null;
-      delete record.photoUri;
-    }
-    parts[name] = record;
-  }
-  return { ...parts, settings: portableSettingsSchema.parse(await readSettings(session)) };
-}
-
-/** Reads every record in one turn with the database, so that the file shows one moment. */
-async function readContent(
-  session: Session,
-  photos: FileStore | null,
-  pace: Pace,
-): Promise<Content> {
-  const content: Content = { members: [], rest: [] };
-  let sizeBytes = 0;
-  const add = (text: string): void => {
-    const bytes = encoder.encode(text);
-    checkSize((sizeBytes += bytes.length));
-    content.rest.push(bytes);
-  };
-
-  const { members, ...others } = LISTS;
-  await members(session, (page) => content.members.push(...page), pace);
-  const lists = Object.entries({ ...others, importLinks: readImportLinks });
-  for (const [index, [name, readList]] of lists.entries()) {
-    let pages = 0;
-    add(`],\n"${name}":[`);
-    const addPage = (page: Exported[]): void =>
-      add((pages++ ? ',' : '') + JSON.stringify(page).slice(1, -1));
-    await readList(session, addPage, pace);
-    pace.progress((READING * (index + 1)) / lists.length);
-  }
-  add(`],\n${JSON.stringify(await readPersonalParts(session, photos)).slice(1)}\n`);
-  return content;
-}
-
-function checkSize(sizeBytes: number): void {
-  if (sizeBytes > MAX_BYTES.json) throw new AppError('importing.errors.exportTooLarge');
-}
-
-/**
- * The full export as UTF-8 JSON in pieces, with only one photo in memory at a time. One that would
- * be too large to be read back is refused before its first piece.
- */
-export async function* exportFull(
-  { db, files, now }: Context,
-  options: FullExportOptions = {},
-): AsyncGenerator<Uint8Array> {
-  const pace = new Pace(options);
-  const { members, rest } = await db.read((session) =>
-    readContent(session, options.withoutPhotos ? null : files, pace),
-  );
-  const stored = options.withoutPhotos ? [] : await files.list(FOLDERS.photos);
-  const photoSizes = new Map(
-    stored.map((file) => [`${FOLDERS.photos}/${file.name}`, file.sizeBytes]),
-  );
-
-  const header = JSON.stringify({ ...EXPORT_FORMAT, exportedAt: isoTime(now()) });
-  const opening = encoder.encode(`${header.slice(0, -1)},\n"members":[`);
-  let sizeBytes = rest.reduce((sum, piece) => sum + piece.length, opening.length);
-  const profiles = await pace.map(members, ({ photoUri, ...member }, index) => {
-    const path = String(photoUri);
-    // A photo whose file is lost must not keep everything else from being exported.
-    const photoBytes = photoSizes.get(path);
-    const fields = JSON.stringify(member).slice(0, -1);
-    const start = encoder.encode(`${index ? ',\n' : ''}${fields},"photoBase64":`);
-    sizeBytes += start.length + 'null}'.length + Math.ceil((photoBytes ?? 0) / 3) * 4;
-    return { start, path: photoBytes ? path : null };
+/** The records of one kind, a page of them at a time, or one at a time where they have photos. */
+async function* recordRuns(
+  { table, fields, parts }: RecordKind,
+  first: Record<string, string>,
+  { reader, photoJson, onStep }: Job,
+): AsyncGenerator<string | null> {
+  const photo = fields.find(({ kind }) => kind === 'photo');
+  const json = objectJson({
+    ...first,
+    ...fieldsJson(fields.filter((field) => field !== photo)),
+    ...Object.fromEntries(Object.entries(parts).map(([name, part]) => [name, partJson(part)])),
   });
-  checkSize(sizeBytes);
+  const select = photo ? `${json}, ${photo.column}` : `group_concat(${json}, ',')`;
+  for await (const rows of reader.pages<[string, string | null]>({ table, key: 'rowid', select })) {
+    for (const [text, path] of rows) {
+      yield photo ? `${text.slice(0, -1)},"photoBase64":${await photoJson(path)}}` : text;
+    }
+    onStep();
+  }
+}
 
-  yield opening;
-  for (const [index, { start, path }] of profiles.entries()) {
-    yield start;
-    yield encoder.encode(path ? `"${toBase64(await files.read(path))}"}` : 'null}');
-    pace.progress(READING + ((1 - READING) * index) / profiles.length);
+async function startJob(context: Context, pace: Pace): Promise<Job> {
+  const reader = new SteadyReader(context.db, pace);
+  const tables = [...Object.values(RECORDS).map(({ table }) => table), 'import_links'];
+  const pages = await reader.countPages(tables);
+  const photos = await listStoredPhotos(context);
+  const onStep = pace.inSteps(pages + photos.size);
+  async function photoJson(path: string | null): Promise<string> {
+    if (!path || !photos.has(path)) return 'null';
+    onStep();
     await pace.breathe();
+    return `"${toBase64(await context.files.read(path))}"`;
   }
-  for (const piece of rest) {
-    yield piece;
-    await pace.breathe();
+  return { reader, photoJson, onStep };
+}
+
+async function* exportText(context: Context, pace: Pace): AsyncGenerator<string> {
+  const job = await startJob(context, pace);
+  // The reader knows by these first keys that it can take the file in pieces.
+  yield JSON.stringify({ ...EXPORT_FORMAT, exportedAt: isoTime(context.now()) }).slice(0, -1);
+  for (const name of COLLECTIONS) {
+    yield* listText(name, recordRuns(RECORDS[name], { id: 'json_quote(id)' }, job));
   }
+  yield* listText('importLinks', linkBlocks(job.reader, job.onStep));
+  yield* listText('importedFiles', await importedFiles(job.reader));
+  for (const [name, kind] of Object.entries(SINGLE_RECORDS)) {
+    const record = await recordRuns(kind, {}, job).next();
+    yield `,\n"${name}":${record.value ?? 'null'}`;
+  }
+  const settings = portableSettingsSchema.parse(await job.reader.read(readSettings));
+  yield `,\n"settings":${JSON.stringify(settings)}}\n`;
   pace.progress(1);
+}
+
+/** UTF-8 JSON in pieces, with one page of records or one photo in memory at a time. */
+export function exportFull(context: Context, options?: TaskOptions): AsyncGenerator<Uint8Array> {
+  return encoded(exportText(context, new Pace(options)));
 }

@@ -23,7 +23,8 @@ afterEach(() => jest.restoreAllMocks());
 
 it.each([
   ['full', /^porch-2026-12-0\d\.json$/, 'application/json', '"photoBase64":"cGhvdG8="', true],
-  ['fullWithoutPhotos', /^porch-[\d-]+\.json$/, 'application/json', '"photoBase64":null', true],
+  ['protected', /^porch-[\d-]+\.json\.age$/, 'application/octet-stream', '-> scrypt', true],
+  ['pluralKit', /^porch-[\d-]+\.pk\.json$/, 'application/json', '"switches"', false],
   [
     'pluralPortJson',
     /^porch-[\d-]+\.pluralport\.json$/,
@@ -35,9 +36,9 @@ it.each([
 ])('hands over %s, then removes it', async (kind, name, mimeType, content, isFull) => {
   const context = await createSystem();
   let shared;
-  await shareExport(context, kind, async (file) => {
+  await shareExport(context, { kind, passphrase: 'a lantern' }, async (file) => {
     shared = { ...file, content: readFileSync(fileURLToPath(file.uri), 'latin1') };
-    return { mayStillBeRead: false };
+    return { mayStillBeRead: false, outcome: 'saved' };
   });
   expect(shared).toMatchObject({ name: expect.stringMatching(name), mimeType });
   expect(shared.content).toContain(content);
@@ -45,10 +46,16 @@ it.each([
   expect(await lastExportAt(context)).toBe(isFull ? context.now() : null);
 });
 
+it.each(['cancelled', undefined])('notes no export when the outcome is %s', async (outcome) => {
+  const context = await createSystem();
+  await shareExport(context, { kind: 'full' }, async () => ({ mayStillBeRead: false, outcome }));
+  expect([temporaryFiles(context), await lastExportAt(context)]).toEqual([[], null]);
+});
+
 it('leaves the file for a while where the other app may still be reading it', async () => {
   const context = await createSystem();
   const timer = jest.spyOn(global, 'setTimeout');
-  await shareExport(context, 'full', async () => ({ mayStillBeRead: true }));
+  await shareExport(context, { kind: 'full' }, async () => ({ mayStillBeRead: true }));
   expect(temporaryFiles(context)).toHaveLength(1);
 
   const index = timer.mock.calls.findIndex(([, delay]) => delay === 10 * MINUTE);
@@ -60,14 +67,16 @@ it('leaves the file for a while where the other app may still be reading it', as
 it('leaves nothing, and notes no export, after a failure or a cancel', async () => {
   const context = await createSystem();
   const shareFile = jest.fn().mockRejectedValue(new Error('No app can take it'));
-  await expect(shareExport(context, 'full', shareFile)).rejects.toThrow('No app');
+  await expect(shareExport(context, { kind: 'full' }, shareFile)).rejects.toThrow('No app');
 
   const controller = new AbortController();
   const options = {
     signal: controller.signal,
     onProgress: (done) => done === 1 && controller.abort(),
   };
-  await expect(shareExport(context, 'full', shareFile, options)).rejects.toThrow(Cancelled);
+  await expect(shareExport(context, { kind: 'full' }, shareFile, options)).rejects.toThrow(
+    Cancelled,
+  );
 
   expect(shareFile).toHaveBeenCalledTimes(1);
   expect([temporaryFiles(context), await lastExportAt(context)]).toEqual([[], null]);

@@ -9,55 +9,90 @@ import type { ShareFile } from '@/services/device/share-file.types';
 import { updateSettings } from '@/services/settings/settings.service';
 import { Pace, type TaskOptions } from '@/utils/pace';
 
+import { protect } from './age-passphrase';
 import { exportFull } from './full-export';
+import { pluralKitJson, type PluralKitOptions } from './pluralkit';
 import { pluralPortJson, pluralPortZip } from './pluralport';
 
-const exportWithoutPhotos: typeof exportFull = (context, options) =>
-  exportFull(context, { ...options, withoutPhotos: true });
+export type ExportRequest =
+  | { kind: 'full' | 'pluralPortZip' | 'pluralPortJson' }
+  | { kind: 'protected'; passphrase: string }
+  | ({ kind: 'pluralKit' } & PluralKitOptions);
+export type ExportKind = ExportRequest['kind'];
 
-/** A file's name is seen by people who never open it, so ours says nothing of what it holds. */
-const KINDS = {
-  full: { write: exportFull, ending: '.json', mimeType: 'application/json' },
-  fullWithoutPhotos: { write: exportWithoutPhotos, ending: '.json', mimeType: 'application/json' },
-  pluralPortZip: { write: pluralPortZip, ending: '.pluralport.zip', mimeType: 'application/zip' },
-  pluralPortJson: {
-    write: pluralPortJson,
-    ending: '.pluralport.json',
-    mimeType: 'application/json',
-  },
+type FileToMake = {
+  ending: string;
+  mimeType: string;
+  content: Uint8Array | AsyncIterable<Uint8Array>;
 };
-export type ExportKind = keyof typeof KINDS;
+export type SharedFile = { name: string; outcome: Awaited<ReturnType<ShareFile>>['outcome'] };
 
 /** How long another app gets to finish reading. If Porch closes first, its next launch tidies up. */
 const READING_TIME = 10 * MINUTE;
 
-/** Writes an export to a temporary file, hands it over and removes it. Gives the file's name. */
-export async function shareExport(
-  context: Context,
-  kind: ExportKind,
+function fileFor(context: Context, request: ExportRequest, task?: TaskOptions): FileToMake {
+  const mimeType = 'application/json';
+  switch (request.kind) {
+    case 'full':
+      return { ending: '.json', mimeType, content: exportFull(context, task) };
+    case 'protected': {
+      const content = protect(exportFull(context, task), request.passphrase, new Pace(task));
+      return { ending: '.json.age', mimeType: 'application/octet-stream', content };
+    }
+    case 'pluralPortZip': {
+      const content = pluralPortZip(context, task);
+      return { ending: '.pluralport.zip', mimeType: 'application/zip', content };
+    }
+    case 'pluralPortJson':
+      return { ending: '.pluralport.json', mimeType, content: pluralPortJson(context, task) };
+    case 'pluralKit':
+      return {
+        ending: '.pk.json',
+        mimeType,
+        content: pluralKitJson(context, { ...request, ...task }),
+      };
+  }
+}
+
+/** Writes the content to a temporary file, hands that over and removes it. */
+export async function shareAsFile(
+  { files, now, newId }: Context,
+  { ending, mimeType, content }: FileToMake,
   shareFile: ShareFile,
-  options?: TaskOptions,
-): Promise<string> {
-  const { files } = context;
-  const { write, ending, mimeType } = KINDS[kind];
-  const madeAt = context.now();
-  const name = `${APP.name.toLowerCase()}-${lightFormat(madeAt, 'yyyy-MM-dd')}${ending}`;
+): Promise<SharedFile> {
+  // A file's name is seen by people who never open it, so ours says little of what it holds.
+  const name = `${APP.name.toLowerCase()}-${lightFormat(now(), 'yyyy-MM-dd')}${ending}`;
   // A folder of its own, since an earlier file of this name may still be being read.
-  const folder = `${FOLDERS.temporary}/${context.newId()}`;
+  const folder = `${FOLDERS.temporary}/${newId()}`;
   const path = `${folder}/${name}`;
   const remove = (): Promise<void> => files.remove(folder).catch(() => undefined);
 
   let mayStillBeRead = false;
   try {
     // In turn, so that no photo is swept away between being listed and being read.
-    await inFileTurn(files, () => files.write(path, write(context, options)));
-    new Pace(options).checkCancelled();
-    ({ mayStillBeRead } = await shareFile({ uri: await files.uri(path), name, mimeType }));
+    await inFileTurn(files, () => files.write(path, content));
+    const shared = await shareFile({ uri: await files.uri(path), name, mimeType });
+    mayStillBeRead = shared.mayStillBeRead;
+    return { name, outcome: shared.outcome };
   } finally {
     if (mayStillBeRead) setTimeout(remove, READING_TIME);
     else await remove();
   }
-  if (kind === 'full' || kind === 'fullWithoutPhotos')
-    await updateSettings(context, { lastExportAt: madeAt });
-  return name;
+}
+
+/** Only a full export that is known to be saved counts as the last export. */
+export async function shareExport(
+  context: Context,
+  request: ExportRequest,
+  shareFile: ShareFile,
+  task?: TaskOptions,
+): Promise<SharedFile> {
+  const madeAt = context.now();
+  const shared = await shareAsFile(context, fileFor(context, request, task), (file) => {
+    new Pace(task).checkCancelled();
+    return shareFile(file);
+  });
+  const isFull = request.kind === 'full' || request.kind === 'protected';
+  if (isFull && shared.outcome === 'saved') await updateSettings(context, { lastExportAt: madeAt });
+  return shared;
 }

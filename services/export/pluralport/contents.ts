@@ -1,36 +1,30 @@
 import { asc } from 'drizzle-orm';
 
 import type { Context } from '@/services/context';
-import type { Session } from '@/services/database/database';
-import { groupMembers, groups, members } from '@/services/database/schema';
-import { FOLDERS } from '@/services/device/file-store';
+import { groupMembers, groups, members, systemProfile } from '@/services/database/schema';
 import { readLocalState, writeLocalState } from '@/services/settings/local-state.service';
-import type { Group, Instant, Member } from '@/types/model';
+import type { Instant } from '@/types/model';
 import type { Pace } from '@/utils/pace';
 
-const SYSTEM_ID_KEY = 'pluralPortSystemId';
-const ENTRIES_PER_PAGE = 2000;
+import { SteadyReader } from '../steady-reader';
+import { listStoredPhotos } from '../stored-photos';
 
-export type EntryRow = [
-  rowid: number,
-  startAt: Instant,
-  endAt: Instant | null,
-  id: string,
-  memberId: string,
-  isPrimary: number,
-  status: string | null,
-  notes: string | null,
-];
+export const SYSTEM_ID_KEY = 'pluralPortSystemId';
 
-/** All that the file will hold but the photos' bytes, as it stood at one moment. */
+/** A member or the system, with a photo whose file exists. */
+export type PhotoOwner = { id: string; photoUri: string };
+
+/** All that the file will hold but the front history and the photos' bytes. */
 export type Contents = {
-  systemId: string;
+  system: Partial<Omit<typeof systemProfile.$inferSelect, 'id'>> & { id: string };
   exportedAt: Instant;
-  members: Member[];
-  groups: Omit<Group, 'memberIds'>[];
+  members: (typeof members.$inferSelect)[];
+  groups: (typeof groups.$inferSelect)[];
   memberships: { groupId: string; memberId: string }[];
-  /** Oldest first. */
-  entryPages: EntryRow[][];
+  photoOwners: PhotoOwner[];
+  hasEntries: boolean;
+  /** For the front history, as it stood at the same moment. */
+  reader: SteadyReader;
 };
 
 async function keepSystemId({ db, newId }: Context): Promise<string> {
@@ -42,43 +36,28 @@ async function keepSystemId({ db, newId }: Context): Promise<string> {
   });
 }
 
-async function readEntryPages({ rows }: Session, pace: Pace): Promise<EntryRow[][]> {
-  const pages: EntryRow[][] = [];
-  for (;;) {
-    const [rowid = 0, startAt = Number.MIN_SAFE_INTEGER] = pages.at(-1)?.at(-1) ?? [];
-    const page = await rows<EntryRow>(
-      `SELECT rowid, start_at, end_at, id, member_id, is_primary, status, notes FROM front_entries
-       WHERE (start_at, rowid) > (?, ?) ORDER BY start_at, rowid LIMIT ${ENTRIES_PER_PAGE}`,
-      [startAt, rowid],
-    );
-    if (page.length === 0) return pages;
-    pages.push(page);
-    await pace.breathe();
-  }
-}
-
 export async function readContents(context: Context, pace: Pace): Promise<Contents> {
-  const systemId = await keepSystemId(context);
-  const contents = await context.db.read(async (session) => {
-    const { orm } = session;
-    return {
-      systemId,
-      exportedAt: context.now(),
-      members: await orm.select().from(members).orderBy(asc(members.createdAt), asc(members.id)),
-      groups: await orm.select().from(groups).orderBy(asc(groups.order), asc(groups.id)),
-      memberships: await orm
-        .select()
-        .from(groupMembers)
-        .orderBy(asc(groupMembers.groupId), asc(groupMembers.memberId)),
-      entryPages: await readEntryPages(session, pace),
-    };
-  });
+  const id = await keepSystemId(context);
+  const reader = new SteadyReader(context.db, pace);
+  const contents = await reader.read(async ({ orm, rows }) => ({
+    system: { ...(await orm.select().from(systemProfile).get()), id },
+    exportedAt: context.now(),
+    members: await orm.select().from(members).orderBy(asc(members.createdAt), asc(members.id)),
+    groups: await orm.select().from(groups).orderBy(asc(groups.order), asc(groups.id)),
+    memberships: await orm
+      .select()
+      .from(groupMembers)
+      .orderBy(asc(groupMembers.groupId), asc(groupMembers.memberId)),
+    hasEntries: (await rows('SELECT 1 FROM front_entries LIMIT 1')).length > 0,
+  }));
 
   // A reference to a photo that is gone would make Prism refuse the whole file.
-  const names = await context.files.names(FOLDERS.photos);
-  const stored = new Set(names.map((name) => `${FOLDERS.photos}/${name}`));
-  for (const member of contents.members) {
-    if (member.photoUri && !stored.has(member.photoUri)) member.photoUri = null;
+  const stored = await listStoredPhotos(context);
+  const photoOwners: PhotoOwner[] = [];
+  for (const owner of [...contents.members, contents.system]) {
+    const { id: ownerId, photoUri } = owner;
+    if (photoUri && stored.has(photoUri)) photoOwners.push({ id: ownerId, photoUri });
+    else owner.photoUri = null;
   }
-  return contents;
+  return { ...contents, photoOwners, reader };
 }

@@ -1,17 +1,13 @@
 import { APP } from '@/constants/app';
 import { i18n } from '@/locales/i18n';
-import type { Member } from '@/types/model';
 import type { Pace } from '@/utils/pace';
 
-import { isoTime } from '../full-export-lists';
-import type { Contents } from './contents';
-import { assetId, periodRecord, profileRecords } from './records';
+import { inRuns, isoTime, listText } from '../json-text';
+import type { Contents, PhotoOwner } from './contents';
+import { periodRuns } from './periods';
+import { assetId, profileRecords } from './records';
 
 const VERSION = '0.1';
-const RECORDS_PER_PIECE = 500;
-
-export type MemberWithPhoto = Member & { photoUri: string };
-export const hasPhoto = (member: Member): member is MemberWithPhoto => member.photoUri !== null;
 
 function envelope(contents: Contents, records: Record<string, object[]>): object {
   const modules = {
@@ -20,8 +16,8 @@ function envelope(contents: Contents, records: Record<string, object[]>): object
     groups: records.groups?.length,
     taxonomy: records.taxonomy_terms?.length,
     custom_fields: records.custom_fields?.length,
-    front_periods: contents.entryPages.length,
-    assets: contents.members.some(hasPhoto),
+    front_periods: contents.hasEntries,
+    assets: contents.photoOwners.length,
   };
   const message = i18n.t('exporting.inFile.leftOut');
   return {
@@ -47,48 +43,26 @@ function envelope(contents: Contents, records: Record<string, object[]>): object
   };
 }
 
-/** A further key of an open object, whose list is made and written one page at a time. */
-async function* listText<Page>(
-  key: string,
-  pages: Page[],
-  toRecords: (page: Page, index: number) => object[] | Promise<object[]>,
-): AsyncGenerator<string> {
-  yield `,"${key}":[`;
-  for (const [index, page] of pages.entries()) {
-    yield (index > 0 ? ',' : '') + JSON.stringify(await toRecords(page, index)).slice(1, -1);
+/** Gives an asset's type, and the fields that hold its bytes or point to them. */
+type LocatePhoto = (owner: PhotoOwner) => object | Promise<object>;
+
+async function* assets(owners: PhotoOwner[], locate: LocatePhoto): AsyncGenerator<string> {
+  for (const owner of owners) {
+    yield JSON.stringify({ id: assetId(owner), kind: 'avatar', ...(await locate(owner)) });
   }
-  yield ']';
 }
 
-function inPages<T>(list: T[]): T[][] {
-  return Array.from({ length: Math.ceil(list.length / RECORDS_PER_PIECE) }, (_, page) =>
-    list.slice(page * RECORDS_PER_PIECE, (page + 1) * RECORDS_PER_PIECE),
-  );
-}
-
-/** The JSON in pieces. `locatePhoto` gives the fields that hold an asset's bytes or point to them. */
+/** The JSON in pieces. */
 export async function* documentText(
   contents: Contents,
-  locatePhoto: (member: MemberWithPhoto) => object | Promise<object>,
+  locatePhoto: LocatePhoto,
   pace: Pace,
   onPage: () => void,
 ): AsyncGenerator<string> {
   const records = await profileRecords(contents, pace);
   yield JSON.stringify(envelope(contents, records)).slice(0, -1);
-  for (const [key, list] of Object.entries(records)) {
-    yield* listText(key, inPages(list), (page) => page);
-  }
-  yield* listText('front_periods', contents.entryPages, (page) => {
-    onPage();
-    return page.map((entry) => periodRecord(entry, contents.systemId));
-  });
-  yield* listText('assets', contents.members.filter(hasPhoto), async (member) => [
-    {
-      id: assetId(member),
-      kind: 'avatar',
-      mime_type: 'image/jpeg',
-      ...(await locatePhoto(member)),
-    },
-  ]);
+  for (const [key, list] of Object.entries(records)) yield* listText(key, inRuns(list));
+  yield* listText('front_periods', periodRuns(contents, onPage));
+  yield* listText('assets', assets(contents.photoOwners, locatePhoto));
   yield '}';
 }

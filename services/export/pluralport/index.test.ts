@@ -117,11 +117,11 @@ it('zips the document under both names and each photo in both places', async () 
   expect(brokenDemands(json)).toEqual([]);
   expect([uri, bundle_path, data_base64]).toEqual([`media/${id}.jpg`, `assets/${uri}`, undefined]);
   expect(Object.keys(files)).toEqual([
+    bundle_path,
+    uri,
     'pluralport.json',
     'openplural.json',
     'README.txt',
-    bundle_path,
-    uri,
   ]);
   expect(files['openplural.json']).toEqual(files['pluralport.json']);
   expect([files[uri], files[bundle_path]].map(Buffer.from)).toEqual([PHOTO, PHOTO]);

@@ -6,14 +6,13 @@ import type { Context } from '@/services/context';
 import { AppError } from '@/utils/app-error';
 import { toBase64 } from '@/utils/base64';
 import { Pace, type TaskOptions } from '@/utils/pace';
+import { storedPhotoType } from '@/utils/photo-type';
 
-import { type Contents, readContents } from './contents';
-import { documentText, hasPhoto, type MemberWithPhoto } from './document';
+import { encoded } from '../json-text';
+import { type Contents, type PhotoOwner, readContents } from './contents';
+import { documentText } from './document';
 import { assetId } from './records';
 import { TwinZip } from './twin-zip';
-
-/** Packing the JSON is slow without a JIT, so it goes in slices with room to draw between. */
-const SLICE_BYTES = 64 * 1024;
 
 type Pieces = AsyncGenerator<Uint8Array>;
 
@@ -29,55 +28,45 @@ async function* withinLimit(pieces: Pieces, limit: number, pace: Pace): Pieces {
   }
 }
 
-async function* encoded(texts: AsyncIterable<string>, sliceBytes = Infinity): Pieces {
-  for await (const text of texts) {
-    const bytes = strToU8(text);
-    for (let at = 0; at < bytes.length; at += sliceBytes) yield bytes.subarray(at, at + sliceBytes);
-  }
-}
-
 /** Gives the function to call for each page of entries and each photo. */
-function stepCounter({ entryPages, members }: Contents, pace: Pace): () => void {
-  const steps = entryPages.length + members.filter(hasPhoto).length;
-  let done = 0;
-  return () => pace.progress(++done / steps);
+async function stepCounter({ reader, photoOwners }: Contents, pace: Pace): Promise<() => void> {
+  return pace.inSteps((await reader.countPages(['front_entries'])) + photoOwners.length);
 }
 
 /** One JSON document with the photos inside it. */
 export async function* pluralPortJson(context: Context, options?: TaskOptions): Pieces {
   const pace = new Pace(options);
   const contents = await readContents(context, pace);
-  const step = stepCounter(contents, pace);
-  const inline = async ({ photoUri }: MemberWithPhoto): Promise<object> => {
+  const step = await stepCounter(contents, pace);
+  const inline = async ({ photoUri }: PhotoOwner): Promise<object> => {
     step();
-    return { data_base64: toBase64(await context.files.read(photoUri)) };
+    const photo = await context.files.read(photoUri);
+    return { mime_type: storedPhotoType(photo).mediaType, data_base64: toBase64(photo) };
   };
   yield* withinLimit(encoded(documentText(contents, inline, pace, step)), MAX_BYTES.json, pace);
 }
 
-// Apps disagree on where a photo lies: Sheaf and Prism look under `assets/`, others at `uri`.
-function photoPaths(member: MemberWithPhoto): { uri: string; bundle_path: string } {
-  const uri = `media/${assetId(member)}.jpg`;
-  return { uri, bundle_path: `assets/${uri}` };
-}
-
 async function* zipPieces(context: Context, pace: Pace): Pieces {
   const contents = await readContents(context, pace);
-  const step = stepCounter(contents, pace);
+  const step = await stepCounter(contents, pace);
   const zip = new TwinZip();
-  const document = encoded(documentText(contents, photoPaths, pace, step), SLICE_BYTES);
-  yield* zip.add(
-    ['pluralport.json', 'openplural.json'],
-    withinLimit(document, MAX_BYTES.json, pace),
-    1,
-  );
-  const readme = `${i18n.t('exporting.inFile.readme')}\n\n${i18n.t('exporting.inFile.leftOut')}\n`;
-  yield* zip.add(['README.txt'], [strToU8(readme)], 1);
-  for (const member of contents.members.filter(hasPhoto)) {
-    const { uri, bundle_path } = photoPaths(member);
-    yield* zip.add([bundle_path, uri], [await context.files.read(member.photoUri)], 0);
+  const located = new Map<PhotoOwner, object>();
+  for (const owner of contents.photoOwners) {
+    const photo = await context.files.read(owner.photoUri);
+    const { mediaType, ending } = storedPhotoType(photo);
+    // Apps disagree on where a photo lies: Sheaf and Prism look under `assets/`, others at `uri`.
+    const uri = `media/${assetId(owner)}.${ending}`;
+    located.set(owner, { mime_type: mediaType, uri, bundle_path: `assets/${uri}` });
+    yield* zip.addStored([`assets/${uri}`, uri], photo);
     step();
   }
+  const document = encoded(documentText(contents, (owner) => located.get(owner)!, pace, step));
+  yield* zip.addPacked(
+    ['pluralport.json', 'openplural.json'],
+    withinLimit(document, MAX_BYTES.json, pace),
+  );
+  const readme = `${i18n.t('exporting.inFile.readme')}\n\n${i18n.t('exporting.inFile.leftOut')}\n`;
+  yield* zip.addStored(['README.txt'], strToU8(readme));
   yield* zip.end();
 }
 

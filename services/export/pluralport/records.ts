@@ -1,16 +1,29 @@
 import { APP } from '@/constants/app';
 import { i18n } from '@/locales/i18n';
-import type { Member } from '@/types/model';
 import type { Pace } from '@/utils/pace';
 
-import { isoTime } from '../full-export-lists';
-import type { Contents, EntryRow } from './contents';
-import { derivedId } from './derived-id';
+import { isoTime } from '../json-text';
+import type { Contents } from './contents';
+import { derivedId } from '../derived-id';
 
 /** Several apps that read this format are online services with public profiles. */
 const PRIVATE = { visibility: 'private' };
 
-export const assetId = (member: Member): string => derivedId('asset', member.id);
+type Member = Contents['members'][number];
+
+export const assetId = (owner: { id: string }): string => derivedId('asset', owner.id);
+
+function systemRecord(system: Contents['system']): object {
+  return {
+    id: system.id,
+    // The format demands a name. Our extension says whether the system really has one.
+    name: system.name || i18n.t('exporting.inFile.systemName'),
+    description: system.description ?? null,
+    avatar_asset_id: system.photoUri ? assetId(system) : null,
+    privacy: PRIVATE,
+    extensions: { [APP.id]: { name: system.name ?? null } },
+  };
+}
 
 function memberRecord(member: Member, order: number, systemId: string): object {
   return {
@@ -27,27 +40,12 @@ function memberRecord(member: Member, order: number, systemId: string): object {
     sort_order: order,
     privacy: PRIVATE,
     source_refs: [{ app: APP.id, collection: 'members', id: member.id }],
-    extensions: { [APP.id]: { favorite: member.favorite } },
-  };
-}
-
-export function periodRecord(entry: EntryRow, systemId: string): object {
-  const [, startAt, endAt, id, memberId, isPrimary, status, note] = entry;
-  return {
-    id,
-    system_id: systemId,
-    started_at: isoTime(startAt),
-    ended_at: isoTime(endAt),
-    // Left out when empty, which keeps 100,000 entries under the 32 MiB that Prism reads.
-    status: status ?? undefined,
-    note: note ?? undefined,
-    source_kind: 'interval',
-    assignments: [{ member_id: memberId, front_role: isPrimary ? 'primary' : 'co_front' }],
+    extensions: { [APP.id]: { favorite: member.favorite, emoji: member.emoji ?? undefined } },
   };
 }
 
 async function roleRecords(
-  { members, systemId }: Contents,
+  { members, system }: Contents,
   pace: Pace,
 ): Promise<[object[], object[]]> {
   const terms = new Map<string, { id: string; [key: string]: string }>();
@@ -56,7 +54,7 @@ async function roleRecords(
     for (const name of new Set(member.roles)) {
       const term = terms.get(name) ?? {
         id: derivedId('role', name),
-        system_id: systemId,
+        system_id: system.id,
         kind: 'role',
         name,
       };
@@ -73,7 +71,7 @@ async function roleRecords(
 }
 
 async function fieldRecords(
-  { members, systemId }: Contents,
+  { members, system }: Contents,
   pace: Pace,
 ): Promise<[object[], object[]]> {
   const definitions = new Map<string, { id: string; [key: string]: unknown }>();
@@ -87,7 +85,7 @@ async function fieldRecords(
   ): void => {
     const field = definitions.get(identity) ?? {
       id: derivedId('field', identity),
-      system_id: systemId,
+      system_id: system.id,
       name,
       field_type: 'text',
       sort_order: definitions.size,
@@ -127,20 +125,21 @@ export async function profileRecords(
   contents: Contents,
   pace: Pace,
 ): Promise<Record<string, object[]>> {
-  const { systemId } = contents;
+  const { system } = contents;
   const [terms, assignments] = await roleRecords(contents, pace);
   const [fields, values] = await fieldRecords(contents, pace);
   return {
-    systems: [{ id: systemId, name: i18n.t('exporting.inFile.systemName'), privacy: PRIVATE }],
+    systems: [systemRecord(system)],
     members: await pace.map(contents.members, (member, index) =>
-      memberRecord(member, index, systemId),
+      memberRecord(member, index, system.id),
     ),
     groups: contents.groups.map((group) => ({
       id: group.id,
-      system_id: systemId,
+      system_id: system.id,
       name: group.name,
       description: group.description,
       color: group.color,
+      emoji: group.emoji,
       parent_group_id: group.parentId,
       sort_order: group.order,
     })),

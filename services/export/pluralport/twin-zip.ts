@@ -1,8 +1,13 @@
-import { Zip, ZipDeflate, type ZipInputFile } from 'fflate';
+import { buf as crc32 } from 'crc-32';
+import { Zip, type ZipInputFile } from 'fflate';
 
-type Write = (packed: Uint8Array<ArrayBuffer>, isLast: boolean) => void;
+import { deflate } from '@/utils/deflate';
 
-/** A zip written as it goes, in which one content can stand under several names. */
+const METHOD = { stored: 0, deflated: 8 };
+
+type Entry = Pick<ZipInputFile, 'compression' | 'crc' | 'size'>;
+
+/** A zip written an entry at a time, in which one content can stand under several names. */
 export class TwinZip {
   private written: Uint8Array[] = [];
   private readonly zip = new Zip((error, bytes) => {
@@ -10,48 +15,42 @@ export class TwinZip {
     this.written.push(bytes);
   });
 
-  /** Packs the content once. The further names repeat the packed bytes, which are few. */
-  async *add(
-    [name, ...furtherNames]: [string, ...string[]],
-    content: Iterable<Uint8Array> | AsyncIterable<Uint8Array>,
-    level: 0 | 1,
-  ): AsyncGenerator<Uint8Array> {
-    // Kept out of the zip, which would hold on to its buffers for every photo until the end.
-    const packer = new ZipDeflate(name, { level });
-    const packed: Uint8Array<ArrayBuffer>[] = [];
-    let write = this.open(name, packer);
-    packer.ondata = (_, bytes, isLast) => {
-      packed.push(bytes);
-      write(bytes, isLast);
-    };
-    for await (const piece of content) {
-      packer.push(piece);
-      yield* this.take();
-    }
-    packer.push(new Uint8Array(), true);
+  /** For what would not get smaller, such as a photo. */
+  addStored(names: string[], content: Uint8Array): Uint8Array[] {
+    const entry = { compression: METHOD.stored, crc: crc32(content), size: content.length };
+    return this.write(names, entry, [content]);
+  }
 
-    for (const further of furtherNames) {
-      write = this.open(further, packer);
-      packed.forEach((bytes, index) => write(bytes, index === packed.length - 1));
+  /** Packs the content once. The further names repeat the packed bytes, which are few. */
+  async *addPacked(
+    names: string[],
+    content: AsyncIterable<Uint8Array>,
+  ): AsyncGenerator<Uint8Array> {
+    const entry = { compression: METHOD.deflated, crc: 0, size: 0 };
+    async function* counted(): AsyncGenerator<Uint8Array> {
+      for await (const piece of content) {
+        entry.crc = crc32(piece, entry.crc);
+        entry.size += piece.length;
+        yield piece;
+      }
     }
-    yield* this.take();
+    const packed = await deflate(counted());
+    yield* this.write(names, entry, packed);
   }
 
   end(): Uint8Array[] {
     this.zip.end();
-    return this.take();
+    return this.written.splice(0);
   }
 
-  private open(filename: string, packer: ZipDeflate): Write {
-    const entry: ZipInputFile = { filename, compression: packer.compression, crc: 0, size: 0 };
-    this.zip.add(entry);
-    return (bytes, isLast) => {
-      if (isLast) Object.assign(entry, { crc: packer.crc, size: packer.size });
-      entry.ondata?.(null, bytes, isLast);
-    };
-  }
-
-  private take(): Uint8Array[] {
+  private write(names: string[], entry: Entry, pieces: Uint8Array[]): Uint8Array[] {
+    for (const filename of names) {
+      const file: ZipInputFile = { ...entry, filename };
+      this.zip.add(file);
+      pieces.forEach((piece, index) =>
+        file.ondata?.(null, piece as Uint8Array<ArrayBuffer>, index === pieces.length - 1),
+      );
+    }
     return this.written.splice(0);
   }
 }

@@ -1,3 +1,5 @@
+import { APP } from '@/constants/app';
+
 import type { Format, Reading } from '../format';
 import {
   createSourceData,
@@ -45,6 +47,11 @@ function memberLookup(members: Row[]): (references: unknown) => string[] {
   };
 }
 
+/** In a file that Porch wrote, a record's `uuid` is its id here. */
+function underOurId(row: Row): Row {
+  return { ...row, id: row.uuid, uuid: row.id };
+}
+
 function toGroup(group: Row, members: string[]): SourceGroup {
   return {
     id: asId(group.id) ?? asId(group.uuid),
@@ -78,12 +85,15 @@ export async function readPluralKitShape(
   { pace }: Reading,
   format: ForeignFormat,
 ): Promise<SourceData> {
-  const systemId = asId(json.id);
+  const isOurs = json.exported_by === APP.id;
+  const systemId = isOurs ? null : asId(json.id);
   // Other apps write no system id, and may number members by their place in the list.
-  const data = createSourceData(format, { systemId, ids: systemId ? 'lasting' : 'file-only' });
+  const theirIds = systemId ? 'lasting' : 'file-only';
+  const data = createSourceData(format, { systemId, ids: isOurs ? 'ours' : theirIds });
   const file = new ForeignFile(data, pace);
-  const members = file.rows(json.members, 'members');
-  const groups = file.rows(json.groups, 'groups');
+  const withLastingId = isOurs ? underOurId : (row: Row) => row;
+  const members = file.rows(json.members, 'members').map(withLastingId);
+  const groups = file.rows(json.groups, 'groups').map(withLastingId);
   const memberIds = memberLookup(members);
 
   data.system = { name: asText(json.name), description: asText(json.description) };

@@ -3,11 +3,15 @@ import { type RecordKind, RECORDS } from '@/services/records/registry';
 import { type Collection, COLLECTIONS } from '@/types/import-link';
 import type { Pace } from '@/utils/pace';
 
+import { LaterPhotos } from './later-photos';
 import { exportedName, recordShape } from './shapes';
+import type { JsonDocument } from '../../file/json-document';
+import { unreadable } from '../../file/unreadable';
 import type { Findings } from '../../findings';
 import type { IncomingEntry, IncomingPoll, IncomingRecords } from '../../incoming';
 import { linkParents } from '../../normalise/groups';
-import { asList, asRow, base64Photo, type Row } from '../../values';
+import type { SourcePhoto } from '../../source-data';
+import { asRow, base64Photo } from '../../values';
 
 type Values = Record<string, unknown>;
 /** Where each id is in its list. */
@@ -39,9 +43,14 @@ export class RecordReader {
     return this.placesIn.get(RECORDS[collection].table)?.get(id);
   }
 
-  async readLists(json: Row): Promise<IncomingRecords> {
+  async readLists(document: JsonDocument): Promise<IncomingRecords> {
     const lists: Values = {};
-    for (const name of COLLECTIONS) lists[name] = await this.readList(name, asList(json[name]));
+    for (const name of COLLECTIONS) {
+      lists[name] = await this.readList(name, document);
+      // Read as empty, a list that is not one would wipe its records under Replace.
+      const list = (await document.value(name)) ?? (name === 'members' ? null : []);
+      if (!Array.isArray(list)) throw unreadable('damaged');
+    }
     return lists as IncomingRecords;
   }
 
@@ -54,29 +63,36 @@ export class RecordReader {
   }
 
   /** One unfit record never costs the rest of the file: it is skipped and reported. */
-  private async readList(collection: Collection, items: readonly unknown[]): Promise<Values[]> {
+  private async readList(collection: Collection, document: JsonDocument): Promise<Values[]> {
     const kind = RECORDS[collection];
     const shape = recordShape(kind);
     const records: Values[] = [];
-    const kept: Values[] = [];
+    const ownReferences: unknown[][] = [];
     const places: Places = new Map();
     const pointsIntoOwnList = kind.fields.filter(({ target }) => target === kind.table);
+    const photos = new LaterPhotos(document, collection);
+    let position = -1;
 
-    await this.pace.each(items, (item) => {
+    const readItem = (item: unknown): void => {
+      position++;
       const { id } = asRow(item);
       const data = typeof id === 'string' && id && !places.has(id) && shape.safeParse(item).data;
       const record = data && this.placeWithParts(kind, data);
       if (!record || this.rules[collection]?.(record as never) === false)
         return this.findings.skipped(collection, 'importing.skipped.unreadable');
       record.key = id;
+      if (record.photo) record.photo = photos.at(position, record.photo as SourcePhoto);
       places.set(id, records.push(record) - 1);
-      if (pointsIntoOwnList.length > 0) kept.push(data);
-    });
+      if (pointsIntoOwnList.length > 0) {
+        ownReferences.push(pointsIntoOwnList.map(({ name }) => data[name]));
+      }
+    };
+    for await (const items of document.batches(collection)) await this.pace.each(items, readItem);
     this.placesIn.set(kind.table, places);
 
     // Only now is every place in the list known.
-    for (const { name, incomingName } of pointsIntoOwnList) {
-      const wanted = kept.map((data) => (data[name] ? places.get(data[name]) : null));
+    for (const [index, { incomingName }] of pointsIntoOwnList.entries()) {
+      const wanted = ownReferences.map((ids) => (ids[index] ? places.get(ids[index]) : null));
       if (collection === 'groups') linkParents(records as never, wanted, this.findings);
       else records.forEach((record, place) => (record[incomingName] = wanted[place] ?? null));
     }

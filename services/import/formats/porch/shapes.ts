@@ -4,11 +4,17 @@ import { z } from 'zod';
 import type { Field, FieldKind } from '@/services/records/fields';
 import type { Part, RecordKind } from '@/services/records/registry';
 
+/** The times that the next export could write again. */
+const YEARS = {
+  first: Date.parse('0000-01-01T00:00:00.000Z'),
+  last: Date.parse('9999-12-31T23:59:59.999Z'),
+};
+
 const BY_KIND: Record<Exclude<FieldKind, 'json'>, z.ZodType> = {
   text: z.string(),
   integer: z.int(),
   flag: z.boolean(),
-  time: z.string().transform(Date.parse).pipe(z.number()),
+  time: z.string().transform(Date.parse).pipe(z.number().min(YEARS.first).max(YEARS.last)),
   photo: z.string(),
   // One that leads nowhere is dealt with when the record is placed.
   reference: z.unknown().optional(),
@@ -25,7 +31,7 @@ function fieldShape(field: Field, check?: z.ZodType): z.ZodType {
   return (field.isNullable ? shape.nullable() : shape).default(field.fallback);
 }
 
-function fieldShapes(fields: Field[], checks: RecordKind['checks'] = {}): z.ZodRawShape {
+export function fieldShapes(fields: Field[], checks: RecordKind['checks'] = {}): z.ZodRawShape {
   return Object.fromEntries(
     fields.map((field) => [exportedName(field), fieldShape(field, checks[field.name])]),
   );
