@@ -6,6 +6,8 @@ export { common } from './common';
 export { corrections } from './corrections';
 export { crisis } from './crisis';
 export { drafts } from './drafts';
+export { exportPassphrase } from './export-passphrase';
+export { exportPluralKit } from './export-pluralkit';
 export { exporting } from './exporting';
 export { formatFindings } from './format-findings';
 export { formats } from './formats';

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import { MEGABYTE } from '@/constants/file-limits';
 
@@ -11,9 +11,9 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 afterEach(() => jest.restoreAllMocks());
 
-async function choose(platform, bytes) {
+async function choose(platform, bytes, folder = 'app-Inbox') {
   jest.replaceProperty(Platform, 'OS', platform);
-  const file = new File(Paths.cache, 'app-Inbox', 'export.json');
+  const file = new File(Paths.cache, folder, 'export.json');
   file.create({ intermediates: true, overwrite: true });
   file.write(new Uint8Array(bytes));
   const assets = [{ uri: file.uri, name: file.name }];
@@ -39,4 +39,17 @@ test('a file that iOS refuses over one stray byte is still read', async () => {
   const file = await choose('ios', [0x61, 0xff, 0x62]);
   jest.spyOn(File.prototype, 'text').mockRejectedValue(new Error('unknown encoding'));
   expect(await file.text()).toBe('a\ufffdb');
+});
+
+test.each([
+  ['ios', 'app-Inbox', false],
+  ['android', 'Download', true],
+])('on %s Porch makes the only copy itself, and discards it', async (platform, folder, stays) => {
+  const file = await choose(platform, [1, 2], folder);
+  const copies = () => new Directory(Paths.cache, 'DocumentPicker').list().length;
+  const before = copies();
+  file.discard();
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory: false });
+  expect(copies()).toBe(before - 1);
+  expect(new File(Paths.cache, folder, 'export.json').exists).toBe(stays);
 });

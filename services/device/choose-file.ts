@@ -12,6 +12,8 @@ import type { ChosenFile } from './picked-file';
 const PIECE_BYTES = MEGABYTE / 2;
 const ANDROID_WHOLE_TEXT_BYTES = 12 * MEGABYTE;
 
+let copiesMade = 0;
+
 function readPiece(file: File, start: number, wanted: number): Uint8Array {
   const handle = file.open(FileMode.ReadOnly);
   try {
@@ -34,25 +36,35 @@ async function decodeInPieces(file: File): Promise<string> {
 }
 
 /**
- * iOS always hands over a copy, in an inbox that it may empty at any time. Expo would copy that
- * again and leave the first behind, so it is moved to the cache here.
+ * Makes the app's own copy of a file that the system has handed over. iOS has copied it already,
+ * into an inbox that it may empty at any time, so that copy is moved.
  */
-async function takeFromInbox(picked: File): Promise<File> {
-  const kept = new File(Paths.cache, 'DocumentPicker', `${Date.now()}`);
-  kept.parentDirectory.create({ intermediates: true, idempotent: true });
-  await (picked.uri.includes('-Inbox/') ? picked.move(kept) : picked.copy(kept));
-  return kept;
+async function takeCopy(given: File): Promise<File> {
+  const copy = new File(Paths.cache, 'DocumentPicker', `${Date.now()}-${copiesMade++}`);
+  copy.parentDirectory.create({ intermediates: true, idempotent: true });
+  const isInInbox = given.uri.startsWith('file:') && given.parentDirectory.name.endsWith('Inbox');
+  try {
+    await (isInInbox ? given.move(copy) : given.copy(copy));
+  } catch (error) {
+    if (copy.exists) copy.delete();
+    throw error;
+  }
+  return copy;
 }
 
 /** Offers files of every type, since the format is found from the content. Null if none is chosen. */
 export async function chooseFile(): Promise<ChosenFile | null> {
+  // The picker's own copy would be a second one on iOS, and made on the UI thread on Android.
+  const asset = (await getDocumentAsync({ copyToCacheDirectory: false })).assets?.[0];
+  return asset ? takeFile(asset.uri, asset.name) : null;
+}
+
+export async function takeFile(uri: string, name: string): Promise<ChosenFile> {
   const isIos = Platform.OS === 'ios';
-  const asset = (await getDocumentAsync({ copyToCacheDirectory: !isIos })).assets?.[0];
-  if (!asset) return null;
-  const copy = isIos ? await takeFromInbox(new File(asset.uri)) : new File(asset.uri);
+  const copy = await takeCopy(new File(uri));
   const sizeBytes = copy.size;
   return {
-    name: asset.name,
+    name,
     sizeBytes,
     async read(start, end) {
       const bytes = new Uint8Array(Math.max(0, Math.min(end, sizeBytes) - start));

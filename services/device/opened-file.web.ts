@@ -1,0 +1,4 @@
+/** A web page is not offered under "Open with". */
+export function watchOpenedFiles(): () => void {
+  return () => undefined;
+}
