@@ -32,8 +32,8 @@ export function useOpenedFile(flow: ImportFlow): void {
     if (!take || isBusy) return;
     useWaiting.setState({ take: null });
     // In turn, or the tidying at launch could remove the copy.
-    void run(({ files }) => inFileTurn(files, take)).then(
-      (taken) => taken.ok && flow.open(taken.value),
-    );
+    void run(({ files }) => inFileTurn(files, take)).then(async (taken) => {
+      if (taken.ok) await flow.open(taken.value);
+    });
   }, [flow, isBusy, take]);
 }
