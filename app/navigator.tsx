@@ -7,6 +7,7 @@ import { useTheme } from '@/hooks/use-theme';
 import type { ScreensOf, StackRoutes } from '@/types/navigation';
 
 import type { FirstMove } from './first-launch/first-launch';
+import { OpenedFileWatcher } from './import/opened-file-watcher';
 import { CARE_SCREENS } from './routes/care';
 import { HISTORY_SCREENS } from './routes/history';
 import { MEMBERS_SCREENS } from './routes/members';
@@ -30,7 +31,7 @@ const SCREEN_LIST = Object.entries(SCREENS) as [keyof StackRoutes, () => Compone
 // A browser tab's title, which its history keeps, says nothing about what is open.
 const FIXED_TITLE = { enabled: false };
 
-/** There is no linking: no address leads into the app, so none leads past the lock. */
+/** No address leads to a screen, and a file from "Open with" waits unread until Porch is unlocked. */
 export function Navigator({ firstMove }: { firstMove: FirstMove }): ReactElement {
   const { isDark } = useTheme();
   return (
@@ -46,6 +47,7 @@ export function Navigator({ firstMove }: { firstMove: FirstMove }): ReactElement
             <Routes.Screen key={name} name={name} getComponent={getScreen} />
           ))}
         </Routes.Navigator>
+        <OpenedFileWatcher />
       </OverlayHost>
     </NavigationContainer>
   );

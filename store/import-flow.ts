@@ -200,7 +200,7 @@ export class ImportFlow {
 
   private async read(file: ChosenFile, signal: AbortSignal): Promise<Incoming> {
     let lastTry: string | null = null;
-    const reading: Reading & { askExport: Reading['askSystem'] } = {
+    const reading: Reading = {
       pace: new Pace(this.stage(signal, READING.fraction, 0.6)),
       askPassphrase: async () =>
         (lastTry = await this.ask<string>(signal, (answer) => ({

@@ -13,6 +13,7 @@ import { useDialog } from '@/components/ui/overlays/use-dialog';
 import { ScreenFrame } from '@/components/ui/screens/screen-frame';
 import { ScrollContent } from '@/components/ui/screens/scroll-content';
 import { useImportFlow, useImportStep } from '@/hooks/use-import-flow';
+import { useOpenedFile } from '@/hooks/use-opened-file';
 import type { ScreenProps } from '@/types/navigation';
 
 export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): ReactElement {
@@ -20,6 +21,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
   const { confirm } = useDialog();
   const flow = useImportFlow(route.params?.firstLaunch ?? false);
   const step = useImportStep(flow);
+  useOpenedFile(flow);
   const holdsFile = step.name !== 'start' && step.name !== 'done';
 
   // A stray swipe must not throw away a preview or stop an import.

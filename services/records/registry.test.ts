@@ -15,6 +15,7 @@ const NO_RECORDS = {
   local_state: 'What this install remembers, such as the last weather.',
   settings: 'Exported as one object without the lock, and tested with the export.',
   import_links: 'Exported as `importLinks`, and tested with the merge.',
+  import_files: 'Exported as `importedFiles`, and tested with the merge.',
 };
 const TABLES = Object.keys(SCHEMA_TABLES).filter((name) => !(name in NO_RECORDS));
 
