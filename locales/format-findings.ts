@@ -4,6 +4,7 @@ import { defineMessages } from './messages';
 export const formatFindings = defineMessages({
   en: {
     skipped: {
+      otherTables: 'Tables that Porch doesn’t recognise, or that the zip holds twice',
       valueOfNobody: 'Custom field values of someone who is not in the file',
       voteWithoutVoter: 'Votes that the file only counts, without saying whose',
       unmatchedPluralKitId: 'Fronters named only by a PluralKit ID that nobody in the file has',
@@ -81,6 +82,7 @@ export const formatFindings = defineMessages({
   },
   es: {
     skipped: {
+      otherTables: 'Tablas que Porch no reconoce o que el zip contiene dos veces',
       valueOfNobody: 'Valores de campos personalizados de alguien que no está en el archivo',
       voteWithoutVoter: 'Votos que el archivo solo cuenta, sin decir de quién son',
       unmatchedPluralKitId:
@@ -159,6 +161,7 @@ export const formatFindings = defineMessages({
   },
   de: {
     skipped: {
+      otherTables: 'Tabellen, die Porch nicht erkennt oder die das Zip doppelt enthält',
       valueOfNobody: 'Werte eigener Felder einer Person, die nicht in der Datei ist',
       voteWithoutVoter: 'Stimmen, die die Datei nur zählt, ohne zu sagen, von wem',
       unmatchedPluralKitId:
@@ -237,6 +240,7 @@ export const formatFindings = defineMessages({
   },
   fr: {
     skipped: {
+      otherTables: 'Tableaux que Porch ne reconnaît pas ou que le zip contient deux fois',
       valueOfNobody: 'Valeurs de champs personnalisés d’une personne absente du fichier',
       voteWithoutVoter: 'Votes que le fichier compte sans dire de qui ils sont',
       unmatchedPluralKitId:
@@ -315,6 +319,7 @@ export const formatFindings = defineMessages({
   },
   'pt-BR': {
     skipped: {
+      otherTables: 'Tabelas que o Porch não reconhece ou que o zip contém duas vezes',
       valueOfNobody: 'Valores de campos personalizados de alguém que não está no arquivo',
       voteWithoutVoter: 'Votos que o arquivo só conta, sem dizer de quem são',
       unmatchedPluralKitId:

@@ -64,6 +64,13 @@ it.each([
   expect(journal[0].body).toBe(markdown);
 });
 
+it('names a table that it cannot place', async () => {
+  const data = await readContent(
+    zipOf({ 'a.csv': alters, 'mine.csv': 'x,y\n1,2', 'none.csv': '' }),
+  );
+  expect(data.findings.list()[0]).toMatchObject({ kind: 'skipped', examples: ['mine.csv'] });
+});
+
 it.each([
   ['lighthouseOneTable', alters],
   ['brokenTable', zipOf({ 'alters.csv': `${alters}\n3,2,"Bo\n4,2,Cy` })],

@@ -9,9 +9,9 @@ import { createSourceData, type SourceData } from '../../source-data';
 import { ForeignFile } from '../toolkit';
 
 async function readZipWithoutData(zip: Zip, { pace }: Reading): Promise<SourceData | null> {
-  const tables = await readTables(zip, pace);
-  if (!tables.userInfo && !tables.alters) return null;
   const file = new ForeignFile(createSourceData('lighthouse'), pace);
+  const tables = await readTables(zip, file);
+  if (!tables.userInfo && !tables.alters) return null;
   await readProfiles(tables, file);
   await readWriting(tables, file);
   file.findings.notice('formatFindings.notices.lighthouseHoldsNoFronts');

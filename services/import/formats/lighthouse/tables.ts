@@ -6,7 +6,7 @@ import type { Pace } from '@/utils/pace';
 
 import { checkSize } from '../../file/unreadable';
 import type { Zip, ZipEntry } from '../../file/zip';
-import type { Row } from '../toolkit';
+import { type ForeignFile, type Row } from '../toolkit';
 
 /** The columns by which each table is known, whatever its file is called. The first fit counts. */
 const TELLING_COLUMNS = {
@@ -31,7 +31,8 @@ const SEPARATOR = /[,;\t|]/;
 /** A spreadsheet may put a title or a `sep=` line above the header, but not pages of them. */
 const HEADER_WITHIN = 4000;
 
-const columnName = (cell: string): string => cell.replaceAll('"', '').trim().toLowerCase();
+const columnName = (cell: string): string =>
+  cell.replaceAll('"', '').trim().toLowerCase().replaceAll(' ', '_');
 
 function tableOf(line: string): TableName | undefined {
   const columns = line.split(SEPARATOR).map(columnName);
@@ -52,12 +53,12 @@ function decode(bytes: Uint8Array): string {
   return (isLegacy ? legacyHookDecode(bytes, 'windows-1252') : text).replace(/\r\n?/g, '\n');
 }
 
-async function readTable(entry: ZipEntry, pace: Pace): Promise<Tables> {
+async function readTable(entry: ZipEntry, pace: Pace): Promise<Tables | null> {
   checkSize(entry.sizeBytes, 'json');
   const text = decode(await entry.read(pace));
   const header = text.slice(0, HEADER_WITHIN).split('\n').find(tableOf);
   const name = header && tableOf(header);
-  if (!name) return {};
+  if (!name) return text.trim() ? null : {};
 
   const { data, errors } = Papa.parse<Row>(text.slice(text.indexOf(header)), {
     header: true,
@@ -73,11 +74,14 @@ async function readTable(entry: ZipEntry, pace: Pace): Promise<Tables> {
 }
 
 /** The rows of each of Lighthouse's tables that the zip holds. An empty table has no header. */
-export async function readTables(zip: Zip, pace: Pace): Promise<Tables> {
+export async function readTables(zip: Zip, file: ForeignFile): Promise<Tables> {
   let tables: Tables = {};
   for (const entry of zip.entries.filter(({ baseName }) => /\.(csv|tsv|txt)$/i.test(baseName))) {
-    tables = { ...(await readTable(entry, pace)), ...tables };
-    await pace.breathe();
+    const table = await readTable(entry, file.pace);
+    const isCopy = Object.keys(table ?? {}).some((name) => name in tables);
+    if (table && !isCopy) tables = { ...tables, ...table };
+    else file.findings.skipped(null, 'formatFindings.skipped.otherTables', 1, entry.baseName);
+    await file.pace.breathe();
   }
   return tables;
 }
