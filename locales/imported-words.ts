@@ -160,7 +160,7 @@ export const importedWords = defineMessages({
       likes: 'Mag',
       dislikes: 'Mag nicht',
       hobbies: 'Hobbys',
-      frontTells: 'Zeichen fürs Fronten',
+      frontTells: 'Zeichen fürs Vornesein',
       safePlace: 'Fühlt sich am sichersten, wenn',
       wants: 'Wünscht sich',
       relationships: 'Beziehungen',

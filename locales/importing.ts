@@ -3,11 +3,6 @@ import { defineMessages } from './messages';
 /** What the preview says of the repairs and the merge, which are the same for every app's file. */
 export const importing = defineMessages({
   en: {
-    names: {
-      unnamed: 'Unnamed',
-      unknownMember: 'Unknown {{member}}',
-      asleep: 'Asleep',
-    },
     types: {
       members: '{{Members}}',
       customFronts: 'Custom fronts',
@@ -62,15 +57,10 @@ export const importing = defineMessages({
     },
     left: {
       emptyFields: 'Custom fields that nobody has filled in',
-      textOfMatchedProfile: 'Details of profiles that are already here and stay as they are',
-      textOfMatchedEntry:
-        'Statuses and notes of front entries that are already here and stay as they are',
     },
     notices: {
       privateWriting:
         'Writing that was locked or private in the other app will be open to everyone in your system.',
-      matchedStandIn:
-        'Someone in this file is here as a profile with no name of its own, which stays as it is. To bring their own profile over, add them as new.',
       lostCharacters:
         'Some characters in this file cannot be read and will show as �. If it was saved again in an editor, use the original file.',
       remindersOff:
@@ -82,18 +72,10 @@ export const importing = defineMessages({
         'None of these photos belongs to a profile here. Import the Simply Plural data file first, then the photos.',
       planChanged:
         'Something changed here since the preview, so nothing was imported. Please check the preview again.',
-      frontUnanswered: 'Choose which front to keep first.',
       nothingToReplaceWith: 'This file holds nothing to put in place of what is here.',
-      exportTooLarge:
-        'This export would be over 200 MB, more than Porch can read back, so it was not made. Try it without photos.',
     },
   },
   es: {
-    names: {
-      unnamed: 'Sin nombre',
-      unknownMember: '{{Member}} sin perfil',
-      asleep: 'Durmiendo',
-    },
     types: {
       members: '{{Members}}',
       customFronts: 'Frentes personalizados',
@@ -152,14 +134,10 @@ export const importing = defineMessages({
     },
     left: {
       emptyFields: 'Campos personalizados que nadie ha rellenado',
-      textOfMatchedProfile: 'Detalles de perfiles que ya están aquí y no cambian',
-      textOfMatchedEntry: 'Estados y notas de registros de frente que ya están aquí y no cambian',
     },
     notices: {
       privateWriting:
         'Lo que estaba bloqueado o era privado en la otra app quedará a la vista de todo tu sistema.',
-      matchedStandIn:
-        'Alguien de este archivo está aquí como un perfil sin nombre propio, que no cambia. Para traer su perfil, elige «$t(importFlow.match.addAsNew)».',
       lostCharacters:
         'Algunos caracteres de este archivo no se pueden leer y se verán como �. Si se volvió a guardar con un editor, usa el archivo original.',
       remindersOff:
@@ -171,18 +149,10 @@ export const importing = defineMessages({
         'Ninguna de estas fotos es de un perfil de aquí. Importa primero el archivo de datos de Simply Plural y luego las fotos.',
       planChanged:
         'Algo cambió aquí desde la vista previa, así que no se importó nada. Revisa de nuevo la vista previa.',
-      frontUnanswered: 'Elige primero qué frente conservar.',
       nothingToReplaceWith: 'Este archivo no contiene nada con lo que reemplazar lo que hay aquí.',
-      exportTooLarge:
-        'Esta exportación superaría los 200 MB, más de lo que Porch puede volver a leer, así que no se creó. Prueba sin fotos.',
     },
   },
   de: {
-    names: {
-      unnamed: 'Ohne Namen',
-      unknownMember: '{{Member}} ohne Profil',
-      asleep: 'Schlaf',
-    },
     types: {
       members: '{{Members}}',
       customFronts: 'Custom-Fronts',
@@ -239,15 +209,10 @@ export const importing = defineMessages({
     },
     left: {
       emptyFields: 'Eigene Felder, die niemand ausgefüllt hat',
-      textOfMatchedProfile: 'Angaben zu Profilen, die schon hier sind und unverändert bleiben',
-      textOfMatchedEntry:
-        'Status und Notizen von Front-Einträgen, die schon hier sind und unverändert bleiben',
     },
     notices: {
       privateWriting:
         'Was in der anderen App gesperrt oder privat war, können hier alle in deinem System lesen.',
-      matchedStandIn:
-        'Jemand aus dieser Datei ist hier als Profil ohne eigenen Namen, das unverändert bleibt. Um das richtige Profil zu übernehmen, wähle „$t(importFlow.match.addAsNew)“.',
       lostCharacters:
         'Einige Zeichen in dieser Datei sind nicht lesbar und erscheinen als �. Wenn sie in einem Editor neu gespeichert wurde, nimm die Originaldatei.',
       remindersOff:
@@ -259,18 +224,10 @@ export const importing = defineMessages({
         'Keines dieser Fotos gehört zu einem Profil hier. Importiere zuerst die Datendatei von Simply Plural, dann die Fotos.',
       planChanged:
         'Seit der Vorschau hat sich hier etwas geändert, daher wurde nichts importiert. Bitte prüfe die Vorschau noch einmal.',
-      frontUnanswered: 'Wähle zuerst, welche Front bleiben soll.',
       nothingToReplaceWith: 'Diese Datei enthält nichts, was das Vorhandene ersetzen könnte.',
-      exportTooLarge:
-        'Dieser Export wäre größer als 200 MB und damit mehr, als Porch wieder einlesen kann. Er wurde nicht erstellt. Versuche es ohne Fotos.',
     },
   },
   fr: {
-    names: {
-      unnamed: 'Sans nom',
-      unknownMember: '{{Member}} sans profil',
-      asleep: 'Sommeil',
-    },
     types: {
       members: '{{Members}}',
       customFronts: 'Fronts personnalisés',
@@ -326,15 +283,10 @@ export const importing = defineMessages({
     },
     left: {
       emptyFields: 'Champs personnalisés que personne n’a remplis',
-      textOfMatchedProfile: 'Détails de profils déjà présents, qui restent inchangés',
-      textOfMatchedEntry:
-        'Statuts et notes d’entrées de front déjà présentes, qui restent inchangées',
     },
     notices: {
       privateWriting:
         'Ce qui était verrouillé ou privé dans l’autre appli sera lisible par tout ton système.',
-      matchedStandIn:
-        'Une personne de ce fichier est ici sous un profil sans nom, qui reste inchangé. Pour importer son vrai profil, choisis « $t(importFlow.match.addAsNew) ».',
       lostCharacters:
         'Certains caractères de ce fichier sont illisibles et s’afficheront comme �. S’il a été réenregistré dans un éditeur, utilise le fichier d’origine.',
       remindersOff:
@@ -346,18 +298,10 @@ export const importing = defineMessages({
         'Aucune de ces photos ne correspond à un profil ici. Importe d’abord le fichier de données de Simply Plural, puis les photos.',
       planChanged:
         'Quelque chose a changé ici depuis l’aperçu, donc rien n’a été importé. Vérifie à nouveau l’aperçu.',
-      frontUnanswered: 'Choisis d’abord quel front garder.',
       nothingToReplaceWith: 'Ce fichier ne contient rien pour remplacer ce qui est ici.',
-      exportTooLarge:
-        'Cet export dépasserait 200 Mo, plus que ce que Porch peut relire. Il n’a pas été créé. Essaie sans les photos.',
     },
   },
   'pt-BR': {
-    names: {
-      unnamed: 'Sem nome',
-      unknownMember: '{{Member}} sem perfil',
-      asleep: 'Dormindo',
-    },
     types: {
       members: '{{Members}}',
       customFronts: 'Fronts personalizados',
@@ -414,15 +358,10 @@ export const importing = defineMessages({
     },
     left: {
       emptyFields: 'Campos personalizados que ninguém preencheu',
-      textOfMatchedProfile: 'Detalhes de perfis que já estão aqui e ficam como estão',
-      textOfMatchedEntry:
-        'Status e notas de registros de front que já estão aqui e ficam como estão',
     },
     notices: {
       privateWriting:
         'O que estava bloqueado ou era privado no outro app ficará visível para todo o seu sistema.',
-      matchedStandIn:
-        'Alguém deste arquivo está aqui como um perfil sem nome próprio, que fica como está. Para trazer o perfil dessa pessoa, escolha “$t(importFlow.match.addAsNew)”.',
       lostCharacters:
         'Alguns caracteres deste arquivo não podem ser lidos e vão aparecer como �. Se ele foi salvo de novo em um editor, use o arquivo original.',
       remindersOff:
@@ -434,10 +373,7 @@ export const importing = defineMessages({
         'Nenhuma destas fotos pertence a um perfil daqui. Importe primeiro o arquivo de dados do Simply Plural e depois as fotos.',
       planChanged:
         'Algo mudou aqui desde a prévia, então nada foi importado. Confira a prévia de novo.',
-      frontUnanswered: 'Escolha primeiro qual front manter.',
       nothingToReplaceWith: 'Este arquivo não contém nada para substituir o que está aqui.',
-      exportTooLarge:
-        'Esta exportação passaria de 200 MB, mais do que o Porch consegue ler de volta, então não foi criada. Tente sem as fotos.',
     },
   },
 });

@@ -1,4 +1,5 @@
 import { readContent, sampleBytes, SAMPLES } from '@/testing/import-files';
+import { AppError } from '@/utils/app-error';
 import { Pace } from '@/utils/pace';
 
 import { normalise } from '../normalise';
@@ -173,4 +174,10 @@ describe('marks in text', () => {
   ])('writes a colour field as #rrggbb (%#)', async (json) => {
     expect((await incomingOf(json)).members[0].customFields[0].value).toBe('#2e8b57');
   });
+});
+
+it('refuses JSON that is nested too deeply inside a string, as it does outside one', async () => {
+  const customFields = `{"f":${'['.repeat(100_000)}${']'.repeat(100_000)}}`;
+  const reading = readContent({ members: [{ customFields }], switchEvents: [] });
+  await expect(reading).rejects.toBeInstanceOf(AppError);
 });

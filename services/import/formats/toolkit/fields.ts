@@ -3,6 +3,7 @@ import { addToGroup } from '@/utils/group-by';
 
 import type { ForeignFile } from './foreign-file';
 import { asColor } from './profiles';
+import { checkNesting } from '../../file/nesting';
 import type { SourceField } from '../../source-data';
 import { asId, asText, isRow, joinList, type Row } from '../../values';
 
@@ -21,11 +22,14 @@ export function colorText(text: string, alpha: 'first' | 'last' = 'last'): strin
 /** A value that an app stored as a string of JSON. Undefined when the string is not JSON. */
 export function embeddedJson(value: unknown): unknown {
   if (typeof value !== 'string') return value;
+  let parsed: unknown;
   try {
-    return JSON.parse(value);
+    parsed = JSON.parse(value);
   } catch {
     return undefined;
   }
+  checkNesting(parsed);
+  return parsed;
 }
 
 export type StoredValue = readonly [fieldId: unknown, value: unknown];
