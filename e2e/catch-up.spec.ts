@@ -88,6 +88,16 @@ test('search opens the very message in a long channel', async ({ page }) => {
   await expect(button(page, /: Meet at the CAFÉ/)).toBeInViewport({ ratio: 1 });
   await page.waitForTimeout(500);
   await expect(button(page, /: Meet at the CAFÉ/)).toBeInViewport({ ratio: 1 });
+  await page.mouse.move(200, 300);
+  for (const [distance, words] of [
+    [-500, /: Message 120 /],
+    [500, /: Message 290 /],
+  ]) {
+    await expect(async () => {
+      await page.mouse.wheel(0, distance);
+      await expect(button(page, words)).toBeAttached({ timeout: 100 });
+    }).toPass({ intervals: [0] });
+  }
   await button(page, 'Newest messages').click();
   await expect(button(page, /They were on sale/)).toBeInViewport();
 });

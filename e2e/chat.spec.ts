@@ -29,7 +29,7 @@ test('members post, edit and delete, and unsent text keeps its author through a 
   await button(page, 'Reply').click();
   await send(page, 'With ||honey||');
   await expect(button(page, 'Reply to Ash: Tea?')).toBeVisible();
-  await button(page, 'Show spoiler').click();
+  await shown(page, /Show\sspoiler/).click();
   await expect(shown(page, /With honey/)).toBeVisible();
   await button(page, /^Ash, .*: Tea\?$/).click();
   await button(page, 'Edit or delete').click();

@@ -50,12 +50,13 @@ test('words that were discarded or erased leave no author behind', async ({ page
 
   await button(page, 'New entry').click();
   await field(page, 'Text').fill('x');
-  await field(page, 'Text').fill('');
   await goBack(page);
   await goBack(page);
   await switchTo(page, 'Bo');
   await openTogether(page, 'Journal');
   await button(page, 'New entry').click();
+  await expect(button(page, 'From: Ash')).toBeVisible();
+  await field(page, 'Text').fill('');
   await field(page, 'Text').fill('Sun');
   await button(page, 'Save').click();
   await expect(button(page, /^Sun, Bo/)).toBeVisible();

@@ -27,8 +27,6 @@ type Options<Values extends FieldValues> = {
   fields?: DraftFields<NoInfer<Values>>;
   /** Fields that were picked on the way to this form, which an old draft must not replace. */
   chosen?: (keyof NoInfer<Values>)[];
-  /** @deprecated Give `fields`, with the kind `suggested`. */
-  keepsWhole?: boolean;
 };
 
 export type DraftForm<Values extends FieldValues> = {

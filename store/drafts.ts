@@ -47,6 +47,6 @@ export function writeDraft(key: string, draft: unknown): void {
 
 /** Text that survives the lock and the app being closed. Setting it to '' forgets it. */
 export function useDraftText(key: string): [string, (text: string) => void] {
-  const text = useDrafts((drafts) => drafts[key] as string | undefined);
+  const text = useDraft<string>(key);
   return [text ?? '', (next) => writeDraft(key, next || undefined)];
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 
 import { ActingChip } from '@/components/together/acting-chip';
@@ -11,6 +12,7 @@ import { Stack } from '@/components/ui/layout/stack';
 import { useData } from '@/hooks/use-data';
 import { useFormat } from '@/hooks/use-format';
 import { useMemberNames } from '@/hooks/use-member-names';
+import { useNow } from '@/hooks/use-now';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import { type Absence, countWaitingBefore } from '@/services/catch-up/absence.service';
 import type { CatchUpFilter } from '@/services/catch-up/catch-up.service';
@@ -44,6 +46,8 @@ export function CatchUpHeader({
   const { readerId, since } = filter;
   const name = useMemberNames().nameOf(readerId);
   const describe = useAbsenceWords(MOST_NAMES);
+  const now = useNow();
+  const sinceWords = isSameDay(since, now) ? format.time(since) : format.date(since);
   const words = absence && describe(absence);
   const { notes = 0, polls = 0 } = useData(countWaitingBefore, readerId, since).data ?? {};
 
@@ -67,7 +71,7 @@ export function CatchUpHeader({
         <Chip
           label={t('common.labelAndValue', {
             label: t('catchUp.since'),
-            value: format.dateTime(since),
+            value: sinceWords,
           })}
           trailingIcon="chevron-down"
           onPress={() =>

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { type NativeScrollEvent, StyleSheet } from 'react-native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
@@ -46,6 +46,16 @@ export function MessageList({ channelId, messageId, onPress, onGoTo }: Props): R
     if (newestId) list.current?.scrollToEnd({ animated: false });
   }, [newestId]);
 
+  const openedIndex = hasLater && earlier.data ? earlier.data.length - 1 : undefined;
+  const [isPlaced, setPlaced] = useState(!messageId);
+  // The list starts from guessed heights, and loses its place if older messages come meanwhile.
+  async function showOpened(): Promise<void> {
+    if (!messages?.length) return;
+    if (openedIndex !== undefined)
+      await list.current?.scrollToIndex({ index: openedIndex, viewPosition: 0.3 });
+    setPlaced(true);
+  }
+
   const isAtEnd = useRef(!messageId);
   function notePlace({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
     isAtEnd.current = contentSize.height - contentOffset.y - layoutMeasurement.height < TOUCH_SIZE;
@@ -63,10 +73,8 @@ export function MessageList({ channelId, messageId, onPress, onGoTo }: Props): R
         ref={list}
         query={{ ...earlier, data: messages, error: earlier.error ?? later.error }}
         data={messages}
-        // One message of lead-in stands above the one that was looked for.
-        initialScrollIndex={
-          hasLater && earlier.data ? Math.max(0, earlier.data.length - 2) : undefined
-        }
+        initialScrollIndex={openedIndex}
+        onLoad={showOpened}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <Stack gap="sm">
@@ -81,7 +89,7 @@ export function MessageList({ channelId, messageId, onPress, onGoTo }: Props): R
         )}
         empty={<EmptyState icon="chatbubbles-outline" message={t('chat.sayHello')} />}
         maintainVisibleContentPosition={ANCHORED_TO_BOTTOM}
-        onStartReached={earlier.loadMore}
+        onStartReached={isPlaced ? earlier.loadMore : null}
         onStartReachedThreshold={1}
         onEndReached={later.loadMore}
         onScroll={({ nativeEvent }) => notePlace(nativeEvent)}

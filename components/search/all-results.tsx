@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import { GlanceRow } from '@/components/together/glance-row';
@@ -6,6 +7,7 @@ import { EmptyState } from '@/components/ui/display/empty-state';
 import { Section } from '@/components/ui/layout/section';
 import { List } from '@/components/ui/screens/list';
 import { Loaded } from '@/components/ui/screens/loaded';
+import { SPACE } from '@/constants/theme';
 import { useData } from '@/hooks/use-data';
 import { searchKinds } from '@/services/search/search.service';
 import { PROFILE_KINDS, WRITING_KINDS } from '@/services/search/sources';
@@ -33,18 +35,20 @@ export function AllResults({ text, onKind }: Props): ReactElement {
       keyExtractor={({ kind }) => kind}
       keyboardDismissMode="on-drag"
       renderItem={({ item: { kind, hits, hasMore } }) => (
-        <Section title={t(KIND_TITLES[kind])}>
-          {hits.map((hit) => (
-            <HitRow key={hit.id} hit={hit} words={words} />
-          ))}
-          {hasMore && (
-            <GlanceRow
-              icon="list-outline"
-              label={t('search.showAll', { place: t(KIND_TITLES[kind]) })}
-              onPress={() => onKind(kind)}
-            />
-          )}
-        </Section>
+        <View style={styles.section}>
+          <Section title={t(KIND_TITLES[kind])}>
+            {hits.map((hit) => (
+              <HitRow key={hit.id} hit={hit} words={words} />
+            ))}
+            {hasMore && (
+              <GlanceRow
+                icon="list-outline"
+                label={t('search.showAll', { place: t(KIND_TITLES[kind]) })}
+                onPress={() => onKind(kind)}
+              />
+            )}
+          </Section>
+        </View>
       )}
       empty={null}
       ListFooterComponent={
@@ -61,3 +65,7 @@ export function AllResults({ text, onKind }: Props): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  section: { paddingBottom: SPACE.sm },
+});

@@ -28,6 +28,8 @@ export async function together({ page, tab, screen, overlay, find, reach, tap, s
     await screen('poll-editor', t('polls.new'));
     await screen('poll', 'What shall we cook', async () => {
       await reach('Soup', 'radio');
+      await find('button', t('polls.addComment')).waitFor();
+      await stop('poll-voted');
       await overlay('vote-comment', t('polls.addComment'));
     });
   });

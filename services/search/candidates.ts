@@ -12,8 +12,8 @@ export type Candidate = Omit<Place, 'kind'> & {
 
 const BOTTOM: Position = [Number.MIN_SAFE_INTEGER, 0];
 
-/** SQLite folds only ASCII, so any other text is let through to be judged here. */
-function mayHold(column: string): string {
+/** SQLite folds only ASCII, so any other text is let through for `foldText` to judge. */
+export function mayHold(column: string): string {
   return `instr(lower(${column}), ?) OR length(${column}) < octet_length(${column})`;
 }
 
