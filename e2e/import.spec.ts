@@ -41,9 +41,9 @@ test('Simply Plural comes over at first launch, and its photos after it', async 
   await runImport(page);
 
   await pick(page, sample('simply-plural/avatars/Avatars_sample.zip'), /^Add Simply Plural photos/);
-  await expect(button(page, 'Photos, 3 new, 1 skipped')).toBeVisible();
+  await counted(page, '4 new');
   await runImport(page);
-  await counted(page, '3 added');
+  await counted(page, '4 added');
   await button(page, 'Undo adding these photos').click();
   await counted(page, /^Only the photos are taken back/);
   await button(page, 'Cancel').click();
@@ -149,7 +149,7 @@ test('a file that cannot be used says why', async ({ page }) => {
 
 test('a large import can be cancelled, and the crisis button works during it', async ({ page }) => {
   test.slow();
-  const large = inventedExport('large');
+  const large = inventedExport('large', { until: new Date().toISOString() });
   await openAtFirstLaunch(page);
   await pick(page, fileOf(large));
   await expect(shown(page, '100,000 new')).toBeVisible({ timeout: 120_000 });

@@ -7,6 +7,7 @@ import { DateTimeField } from '@/components/ui/fields/date-time-field';
 import { Section } from '@/components/ui/layout/section';
 import { Sheet } from '@/components/ui/overlays/sheet';
 import { useFormat } from '@/hooks/use-format';
+import { usePreviewStep } from '@/hooks/use-import-flow';
 import { useNow } from '@/hooks/use-now';
 import { useCloseOverlay } from '@/hooks/use-overlay';
 import type { RunningAnswer } from '@/services/import/choices';
@@ -17,7 +18,7 @@ import { useRunningWords } from './use-running-words';
 
 export function RunningFrontSheet({
   flow,
-  front,
+  front: atOpening,
 }: {
   flow: ImportFlow;
   front: RunningFront;
@@ -27,6 +28,9 @@ export function RunningFrontSheet({
   const words = useRunningWords();
   const close = useCloseOverlay();
   const now = useNow();
+  // It can be opened while the plan is still catching up with another answer.
+  const fronts = usePreviewStep(flow)?.plan.preview.runningFronts;
+  const front = fronts?.find(({ index }) => index === atOpening.index) ?? atOpening;
   const { chosen, since } = front;
   const [ownEnd, setOwnEnd] = useState(typeof chosen.answer === 'number' ? chosen.answer : null);
   const isPossible = ownEnd !== null && ownEnd > since && ownEnd <= now;

@@ -54,8 +54,9 @@ export function RunningFronts({
   const { t } = useTranslation();
   const { number } = useFormat();
   const open = useOpenOverlay();
-  const fronts = step.plan.preview.runningFronts;
-  if (fronts.length === 0) return null;
+  const { runningFronts: fronts, frontQuestion } = step.plan.preview;
+  // One question at a time: until it is answered, the first says what becomes of these.
+  if (fronts.length === 0 || (frontQuestion && !step.choices.front)) return null;
 
   return (
     <Section title={t('importFronts.running.title')}>
