@@ -116,7 +116,7 @@ export const crisis = defineMessages({
         'Die SMS-Taste setzt das in eine neue Nachricht, auch wenn Porch gesperrt ist. Gesendet wird erst, wenn du auf Senden drückst.',
       long: 'Manche Stellen empfangen höchstens {{max}} Zeichen, ihr Stichwort eingerechnet. Diese Nachricht ist länger.',
       toReadOut:
-        'Du kannst das am Telefon vorlesen. Es lässt sich auch als SMS an alle senden, die im Sicherheitsplan eine Nummer haben.',
+        'Du kannst das am Telefon vorlesen. Es lässt sich auch als SMS an alle senden, die im Notfallplan eine Nummer haben.',
     },
     disclaimer:
       'Porch ist ein persönlicher Organizer mit Verweisen auf Krisendienste. Die App diagnostiziert und behandelt nichts.',

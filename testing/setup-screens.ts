@@ -14,6 +14,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@expo/vector-icons/Ionicons', () => () => null);
+jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en', regionCode: 'US' }],
   getCalendars: () => [{ uses24hourClock: true }],

@@ -20,7 +20,7 @@ export type SnapshotReason = (typeof SNAPSHOT_REASONS)[number];
 export interface ImportSource {
   /** As the app spells its name. */
   appName: string;
-  /** Null where there was no file, as when photos are fetched. */
+  /** Null where the file has no name. */
   fileName: string | null;
 }
 

@@ -34,6 +34,8 @@ export function findLacking(path: string, source: string): string[] {
   };
   const code = ts.transpile(source, options, path.endsWith('.ts') ? 'module.ts' : 'module.tsx');
   const isReviewed = (builtIn: string): boolean =>
-    REVIEWED.some(({ module, uses }) => path.includes(module) && uses.includes(builtIn));
+    Object.entries(REVIEWED).some(
+      ([module, uses]) => path.includes(module) && uses.includes(builtIn),
+    );
   return [...new Set(code.match(ANY_LACKING))].filter((builtIn) => !isReviewed(builtIn));
 }

@@ -1,1 +1,20 @@
-export const REVIEWED: { module: string; uses: string[]; reason: string }[] = [];
+/** Libraries' uses of what Hermes lacks that do no harm, by a part of the module's path. */
+export const REVIEWED: Record<string, string[]> = {
+  // Each of these first looks whether the built-in is there.
+  '/scheduler/': ['new MessageChannel'],
+  '/react-hook-form/': ['crypto.randomUUID'],
+  '/react-native-quick-crypto/src/utils/noble': ['Uint8Array.fromHex'],
+  '/@exodus/bytes/': ['Uint8Array.fromBase64'],
+  // The polyfill itself.
+  '/intl-pluralrules/': ['Intl.PluralRules'],
+  // Plural rules are polyfilled, Locale is in a `try`, and no string uses the other two formats.
+  '/i18next/': ['Intl.PluralRules', 'Intl.Locale', 'Intl.RelativeTimeFormat', 'Intl.ListFormat'],
+  // Only with a query cache, and there is none.
+  '/drizzle-orm/cache/': ['crypto.subtle'],
+  // Only in the asynchronous API, which is not used.
+  '/fflate/': ['new Worker'],
+  // Hex is guarded, and no random bytes are asked of it.
+  '/@noble/hashes/utils': ['Uint8Array.fromHex', 'crypto.getRandomValues'],
+  // Only inside a string.
+  '/util/support/types': ['WebAssembly'],
+};

@@ -36,6 +36,8 @@ export async function livedInFolder(entries) {
     for (const weeks of [4, 3, 2, 1]) {
       await backUpIfDue({ ...context, now: () => context.now() - weeks * 7 * DAY });
     }
+    // As the backup job will leave it, so that noting its time is no change.
+    await updateSettings(context, { lastBackupAt: context.now() });
     await addMember(context, 'Bo', { id: 'bo' });
     await givePhoto(context, 'ash', 'new photo');
     await removeUnusedPhotos(context, [oldPhoto]);
