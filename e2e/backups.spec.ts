@@ -12,7 +12,7 @@ import {
   test,
 } from './support/app';
 
-const FIRST_BACKUP = /Backup · /;
+const FIRST_BACKUP = /Made by you · /;
 
 /** Waits for the toast, and closes it, since it covers the header. */
 async function expectToast(page, words) {
@@ -144,7 +144,7 @@ test('a launch a week after the last backup makes the next', async ({ page }) =>
   await page.reload();
   await openBackups(page);
 
-  await expect(button(page, /^Mar 1, 2099.*Backup · /)).toBeVisible();
+  await expect(button(page, /^Mar 1, 2099.*Weekly backup · /)).toBeVisible();
 });
 
 test('acceptance 12: typing DELETE returns to first launch and leaves nothing stored', async ({

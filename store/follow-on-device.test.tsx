@@ -4,12 +4,8 @@ import { restoreSnapshot } from '@/services/backups/restore.service';
 import { deleteAllData } from '@/services/backups/wipe.service';
 import { saveReminder } from '@/services/care/reminder.service';
 import { openContext } from '@/services/device/open-context';
-import {
-  endAllFronts,
-  switchFront,
-  toggleCoFront,
-  undoFrontChange,
-} from '@/services/front/front.service';
+import { undoFrontChange } from '@/services/front/front-undo';
+import { endAllFronts, switchFront, toggleCoFront } from '@/services/front/front.service';
 import { getSettings, updateSettings } from '@/services/settings/settings.service';
 import { addMember } from '@/testing/context';
 import { phone, setAppState } from '@/testing/phone';

@@ -26,10 +26,10 @@ test('a backup is restored only after the question is answered, and leaves a way
   await addMember(context, 'Bo');
   await openFromSettings(context, /^Backups, Last backup/);
 
-  await press(/Backup · /);
+  await press(/Made by you · /);
   await press('Cancel');
   expect(await memberNames(context)).toEqual(['Ash', 'Bo']);
-  await press(/Backup · /);
+  await press(/Made by you · /);
   await press('Restore');
 
   await text('Restored.');
@@ -41,7 +41,7 @@ test('a launch makes the weekly backup, and the list shows it', async () => {
   const context = await withAsh();
   await openFromSettings(context, /^Backups/);
 
-  await control(/Backup · /);
+  await control(/Made by you · /);
   expect((await listKeptCopies(context)).backups).toHaveLength(1);
 });
 

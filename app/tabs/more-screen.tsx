@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { SystemRow } from '@/components/members/system-row';
 import { Row } from '@/components/ui/controls/row';
 import { Section } from '@/components/ui/layout/section';
 import { Screen } from '@/components/ui/screens/screen';
@@ -11,6 +12,9 @@ export function MoreScreen(): ReactElement {
   const { navigate } = useNavigation();
   return (
     <Screen eyebrow={t('common.appName')} title={t('navigation.more')}>
+      <Section>
+        <SystemRow />
+      </Section>
       <Section title={t('navigation.forHardMoments')}>
         <Row
           icon="shield-checkmark-outline"

@@ -16,11 +16,11 @@ import {
   type SideConnection,
   withConnection,
 } from '../database/driver';
-import { forgetFrontUndo } from '../database/front-undo';
 import { readLastSettings } from '../database/last-settings';
 import { migrate } from '../database/migrate';
 import { readPhotosInUse } from '../database/photo-use';
 import { type FileStore, FOLDERS } from '../device/file-store';
+import { forgetFrontUndo } from '../front/front-undo';
 import { sweepPhotos } from '../members/photo.service';
 import { readSettings, writeSettings } from '../settings/settings.service';
 

@@ -1,16 +1,10 @@
-import { type ImportSource, isBackup, type SavedCopy, type SnapshotReason } from '@/types/backup';
+import { type ImportSource, type SavedCopy, type SnapshotReason } from '@/types/backup';
 
 import type { Context } from '../context';
 import { inFileTurn } from './file-turns';
-import {
-  addCopy,
-  type CopyLabel,
-  listCopies,
-  pendingCopyIds,
-  pruneCopies,
-} from '../database/copies';
+import { addCopy, type CopyLabel, pendingCopyIds, pruneCopies } from '../database/copies';
 import { createSession } from '../database/database';
-import { forgetFrontUndo } from '../database/front-undo';
+import { forgetFrontUndo } from '../front/front-undo';
 
 export { restoreSnapshot } from './restore.service';
 
@@ -62,14 +56,4 @@ export async function withSnapshot<T>(
       await pruneCopies(files);
     }).catch(() => undefined);
   }
-}
-
-/** Being replaced by `withSnapshot`. */
-export function takeSnapshot(context: Context, reason: SnapshotReason): Promise<SavedCopy> {
-  return withSnapshot(context, { reason }, async (snapshot) => snapshot);
-}
-
-/** Being replaced by `listSnapshots` of testing/snapshots. */
-export async function listSnapshots({ files }: Pick<Context, 'files'>): Promise<SavedCopy[]> {
-  return (await listCopies(files)).filter((copy) => !isBackup(copy));
 }

@@ -63,6 +63,7 @@ export const OVERWRITE_DELETED = 'PRAGMA secure_delete = ON';
 /** Rebuilds the file from its rows, for one written without `OVERWRITE_DELETED`. */
 export async function dropFreePages(connection: Connection): Promise<void> {
   await connection.exec(OVERWRITE_DELETED);
-  await connection.exec('VACUUM');
+  // VACUUM works in a temporary file, for which SQLite may find no folder on Android.
+  await connection.exec('PRAGMA temp_store = MEMORY; VACUUM');
   await emptyJournal(connection);
 }

@@ -8,11 +8,11 @@ import { useTheme } from '@/hooks/use-theme';
 /** A sheet's main action: always in view, and below the crisis button as the tab bar is. */
 export function SheetFooter({ children }: { children: ReactNode }): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  const { colors } = useTheme();
-  // It lies over the room that the sheet's content leaves at its end, and so adds no height.
-  const place = { marginTop: -(TAB_BAR_HEIGHT + bottom), paddingBottom: bottom };
+  const { colors, borderWidth } = useTheme();
   return (
-    <View style={[place, { backgroundColor: colors.card }]}>
+    <View
+      style={{ paddingBottom: bottom, borderTopWidth: borderWidth, borderColor: colors.border }}
+    >
       <View style={styles.bar}>{children}</View>
     </View>
   );

@@ -21,10 +21,6 @@ CREATE TABLE `system_profile` (
 DROP INDEX `members_listed`;--> statement-breakpoint
 ALTER TABLE `members` ADD `emoji` text;--> statement-breakpoint
 CREATE INDEX `members_listed` ON `members` (name COLLATE NOCASE,`id`,`pronouns`,`color`,`photo_uri`,`archived`,`favorite`,`is_custom_front`,`emoji`);--> statement-breakpoint
-ALTER TABLE `import_links` ADD `origin` integer;--> statement-breakpoint
-ALTER TABLE `import_links` ADD `outcome` integer;--> statement-breakpoint
-ALTER TABLE `import_links` ADD `version` text;--> statement-breakpoint
-ALTER TABLE `import_links` ADD `guessed_end` integer;--> statement-breakpoint
 ALTER TABLE `groups` ADD `emoji` text;--> statement-breakpoint
 ALTER TABLE `chat_messages` ADD `reply_to_id` text REFERENCES chat_messages(id) ON DELETE set null;--> statement-breakpoint
 CREATE INDEX `chat_messages_by_date` ON `chat_messages` (`created_at`);--> statement-breakpoint
@@ -33,4 +29,20 @@ ALTER TABLE `notes` ADD `settled` integer DEFAULT false NOT NULL;--> statement-b
 CREATE INDEX `notes_by_date` ON `notes` (`created_at`);--> statement-breakpoint
 ALTER TABLE `poll_votes` ADD `comment` text;--> statement-breakpoint
 ALTER TABLE `polls` ADD `description` text;--> statement-breakpoint
-DELETE FROM `local_state` WHERE `key` = 'front.lastChange';
+DELETE FROM `local_state` WHERE `key` = 'front.lastChange';--> statement-breakpoint
+CREATE TABLE `new_import_links` (
+	`source` text NOT NULL,
+	`record_type` text NOT NULL,
+	`external_id` text NOT NULL,
+	`record_id` text NOT NULL,
+	`origin` integer,
+	`outcome` integer,
+	`version` text,
+	`guessed_end` integer,
+	PRIMARY KEY(`source`, `record_type`, `external_id`)
+) WITHOUT ROWID;
+--> statement-breakpoint
+INSERT INTO `new_import_links` (`source`, `record_type`, `external_id`, `record_id`)
+	SELECT * FROM `import_links` ORDER BY 1, 2, 3;--> statement-breakpoint
+DROP TABLE `import_links`;--> statement-breakpoint
+ALTER TABLE `new_import_links` RENAME TO `import_links`;
