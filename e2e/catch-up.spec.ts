@@ -11,6 +11,7 @@ import {
   shown,
   test,
 } from './support/app';
+import { tile } from './support/front';
 import { SAMPLE_NOW, sampleExport } from './support/sample-system';
 
 const ago = (ms) => new Date(SAMPLE_NOW - ms).toISOString();
@@ -46,19 +47,12 @@ async function launchWithLongChat(page) {
 test('someone who comes back reads what happened', async ({ page }) => {
   await launchWithLongChat(page);
   await openTab(page, 'Home');
-  const tile = button(page, 'Wren').first();
-  await tile.click({ trial: true });
-  const before = await tile.boundingBox();
-  await tile.click();
+  await tile(page, 'Kai').click({ trial: true });
+  const before = await tile(page, 'Kai').boundingBox();
+  await tile(page, 'Wren').click();
   const line = button(page, /^Wren was last here .*Since then: /);
-  await line.click({ trial: true });
-  await expect
-    .poll(() =>
-      button(page, /^Wren$/)
-        .first()
-        .boundingBox(),
-    )
-    .toEqual(before);
+  await expect(line).toBeInViewport();
+  expect(await tile(page, 'Kai').boundingBox()).toEqual(before);
   await line.click();
 
   await expect(heading(page, 'While you were away')).toBeVisible();

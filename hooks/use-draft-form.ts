@@ -24,7 +24,7 @@ type Options<Values extends FieldValues> = {
   schema: z.ZodType<Values, Values>;
   /** What is stored now, or what a new record starts with. */
   stored: Values;
-  fields?: DraftFields<NoInfer<Values>>;
+  fields: DraftFields<NoInfer<Values>>;
   /** Fields that were picked on the way to this form, which an old draft must not replace. */
   chosen?: (keyof NoInfer<Values>)[];
 };
@@ -47,16 +47,11 @@ export function changedFields<Values extends FieldValues>(
   return changed.length > 0 ? (Object.fromEntries(changed) as Partial<Values>) : undefined;
 }
 
-function wholeFields<Values extends FieldValues>(stored: Values): DraftFields<Values> {
-  const fields = Object.keys(stored).map((name) => [name, { kind: 'choice', label: name }]);
-  return Object.fromEntries(fields) as DraftFields<Values>;
-}
-
 /** A validated form whose unsaved changes survive going back, the lock and a restart. */
 export function useDraftForm<Values extends FieldValues>(
   options: Options<Values>,
 ): DraftForm<Values> {
-  const { draftKey, schema, chosen, fields = wholeFields(options.stored) } = options;
+  const { draftKey, schema, chosen, fields } = options;
   const fronterId = useFronter()?.id ?? null;
   const [stored] = useState(options.stored);
   const [restored, setRestored] = useState(() => {

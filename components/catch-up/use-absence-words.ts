@@ -22,7 +22,7 @@ export function useAbsenceWords(
     const words = { name: nameOf(memberId), time: format.time(at) };
     if (daysAgo <= 0) return t('catchUp.lastHereToday', words);
     if (daysAgo === 1) return t('catchUp.lastHereYesterday', words);
-    const day = daysAgo < DAYS_IN_WEEK ? format.parts(at, { weekday: 'long' }) : format.date(at);
+    const day = daysAgo < DAYS_IN_WEEK ? format.parts(at, { weekday: 'short' }) : format.date(at);
     return t('catchUp.lastHereOn', { ...words, day });
   }
 

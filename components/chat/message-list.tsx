@@ -35,6 +35,8 @@ export function MessageList({ channelId, messageId, onPress, onGoTo }: Props): R
   const { t } = useTranslation();
   const now = useNow(MINUTE);
   const list = useRef<FlashListRef<ShownMessage>>(null);
+  const isAtEnd = useRef(!messageId);
+  const [isPlaced, setPlaced] = useState(!messageId);
   const earlier = usePagedData(listMessages, { channelId, messageId });
   const later = usePagedData(listLaterMessages, { channelId, messageId });
   const messages = earlier.data && later.data && [...[...earlier.data].reverse(), ...later.data];
@@ -47,7 +49,6 @@ export function MessageList({ channelId, messageId, onPress, onGoTo }: Props): R
   }, [newestId]);
 
   const openedIndex = hasLater && earlier.data ? earlier.data.length - 1 : undefined;
-  const [isPlaced, setPlaced] = useState(!messageId);
   // The list starts from guessed heights, and loses its place if older messages come meanwhile.
   async function showOpened(): Promise<void> {
     if (!messages?.length) return;
@@ -56,7 +57,6 @@ export function MessageList({ channelId, messageId, onPress, onGoTo }: Props): R
     setPlaced(true);
   }
 
-  const isAtEnd = useRef(!messageId);
   function notePlace({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
     isAtEnd.current = contentSize.height - contentOffset.y - layoutMeasurement.height < TOUCH_SIZE;
   }

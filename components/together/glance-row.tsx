@@ -37,7 +37,6 @@ export function GlanceRow({ icon, label, spokenLabel, detail, onPress }: Props):
           </AppText>
         ) : null}
       </Stack>
-      {!isCramped && <Icon name="chevron-forward" size={16} tone="muted" />}
     </Touchable>
   );
 }
