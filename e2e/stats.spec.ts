@@ -1,9 +1,12 @@
+import { readFileSync } from 'node:fs';
+
 import AxeBuilder from '@axe-core/playwright';
 
 import {
   button,
   control,
   expect,
+  goBack,
   heading,
   launch,
   openTab,
@@ -40,9 +43,11 @@ const SYSTEM = {
   })),
 };
 
-async function openStatistics(page) {
+async function openStatistics(page, isCramped = false) {
   await openTab(page, 'History');
-  await control(page, 'radio', 'Statistics').or(button(page, 'Statistics')).click();
+  // With large text the views are behind a button.
+  if (isCramped) await button(page, 'View').click();
+  await control(page, 'radio', 'Statistics').click();
 }
 
 async function startWithHistory(page) {
@@ -94,8 +99,8 @@ test('custom fronts can be left out, and one group counted alone', async ({ page
   await expect(control(page, 'group', 'Tracked time: 14 h')).toBeVisible();
   await control(page, 'checkbox', 'Include custom fronts').click();
   await expect(control(page, 'group', 'Tracked time: 8 h')).toBeVisible();
-  await button(page, /^Group:/).click();
-  await control(page, 'radio', /^Night shift/).click();
+  await control(page, 'radio', '14 days').click();
+  await button(page, 'Night shift, 4 h, 50%').click();
   await expect(button(page, 'Bo, 4 h, 100%, 2 fronts, average 2 h, longest 2 h')).toBeVisible();
   await expect(button(page, /^Ash,/)).toHaveCount(0);
 });
@@ -124,7 +129,7 @@ test('nothing runs off a 320 px screen with 200% text', async ({ page }) => {
   await startWithHistory(page);
   await setTextSize(page, 200);
   await page.reload();
-  await openStatistics(page);
+  await openStatistics(page, true);
   await expect(heading(page, 'Co-fronting')).toBeVisible();
   const beyond = await shown(page, /./).evaluateAll((texts) =>
     texts
@@ -140,6 +145,39 @@ test('a profile shows when they last fronted and their total time', async ({ pag
   await button(page, /^Ash/).first().click();
   await expect(shown(page, /^Nov 9, 2026.*10:00.AM$/)).toBeVisible();
   await expect(shown(page, '6 h')).toBeVisible();
+});
+
+test('a summary is previewed with initials, printed, and offered as the next one’s start', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    window.print = () => (window.top.printed = document.body.innerText);
+  });
+  await startWithHistory(page);
+  await button(page, 'Make a summary').click();
+  await control(page, 'switch', 'Notes on fronts').click();
+  await control(page, 'switch', 'Initials instead of names').click();
+  const download = page.waitForEvent('download');
+  await button(page, 'Export the entries as CSV').click();
+  const file = await download;
+  expect(file.suggestedFilename()).toBe('porch-2026-11-10.csv');
+  expect(readFileSync(await file.path(), 'utf8')).toContain(
+    '2026-11-07 10:00,2026-11-07 12:00,120,B.,Co-front,',
+  );
+
+  await button(page, 'Preview').click();
+  const paper = page.frameLocator('iframe[title="Fronting summary"]');
+  await expect(paper.getByRole('row', { name: 'B. 4 h 25% 29%' })).toBeVisible();
+  await button(page, 'Print').click();
+  await expect
+    .poll(() => page.evaluate(() => window.printed))
+    .toBe(await paper.locator('body').innerText());
+
+  await goBack(page);
+  await page.clock.fastForward('48:00:00');
+  await control(page, 'radio', /^Since the last summary, Nov 10, 2026/).click();
+  await button(page, 'Preview').click();
+  await expect(paper.getByText(/^Nov 10, 2026.* – Nov 12, 2026/)).toBeVisible();
 });
 
 test('with no history, the screen leads on to Home', async ({ page }) => {

@@ -2,19 +2,6 @@ import { defineMessages } from './messages';
 
 export const history = defineMessages({
   en: {
-    errors: {
-      startInFuture: 'The start can’t be in the future.',
-      startAfterEnd: 'The start must come before the end.',
-      endInFuture: 'The end can’t be in the future.',
-      endBeforeStart: 'The end must come after the start.',
-      overlapsEnded:
-        '{{name}} already has an entry from {{start}} to {{end}}. Pick times outside it, or change that entry first.',
-      overlapsOpen:
-        '{{name}} has been fronting since {{start}}. Pick times before that, or change that entry first.',
-      secondPrimary:
-        '{{name}} is primary right now. Make this a co-front, or first end or change that entry.',
-      memberGone: 'That profile is no longer here. Choose someone else.',
-    },
     view: 'View',
     timeline: 'Timeline',
     statistics: 'Statistics',
@@ -66,19 +53,6 @@ export const history = defineMessages({
     },
   },
   es: {
-    errors: {
-      startInFuture: 'El inicio no puede estar en el futuro.',
-      startAfterEnd: 'El inicio debe ser anterior al final.',
-      endInFuture: 'El final no puede estar en el futuro.',
-      endBeforeStart: 'El final debe ser posterior al inicio.',
-      overlapsEnded:
-        '{{name}} ya tiene un registro del {{start}} al {{end}}. Elige otras horas o modifica primero ese registro.',
-      overlapsOpen:
-        '{{name}} está al frente desde el {{start}}. Elige horas anteriores o modifica primero ese registro.',
-      secondPrimary:
-        '{{name}} está en el frente principal ahora. Elige cofrente aquí, o primero termina o modifica su registro.',
-      memberGone: 'Ese perfil ya no está. Elige a otra persona.',
-    },
     view: 'Vista',
     timeline: 'Cronología',
     statistics: 'Estadísticas',
@@ -130,19 +104,6 @@ export const history = defineMessages({
     },
   },
   de: {
-    errors: {
-      startInFuture: 'Der Beginn darf nicht in der Zukunft liegen.',
-      startAfterEnd: 'Der Beginn muss vor dem Ende liegen.',
-      endInFuture: 'Das Ende darf nicht in der Zukunft liegen.',
-      endBeforeStart: 'Das Ende muss nach dem Beginn liegen.',
-      overlapsEnded:
-        '{{name}} hat schon einen Eintrag vom {{start}} bis zum {{end}}. Wähle andere Zeiten oder ändere erst diesen Eintrag.',
-      overlapsOpen:
-        '{{name}} ist seit dem {{start}} vorne. Wähle frühere Zeiten oder ändere erst diesen Eintrag.',
-      secondPrimary:
-        '{{name}} ist gerade in der Hauptfront. Wähle hier Co-Front, oder beende oder ändere erst den anderen Eintrag.',
-      memberGone: 'Dieses Profil gibt es nicht mehr. Wähle eine andere Person.',
-    },
     view: 'Ansicht',
     timeline: 'Zeitleiste',
     statistics: 'Statistik',
@@ -197,19 +158,6 @@ export const history = defineMessages({
     },
   },
   fr: {
-    errors: {
-      startInFuture: 'Le début ne peut pas être dans le futur.',
-      startAfterEnd: 'Le début doit précéder la fin.',
-      endInFuture: 'La fin ne peut pas être dans le futur.',
-      endBeforeStart: 'La fin doit suivre le début.',
-      overlapsEnded:
-        '{{name}} a déjà une entrée du {{start}} au {{end}}. Choisis d’autres heures, ou modifie d’abord cette entrée.',
-      overlapsOpen:
-        '{{name}} est au front depuis le {{start}}. Choisis des heures antérieures, ou modifie d’abord cette entrée.',
-      secondPrimary:
-        '{{name}} est au front principal en ce moment. Choisis co-front ici, ou termine ou modifie d’abord son entrée.',
-      memberGone: 'Ce profil n’existe plus. Choisis une autre personne.',
-    },
     view: 'Vue',
     timeline: 'Chronologie',
     statistics: 'Statistiques',
@@ -262,19 +210,6 @@ export const history = defineMessages({
     },
   },
   'pt-BR': {
-    errors: {
-      startInFuture: 'O início não pode estar no futuro.',
-      startAfterEnd: 'O início precisa vir antes do fim.',
-      endInFuture: 'O fim não pode estar no futuro.',
-      endBeforeStart: 'O fim precisa vir depois do início.',
-      overlapsEnded:
-        '{{name}} já tem um registro de {{start}} a {{end}}. Escolha outros horários ou altere esse registro primeiro.',
-      overlapsOpen:
-        '{{name}} está no front desde {{start}}. Escolha horários anteriores ou altere esse registro primeiro.',
-      secondPrimary:
-        '{{name}} está no front principal agora. Escolha co-front aqui, ou antes encerre ou altere o outro registro.',
-      memberGone: 'Esse perfil não existe mais. Escolha outra pessoa.',
-    },
     view: 'Visualização',
     timeline: 'Linha do tempo',
     statistics: 'Estatísticas',

@@ -39,6 +39,7 @@ export { search } from './search';
 export { settings } from './settings';
 export { several } from './several';
 export { stats } from './stats';
+export { summary } from './summary';
 export { systemProfile } from './system-profile';
 export { weather } from './weather';
 export { widget } from './widget';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppliedFilter } from '@/components/front/applied-filter';
 import { NewEntrySheet } from '@/components/front/new-entry-sheet';
 import { TimelineList } from '@/components/history/timeline-list';
+import { OverlapsOffer } from '@/components/overlaps/overlaps-offer';
 import { IconButton } from '@/components/ui/controls/icon-button';
 import { EmptyState } from '@/components/ui/display/empty-state';
 import { SearchField } from '@/components/ui/fields/search-field';
@@ -57,6 +58,7 @@ export function MemberHistoryScreen({
             )}
           </Stack>
         }
+        offer={<OverlapsOffer memberId={memberId} />}
         empty={
           search || range ? (
             <EmptyState

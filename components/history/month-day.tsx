@@ -69,13 +69,13 @@ export function MonthDay({ day, now, asRow }: Props): ReactElement {
       style={asRow ? styles.row : styles.cell}
     >
       {date}
-      <StripPicture day={day} now={now} height={asRow ? 20 : 24} />
+      <StripPicture day={day} now={now} height={asRow ? 20 : 28} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { width: `${COLUMN}%`, paddingHorizontal: 2, paddingVertical: SPACE.xs, gap: 3 },
+  cell: { width: `${COLUMN}%`, paddingHorizontal: 2, paddingBottom: SPACE.md, gap: 2 },
   row: { width: '100%', paddingHorizontal: SPACE.sm, paddingVertical: SPACE.xs, gap: 2 },
   date: { alignSelf: 'flex-start', paddingHorizontal: 6, borderRadius: RADIUS.pill },
   number: { marginHorizontal: 'auto' },

@@ -32,7 +32,7 @@ export function MonthKey({ days, now }: { days: HistoryDay[]; now: Instant }): R
   const members = byRoomTaken(days, now).flatMap((id) => byId.get(id) ?? []);
   const more = members.length - MOST_NAMES;
   return (
-    <Stack wrap gap="none" style={styles.key}>
+    <Stack wrap gap="xs">
       {members.slice(0, MOST_NAMES).map(({ id, label, color }) => (
         <Stack key={id} row gap="xs" style={styles.item}>
           <ColorDot color={color} size={12} />
@@ -49,6 +49,5 @@ export function MonthKey({ days, now }: { days: HistoryDay[]; now: Instant }): R
 }
 
 const styles = StyleSheet.create({
-  key: { columnGap: SPACE.md, rowGap: SPACE.xs },
-  item: { maxWidth: '100%' },
+  item: { maxWidth: '100%', paddingRight: SPACE.sm },
 });

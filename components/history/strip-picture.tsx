@@ -17,7 +17,7 @@ export function StripPicture({ day, now, height }: Props): ReactElement {
     backgroundColor: isDark ? colors.screen[1] : colors.inset,
     borderColor: colors.border,
     borderWidth: highContrast ? 1 : 0,
-    borderRadius: height / 4,
+    borderRadius: Math.min(height / 4, 6),
   };
   return (
     <View aria-hidden style={[styles.track, track]}>

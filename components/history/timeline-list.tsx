@@ -70,13 +70,22 @@ function TimelineLine({
 type Props = {
   filter: HistoryFilter;
   header?: ReactNode;
+  /** Under the header, once the first days are there: whatever it reads must not hold them up. */
+  offer?: ReactNode;
   empty: ReactNode;
   /** Entries that stand out. The list scrolls to the first. */
   marks?: (entry: ShownEntry) => boolean;
   wholeNotes?: boolean;
 };
 
-export function TimelineList({ filter, header, empty, marks, wholeNotes }: Props): ReactElement {
+export function TimelineList({
+  filter,
+  header,
+  offer,
+  empty,
+  marks,
+  wholeNotes,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
@@ -116,6 +125,7 @@ export function TimelineList({ filter, header, empty, marks, wholeNotes }: Props
       header={
         <>
           {header}
+          {lines && offer}
           {missedJump !== null && (
             <Notice message={t('history.jump.nothingThatDay', { date: format.date(missedJump) })} />
           )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppliedFilter } from '@/components/front/applied-filter';
 import { NewEntrySheet } from '@/components/front/new-entry-sheet';
 import { GroupFilterChip } from '@/components/groups/group-filter-chip';
+import { OverlapsOffer } from '@/components/overlaps/overlaps-offer';
 import { Chip } from '@/components/ui/controls/chip';
 import { IconButton } from '@/components/ui/controls/icon-button';
 import { EmptyState } from '@/components/ui/display/empty-state';
@@ -104,6 +105,7 @@ export function Timeline(): ReactElement {
           {until && <AppliedFilter name={until} onRemove={() => setLastDay(undefined)} />}
         </Stack>
       }
+      offer={<OverlapsOffer />}
       empty={
         isFiltered ? (
           <EmptyState

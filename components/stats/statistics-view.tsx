@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { GroupFilterChip } from '@/components/groups/group-filter-chip';
+import { Button } from '@/components/ui/controls/button';
 import { Chip } from '@/components/ui/controls/chip';
 import { Stack } from '@/components/ui/layout/stack';
 import { Loaded } from '@/components/ui/screens/loaded';
@@ -24,6 +26,7 @@ const FIRST_FILTER: StatsFilter = { range: 'week', groupId: null, withoutCustomF
 /** Statistics for a range of days. It fills a `ScreenFrame` and scrolls itself. */
 export function StatisticsView(): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [filter, setFilter] = useState(FIRST_FILTER);
   const [measure, setMeasure] = useState<Measure>('share');
   const query = useReport(filter);
@@ -39,6 +42,12 @@ export function StatisticsView(): ReactElement {
     return (
       <>
         <OverviewCard totals={report.totals} isOneGroup={report.filter.groupId !== null} />
+        <Button
+          variant="secondary"
+          icon="document-text-outline"
+          label={t('summary.open')}
+          onPress={() => navigation.navigate('Summary', { ...report.filter, range })}
+        />
         {fronters.length > 0 && (
           <MemberTimesCard report={report} measure={measure} onMeasure={setMeasure} />
         )}

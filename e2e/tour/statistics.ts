@@ -1,13 +1,24 @@
 import { t } from './walker';
 
-export async function statistics({ stop, find, tap, reach }) {
+export async function statistics({ stop, find, tap, reach, screen, overlay }) {
+  // With large text the views, and the periods, are behind one button each.
+  async function choose(menu, option) {
+    if (await find('button', menu).count()) await tap(menu);
+    await reach(option, 'radio');
+  }
   await tap(t('navigation.history'), 'tab');
-  // With large text a button stands in for the segments.
-  const statistics = t('history.statistics');
-  await find('radio', statistics).or(find('button', statistics)).click();
+  await overlay('jump', t('history.jump.title'));
+  await overlay('who-was-fronting', t('history.at.title'));
+  await choose(t('history.view'), t('history.month'));
+  await stop('month');
+  await screen('day', t('common.yesterday'));
+
+  await choose(t('history.view'), t('history.statistics'));
   await stop('statistics');
-  // With large text the periods are behind one chip.
-  if (await find('button', t('stats.range.label')).count()) await tap(t('stats.range.label'));
-  await reach(t('stats.range.custom'), 'radio');
+  await screen('summary', t('summary.open'), async () => {
+    await overlay('summary-journal', t('summary.journal'));
+    await screen('summary-preview', t('summary.preview'));
+  });
+  await choose(t('stats.range.label'), t('stats.range.custom'));
   await stop('custom-range');
 }

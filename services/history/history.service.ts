@@ -15,6 +15,7 @@ import type { SqlValue } from '../database/driver';
 import { readEntriesAcross, readEntriesWithin, readShownEntries } from '../front/front-rows';
 import { readFrontAtMinute } from '../front/picked-minute';
 import { readGroupMemberIds } from '../members/group.service';
+import { mayHold } from '../search/candidates';
 
 /** A page is whole days, as many as it takes to hold about this many entries. */
 export const PAGE_ENTRIES = 40;
@@ -24,11 +25,6 @@ const ALWAYS: TimeRange = { from: Number.MIN_SAFE_INTEGER, to: Number.MAX_SAFE_I
 
 /** SQL that narrows the entries down, and the exact test of what it lets through. */
 type Match = { sql: string; params: SqlValue[]; accepts: (entry: ShownEntry) => boolean };
-
-/** SQLite folds only ASCII, so any other text is let through for `accepts` to judge. */
-function mayHold(column: string): string {
-  return `instr(lower(${column}), ?) OR length(${column}) < length(CAST(${column} AS BLOB))`;
-}
 
 async function buildMatch(session: Session, filter: HistoryFilter): Promise<Match> {
   const { memberId, groupId, search = '' } = filter;

@@ -1,0 +1,1 @@
+export type PageViewProps = { html: string; label: string };
