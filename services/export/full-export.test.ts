@@ -1,4 +1,4 @@
-import { moveMemberLinks } from '@/services/records/import-links.service';
+import { moveLinks } from '@/services/records/import-links.service';
 import { getSettings, updateSettings } from '@/services/settings/settings.service';
 import { addMember, createTestContext } from '@/testing/context';
 import { exported, importContent } from '@/testing/import-samples';
@@ -126,7 +126,7 @@ describe('importing it', () => {
     const twin = await addMember(context, 'Twin');
     const file = await exported(context);
     await context.db.write(async (session) => {
-      await moveMemberLinks(session, twin, file.members[0].id);
+      await moveLinks(session, 'members', [[twin, file.members[0].id]]);
       await session.rows('DELETE FROM members WHERE id = ?', [twin]);
     });
     expect(addedInAll(await importContent(context, file))).toBe(0);

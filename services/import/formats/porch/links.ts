@@ -13,7 +13,11 @@ import type { CarriedLinks, ImportedFile } from '../../incoming';
 import { asList, asRow, type Row } from '../../values';
 
 type Link = CarriedLinks['links'][number];
+type LinkBatch = { length: number; read(): Link[] };
+/** The record is its place in the file, or its id if it was deleted. Then come the `MEMORY` columns. */
+type LinkRow = [key: string, record: number | string, ...remembered: unknown[]];
 
+const LINKS_PER_BATCH = 1000;
 /** What a link remembers besides its record. */
 const MEMORY = fieldsOf(importLinks).filter(({ isNullable }) => isNullable);
 const IMPORTED_FILE = z.object(fieldShapes(fieldsOf(importFiles)));
@@ -25,20 +29,30 @@ function fits({ kind }: Field, value: unknown): boolean {
   return kind === 'text' ? typeof value === 'string' : Number.isSafeInteger(value);
 }
 
-function addBlock(block: Row, { collection, links }: CarriedLinks, reader: RecordReader): void {
+function toRows(block: Row, collection: Collection, reader: RecordReader): LinkRow[] {
   const recordIds = columnOf(block.recordId);
-  const memory = MEMORY.filter(({ name }) => Array.isArray(block[name]));
-  columnOf(block.externalId).forEach((key, index) => {
+  const memory = MEMORY.map(({ name }) => asList(block[name]));
+  return columnOf(block.externalId).flatMap((key, index): LinkRow[] => {
     const recordId = recordIds[index];
-    if (typeof key !== 'string' || typeof recordId !== 'string') return;
-    const record = reader.placeOf(collection, recordId);
-    const link: Link = record === undefined ? { key, record: null, recordId } : { key, record };
-    for (const field of memory) {
-      const value = (block[field.name] as unknown[])[index];
-      if (fits(field, value)) (link as Record<string, unknown>)[field.name] = value;
-    }
-    links.push(link);
+    if (typeof key !== 'string' || typeof recordId !== 'string') return [];
+    const remembered = memory.map((column) => column[index]);
+    return [[key, reader.placeOf(collection, recordId) ?? recordId, ...remembered]];
   });
+}
+
+function toLink([key, record, ...remembered]: LinkRow): Link {
+  const link =
+    typeof record === 'number' ? { key, record } : { key, record: null, recordId: record };
+  MEMORY.forEach((field, index) => {
+    if (fits(field, remembered[index])) Object.assign(link, { [field.name]: remembered[index] });
+  });
+  return link;
+}
+
+/** Links wait as text, which takes a third of the memory that half a million objects would. */
+function toBatch(rows: LinkRow[]): LinkBatch {
+  const text = JSON.stringify(rows);
+  return { length: rows.length, read: () => (JSON.parse(text) as LinkRow[]).map(toLink) };
 }
 
 export async function readLinks(
@@ -46,18 +60,30 @@ export async function readLinks(
   reader: RecordReader,
   pace: Pace,
 ): Promise<CarriedLinks[]> {
-  const bySourceAndType = new Map<string, CarriedLinks>();
+  const kinds = new Map<
+    string,
+    Omit<CarriedLinks, 'links'> & { batches: LinkBatch[]; waiting: LinkRow[] }
+  >();
   const add = (item: unknown): void => {
     const { source, recordType } = asRow(item);
     const collection = recordType as Collection;
     if (typeof source !== 'string' || !COLLECTIONS.includes(collection)) return;
     const name = `${collection} ${source}`;
-    const carried = bySourceAndType.get(name) ?? { source, collection, links: [] };
-    bySourceAndType.set(name, carried);
-    addBlock(asRow(item), carried, reader);
+    const kind = kinds.get(name) ?? { source, collection, batches: [], waiting: [] };
+    kinds.set(name, kind);
+    for (const row of toRows(asRow(item), collection, reader)) {
+      if (kind.waiting.push(row) === LINKS_PER_BATCH)
+        kind.batches.push(toBatch(kind.waiting.splice(0)));
+    }
   };
   for await (const blocks of document.batches('importLinks')) await pace.each(blocks, add);
-  return [...bySourceAndType.values()];
+  return [...kinds.values()].map(({ waiting, batches, ...kind }) => ({
+    ...kind,
+    batches: [...batches, toBatch(waiting)],
+    get links() {
+      return [...batches, toBatch(waiting)].flatMap((batch) => batch.read());
+    },
+  }));
 }
 
 export function readImportedFiles(value: unknown): ImportedFile[] {
