@@ -26,8 +26,8 @@ test('a double tap is one tap, whatever comes to lie under the finger', async ({
 
   await openTab(page, 'Members');
   await doubleTap(button(page, /^Bo/));
-  await doubleTap(button(page, /^Archive/));
-  await expect(button(page, /^Archive/)).toHaveCount(0);
+  await doubleTap(control(page, 'checkbox', 'Favourite'));
+  await expect(control(page, 'checkbox', 'Favourite')).toBeChecked();
   await button(page, 'Edit profile').click();
   await doubleTap(button(page, 'Back'));
   await expect(heading(page, 'Profile')).toBeVisible();
@@ -50,9 +50,11 @@ test('a half-written entry keeps its times until someone comes back to it', asyn
 
 test('a name that is one long word pushes nothing off the screen', async ({ page }) => {
   const name = 'W'.repeat(80);
+  await setClock(page, '2026-12-01T10:00');
   await startWith(page, name);
   await tile(page, name).click();
   await chip(page).click();
+  await setClock(page, '2026-12-01T11:00');
   await settle(page);
   expect(await layoutFaults(page)).toEqual([]);
 

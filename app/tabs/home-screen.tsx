@@ -20,7 +20,7 @@ import { useNow } from '@/hooks/use-now';
 import { useTheme } from '@/hooks/use-theme';
 
 /** Under this height, counted in ordinary-sized text, a pinned panel leaves too few tiles. */
-const ROOM_TO_PIN = 640;
+const ROOM_TO_PIN = 700;
 /** After more tiles than this, cards at the end of the grid would go unseen. */
 const TILES_IN_VIEW = 9;
 
@@ -36,8 +36,9 @@ export function HomeScreen(): ReactElement {
   const isLong = members.filter((member) => !member.archived).length > TILES_IN_VIEW;
   const panel = members.length > 0 && <FrontPanel />;
   // Each card draws nothing while it is off or has nothing to say, and none lies above a tile.
-  const quietCards = (
+  const cards = (
     <>
+      <UnreadNotesCard />
       <WeatherCard />
       <CalendarCard />
       <ExportReminder />
@@ -45,7 +46,7 @@ export function HomeScreen(): ReactElement {
   );
   const footer = (
     <>
-      {!isLong && quietCards}
+      {!isLong && cards}
       <View style={{ height: shelfHeight }} />
     </>
   );
@@ -62,8 +63,7 @@ export function HomeScreen(): ReactElement {
       </FrontRoles>
       <CardShelf>
         <AwayLine />
-        <UnreadNotesCard />
-        {isLong && quietCards}
+        {isLong && cards}
       </CardShelf>
     </ScreenFrame>
   );

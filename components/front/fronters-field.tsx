@@ -33,6 +33,7 @@ export function FrontersField({ value, onChange, allowsArchived, error }: Props)
   const { data: recentIds } = useData(listRecentFronterIds);
   const { find, notSure, namesOf } = useFronters();
   const chosenIds = value.map(({ memberId }) => memberId);
+  const [firstIds] = useState(chosenIds);
   // Whoever was ticked stays on show when unticked, so that no chip moves under a finger.
   const [seenIds, setSeenIds] = useState(chosenIds);
   if (chosenIds.some((id) => !seenIds.includes(id))) {
@@ -40,7 +41,7 @@ export function FrontersField({ value, onChange, allowsArchived, error }: Props)
   }
 
   const offered = recentIds ? [...offeredFronters(members, recentIds), notSure] : [];
-  const shownIds = new Set([...offered.map(({ id }) => id), ...seenIds]);
+  const shownIds = new Set([...firstIds, ...offered.map(({ id }) => id), ...seenIds]);
   const isPickable = ({ archived }: { archived: boolean }): boolean => allowsArchived || !archived;
   const primaryIds = value.filter(({ isPrimary }) => isPrimary).map(({ memberId }) => memberId);
   const choose = (memberIds: string[]): void => onChange(withChosen(value, memberIds));

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/controls/button';
 import { Segmented } from '@/components/ui/controls/segmented';
 import { Sheet } from '@/components/ui/overlays/sheet';
+import { useData } from '@/hooks/use-data';
 import { useCloseOverlay } from '@/hooks/use-overlay';
-import { setFront } from '@/services/front/front.service';
+import { getCurrentFront, setFront } from '@/services/front/front.service';
 import { announceStored } from '@/store/front-actions';
 import { run } from '@/store/run-service';
 import type { Fronter } from '@/types/front';
@@ -19,14 +20,16 @@ const WHEN = ['now', 'past'] as const;
 type When = (typeof WHEN)[number];
 
 /** Sets the whole front as one change, or logs a past front of several. */
-export function SetFrontSheet({ current }: { current: Fronter[] }): ReactElement {
+export function SetFrontSheet(): ReactElement | null {
   const { t } = useTranslation();
   const close = useCloseOverlay();
   const { namesOf } = useFronters();
   const past = usePastFront({});
   const [when, setWhen] = useState<When>('now');
   const [picked, setPicked] = useState<Fronter[]>();
-  const fronters = picked ?? current;
+  const { data: current } = useData(getCurrentFront);
+  if (!current) return null;
+  const fronters = picked ?? current.map(({ memberId, isPrimary }) => ({ memberId, isPrimary }));
 
   function changeWhen(next: When): void {
     if (next === 'past' && picked) past.draft.form.setValue('fronters', picked);

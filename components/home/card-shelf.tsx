@@ -6,7 +6,7 @@ import { useTheme } from '@/hooks/use-theme';
 
 /** The most that the shelf covers. The grid always leaves this much free at its end. */
 export function useShelfHeight(): number {
-  return Math.round(useWindowDimensions().height * 0.22);
+  return Math.round(useWindowDimensions().height * 0.18);
 }
 
 /**

@@ -117,7 +117,8 @@ export function ChipContent(props: Props): ReactElement {
             color={ink}
             numberOfLines={size === 'named' ? 2 : 1}
           >
-            {shortName}
+            {/* Under a picture, a full stop would push out the letter that tells two apart. */}
+            {size === 'named' ? shortName : shortName.replace(/\.$/, '')}
           </AppText>
         </>
       );

@@ -72,5 +72,5 @@ const SHAPES = {
   half: { paddingHorizontal: SPACE.sm },
   detailed: { paddingHorizontal: SPACE.xs + 2, gap: SPACE.xs + 2 },
   named: { paddingHorizontal: SPACE.xs, gap: SPACE.xs },
-  picture: { flexDirection: 'column', justifyContent: 'center' },
+  picture: { flexDirection: 'column', justifyContent: 'center', borderRadius: RADIUS.tile },
 } as const;

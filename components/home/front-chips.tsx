@@ -10,19 +10,19 @@ import { useNow } from '@/hooks/use-now';
 import { useTheme } from '@/hooks/use-theme';
 import type { ShownEntry } from '@/types/front';
 
-import { layOutChips, shortenNames } from './chip-layout';
+import { layOutChips } from './chip-layout';
 import { FrontChip } from './front-chip';
 import { OtherFronters } from './other-fronters';
+import { shortenNames } from './short-names';
 
 /** The screen's gutters and the card's padding. */
 const AROUND_CHIPS = 2 * (SPACE.lg + SPACE.sm);
-const HALF_GAP = 2;
 
 /** Two rows of a picture over a name, or of two lines of text, at the text size in use. */
 function useChipsHeight(): number {
   const { font } = useTheme();
   const line = (size: number): number => font(size, '600').lineHeight ?? 0;
-  return 2 * Math.ceil(Math.max(line(12) + 34, line(15) + line(13) + 6) + 2 * HALF_GAP);
+  return 2 * Math.ceil(Math.max(line(12) + 36, line(15) + line(13) + 6)) + SPACE.xs;
 }
 
 function Nobody(): ReactElement {
@@ -49,33 +49,28 @@ function Chips({ entries }: { entries: ShownEntry[] }): ReactElement {
   const { byId } = useMembers();
   const now = useNow();
   const width = textWidth - AROUND_CHIPS / textScale;
-  const { size, columns, rows, shown } = layOutChips(entries.length, width);
-  const cell = [
-    styles.cell,
-    { width: `${Math.floor(1000 / columns) / 10}%`, height: `${100 / rows}%` } as const,
-  ];
-  const names = entries.map(({ member }) => byId.get(member.id)?.label ?? member.name);
-  // A custom front's name is a phrase, whose first word alone would say nothing.
-  const shortNames = shortenNames(names);
+  const { size, columns, shown } = layOutChips(entries.length, width);
+  const members = entries.map(({ member }) => byId.get(member.id) ?? { ...member, label: member.name });
+  const shortNames = shortenNames(members);
+  const cells = entries.slice(0, shown).map((entry, index) => (
+    <View key={entry.id} style={styles.cell}>
+      <FrontChip entry={entry} name={members[index]!.label} shortName={shortNames[index]!} size={size} now={now} />
+    </View>
+  ));
+  if (shown < entries.length) {
+    cells.push(
+      <View key="others" style={styles.cell}>
+        <OtherFronters entries={entries} shown={shown} withPictures={columns === 1} />
+      </View>,
+    );
+  }
+  // The last row is full, which leaves any spare room to the first, where the primary is.
+  const firstRow = cells.slice(0, -columns);
 
   return (
     <>
-      {entries.slice(0, shown).map((entry, index) => (
-        <View key={entry.id} style={cell}>
-          <FrontChip
-            entry={entry}
-            name={names[index]!}
-            shortName={(entry.member.isCustomFront ? names : shortNames)[index]!}
-            size={size}
-            now={now}
-          />
-        </View>
-      ))}
-      {shown < entries.length && (
-        <View style={cell}>
-          <OtherFronters entries={entries} shown={shown} withPictures={columns === 1} />
-        </View>
-      )}
+      {firstRow.length > 0 && <View style={styles.row}>{firstRow}</View>}
+      <View style={styles.row}>{cells.slice(-columns)}</View>
     </>
   );
 }
@@ -92,11 +87,11 @@ export function FrontChips({ entries }: { entries: ShownEntry[] | undefined }): 
 }
 
 const styles = StyleSheet.create({
-  box: { margin: -HALF_GAP, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch' },
-  cell: { padding: HALF_GAP },
+  box: { gap: SPACE.xs },
+  row: { flex: 1, flexDirection: 'row', gap: SPACE.xs },
+  cell: { flex: 1, minWidth: 0 },
   nobody: {
     flex: 1,
-    margin: HALF_GAP,
     paddingHorizontal: SPACE.sm,
     borderWidth: 1.5,
     borderStyle: 'dashed',

@@ -25,7 +25,6 @@ export function FrontPanel(): ReactElement {
   const open = useOpenOverlay();
   const { notSure } = useFronters();
   const front = useData(getCurrentFront);
-  const current = front.data?.map(({ memberId, isPrimary }) => ({ memberId, isPrimary })) ?? [];
 
   return (
     <Card flush style={styles.panel}>
@@ -52,12 +51,12 @@ export function FrontPanel(): ReactElement {
             value: t('several.title'),
           })}
           disabled={!front.data}
-          onPress={() => open(<SetFrontSheet current={current} />)}
+          onPress={() => open(<SetFrontSheet />)}
         />
         <PanelAction
           icon="stop-circle-outline"
           label={t('front.endAll')}
-          disabled={current.length === 0}
+          disabled={!front.data?.length}
           onPress={endEveryFront}
         />
         <UndoAction />

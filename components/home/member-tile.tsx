@@ -23,6 +23,7 @@ type Props = {
   member: ListedMember;
   /** For a row that scrolls sideways: a small tile, or a picture with the name beside it. */
   shape?: 'recent' | 'pill';
+  shortName?: string;
 };
 
 /** Tap to switch, hold to co-front. Fronting is drawn over the tile and never changes its size. */
@@ -30,7 +31,7 @@ export function MemberTile(props: Props): ReactElement {
   return <Tile {...props} role={useFrontRole(props.member.id)} />;
 }
 
-function Tile({ member, shape, role }: Props & { role: Role | undefined }): ReactElement {
+function Tile({ member, shape, shortName, role }: Props & { role: Role | undefined }): ReactElement {
   const { t } = useTranslation();
   const { colors, surface, textScale, highContrast } = useTheme();
   const { isCramped } = useLayout();
@@ -78,9 +79,9 @@ function Tile({ member, shape, role }: Props & { role: Role | undefined }): Reac
           centered={!isWide}
           numberOfLines={shape ? 1 : 2}
         >
-          {name}
+          {shortName ?? name}
         </AppText>
-        {label !== name && (
+        {label !== name && !shortName && (
           <AppText variant="caption" size={12} tone="muted" centered={!isWide} numberOfLines={1}>
             {pronouns}
           </AppText>

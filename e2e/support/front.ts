@@ -31,6 +31,6 @@ export async function setTime(page, label, { date = '', time = '' }) {
 }
 
 /** Holds the page's clock at a time in New York, where the flows run. Timers keep going. */
-export function setClock(page, localTime) {
-  return page.clock.setFixedTime(`${localTime}:00-05:00`);
+export function setClock(page, localTime, seconds = '00') {
+  return page.clock.setFixedTime(`${localTime}:${seconds}-05:00`);
 }

@@ -184,5 +184,3 @@ export async function listRecentFronterIds({ db }: Context): Promise<string[]> {
   );
   return rows.map(([memberId]) => memberId);
 }
-
-export { getUndoableChange, undoFrontChange } from './front-undo';
