@@ -50,7 +50,10 @@ test('several are set at once, put an hour earlier with one tap, and moved again
   await chip(page, 'Cy').click();
   await setTime(page, 'Start', { time: '10:00' });
   await save(page);
-  await expect(page.getByTestId('effect')).toHaveText([/Ash.*Ends at 10:00/, /Bo.*Starts at 10:00/]);
+  await expect(page.getByTestId('effect')).toHaveText([
+    /Ash.*Ends at 10:00/,
+    /Bo.*Starts at 10:00/,
+  ]);
   await save(page);
   await expect(chip(page, 'Bo, Co-front, 2 h')).toBeVisible();
 });

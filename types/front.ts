@@ -16,8 +16,8 @@ export type FrontChange = EntryRewrite & {
   /** Who the change was about. */
   memberIds: string[];
   at: Instant;
-  /** The other entries that clashed with `before` already, as imported ones can. */
-  clashIds: string[];
+  /** The other entries that were already where an undo would write. Any new one forbids it. */
+  nearbyIds: string[];
 };
 
 export type EntryFields = Omit<FrontEntry, 'id'>;

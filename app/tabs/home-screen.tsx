@@ -8,6 +8,7 @@ import { AwayLine } from '@/components/catch-up/away-line';
 import { CardShelf, useShelfHeight } from '@/components/home/card-shelf';
 import { FrontPanel } from '@/components/home/front-panel';
 import { FrontRoles } from '@/components/home/front-roles';
+import { hasTile } from '@/components/home/grid-rows';
 import { MemberGrid } from '@/components/home/member-grid';
 import { UnreadNotesButton } from '@/components/notes/unread-notes-button';
 import { UnreadNotesCard } from '@/components/notes/unread-notes-card';
@@ -33,7 +34,7 @@ export function HomeScreen(): ReactElement {
   const { data: members = [] } = useMembers();
   const isPinned = useWindowDimensions().height / useTheme().textScale >= ROOM_TO_PIN;
   const shelfHeight = useShelfHeight();
-  const isLong = members.filter((member) => !member.archived).length > TILES_IN_VIEW;
+  const isLong = members.filter(hasTile).length > TILES_IN_VIEW;
   const panel = members.length > 0 && <FrontPanel />;
   // Each card draws nothing while it is off or has nothing to say, and none lies above a tile.
   const cards = (

@@ -20,7 +20,6 @@ export function PastFrontFields({ draft, hasGivenEnd }: Props): ReactElement {
     <FormProvider {...draft.form}>
       <DraftNotice draft={draft} />
       <FrontersField
-        // A draft can name someone who has been deleted since.
         value={who.field.value.filter(({ memberId }) => find(memberId))}
         onChange={who.field.onChange}
         allowsArchived={hasEnded}

@@ -33,7 +33,7 @@ export function usePastFront(start: PastFrontStart): PastFront {
   const { t } = useTranslation();
   const close = useCloseOverlay();
   const correct = useCorrection();
-  const { namesOf } = useFronters();
+  const { find, namesOf } = useFronters();
   const [stored] = useState(() => suggestedFront(start));
   const draft = useDraftForm({
     draftKey: 'front-entry:new',
@@ -52,6 +52,9 @@ export function usePastFront(start: PastFrontStart): PastFront {
   });
 
   async function save(): Promise<void> {
+    // A draft can name someone who has been deleted since.
+    const known = draft.form.getValues('fronters').filter(({ memberId }) => find(memberId));
+    draft.form.setValue('fronters', known);
     const outcome = await submitEntry(draft, ({ fronters, ...fields }) => {
       const primaryFirst = [...fronters].sort((a, b) => Number(b.isPrimary) - Number(a.isPrimary));
       return correct({ kind: 'added', fronters: primaryFirst, fields });

@@ -12,4 +12,3 @@ test('past that, and with large text, a last cell is left for the rest', () => {
   expect(layOutChips(14, 342)).toMatchObject({ columns: 5, shown: 9 });
   expect(layOutChips(3, 136)).toMatchObject({ columns: 1, shown: 1 });
 });
-

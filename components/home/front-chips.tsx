@@ -50,11 +50,19 @@ function Chips({ entries }: { entries: ShownEntry[] }): ReactElement {
   const now = useNow();
   const width = textWidth - AROUND_CHIPS / textScale;
   const { size, columns, shown } = layOutChips(entries.length, width);
-  const members = entries.map(({ member }) => byId.get(member.id) ?? { ...member, label: member.name });
+  const members = entries.map(
+    ({ member }) => byId.get(member.id) ?? { ...member, label: member.name },
+  );
   const shortNames = shortenNames(members);
   const cells = entries.slice(0, shown).map((entry, index) => (
     <View key={entry.id} style={styles.cell}>
-      <FrontChip entry={entry} name={members[index]!.label} shortName={shortNames[index]!} size={size} now={now} />
+      <FrontChip
+        entry={entry}
+        name={members[index]!.label}
+        shortName={shortNames[index]!}
+        size={size}
+        now={now}
+      />
     </View>
   ));
   if (shown < entries.length) {

@@ -21,6 +21,11 @@ export type GridView = {
   showsCustomFronts: boolean;
 };
 
+/** "Not sure who" has its place on the front card instead. */
+export function hasTile({ id, archived }: ListedMember): boolean {
+  return !archived && id !== NOT_SURE_ID;
+}
+
 export function isLargeSystem(members: ListedMember[]): boolean {
   return (
     members.filter(({ archived, isCustomFront }) => !archived && !isCustomFront).length >
@@ -44,7 +49,7 @@ function tileRows(members: ListedMember[], columns: number): GridRow[] {
 /** What Home's list holds. Nothing in it depends on who is fronting, so a switch moves nothing. */
 export function gridRows(members: ListedMember[], view: GridView): GridRow[] {
   const { columns, search, inGroup, recentIds, showsCustomFronts } = view;
-  const active = members.filter(({ id, archived }) => !archived && id !== NOT_SURE_ID);
+  const active = members.filter(hasTile);
   if (search.trim() || inGroup) {
     const matches = searchMatcher(search);
     return tileRows(

@@ -31,7 +31,12 @@ export function MemberTile(props: Props): ReactElement {
   return <Tile {...props} role={useFrontRole(props.member.id)} />;
 }
 
-function Tile({ member, shape, shortName, role }: Props & { role: Role | undefined }): ReactElement {
+function Tile({
+  member,
+  shape,
+  shortName,
+  role,
+}: Props & { role: Role | undefined }): ReactElement {
   const { t } = useTranslation();
   const { colors, surface, textScale, highContrast } = useTheme();
   const { isCramped } = useLayout();

@@ -17,7 +17,12 @@ export function RecentRow({ members }: { members: ListedMember[] }): ReactElemen
       <SectionTitle title={t('front.recent')} />
       <Sideways>
         {members.map((member, index) => (
-          <MemberTile key={member.id} member={member} shape="recent" shortName={shortNames[index]} />
+          <MemberTile
+            key={member.id}
+            member={member}
+            shape="recent"
+            shortName={shortNames[index]}
+          />
         ))}
       </Sideways>
     </Stack>

@@ -25,6 +25,9 @@ export function shortenNames(members: Named[]): string[] {
   return names.map((name) => {
     const others = names.filter((other) => other !== name && other.first === name.first);
     if (others.length === 0 || !name.rest) return name.first;
-    return `${name.first} ${tellApart(name.rest, others.map(({ rest }) => rest))}`;
+    return `${name.first} ${tellApart(
+      name.rest,
+      others.map(({ rest }) => rest),
+    )}`;
   });
 }

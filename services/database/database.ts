@@ -2,7 +2,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { createQueue } from '@/utils/queue';
 
-import type { Connection, Driver, SqlValue } from './driver';
+import { type Connection, type Driver, OVERWRITE_DELETED, type SqlValue } from './driver';
 import { migrate } from './migrate';
 import { TABLE_NAMES, tablesChanged, tablesMentioned } from './table-use';
 
@@ -20,8 +20,7 @@ const PRAGMAS = [
   'PRAGMA synchronous = FULL',
   // On iOS a plain sync leaves writes in the drive's cache, where a power cut could reorder them.
   'PRAGMA checkpoint_fullfsync = ON',
-  // Deleted text is overwritten, so that it is in no free page and no later backup.
-  'PRAGMA secure_delete = ON',
+  OVERWRITE_DELETED,
   // Without this, a row that REPLACE pushes out fires no trigger, and statistics would keep it.
   'PRAGMA recursive_triggers = ON',
 ];

@@ -19,7 +19,9 @@ async function afterAMistap(options = {}) {
   await storeEntry(context, 'Ash', t - HOUR, null, { status: 'at work', notes: 'Rent is paid.' });
   await storeEntry(context, 'Cy', t - MINUTE, null, { isPrimary: false });
   const before = await storedEntries(context);
-  return { context, t, before, oldId, change: await switchFront(context, 'Bo') };
+  const change = await switchFront(context, 'Bo');
+  context.clock.time += HOUR;
+  return { context, t, before, oldId, change };
 }
 
 test('puts back the very entries, and only once', async () => {

@@ -64,7 +64,8 @@ function changeFront(
 ): Promise<FrontChange | null> {
   const time = now();
   return db.write(async (session) => {
-    const decided = decide(await readOpenEntries(session), time);
+    const open = await readOpenEntries(session);
+    const decided = decide(open, time);
     if (!decided) return null;
     const { kind, memberIds, ending, starting = [] } = decided;
     if (ending.length + starting.length === 0) return null;
@@ -78,7 +79,7 @@ function changeFront(
       return endedAt(at, handsOnNotes ? { ...entry, notes: null } : entry);
     });
     const after = [...ended, ...opened];
-    return storeChange(session, { id: newId(), kind, memberIds, at, before: ending, after });
+    return storeChange(session, { id: newId(), kind, memberIds, at, before: ending, after }, open);
   });
 }
 
@@ -184,3 +185,5 @@ export async function listRecentFronterIds({ db }: Context): Promise<string[]> {
   );
   return rows.map(([memberId]) => memberId);
 }
+
+export { getUndoableChange, undoFrontChange } from './front-undo';
