@@ -25,6 +25,8 @@ test('groups are made, nested, filled, moved and deleted', async ({ page }) => {
   await saveNamed(page, 'Work');
   await button(page, 'New group').click();
   await control(page, 'radio', 'Teal').click();
+  await saveNamed(page, 'work');
+  await expect(shown(page, /^There is already a group of this name/)).toBeVisible();
   await saveNamed(page, 'House');
 
   await button(page, 'Work, 0 members').click();
@@ -48,6 +50,7 @@ test('groups are made, nested, filled, moved and deleted', async ({ page }) => {
   await expect(button(page, 'Nights, 0 members · in Jobs')).toBeVisible();
 
   await button(page, 'Jobs, 1 member · in House').click();
+  await button(page, 'More actions').click();
   await deleteWith(page, 'Delete group');
   await button(page, 'Nights, 0 members · in House').click();
   await button(page, 'Edit group').click();

@@ -30,7 +30,7 @@ export function FieldsScreen(): ReactElement {
           <RowCard
             label={key}
             detail={t('profileFields.used', { count })}
-            icon="pencil-outline"
+            icon="create-outline"
             onPress={() => open(<RenameFieldSheet fieldKey={key} systemKeys={keys} />)}
           >
             <IconButton

@@ -13,6 +13,7 @@ import { Stack } from '@/components/ui/layout/stack';
 import { SPACE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useMembers } from '@/hooks/use-members';
+import { joinRun } from '@/services/members/join-entries';
 import type { Overlap } from '@/services/members/overlap.service';
 import type { FrontEntry, Instant } from '@/types/model';
 import { plainText } from '@/utils/markdown/plain-text';
@@ -33,9 +34,11 @@ function EntryLines({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const when = (at: Instant | null): string => {
-    if (at === null) return t('overlaps.running');
-    return isSameDay(at, day) ? format.time(at) : format.dateTime(at);
+  const describeSpan = (from: Instant, to: Instant | null): string => {
+    const isOneDay = to !== null && isSameDay(from, to);
+    const start = isOneDay && isSameDay(from, day) ? format.time(from) : format.dateTime(from);
+    if (to === null) return `${start} – ${t('overlaps.running')}`;
+    return `${start} – ${isOneDay ? format.time(to) : format.dateTime(to)}`;
   };
   return (
     <Stack gap="xs">
@@ -45,7 +48,7 @@ function EntryLines({
       {lines.slice(0, LINES_SHOWN).map(({ startAt, endAt, isPrimary, status, notes }, index) => (
         <Stack key={index} gap="none">
           <AppText size={14}>
-            {`${when(startAt)} – ${when(endAt)}`}
+            {describeSpan(startAt, endAt)}
             {!isPrimary && ` · ${t('front.role.coFront')}`}
           </AppText>
           {status || notes ? (
@@ -85,7 +88,7 @@ export function OverlapCard({ overlap, isTicked, onToggle }: Props): ReactElemen
       />
       <Stack style={styles.body}>
         <EntryLines title={t('overlaps.now')} lines={overlap.entries} day={day} />
-        <EntryLines title={t('overlaps.after')} lines={overlap.joined} day={day} />
+        <EntryLines title={t('overlaps.after')} lines={joinRun(overlap.entries)} day={day} />
         {overlap.isDoubtful && (
           <Notice
             message={t('overlaps.doubtful')}

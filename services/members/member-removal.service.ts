@@ -12,6 +12,7 @@ import { withSnapshot } from '../backups/snapshot.service';
 import type { Session } from '../database/database';
 import { members } from '../database/schema';
 import { forgetDraftsOf, redirectDrafts } from '../drafts/draft.service';
+import { forgetFrontUndo } from '../front/front-undo';
 import { moveLinks } from '../records/import-links.service';
 import { findColumns, RECORDS } from '../records/registry';
 import { settleNotesTo } from '../together/note.service';
@@ -28,6 +29,8 @@ export async function countFrontEntries({ db }: Context, memberId: string): Prom
 
 async function removeMember(session: Session, member: Member): Promise<string | null> {
   await forgetDraftsOf(session, member.id);
+  // It can hold the notes of an entry of theirs.
+  await forgetFrontUndo(session);
   await session.orm.delete(members).where(eq(members.id, member.id));
   return member.photoUri;
 }

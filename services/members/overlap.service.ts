@@ -2,22 +2,22 @@ import type { FrontEntry } from '@/types/model';
 import { Pace } from '@/utils/pace';
 
 import type { Context } from '../context';
-import { hasFarLongerEntry, type JoinedEntry, joinRun, overlappingRuns } from './join-entries';
+import { hasFarLongerEntry, joinRun, overlappingRuns } from './join-entries';
 import { withSnapshot } from '../backups/snapshot.service';
 import { inJsonChunks, insertFromJson } from '../database/bulk';
 import { readColumns } from '../database/columns';
-import type { Session } from '../database/database';
+import type { Database, Session } from '../database/database';
+import type { SqlValue } from '../database/driver';
 import { forgetDraftsOf } from '../drafts/draft.service';
 import { moveLinks } from '../records/import-links.service';
 import { readLocalState, writeLocalState } from '../settings/local-state.service';
 
-/** Entries of one member that overlap each other, and what joining would make of them. */
+/** Entries of one member that overlap each other. */
 export type Overlap = {
   /** Names these very entries at these very times, so that nothing unseen is joined. */
   key: string;
   memberId: string;
   entries: FrontEntry[];
-  joined: JoinedEntry[];
   /** One of the entries may be a front that nobody ended. */
   isDoubtful: boolean;
 };
@@ -26,9 +26,10 @@ type Text = string | null;
 type EntryColumns = [string[], string[], number[], (number | null)[], number[], Text[], Text[]];
 
 const ENTRY_COLUMNS = ['id', 'member_id', 'start_at', 'end_at', 'is_primary', 'status', 'notes'];
+const ENTRIES_PER_TURN = 4000;
 const DECLINED_KEY = 'overlaps.declined';
 
-/** Whether another entry of the member starts during the entry `e`. It reads only an index. */
+/** Whether another entry of the member starts during the entry `e`. */
 const IS_OVERLAPPED = `EXISTS (SELECT 1 FROM front_entries later
   WHERE later.member_id = e.member_id AND later.start_at >= e.start_at
     AND later.start_at < coalesce(e.end_at, ${Number.MAX_SAFE_INTEGER}) AND later.rowid <> e.rowid)`;
@@ -57,20 +58,31 @@ export async function readOverlappingRuns(
   return overlappingRuns(entries).filter((run) => run.length > 1);
 }
 
-/** The members who overlap themselves, each with how often. */
-function readOverlapCounts({ rows }: Session, memberId?: string): Promise<[string, number][]> {
-  return rows<[string, number]>(
-    `SELECT member_id, count(*) FROM front_entries e
-     WHERE ${memberId ? 'member_id = ? AND' : ''} ${IS_OVERLAPPED} GROUP BY member_id`,
-    memberId ? [memberId] : [],
+/** Hands work a session. `db.read` takes a new turn each time, so that a tap need not wait. */
+type Read = Database['read'];
+
+/** The member of each entry during which another of theirs starts. */
+async function findOverlapped(read: Read, memberId?: string): Promise<string[]> {
+  const find = async (where: string, params: SqlValue[]): Promise<string[]> => {
+    const sql = `SELECT member_id FROM front_entries e WHERE ${where} AND ${IS_OVERLAPPED}`;
+    return (await read(({ rows }) => rows<[string]>(sql, params))).flat();
+  };
+  if (memberId) return find('member_id = ?', [memberId]);
+  const [last] = await read(({ rows }) =>
+    rows<[number | null]>('SELECT max(rowid) FROM front_entries'),
   );
+  const found: string[][] = [];
+  for (let after = 0; after < (last?.[0] ?? 0); after += ENTRIES_PER_TURN) {
+    found.push(await find('rowid > ? AND rowid <= ?', [after, after + ENTRIES_PER_TURN]));
+  }
+  return found.flat();
 }
 
-async function readAllRuns(session: Session, memberId?: string): Promise<FrontEntry[][]> {
+async function readAllRuns(read: Read, memberId?: string): Promise<FrontEntry[][]> {
   const pace = new Pace();
   const found: FrontEntry[][][] = [];
-  for (const [id] of await readOverlapCounts(session, memberId)) {
-    found.push(await readOverlappingRuns(session, [id]));
+  for (const id of new Set(await findOverlapped(read, memberId))) {
+    found.push(await read((session) => readOverlappingRuns(session, [id])));
     await pace.breathe();
   }
   return found.flat();
@@ -82,13 +94,12 @@ function keyOf(run: FrontEntry[]): string {
 
 /** Everyone's overlaps, or one member's: the doubtful first, then the latest. */
 export async function listOverlaps({ db, now }: Context, memberId?: string): Promise<Overlap[]> {
-  const runs = await db.read((session) => readAllRuns(session, memberId));
+  const runs = await readAllRuns(db.read, memberId);
   const time = now();
   const overlaps = await new Pace().map(runs, (entries) => ({
     key: keyOf(entries),
     memberId: entries[0]!.memberId,
     entries,
-    joined: joinRun(entries),
     isDoubtful: hasFarLongerEntry(entries, time),
   }));
   return overlaps.sort(
@@ -144,16 +155,14 @@ export async function writeJoinedRuns(
   await send(insertFromJson('front_entries', ENTRY_COLUMNS.join()), added);
 }
 
-async function countAll(session: Session, memberId?: string): Promise<number> {
-  return (await readOverlapCounts(session, memberId)).reduce((sum, [, count]) => sum + count, 0);
-}
-
 /** Joins the overlaps that are still as they were listed, after a snapshot, and gives how many. */
 export function joinOverlaps(context: Context, keys: string[]): Promise<number> {
   const chosen = new Set(keys);
   return withSnapshot(context, { reason: 'joinOverlaps' }, () =>
     context.db.write(async (session) => {
-      const runs = (await readAllRuns(session)).filter((run) => chosen.has(keyOf(run)));
+      const runs = (await readAllRuns((work) => work(session))).filter((run) =>
+        chosen.has(keyOf(run)),
+      );
       await writeJoinedRuns(session, runs, context.newId);
       await writeLocalState(session, DECLINED_KEY, null);
       return runs.length;
@@ -162,17 +171,15 @@ export function joinOverlaps(context: Context, keys: string[]): Promise<number> 
 }
 
 /** Whether to offer joining: there are overlaps, and more than when the offer was last declined. */
-export function hasOverlapsToOffer({ db }: Context, memberId?: string): Promise<boolean> {
-  return db.read(async (session) => {
-    const declined = await readLocalState<number>(session, DECLINED_KEY);
-    if (memberId) return (await countAll(session, memberId)) > 0;
-    return (await countAll(session)) > (declined ?? 0);
-  });
+export async function hasOverlapsToOffer({ db }: Context, memberId?: string): Promise<boolean> {
+  const declined = memberId
+    ? 0
+    : await db.read((session) => readLocalState<number>(session, DECLINED_KEY));
+  return (await findOverlapped(db.read, memberId)).length > (declined ?? 0);
 }
 
 /** A member's own history goes on offering it, so that the way back is never lost. */
-export function declineOverlapsOffer({ db }: Context): Promise<void> {
-  return db.write(async (session) =>
-    writeLocalState(session, DECLINED_KEY, await countAll(session)),
-  );
+export async function declineOverlapsOffer({ db }: Context): Promise<void> {
+  const { length } = await findOverlapped(db.read);
+  await db.write((session) => writeLocalState(session, DECLINED_KEY, length));
 }
