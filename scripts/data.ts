@@ -101,7 +101,7 @@ function instant(name: string, given: string | undefined): number {
 async function stats(context: Context, call: Call): Promise<Output> {
   const range = { from: instant('--from', call.from), to: instant('--to', call.to) };
   if (range.to < range.from) throw new Error('--to must not come before --from');
-  const { switches, trackedMs, members } = await getFrontTotals(context, range);
+  const { switches, trackedMs, members } = await getFrontTotals(context, { ...range, exact: true });
   const names = new Map((await listMembers(context)).map(({ id, name }) => [id, name]));
   const named = members.map(({ memberId: id, ...figures }) => ({
     id,

@@ -61,3 +61,9 @@ export const arbitrarySource = fc
     ),
   })
   .map(source);
+
+export const arbitraryAnswers = fc.record({
+  front: pick(null, 'take-file'),
+  running: pick('keep', 'end'),
+  differences: pick('none', 'fill', 'all'),
+});

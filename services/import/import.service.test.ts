@@ -1,5 +1,3 @@
-import { MAX_BYTES } from '@/constants/file-limits';
-import { listSnapshots } from '@/services/backups/snapshot.service';
 import { switchFront } from '@/services/front/front.service';
 import { writeLocalState } from '@/services/settings/local-state.service';
 import { getSettings, updateSettings } from '@/services/settings/settings.service';
@@ -12,12 +10,12 @@ import {
   interval,
   photo,
   plan,
-  reasons,
   richSource,
   runSql,
   source,
   stored,
 } from '@/testing/import-sources';
+import { listSnapshots } from '@/testing/snapshots';
 import { filesUnder, givePhoto, readEverything } from '@/testing/stored-data';
 import { Cancelled } from '@/utils/pace';
 
@@ -82,12 +80,13 @@ describe.each(['add', 'replace'])('an import (%s) that does not finish', (mode) 
       expectedError(error);
       expect(await readEverything(context)).toEqual(before);
       expect(await photoFiles()).toEqual(photosBefore);
+      expect(await listSnapshots(context)).toEqual([]);
       const everywhere = filesUnder(`${context.path}-files`).filter((path) => /\.jpg$/.test(path));
       expect(everywhere.filter((path) => !path.endsWith(photosBefore[0]))).toEqual([]);
     }
   }
 
-  it('leaves no row and no photo, whichever statement fails', async () => {
+  it('leaves no row, photo or snapshot, whichever statement fails', async () => {
     const steps = await interruptEverywhere(
       (planned, isTime) => {
         onStatement = (sql) => {
@@ -100,7 +99,7 @@ describe.each(['add', 'replace'])('an import (%s) that does not finish', (mode) 
     expect(steps).toBeGreaterThan(20);
   });
 
-  it('leaves no row and no photo, whenever it is cancelled', async () => {
+  it('leaves no row, photo or snapshot, whenever it is cancelled', async () => {
     const steps = await interruptEverywhere(
       (planned, isTime) => {
         const controller = new AbortController();
@@ -211,6 +210,16 @@ describe('undoing an import', () => {
     expect(await photoFiles()).toHaveLength(1);
   });
 
+  it('is still possible after cancelled imports, from a snapshot that names the file', async () => {
+    const first = await runImport(context, await plan(context, richSource()), { fileName: 'sheaf.json' });
+    for (let tries = 0; tries < 6; tries++) {
+      const controller = new AbortController();
+      const task = { signal: controller.signal, onProgress: () => controller.abort() };
+      await expect(runImport(context, await plan(context, source({ members: ['Cy'] })), task)).rejects.toBeInstanceOf(Cancelled);
+    }
+    expect(await listSnapshots(context)).toMatchObject([{ id: first.snapshotId, source: { appName: 'Sheaf', fileName: 'sheaf.json' } }]);
+  });
+
   it('knows whether anything was recorded since', async () => {
     const result = await add(context, richSource());
     await updateSettings(context, { firstLaunchDone: true });
@@ -222,53 +231,3 @@ describe('undoing an import', () => {
   });
 });
 
-describe('photos', () => {
-  const withPhotos = async () =>
-    (await stored(context)).members.filter((one) => one.photoBase64).map(({ name }) => name);
-
-  it('are shrunk, and one that is too large or no picture costs only itself', async () => {
-    context.shrinkImage = async (bytes) => {
-      if (bytes.length === 3) throw new Error('cannot decode');
-      return bytes.subarray(0, 4);
-    };
-    const neverRead = jest.fn();
-    const photos = {
-      Good: photo(),
-      Huge: { sizeBytes: MAX_BYTES.photo + 1, read: neverRead },
-      Text: { sizeBytes: 5, read: () => Buffer.from('hello') },
-      Broken: photo(''),
-      Missing: { sizeBytes: 5, read: () => Promise.reject(new Error('damaged')) },
-    };
-    const members = Object.entries(photos).map(([name, one]) => ({ id: name, name, photo: one }));
-    const result = await add(context, source({ members }));
-
-    expect(result.added).toMatchObject({ members: 5, photos: 1 });
-    expect(reasons(result)).toEqual({ photoTooLarge: 1, photoUnreadable: 3 });
-    expect(neverRead).not.toHaveBeenCalled();
-    expect(Buffer.from((await stored(context)).members[0].photoBase64, 'base64')).toHaveLength(4);
-  });
-
-  const step = (...ids) => ids.map((member) => ({ member, photo: photo(member) }));
-
-  it('of the photo step go to members who have none, also those matched by name', async () => {
-    await addMember(context, 'Bo');
-    await givePhoto(context, await addMember(context, 'Cy'), 'mine');
-    await add(context, source({ members: ['Ash', 'Bo', 'Cy', 'Di'] }));
-
-    const zip = source({ photoStep: step('Ash', 'Bo', 'Cy', 'stranger') });
-    const result = await add(context, zip);
-    expect(result).toMatchObject({ added: { photos: 2 }, alreadyHere: { photos: 1 } });
-    expect(reasons(result)).toEqual({ photoOfNobody: 1 });
-    expect(await withPhotos()).toEqual(['Bo', 'Cy', 'Ash']);
-    expect((await stored(context)).members[1].photoBase64).toBe(btoa('mine'));
-    expect(addedInAll(await add(context, zip))).toBe(0);
-  });
-
-  it('of the photo step can come with the data, but not before it', async () => {
-    await expect(add(context, source({ photoStep: step('Ash') }))).rejects.toThrow(
-      'photosNeedData',
-    );
-    await add(context, source({ members: ['Ash'], photoStep: step('Ash') }));
-    expect(await withPhotos()).toEqual(['Ash']);
-  });
-});

@@ -5,6 +5,7 @@ import { MINUTE } from '@/constants/time';
 import { clearRecords } from '@/services/backups/wipe.service';
 import { endAllFronts, switchFront, toggleCoFront } from '@/services/front/front.service';
 import { arbitraryExports, arbitraryLog, contentOf } from '@/testing/arbitrary-lives';
+import { arbitraryAnswers } from '@/testing/arbitrary-sources';
 import { at, createTestContext } from '@/testing/context';
 import { exported, importContent } from '@/testing/import-samples';
 import { add, addedInAll, hour, runSql, source, stored } from '@/testing/import-sources';
@@ -29,12 +30,6 @@ const holds = (...parts) => {
   return fc.assert(fc.asyncProperty(...parts).beforeEach(clear), RUNS);
 };
 
-const answers = fc.record({
-  front: fc.constantFrom(null, 'take-file'),
-  running: fc.constantFrom('keep', 'end'),
-  differences: fc.constantFrom('none', 'fill', 'all'),
-});
-
 const EDITS = [
   'DELETE FROM front_entries WHERE rowid % 3 = 0',
   "UPDATE front_entries SET start_at = start_at + 60000, notes = 'mine' WHERE rowid % 2 = 0",
@@ -49,7 +44,7 @@ const EDITS = [
 ];
 
 it('the same file again adds, changes and lists nothing, whatever was edited or deleted since', () =>
-  holds(arbitraryExports, answers, fc.subarray(EDITS), async (files, given, edits) => {
+  holds(arbitraryExports, arbitraryAnswers, fc.subarray(EDITS), async (files, given, edits) => {
     for (const file of files) await add(context, file, given);
     for (const sql of edits) await runSql(context, sql);
     const before = await contentOf(context);
@@ -77,7 +72,7 @@ it('no member comes to overlap themselves, whatever the answers', () =>
   holds(
     arbitraryExports,
     arbitraryExports,
-    fc.array(answers, { minLength: 4, maxLength: 4 }),
+    fc.array(arbitraryAnswers, { minLength: 4, maxLength: 4 }),
     async (first, second, given) => {
       for (const [step, file] of [first[0], second[0], first[1], second[1]].entries())
         await add(context, file, given[step]);

@@ -1,7 +1,7 @@
 import { sortByTime } from '@/utils/sort-by-time';
 
 import type { SourceJournalEntry } from '../source-data';
-import type { Draft, Drafts } from './drafts';
+import type { PendingEntry, PendingEntries } from './pending-entries';
 import type { Job } from './job';
 import { longText } from './text';
 
@@ -13,22 +13,22 @@ const byTime = ({ time }: { time?: number | null }): number => time ?? 0;
  */
 export async function addComments(
   { data, findings, pace }: Job,
-  drafts: Drafts,
-  entries: Draft[],
+  pending: PendingEntries,
+  entries: PendingEntry[],
 ): Promise<SourceJournalEntry[]> {
   const report = (): void => findings.skipped(null, 'importing.skipped.commentOfNothing');
 
   await pace.each(await sortByTime(data.comments, byTime, pace), (comment) => {
     const text = longText(comment.text);
     if (text === null) return;
-    const ofRow = drafts.ofRow.get(comment.row) ?? [];
+    const ofRow = pending.ofRow.get(comment.row) ?? [];
     const kept = ofRow.filter(({ startAt, endAt }) => startAt !== endAt);
-    if (kept.length > 0) drafts.addToNotes(kept, text);
+    if (kept.length > 0) pending.addToNotes(kept, text);
     else report();
   });
 
   const journal: SourceJournalEntry[] = [];
-  let running: Draft[] = [];
+  let running: PendingEntry[] = [];
   let next = 0;
   await pace.each(await sortByTime(data.timedComments, byTime, pace), (comment) => {
     const text = longText(comment.text);
@@ -38,7 +38,7 @@ export async function addComments(
     running = running.filter(({ endAt }) => endAt === null || endAt > time);
 
     if (running.length > 0) {
-      drafts.addToNotes(
+      pending.addToNotes(
         comment.reach === 'all-running' ? running : running.slice(0, 1),
         longText(comment.signedText) ?? text,
       );

@@ -5,7 +5,7 @@ import type { IncomingEntry } from '../incoming';
 import type { SourceJournalEntry } from '../source-data';
 import { joinParagraphs } from '../values';
 import { addComments } from './comments';
-import { type Draft, Drafts } from './drafts';
+import { type PendingEntry, PendingEntries } from './pending-entries';
 import { addIntervals } from './intervals';
 import type { Job } from './job';
 import type { Roster } from './roster';
@@ -13,25 +13,25 @@ import { addSwitchLog } from './switch-log';
 import { fitted } from './text';
 
 /** Of one member's two open entries, the earlier ends where the later starts. */
-function endEarlierOpenEntries({ findings }: Job, drafts: Draft[]): Draft[] {
-  const openOf = new Map<number, Draft>();
+function endEarlierOpenEntries({ findings }: Job, pending: PendingEntry[]): PendingEntry[] {
+  const openOf = new Map<number, PendingEntry>();
   let emptied = 0;
-  for (const draft of drafts.filter(({ endAt }) => endAt === null)) {
-    const earlier = openOf.get(draft.member);
-    openOf.set(draft.member, draft);
+  for (const entry of pending.filter(({ endAt }) => endAt === null)) {
+    const earlier = openOf.get(entry.member);
+    openOf.set(entry.member, entry);
     if (!earlier) continue;
-    earlier.endAt = draft.startAt;
-    if (earlier.startAt === draft.startAt) emptied++;
+    earlier.endAt = entry.startAt;
+    if (earlier.startAt === entry.startAt) emptied++;
     else findings.repaired('frontEntries', 'importing.repaired.secondOpen');
   }
   findings.skipped('frontEntries', 'importing.skipped.noLength', emptied);
-  return emptied > 0 ? drafts.filter(({ startAt, endAt }) => startAt !== endAt) : drafts;
+  return emptied > 0 ? pending.filter(({ startAt, endAt }) => startAt !== endAt) : pending;
 }
 
-function cutStatus({ findings }: Job, draft: Draft, status: string): void {
-  draft.status = fitted(status, MAX_LENGTH.status);
-  if (draft.status === status) return;
-  draft.notes = joinParagraphs([status, draft.notes]);
+function cutStatus({ findings }: Job, entry: PendingEntry, status: string): void {
+  entry.status = fitted(status, MAX_LENGTH.status);
+  if (entry.status === status) return;
+  entry.notes = joinParagraphs([status, entry.notes]);
   findings.repaired('frontEntries', 'importing.repaired.statusCut');
 }
 
@@ -40,19 +40,19 @@ export async function normaliseEntries(
   job: Job,
   roster: Roster,
 ): Promise<{ entries: IncomingEntry[]; looseComments: SourceJournalEntry[] }> {
-  const drafts = new Drafts(job.data);
-  await addSwitchLog(job, roster, drafts);
-  await addIntervals(job, roster, drafts);
-  const sorted = await sortByTime(drafts.all, ({ startAt }) => startAt, job.pace);
+  const pending = new PendingEntries(job.data);
+  await addSwitchLog(job, roster, pending);
+  await addIntervals(job, roster, pending);
+  const sorted = await sortByTime(pending.all, ({ startAt }) => startAt, job.pace);
   const entries = endEarlierOpenEntries(job, sorted);
-  const looseComments = await addComments(job, drafts, entries);
+  const looseComments = await addComments(job, pending, entries);
 
   let primaryUntil = -Infinity;
-  await job.pace.each(entries, (draft) => {
-    draft.isPrimary ??= draft.startAt >= primaryUntil;
-    if (draft.isPrimary) primaryUntil = Math.max(primaryUntil, draft.endAt ?? Infinity);
-    if (draft.status !== null && draft.status.length > MAX_LENGTH.status) {
-      cutStatus(job, draft, draft.status);
+  await job.pace.each(entries, (entry) => {
+    entry.isPrimary ??= entry.startAt >= primaryUntil;
+    if (entry.isPrimary) primaryUntil = Math.max(primaryUntil, entry.endAt ?? Infinity);
+    if (entry.status !== null && entry.status.length > MAX_LENGTH.status) {
+      cutStatus(job, entry, entry.status);
     }
   });
   // Every flag is decided by now, and a copy of each entry would only cost memory.

@@ -2,7 +2,7 @@ import type { Instant } from '@/types/model';
 import { firstIndexWhere } from '@/utils/first-index';
 
 import type { SourceInterval } from '../source-data';
-import { type Drafts, entryKey } from './drafts';
+import { type PendingEntries, entryKey } from './pending-entries';
 import type { Job } from './job';
 import { KeyMaker } from './keys';
 import type { Roster } from './roster';
@@ -23,14 +23,14 @@ function nextStartFinder(
   };
 }
 
-/** Turns the file's intervals into drafts, skipping those that cannot be stored. */
-export async function addIntervals(job: Job, roster: Roster, drafts: Drafts): Promise<void> {
+/** Turns the file's intervals into entries, skipping those that cannot be stored. */
+export async function addIntervals(job: Job, roster: Roster, pending: PendingEntries): Promise<void> {
   const { data, findings, pace, now, fileTime } = job;
   const nextStart = nextStartFinder(data.intervals, now);
   const keys = new KeyMaker<SourceInterval>(data, 'frontEntries', findings, ({ member, start }) =>
     entryKey(roster.keyAt(roster.findNamed(member)), start),
   );
-  if (data.intervals.length > 0) await pace.each(drafts.all, ({ key }) => keys.reserve(key));
+  if (data.intervals.length > 0) await pace.each(pending.all, ({ key }) => keys.reserve(key));
   const skip = (fault: Fault): void =>
     findings.skipped('frontEntries', `importing.skipped.${fault}`);
 
@@ -51,7 +51,7 @@ export async function addIntervals(job: Job, roster: Roster, drafts: Drafts): Pr
     const key = keys.keyFor(interval);
     if (key === null) return;
     if (endsInFuture) findings.repaired('frontEntries', 'importing.repaired.futureEnd');
-    drafts.add(
+    pending.add(
       {
         key,
         member,

@@ -2,7 +2,7 @@ import type { Instant } from '@/types/model';
 import { sortByTime } from '@/utils/sort-by-time';
 
 import type { SourceSwitch } from '../source-data';
-import { type Draft, type Drafts, entryKey } from './drafts';
+import { type PendingEntry, type PendingEntries, entryKey } from './pending-entries';
 import type { Job } from './job';
 import { idKey } from './keys';
 import type { Roster } from './roster';
@@ -24,15 +24,15 @@ async function usableSwitches({ data, findings, pace, now }: Job): Promise<Timed
   return sortByTime(usable, ({ at }) => at, pace);
 }
 
-/** Turns a log of switches into drafts: one for as long as a member keeps their role. */
-export async function addSwitchLog(job: Job, roster: Roster, drafts: Drafts): Promise<void> {
+/** Turns a log of switches into entries: one for as long as a member keeps their role. */
+export async function addSwitchLog(job: Job, roster: Roster, pending: PendingEntries): Promise<void> {
   const { data, findings, pace, now } = job;
   const switches = await usableSwitches(job);
   const usedIds = new Set<string>();
   /** By member: their latest entry, and the last switch that listed them. */
-  const latest: (Draft | undefined)[] = [];
+  const latest: (PendingEntry | undefined)[] = [];
   const listedIn: (TimedSwitch | undefined)[] = [];
-  let running: Draft[] = [];
+  let running: PendingEntry[] = [];
 
   /** A switch's id goes into keys only where it is lasting and no earlier switch had it. */
   function lastingId({ id }: TimedSwitch): string | null {
@@ -43,11 +43,11 @@ export async function addSwitchLog(job: Job, roster: Roster, drafts: Drafts): Pr
   }
 
   /** What was written on a switch goes on the entries that it starts, or else on those it keeps. */
-  function addWriting({ id, at, notes }: TimedSwitch, fronting: Draft[]): void {
+  function addWriting({ id, at, notes }: TimedSwitch, fronting: PendingEntry[]): void {
     const started = fronting.filter(({ startAt }) => startAt === at);
     const targets = started.length > 0 ? started : fronting;
-    if (id) drafts.ofRow.get(id)?.push(...targets);
-    drafts.addToNotes(targets, longText(notes));
+    if (id) pending.ofRow.get(id)?.push(...targets);
+    pending.addToNotes(targets, longText(notes));
     if (targets.length === 0 && longText(notes)) {
       findings.skipped(null, 'importing.skipped.commentOfNothing');
     }
@@ -56,7 +56,7 @@ export async function addSwitchLog(job: Job, roster: Roster, drafts: Drafts): Pr
   function apply(change: TimedSwitch): void {
     const { at, members, details } = change;
     const switchKey = change.id ? lastingId(change) : null;
-    const fronting: Draft[] = [];
+    const fronting: PendingEntry[] = [];
     // All end here; those who are listed again in the same role are then opened again.
     for (let index = 0; index < running.length; index++) running[index]!.endAt = at;
 
@@ -66,17 +66,17 @@ export async function addSwitchLog(job: Job, roster: Roster, drafts: Drafts): Pr
       if (listedIn[member] === change) continue;
       listedIn[member] = change;
       const isPrimary = details?.[position]?.primary ?? position === 0;
-      let draft = latest[member];
-      if (draft?.endAt === at && draft.isPrimary === isPrimary) {
-        draft.endAt = null;
+      let entry = latest[member];
+      if (entry?.endAt === at && entry.isPrimary === isPrimary) {
+        entry.endAt = null;
       } else {
         const key = switchKey ? `${switchKey}:${id}` : entryKey(roster.keyAt(member), at);
-        draft = { key, member, startAt: at, endAt: null, isPrimary, status: null, notes: null };
-        latest[member] = draft;
-        drafts.all.push(draft);
+        entry = { key, member, startAt: at, endAt: null, isPrimary, status: null, notes: null };
+        latest[member] = entry;
+        pending.all.push(entry);
       }
-      if (details) drafts.addToNotes([draft], longText(details[position]?.notes));
-      fronting.push(draft);
+      if (details) pending.addToNotes([entry], longText(details[position]?.notes));
+      fronting.push(entry);
     }
     if (change.id || change.notes) addWriting(change, fronting);
     running = fronting;
@@ -94,5 +94,5 @@ export async function addSwitchLog(job: Job, roster: Roster, drafts: Drafts): Pr
   });
 
   const until = data.switchesUntil;
-  if (until !== null && until <= now) for (const draft of running) draft.endAt = until;
+  if (until !== null && until <= now) for (const entry of running) entry.endAt = until;
 }

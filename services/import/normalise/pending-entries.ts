@@ -2,25 +2,25 @@ import type { IncomingEntry } from '../incoming';
 import type { SourceData } from '../source-data';
 
 /** An entry on its way. `isPrimary` is null until overlap decides it. */
-export type Draft = Omit<IncomingEntry, 'isPrimary'> & { isPrimary: boolean | null };
+export type PendingEntry = Omit<IncomingEntry, 'isPrimary'> & { isPrimary: boolean | null };
 
 /** Collects entries, and remembers which came from the rows that comments name. */
-export class Drafts {
-  readonly all: Draft[] = [];
-  readonly ofRow = new Map<string | null, Draft[]>();
-  private readonly paragraphsOf = new Map<Draft, Set<string | null>>();
+export class PendingEntries {
+  readonly all: PendingEntry[] = [];
+  readonly ofRow = new Map<string | null, PendingEntry[]>();
+  private readonly paragraphsOf = new Map<PendingEntry, Set<string | null>>();
 
   constructor({ comments }: SourceData) {
     for (const { row } of comments) if (row !== null) this.ofRow.set(row, []);
   }
 
-  add(draft: Draft, row: string | null | undefined): void {
-    this.all.push(draft);
-    if (row) this.ofRow.get(row)?.push(draft);
+  add(entry: PendingEntry, row: string | null | undefined): void {
+    this.all.push(entry);
+    if (row) this.ofRow.get(row)?.push(entry);
   }
 
   /** Adds a paragraph to each entry's notes, the same words only once. */
-  addToNotes(entries: Draft[], text: string | null): void {
+  addToNotes(entries: PendingEntry[], text: string | null): void {
     if (text === null) return;
     for (const entry of entries) {
       const paragraphs = this.paragraphsOf.get(entry) ?? new Set([entry.notes]);
