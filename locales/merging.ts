@@ -89,7 +89,7 @@ export const merging = defineMessages({
   de: {
     fields: {
       record: 'Der ganze Eintrag',
-      times: 'Zeit an der Front',
+      times: 'Zeit vorne',
       name: 'Name',
       pronouns: 'Pronomen',
       color: 'Farbe',
@@ -97,7 +97,7 @@ export const merging = defineMessages({
       emoji: 'Emoji',
       archived: 'Archiviert',
       favorite: 'Favorit',
-      isCustomFront: 'Eigene Front',
+      isCustomFront: 'Custom-Front',
       roles: 'Rollen',
       customFields: 'Eigenes Feld',
       description: 'Beschreibung',
@@ -195,8 +195,8 @@ export const merging = defineMessages({
       toMemberId: 'Para',
       title: 'Título',
       body: 'Texto',
-      pinned: 'Fixada',
-      readBy: 'Lida por',
+      pinned: 'Fixado',
+      readBy: 'Lido por',
       createdAt: 'Data',
       channelId: 'Canal',
       replyToId: 'Em resposta a',

@@ -11,6 +11,7 @@ import type { Context } from '@/services/context';
 import { openNodeContext } from '@/services/device/open-context.node';
 import { fileFromPath } from '@/services/device/picked-file.node';
 import { exportFull } from '@/services/export/full-export';
+import { pluralKitJson } from '@/services/export/pluralkit';
 import { pluralPortJson } from '@/services/export/pluralport';
 import type { ImportChoices } from '@/services/import/choices';
 import { planImport, prepareImport, runImport } from '@/services/import/import.service';
@@ -113,6 +114,7 @@ async function stats(context: Context, call: Call): Promise<Output> {
 
 const EXPORTS: Record<string, Verb> = {
   full: (context) => exportFull(context),
+  pluralkit: (context) => pluralKitJson(context),
   pluralport: (context) => pluralPortJson(context),
 };
 

@@ -211,13 +211,19 @@ describe('undoing an import', () => {
   });
 
   it('is still possible after cancelled imports, from a snapshot that names the file', async () => {
-    const first = await runImport(context, await plan(context, richSource()), { fileName: 'sheaf.json' });
+    const first = await runImport(context, await plan(context, richSource()), {
+      fileName: 'sheaf.json',
+    });
     for (let tries = 0; tries < 6; tries++) {
       const controller = new AbortController();
       const task = { signal: controller.signal, onProgress: () => controller.abort() };
-      await expect(runImport(context, await plan(context, source({ members: ['Cy'] })), task)).rejects.toBeInstanceOf(Cancelled);
+      await expect(
+        runImport(context, await plan(context, source({ members: ['Cy'] })), task),
+      ).rejects.toBeInstanceOf(Cancelled);
     }
-    expect(await listSnapshots(context)).toMatchObject([{ id: first.snapshotId, source: { appName: 'Sheaf', fileName: 'sheaf.json' } }]);
+    expect(await listSnapshots(context)).toMatchObject([
+      { id: first.snapshotId, source: { appName: 'Sheaf', fileName: 'sheaf.json' } },
+    ]);
   });
 
   it('knows whether anything was recorded since', async () => {
@@ -230,4 +236,3 @@ describe('undoing an import', () => {
     expect((await getSettings(context)).firstLaunchDone).toBe(true);
   });
 });
-

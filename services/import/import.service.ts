@@ -6,7 +6,9 @@ import { APP_NAMES } from '@/constants/import-apps';
 import { restoreSnapshot, withSnapshot } from '@/services/backups/snapshot.service';
 import { clearRecords, PERSONAL_TABLES } from '@/services/backups/wipe.service';
 import type { Context } from '@/services/context';
+import { forgetFrontUndo } from '@/services/front/front-undo';
 import { removeUnusedPhotos } from '@/services/members/photo.service';
+import { dropTallies } from '@/services/stats/tally-cache';
 import type { SavedCopy } from '@/types/backup';
 import type { Instant } from '@/types/model';
 import { AppError } from '@/utils/app-error';
@@ -117,8 +119,11 @@ function commit(
   return context.db.write(async (session) => {
     // What was recorded since the plan is not in it, and may not be in the snapshot either.
     if (isStale()) throw new PlanChanged();
-    if (choices.mode === 'replace')
+    if (choices.mode === 'replace') {
+      await dropTallies(session);
+      await forgetFrontUndo(session);
       await clearRecords(session, incoming.own ? [] : PERSONAL_TABLES);
+    }
     await writeRecords(new Writer(session, incoming, decisions, context.newId, pace), photos);
     pace.checkCancelled();
   });

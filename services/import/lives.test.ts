@@ -3,7 +3,7 @@ import { pluralPortZip } from '@/services/export/pluralport';
 import { switchFront } from '@/services/front/front.service';
 import { mergeMembers } from '@/services/members/member-removal.service';
 import { addMember, createTestContext } from '@/testing/context';
-import { readContent, zipOf } from '@/testing/import-files';
+import { readContent } from '@/testing/import-files';
 import { importContent } from '@/testing/import-samples';
 import {
   add,
@@ -13,6 +13,7 @@ import {
   plan,
   reasons,
   runSql,
+  source,
   stored,
 } from '@/testing/import-sources';
 import { listed } from '@/testing/merge-files';
@@ -79,11 +80,19 @@ describe('one history kept in Simply Plural and in PluralKit', () => {
       ['Ash', 9, 12, { customStatus: 'Home', comments: [{ text: 'Long day' }] }],
       ['Bo', 10, 14, { customStatus: 'Nearby' }],
     );
-    await runSql(context, "UPDATE front_entries SET status = 'Nearby' WHERE member_id = ?", [await memberId('BO')]);
-    expect(listed(await previewOf(written))).toEqual(['fill ASH status', 'fill ASH status', 'fill ASH notes']);
+    await runSql(context, "UPDATE front_entries SET status = 'Nearby' WHERE member_id = ?", [
+      await memberId('BO'),
+    ]);
+    expect(listed(await previewOf(written))).toEqual([
+      'fill ASH status',
+      'fill ASH status',
+      'fill ASH notes',
+    ]);
     await importContent(context, written, { differences: 'all' });
     const entries = (await stored(context)).frontEntries;
-    expect(entries).toContainEqual(expect.objectContaining({ status: 'At work', notes: 'Home\n\nLong day' }));
+    expect(entries).toContainEqual(
+      expect.objectContaining({ status: 'At work', notes: 'Home\n\nLong day' }),
+    );
   });
 
   it('asks about a front here that the file ends within a longer entry', async () => {
@@ -133,7 +142,10 @@ describe('the same file again', () => {
   });
 
   it('is undone after Replace, photos and links too', async () => {
-    await importContent(context, zipOf({ [`${idOf('Ash')}.png`]: photo().read() }));
+    await add(
+      context,
+      source({ format: 'simply-plural', photoStep: [{ member: idOf('Ash'), photo: photo() }] }),
+    );
     const before = await fingerprint(context);
     const other = pluralKit(0, [1, 'Cy']);
     await undoImport(context, await importContent(context, other, { mode: 'replace' }));

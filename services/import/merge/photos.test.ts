@@ -71,6 +71,9 @@ describe('photos', () => {
   it('of the system come with the photo step if it has none', async () => {
     await add(context, source({ members: ['Ash'], system: { name: 'Us' } }));
     await add(context, source({ photoStep: [], system: { photo: photo() } }));
-    expect((await stored(context)).systemProfile).toMatchObject({ name: 'Us', photoBase64: expect.any(String) });
+    expect((await stored(context)).systemProfile).toMatchObject({
+      name: 'Us',
+      photoBase64: expect.any(String),
+    });
   });
 });

@@ -180,7 +180,6 @@ describe('members by name', () => {
     expect(all.groups[0].memberIds).toEqual([rowan]);
     expect(addedInAll(await add(context, file))).toBe(0);
   });
-
 });
 
 describe('other records by likeness', () => {

@@ -1,8 +1,17 @@
 /** Members who were deleted, matched wrongly or left out, and groups between two apps. */
 import { deleteMember } from '@/services/members/member-removal.service';
-import { addMember, createTestContext } from '@/testing/context';
 import { contentOf } from '@/testing/arbitrary-lives';
-import { add, addedInAll, hour, interval, richSource, runSql, source, stored } from '@/testing/import-sources';
+import { addMember, createTestContext } from '@/testing/context';
+import {
+  add,
+  addedInAll,
+  hour,
+  interval,
+  richSource,
+  runSql,
+  source,
+  stored,
+} from '@/testing/import-sources';
 import { addAll, entryList, historyOf, listed, previewOf, switchLog } from '@/testing/merge-files';
 
 let context;
@@ -10,7 +19,8 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-const idOf = async (name) => (await stored(context)).members.find((member) => member.name === name).id;
+const idOf = async (name) =>
+  (await stored(context)).members.find((member) => member.name === name).id;
 
 describe('what was deleted here', () => {
   beforeEach(() => add(context, richSource()));
@@ -25,7 +35,10 @@ describe('what was deleted here', () => {
       { type: 'members', label: 'Ash', recordsWithIt: 2 },
       { type: 'chatChannels', label: 'general', recordsWithIt: 1 },
     ]);
-    expect(preview).toMatchObject({ differences: [], counts: { frontEntries: { deletedHere: 2 } } });
+    expect(preview).toMatchObject({
+      differences: [],
+      counts: { frontEntries: { deletedHere: 2 } },
+    });
     expect(addedInAll(await add(context, later))).toBe(0);
   });
 
@@ -36,7 +49,12 @@ describe('what was deleted here', () => {
     expect(await contentOf(context)).toEqual(before);
     const { notes, chatMessages, nameOf } = await stored(context);
     const [{ authorId, toMemberId, readBy }] = notes;
-    expect([authorId, toMemberId, ...readBy, chatMessages[0].memberId].map(nameOf)).toEqual(['Ash', 'Bo', 'Bo', 'Bo']);
+    expect([authorId, toMemberId, ...readBy, chatMessages[0].memberId].map(nameOf)).toEqual([
+      'Ash',
+      'Bo',
+      'Bo',
+      'Bo',
+    ]);
     expect((await previewOf(context, richSource())).deleted).toEqual([]);
   });
 
@@ -53,7 +71,11 @@ describe('a match that was wrong', () => {
   it.each(['someone here', 'someone new'])('moves what the file brought to %s', async (who) => {
     const wrong = await addMember(context, 'Bo');
     const right = who === 'someone here' ? await addMember(context, 'Rowan') : null;
-    await runSql(context, "INSERT INTO front_entries VALUES ('mine', ?, ?, ?, 1, NULL, NULL)", [wrong, hour(1), hour(2)]);
+    await runSql(context, "INSERT INTO front_entries VALUES ('mine', ?, ?, ?, 1, NULL, NULL)", [
+      wrong,
+      hour(1),
+      hour(2),
+    ]);
     await add(context, richSource());
 
     const choices = { memberTargets: { 1: right } };
@@ -63,8 +85,12 @@ describe('a match that was wrong', () => {
 
     const all = await stored(context);
     const id = right ?? all.members.at(-1).id;
-    expect(all.frontEntries.filter(({ memberId }) => memberId === wrong)).toMatchObject([{ id: 'mine' }]);
-    expect(all.frontEntries.filter(({ memberId }) => memberId === id)).toMatchObject([{ endAt: null }]);
+    expect(all.frontEntries.filter(({ memberId }) => memberId === wrong)).toMatchObject([
+      { id: 'mine' },
+    ]);
+    expect(all.frontEntries.filter(({ memberId }) => memberId === id)).toMatchObject([
+      { endAt: null },
+    ]);
     expect(all).toMatchObject({
       groups: [{ memberIds: [id] }, {}],
       notes: [{ toMemberId: id, readBy: [id] }],
@@ -75,8 +101,21 @@ describe('a match that was wrong', () => {
   });
 
   it('moves only the time that the right person does not have', async () => {
-    const file = entryList([['Ash', 1, 6], ['Ash', 7, 8, { notes: 'Dentist' }]]);
-    await addAll(context, entryList([['Di', 3, 4], ['Di', 7, 9]], { format: 'prism', members: ['Di'] }), file);
+    const file = entryList([
+      ['Ash', 1, 6],
+      ['Ash', 7, 8, { notes: 'Dentist' }],
+    ]);
+    await addAll(
+      context,
+      entryList(
+        [
+          ['Di', 3, 4],
+          ['Di', 7, 9],
+        ],
+        { format: 'prism', members: ['Di'] },
+      ),
+      file,
+    );
     await add(context, file, { memberTargets: { 0: await idOf('Di') } });
     expect(await historyOf(context)).toEqual(['Di 1-3', 'Di 3-4', 'Di 4-6', 'Di 7-9']);
     expect((await stored(context)).frontEntries.filter(({ notes }) => notes)).toHaveLength(1);
@@ -90,7 +129,16 @@ it('says when a match is archived', async () => {
 
 it('gives two members who are pointed at one profile one history', async () => {
   const id = await addMember(context, 'Rowan');
-  await add(context, entryList([['Ash', 1, 3], ['Bo', 2, 4], ['Ash', 5], ['Bo', 6]]), { memberTargets: { 0: id, 1: id } });
+  await add(
+    context,
+    entryList([
+      ['Ash', 1, 3],
+      ['Bo', 2, 4],
+      ['Ash', 5],
+      ['Bo', 6],
+    ]),
+    { memberTargets: { 0: id, 1: id } },
+  );
   expect(await historyOf(context)).toEqual(['Rowan 1-3', '+Rowan 3-4', 'Rowan 5-']);
 });
 
@@ -99,12 +147,19 @@ describe('a file without lasting ids', () => {
   const ash = (id, pronouns) => ({ id, name: 'Ash', pronouns });
 
   it('does not give a deleted namesake’s place to the other', async () => {
-    await add(context, file([ash('1', 'he'), ash('2', 'she')], interval('1', 1, 2), interval('2', 3, 4)));
+    await add(
+      context,
+      file([ash('1', 'he'), ash('2', 'she')], interval('1', 1, 2), interval('2', 3, 4)),
+    );
     const later = file([ash('1', 'she')], interval('1', 3, 4), interval('1', 5, 6));
-    expect((await previewOf(context, later)).members).toMatchObject([{ target: { pronouns: 'she' }, needsChecking: 'namesakesChanged' }]);
+    expect((await previewOf(context, later)).members).toMatchObject([
+      { target: { pronouns: 'she' }, needsChecking: 'namesakesChanged' },
+    ]);
     await add(context, later);
     const { members, frontEntries } = await stored(context);
-    expect(frontEntries.map(({ memberId }) => members.find(({ id }) => id === memberId).pronouns)).toEqual(['he', 'she', 'she']);
+    expect(
+      frontEntries.map(({ memberId }) => members.find(({ id }) => id === memberId).pronouns),
+    ).toEqual(['he', 'she', 'she']);
     expect(addedInAll(await add(context, later))).toBe(0);
   });
 
@@ -112,7 +167,10 @@ describe('a file without lasting ids', () => {
     await add(context, file(['Ash', 'Bo', 'Cy'], interval('Ash', 1, 2)));
     const another = file(['Ash', 'Di'], interval('Ash', 3, 4));
     const preview = await previewOf(context, another);
-    expect(preview.members).toMatchObject([{ needsChecking: 'noLastingId' }, { needsChecking: null }]);
+    expect(preview.members).toMatchObject([
+      { needsChecking: 'noLastingId' },
+      { needsChecking: null },
+    ]);
     expect(listed(preview)).toEqual([]);
   });
 });
@@ -121,8 +179,14 @@ it.each([
   ['nested first', (nested, flat) => [nested, flat]],
   ['flat first', (nested, flat) => [flat, nested]],
 ])('matches nested groups with an app’s that has no nesting, %s', async (_, inOrder) => {
-  const groups = (parent) => [{ id: 'l', name: 'Littles' }, { id: 'p', name: 'Protectors', parent }];
-  await addAll(context, ...inOrder(entryList([], { groups: groups('l') }), switchLog([], { groups: groups(null) })));
+  const groups = (parent) => [
+    { id: 'l', name: 'Littles' },
+    { id: 'p', name: 'Protectors', parent },
+  ];
+  await addAll(
+    context,
+    ...inOrder(entryList([], { groups: groups('l') }), switchLog([], { groups: groups(null) })),
+  );
   expect((await stored(context)).groups).toHaveLength(2);
 });
 
@@ -132,10 +196,21 @@ describe('leaving out', () => {
     ['a group', { leftOutGroups: [0] }],
   ])('%s keeps out their history and writing, until a later import', async (_, choices) => {
     const { counts, groups } = await previewOf(context, richSource(), choices);
-    expect(groups).toMatchObject([{ name: 'Inner', members: 1 }, { name: 'Outer', members: 2 }]);
-    expect(counts).toMatchObject({ members: { leftOut: 1 }, frontEntries: { leftOut: 1 }, chatMessages: { leftOut: 1 } });
+    expect(groups).toMatchObject([
+      { name: 'Inner', members: 1 },
+      { name: 'Outer', members: 2 },
+    ]);
+    expect(counts).toMatchObject({
+      members: { leftOut: 1 },
+      frontEntries: { leftOut: 1 },
+      chatMessages: { leftOut: 1 },
+    });
     await add(context, richSource(), choices);
-    expect(await stored(context)).toMatchObject({ notes: [], chatMessages: [], polls: [{ votes: [] }] });
+    expect(await stored(context)).toMatchObject({
+      notes: [],
+      chatMessages: [],
+      polls: [{ votes: [] }],
+    });
 
     await add(context, richSource(), { differences: 'fill' });
     const whole = await createTestContext();
@@ -144,8 +219,21 @@ describe('leaving out', () => {
   });
 
   it('whole types keeps out those alone', async () => {
-    const { added } = await add(context, richSource(), { leftOutTypes: ['frontEntries', 'chatChannels', 'photos'] });
-    expect(added).toMatchObject({ members: 3, notes: 1, frontEntries: 0, chatChannels: 0, chatMessages: 0, photos: 0 });
-    expect((await add(context, richSource())).added).toMatchObject({ members: 0, frontEntries: 3, chatMessages: 1 });
+    const { added } = await add(context, richSource(), {
+      leftOutTypes: ['frontEntries', 'chatChannels', 'photos'],
+    });
+    expect(added).toMatchObject({
+      members: 3,
+      notes: 1,
+      frontEntries: 0,
+      chatChannels: 0,
+      chatMessages: 0,
+      photos: 0,
+    });
+    expect((await add(context, richSource())).added).toMatchObject({
+      members: 0,
+      frontEntries: 3,
+      chatMessages: 1,
+    });
   });
 });

@@ -1,8 +1,8 @@
 import { sortByTime } from '@/utils/sort-by-time';
 
 import type { SourceJournalEntry } from '../source-data';
-import type { PendingEntry, PendingEntries } from './pending-entries';
 import type { Job } from './job';
+import type { PendingEntry, PendingEntries } from './pending-entries';
 import { longText } from './text';
 
 const byTime = ({ time }: { time?: number | null }): number => time ?? 0;

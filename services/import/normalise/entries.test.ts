@@ -190,7 +190,7 @@ describe('comments', () => {
 
 describe('answering that they are not still fronting', () => {
   const intervals = [interval('A', 1, 'open'), interval('B', 2, 3)];
-  const no = { stillFronting: false };
+  const no = { running: 'end' };
 
   it('ends open entries when the file was exported', async () => {
     const { history } = await imported({ intervals, exportedAt: hour(9) }, no);

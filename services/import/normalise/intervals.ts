@@ -2,9 +2,9 @@ import type { Instant } from '@/types/model';
 import { firstIndexWhere } from '@/utils/first-index';
 
 import type { SourceInterval } from '../source-data';
-import { type PendingEntries, entryKey } from './pending-entries';
 import type { Job } from './job';
 import { KeyMaker } from './keys';
+import { type PendingEntries, entryKey } from './pending-entries';
 import type { Roster } from './roster';
 import { longText, shortText } from './text';
 
@@ -24,7 +24,11 @@ function nextStartFinder(
 }
 
 /** Turns the file's intervals into entries, skipping those that cannot be stored. */
-export async function addIntervals(job: Job, roster: Roster, pending: PendingEntries): Promise<void> {
+export async function addIntervals(
+  job: Job,
+  roster: Roster,
+  pending: PendingEntries,
+): Promise<void> {
   const { data, findings, pace, now, fileTime } = job;
   const nextStart = nextStartFinder(data.intervals, now);
   const keys = new KeyMaker<SourceInterval>(data, 'frontEntries', findings, ({ member, start }) =>

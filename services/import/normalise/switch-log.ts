@@ -2,9 +2,9 @@ import type { Instant } from '@/types/model';
 import { sortByTime } from '@/utils/sort-by-time';
 
 import type { SourceSwitch } from '../source-data';
-import { type PendingEntry, type PendingEntries, entryKey } from './pending-entries';
 import type { Job } from './job';
 import { idKey } from './keys';
+import { type PendingEntry, type PendingEntries, entryKey } from './pending-entries';
 import type { Roster } from './roster';
 import { longText } from './text';
 
@@ -25,7 +25,11 @@ async function usableSwitches({ data, findings, pace, now }: Job): Promise<Timed
 }
 
 /** Turns a log of switches into entries: one for as long as a member keeps their role. */
-export async function addSwitchLog(job: Job, roster: Roster, pending: PendingEntries): Promise<void> {
+export async function addSwitchLog(
+  job: Job,
+  roster: Roster,
+  pending: PendingEntries,
+): Promise<void> {
   const { data, findings, pace, now } = job;
   const switches = await usableSwitches(job);
   const usedIds = new Set<string>();

@@ -1,9 +1,11 @@
 /** What the next import needs to know of this one. */
-import type { BulkRow } from '@/services/database/bulk';
+import { type BulkRow, insertFromJson } from '@/services/database/bulk';
 import { importFiles } from '@/services/database/schema';
+import { fieldsOf } from '@/services/records/fields';
 import { type Collection, COLLECTIONS, LINK_OUTCOME } from '@/types/import-link';
 
 import type { CarriedLinks, IncomingEntry, Keyed } from '../incoming';
+import { columnList, rowMaker } from './rows';
 import type { Writer } from './writer';
 import type { EntryLink } from '../merge/history/entry-links';
 import type { Link } from '../merge/links';
@@ -90,7 +92,7 @@ async function writeListLinks(writer: Writer, collection: Collection): Promise<v
 }
 
 export async function writeLinks(writer: Writer): Promise<void> {
-  const { session, incoming, decisions } = writer;
+  const { incoming, decisions } = writer;
   for (const carried of decisions.missingLinks) await writeCarried(writer, carried);
   for (const collection of COLLECTIONS) await writeListLinks(writer, collection);
 
@@ -101,6 +103,10 @@ export async function writeLinks(writer: Writer): Promise<void> {
     const { fingerprint, systemProfile: profileVersion } = versions;
     files.push({ source, fingerprint, origin: standing.origin, fileTime, profileVersion });
   }
-  for (const file of files)
-    await session.orm.insert(importFiles).values(file).onConflictDoNothing();
+  const fields = fieldsOf(importFiles);
+  const toFileRow = rowMaker(fields, writer.idsFor);
+  await writer.runFor(
+    insertFromJson('import_files', columnList([], fields), 'INSERT OR IGNORE'),
+    files.map((file) => toFileRow([], file)),
+  );
 }

@@ -2,9 +2,11 @@ import { insertFromJson } from '@/services/database/bulk';
 import { ONLY_ROW } from '@/services/database/schema';
 import { RECORDS } from '@/services/records/registry';
 import { writeSettings } from '@/services/settings/settings.service';
+import { dropTallies } from '@/services/stats/tally-cache';
 import { type Collection, COLLECTIONS } from '@/types/import-link';
 
 import { writeEdits, writeRemovals } from './edits';
+import { withIndexesBuiltLast } from './indexes';
 import { writeLinks } from './links';
 import { columnList, rowMaker } from './rows';
 import type { Writer } from './writer';
@@ -13,6 +15,18 @@ import { type PhotoOwner, THE_SYSTEM } from '../merge/photos';
 
 export type StoredPhotos = Map<PhotoOwner, string>;
 type WriteList = (writer: Writer, photos: StoredPhotos) => Promise<void>;
+
+/** From here on it pays to take indexes and triggers away and make them anew. */
+const MANY_RECORDS = 500;
+
+const countNew = ({ decisions }: Writer, collection: Collection): number =>
+  decisions.lists[collection].fates.filter((fate) => fate === 'new').length;
+
+function insertMany(writer: Writer, collection: Collection): Promise<void> {
+  const insert = (): Promise<void> => writer.insertNew(collection);
+  if (countNew(writer, collection) < MANY_RECORDS) return insert();
+  return withIndexesBuiltLast(writer.session, RECORDS[collection].table, insert);
+}
 
 const writeMembers: WriteList = async (writer, photos) => {
   await writer.insertNew('members', (member, index) => ({
@@ -36,11 +50,13 @@ const writeEntries: WriteList = async (writer) => {
   const { removedIds, written } = writer.decisions.history;
   const { table, fields } = RECORDS.frontEntries;
   const toRow = rowMaker(fields, writer.idsFor);
+  if (written.length + removedIds.length + countNew(writer, 'frontEntries') >= MANY_RECORDS)
+    await dropTallies(writer.session);
   await writer.runFor(
     `DELETE FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`,
     removedIds,
   );
-  await writer.insertNew('frontEntries');
+  await insertMany(writer, 'frontEntries');
   await writer.send(insertFromJson(table, columnList(['id'], fields)), [], written, (entry) =>
     toRow([entry.id], { ...entry, member: entry.person, startAt: entry.from, endAt: endOf(entry) }),
   );
@@ -51,6 +67,7 @@ const WRITTEN_WITH_CARE: Partial<Record<Collection, WriteList>> = {
   members: writeMembers,
   groups: writeGroups,
   frontEntries: writeEntries,
+  chatMessages: (writer) => insertMany(writer, 'chatMessages'),
 };
 
 /** Writes all that the merge decided, inside the caller's transaction. */

@@ -17,6 +17,7 @@ import type { Target } from '../list-plan';
 const NOT_COMPARED: Record<string, string[]> = {
   members: ['createdAt', 'importSource', 'externalId'],
   groups: ['order'],
+  notes: ['settled'],
   // The history compares these as time.
   front_entries: ['memberId', 'startAt', 'endAt', 'isPrimary'],
 };
@@ -67,9 +68,16 @@ const customFieldsAspect: Aspect = {
     const items = numbered(fields.map(({ key }) => labelInAnyLanguage(key)));
     return fields.map(({ key, value }, place) => ({ item: items[place]!, value, label: key }));
   }),
-  tidy(record) {
-    const fields = record.customFields as CustomField[];
-    record.customFields = fields.map((field, order) => ({ ...field, order }));
+  tidy(record, inFile) {
+    // A field's `order` is its place among all of the system's, and only ever grows along the list.
+    const orders = new Map(
+      (inFile.customFields as CustomField[]).map(({ key, order }) => [key, order]),
+    );
+    let last = -1;
+    record.customFields = (record.customFields as CustomField[]).map((field) => {
+      last = Math.max(last + 1, orders.get(field.key) ?? field.order);
+      return { ...field, order: last };
+    });
   },
   hasOrder: true,
 };

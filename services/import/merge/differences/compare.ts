@@ -175,7 +175,7 @@ export class RecordComparer {
         changed.add(aspect);
     }
     if (changed.size === 0) return null;
-    for (const aspect of changed) aspect.tidy?.(ours);
+    for (const aspect of changed) aspect.tidy?.(ours, theirs);
     return Object.fromEntries(
       [...changed].flatMap(({ writes }) => writes.map((name) => [name, ours[name]])),
     );

@@ -1,11 +1,20 @@
-import { i18n } from '@/locales/i18n';
+import { applyWording } from '@/locales/i18n';
+import { RECORDS, SINGLE_RECORDS } from '@/services/records/registry';
 import { updateSettings } from '@/services/settings/settings.service';
 import { addMember, createTestContext } from '@/testing/context';
-import { exported, importContent } from '@/testing/import-samples';
 import { readContent } from '@/testing/import-files';
-import { add, addedInAll, hour, richSource, runSql, source, stored } from '@/testing/import-sources';
+import { exported, importContent } from '@/testing/import-samples';
+import {
+  add,
+  addedInAll,
+  hour,
+  richSource,
+  runSql,
+  source,
+  stored,
+} from '@/testing/import-sources';
 import { entryList, historyOf, listed, previewOf, TAKE_ALL } from '@/testing/merge-files';
-import { RECORDS, SINGLE_RECORDS } from '@/services/records/registry';
+import { DEFAULT_SETTINGS } from '@/types/settings';
 
 import { aspectsOf } from './aspects';
 import { fieldLabel } from './shown';
@@ -24,11 +33,18 @@ function laterFile(exportedAt = hour(48)) {
   file.polls[0].votes.push({ member: 'ash', option: 'Yes' });
   return file;
 }
-const LATER = ['fill Ash description', 'fill Inner members Ash', 'change Day body', 'fill Tea? votes Ash', 'fill Ash notes'];
+const LATER = [
+  'fill Ash description',
+  'fill Inner members Ash',
+  'change Day body',
+  'fill Tea? votes Ash',
+  'fill Ash notes',
+];
 
 describe('a later file with more words, votes and memberships', () => {
   beforeEach(() => add(context, richSource()));
-  const stillListed = async () => listed(await previewOf(context, laterFile(), { comparesAgain: true }));
+  const stillListed = async () =>
+    listed(await previewOf(context, laterFile(), { comparesAgain: true }));
 
   it('lists them, here beside there', async () => {
     const preview = await previewOf(context, laterFile());
@@ -53,7 +69,10 @@ describe('a later file with more words, votes and memberships', () => {
 
   it('takes them one by one', async () => {
     const [first, , third] = (await previewOf(context, laterFile())).differences;
-    await add(context, laterFile(), { differences: 'fill', differenceAnswers: { [first.key]: false, [third.key]: true } });
+    await add(context, laterFile(), {
+      differences: 'fill',
+      differenceAnswers: { [first.key]: false, [third.key]: true },
+    });
     expect(await stillListed()).toEqual(['fill Ash description']);
     expect((await stored(context)).journalEntries[0].body).toBe('Rain, and three more pages');
   });
@@ -64,13 +83,20 @@ describe('a later file with more words, votes and memberships', () => {
     expect(listed(await previewOf(context, third))).toEqual([]);
     third.members[0].pronouns = 'they';
     third.journal[0].body += ', and a fourth';
-    expect(listed(await previewOf(context, third))).toEqual(['fill Ash pronouns', 'change Day body']);
+    expect(listed(await previewOf(context, third))).toEqual([
+      'fill Ash pronouns',
+      'change Day body',
+    ]);
   });
 
   it('leaves alone what was written here and the file never had', async () => {
     await runSql(context, "UPDATE members SET name = 'Ashley', helps = 'Quiet' WHERE name = 'Ash'");
     await add(context, laterFile(), TAKE_ALL);
-    expect((await stored(context)).members[0]).toMatchObject({ name: 'Ashley', helps: 'Quiet', description: 'Likes tea' });
+    expect((await stored(context)).members[0]).toMatchObject({
+      name: 'Ashley',
+      helps: 'Quiet',
+      description: 'Likes tea',
+    });
   });
 });
 
@@ -79,16 +105,32 @@ it('lists what a later file no longer has, and archives a member who has other h
   await add(context, entryList([['Bo', 1, 2]], { at: 5, journal }));
   await add(context, entryList([['Cy', 3, 4]], { format: 'prism' }));
   const later = entryList([], { at: 6, members: ['Ash'] });
-  expect(listed(await previewOf(context, later)).sort()).toEqual(['Bo', 'Bo', 'Cy', 'Day'].map((name) => `removed ${name} record`));
+  expect(listed(await previewOf(context, later)).sort()).toEqual(
+    ['Bo', 'Bo', 'Cy', 'Day'].map((name) => `removed ${name} record`),
+  );
   await add(context, later, TAKE_ALL);
-  expect(await stored(context)).toMatchObject({ journalEntries: [], members: [{ name: 'Ash' }, { name: 'Cy', archived: true }] });
+  expect(await stored(context)).toMatchObject({
+    journalEntries: [],
+    members: [{ name: 'Ash' }, { name: 'Cy', archived: true }],
+  });
   expect(await historyOf(context)).toEqual(['Cy 3-4']);
 });
 
 it('never puts a group inside itself', async () => {
-  const file = (at, parent) => source({ members: ['A'], exportedAt: hour(at), groups: [{ id: 'a', name: 'A', parent }, { id: 'b', name: 'B' }] });
+  const file = (at, parent) =>
+    source({
+      members: ['A'],
+      exportedAt: hour(at),
+      groups: [
+        { id: 'a', name: 'A', parent },
+        { id: 'b', name: 'B' },
+      ],
+    });
   await add(context, file(1));
-  await runSql(context, `UPDATE "groups" SET parent_id = (SELECT id FROM "groups" WHERE name = 'A') WHERE name = 'B'`);
+  await runSql(
+    context,
+    `UPDATE "groups" SET parent_id = (SELECT id FROM "groups" WHERE name = 'A') WHERE name = 'B'`,
+  );
   await add(context, file(2, 'b'), TAKE_ALL);
   expect((await stored(context)).groups[0].parentId).toBeNull();
 });
@@ -96,8 +138,10 @@ it('never puts a group inside itself', async () => {
 it('finds no difference in Porch’s own labels after a change of language', async () => {
   const file = () => source({ members: [{ id: 'a', name: '', birthday: '03-14' }] });
   await add(context, file());
-  await i18n.changeLanguage('de');
-  const preview = await previewOf(context, file()).finally(() => i18n.changeLanguage('en'));
+  applyWording({ ...DEFAULT_SETTINGS, language: 'de' });
+  const preview = await previewOf(context, file()).finally(() =>
+    applyWording({ ...DEFAULT_SETTINGS, language: 'en' }),
+  );
   expect(listed(preview)).toEqual([]);
 });
 
@@ -107,9 +151,17 @@ it('offers the new fields of a file that release 1 imported', async () => {
   await runSql(context, 'DELETE FROM import_files');
   const file = richSource({ system: { name: 'The Porch' } });
   file.members[0].emoji = '🌙';
-  Object.assign(file.polls[0], { description: 'At four', votes: [{ member: 'Bo', option: 'No', comment: 'Coffee' }] });
+  Object.assign(file.polls[0], {
+    description: 'At four',
+    votes: [{ member: 'Bo', option: 'No', comment: 'Coffee' }],
+  });
 
-  expect(listed(await previewOf(context, file))).toEqual(['fill The Porch name', 'fill Ash emoji', 'fill Tea? description', 'fill Tea? comment Bo']);
+  expect(listed(await previewOf(context, file))).toEqual([
+    'fill The Porch name',
+    'fill Ash emoji',
+    'fill Tea? description',
+    'fill Tea? comment Bo',
+  ]);
   expect(addedInAll(await add(context, file, { differences: 'fill' }))).toBe(0);
   expect(await stored(context)).toMatchObject({
     systemProfile: { name: 'The Porch' },
@@ -120,7 +172,9 @@ it('offers the new fields of a file that release 1 imported', async () => {
 
 it('has words for every field that it compares', () => {
   const aspects = [...Object.values(RECORDS), ...Object.values(SINGLE_RECORDS)].flatMap(aspectsOf);
-  const unnamed = aspects.map(({ name }) => name).filter((name) => fieldLabel(name).endsWith('other'));
+  const unnamed = aspects
+    .map(({ name }) => name)
+    .filter((name) => fieldLabel(name).endsWith('other'));
   expect(new Set(unnamed)).toEqual(new Set(['updatedAt', 'editedAt']));
 });
 
@@ -149,7 +203,10 @@ describe('our own export', () => {
       await updateSettings(phone, { language: 'fr', firstLaunchDone: true });
       await importContent(phone, file);
     }
-    expect([(await stored(empty)).settings.language, (await stored(used)).settings.language]).toEqual(['de', 'fr']);
+    expect([
+      (await stored(empty)).settings.language,
+      (await stored(used)).settings.language,
+    ]).toEqual(['de', 'fr']);
   });
 
   it('carries what was declined and deleted to a new phone', async () => {
@@ -159,7 +216,10 @@ describe('our own export', () => {
     const phone = await createTestContext();
     await importContent(phone, await exported(context));
     for (const file of [richSource(), laterFile(), laterFile(hour(72))]) {
-      expect(await previewOf(phone, file)).toMatchObject({ differences: [], deleted: [{ label: 'Keys' }] });
+      expect(await previewOf(phone, file)).toMatchObject({
+        differences: [],
+        deleted: [{ label: 'Keys' }],
+      });
     }
   });
 });

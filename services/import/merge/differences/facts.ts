@@ -34,7 +34,7 @@ export type Aspect = {
   /** Set for a list that follows the file's order once its items do. */
   hasOrder?: boolean;
   /** Mends what copying or ordering has left uneven. */
-  tidy?(record: Values): void;
+  tidy?(record: Values, inFile: Values): void;
 };
 
 /** Tells equal names apart by their place among themselves. */

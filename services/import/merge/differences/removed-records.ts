@@ -11,10 +11,11 @@ import { comparesAll, offerDifference, type Planning } from '../planning';
 /** Whether a record's absence from the file can mean that it was deleted there. */
 export function speaksOfRemovals(planning: Planning, collection: Collection): boolean {
   const { incoming, standing, lists } = planning;
-  // PluralPort's writers choose which types to include, and ours leaves some records out.
+  // Our exports for other apps leave records out, and PluralPort's writers choose their types.
   const isPartial =
-    incoming.format === 'pluralport' &&
-    (incoming.source === OWN_SOURCE || incoming[collection].length === 0);
+    incoming.source === OWN_SOURCE
+      ? !incoming.own
+      : incoming.format === 'pluralport' && incoming[collection].length === 0;
   const isLater = standing.isNews || (standing.isLatest && comparesAll(planning));
   return isLater && standing.isKnown && !isPartial && !lists[collection].isLeftOut;
 }
@@ -39,7 +40,7 @@ export function markGone(
   isRemoved: boolean,
 ): void {
   const recordId = isRemoved && collection === 'frontEntries' ? NO_RECORD : link.recordId;
-  if (!link.isStored && !isRemoved) return;
+  if (!isRemoved && (!link.isStored || link.outcome === LINK_OUTCOME.goneFromFile)) return;
   lists[collection].rewrittenLinks.push({
     ...link,
     recordId,

@@ -16,7 +16,10 @@ const AS_PRESELECTED = { running: null };
 
 describe('a front left running in the app that they left', () => {
   const left = entryList([['Ash', 1]], { at: 5 });
-  const next = switchLog([[10, 'Bo'], [20, 'Cy']]);
+  const next = switchLog([
+    [10, 'Bo'],
+    [20, 'Cy'],
+  ]);
 
   it('is asked about, with what each answer does', async () => {
     await add(context, left);
@@ -46,7 +49,13 @@ describe('a front left running in the app that they left', () => {
 });
 
 describe('a front that is running in the file', () => {
-  const file = entryList([['Ash', 2], ['Bo', 6, 7]], { at: 20 });
+  const file = entryList(
+    [
+      ['Ash', 2],
+      ['Bo', 6, 7],
+    ],
+    { at: 20 },
+  );
 
   it('has its options, each with the length that results', async () => {
     context.clock.time = hour(30);
@@ -63,7 +72,9 @@ describe('a front that is running in the file', () => {
     [2 * DAY, 'file-time'],
   ])('in a file %i ms old is preselected as %s', async (age, answer) => {
     context.clock.time = hour(20) + age;
-    expect((await previewOf(context, file, AS_PRESELECTED)).runningFronts).toMatchObject([{ chosen: { answer } }]);
+    expect((await previewOf(context, file, AS_PRESELECTED)).runningFronts).toMatchObject([
+      { chosen: { answer } },
+    ]);
   });
 
   it.each([
@@ -104,10 +115,17 @@ describe('a front that is running in the file', () => {
 });
 
 it('ends fronts that were never closed where the next one began', async () => {
-  await add(context, await readContent(readFileSync('fixtures/merging/never-closed.json')), AS_PRESELECTED);
+  await add(
+    context,
+    await readContent(readFileSync('fixtures/imports/cases/never-closed.json')),
+    AS_PRESELECTED,
+  );
   const { frontEntries, nameOf } = await stored(context);
   const january = frontEntries.filter(({ startAt }) => startAt < '2025');
-  const ends = Object.fromEntries(january.map(({ memberId, endAt }) => [nameOf(memberId), at(endAt)]));
-  for (let day = 0; day < 9; day++) expect(ends[`M${day}`]).toBe(at('2024-01-02T09:00:00Z') + day * DAY);
+  const ends = Object.fromEntries(
+    january.map(({ memberId, endAt }) => [nameOf(memberId), at(endAt)]),
+  );
+  for (let day = 0; day < 9; day++)
+    expect(ends[`M${day}`]).toBe(at('2024-01-02T09:00:00Z') + day * DAY);
   expect(ends.M9).toBe(at('2026-11-10T08:00:00Z'));
 });

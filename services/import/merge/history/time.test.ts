@@ -1,8 +1,16 @@
-import { createTestContext } from '@/testing/context';
-import { add, hour, interval, runSql, source, stored } from '@/testing/import-sources';
-import { addAll, entryList, historyOf, listed, previewOf, switchLog, TAKE_ALL } from '@/testing/merge-files';
 import { HOUR } from '@/constants/time';
 import { getFrontTotals } from '@/services/stats/stats.service';
+import { createTestContext } from '@/testing/context';
+import { add, hour, interval, runSql, source, stored } from '@/testing/import-sources';
+import {
+  addAll,
+  entryList,
+  historyOf,
+  listed,
+  previewOf,
+  switchLog,
+  TAKE_ALL,
+} from '@/testing/merge-files';
 
 const MINUTE = 1 / 60;
 const SECOND = 1 / 3600;
@@ -36,13 +44,24 @@ it('gives time that the same source brought no allowance', async () => {
 });
 
 it('pairs the nearest first, and each entry here once', async () => {
-  await addAll(context, fromAnotherApp(['Ash', 1, 1.05]), entryList([['Ash', 0.8, 0.85], ['Ash', 1.1, 1.15]]));
+  await addAll(
+    context,
+    fromAnotherApp(['Ash', 1, 1.05]),
+    entryList([
+      ['Ash', 0.8, 0.85],
+      ['Ash', 1.1, 1.15],
+    ]),
+  );
   expect(await historyOf(context)).toEqual(['Ash 0.8-0.85', 'Ash 1-1.05']);
 });
 
 it('matches a crowd of entries that share one start', async () => {
   const crowd = (format) =>
-    source({ format, members: ['A'], intervals: Array.from({ length: 50 }, (_, id) => interval('A', 1, 2, { id: `${id}` })) });
+    source({
+      format,
+      members: ['A'],
+      intervals: Array.from({ length: 50 }, (_, id) => interval('A', 1, 2, { id: `${id}` })),
+    });
   await add(context, crowd('prism'));
   expect((await add(context, crowd('sheaf'))).added.frontEntries).toBe(0);
 });
@@ -50,7 +69,12 @@ it('matches a crowd of entries that share one start', async () => {
 it('invents no co-fronting from one log kept minutes apart in two apps', async () => {
   const names = ['Ash', 'Bo', 'Cy', 'Ash', 'Cy', 'Bo'];
   await add(context, entryList(names.map((name, time) => [name, time, time + 1])));
-  const later = switchLog([...names, undefined].map((name, time) => [time + (2 + (time % 4)) * MINUTE, ...(name ? [name] : [])]));
+  const later = switchLog(
+    [...names, undefined].map((name, time) => [
+      time + (2 + (time % 4)) * MINUTE,
+      ...(name ? [name] : []),
+    ]),
+  );
   expect((await previewOf(context, later)).disagreeingMs).toBe(0);
   await add(context, later);
   const { members } = await getFrontTotals(context, { from: hour(0), to: hour(9) });
@@ -59,7 +83,10 @@ it('invents no co-fronting from one log kept minutes apart in two apps', async (
 
 it('draws what is here, what is new, and where the two name different people', async () => {
   await add(context, entryList([['Ash', 0, 24]]));
-  const { history, disagreeingMs } = await previewOf(context, switchLog([[0, 'Ash'], [12, 'Bo'], [48]]));
+  const { history, disagreeingMs } = await previewOf(
+    context,
+    switchLog([[0, 'Ash'], [12, 'Bo'], [48]]),
+  );
   const hoursOf = (part) => history.map((bucket) => bucket[part] / HOUR).join('');
   expect(disagreeingMs).toBe(12 * HOUR);
   expect(hoursOf('alreadyHereMs')).toBe('1'.repeat(12).padEnd(48, '0'));
@@ -83,16 +110,39 @@ describe('a later file of the same source', () => {
   });
 
   it('does not undo a correction made here, nor mind an end recorded here minutes apart', async () => {
-    await add(context, entryList([['Ash', 1, 5], ['Bo', 5]], { at: 6 }));
-    await runSql(context, 'UPDATE front_entries SET end_at = iif(end_at, ?, ?)', [hour(3), hour(7.1)]);
-    const later = entryList([['Ash', 1, 5, { status: 'Calm' }], ['Bo', 5, 7]], { at: 8 });
+    await add(
+      context,
+      entryList(
+        [
+          ['Ash', 1, 5],
+          ['Bo', 5],
+        ],
+        { at: 6 },
+      ),
+    );
+    await runSql(context, 'UPDATE front_entries SET end_at = iif(end_at, ?, ?)', [
+      hour(3),
+      hour(7.1),
+    ]);
+    const later = entryList(
+      [
+        ['Ash', 1, 5, { status: 'Calm' }],
+        ['Bo', 5, 7],
+      ],
+      { at: 8 },
+    );
     expect(listed(await previewOf(context, later))).toEqual(['fill Ash status']);
     await add(context, later, TAKE_ALL);
     expect(await historyOf(context)).toEqual(['Ash 1-3', 'Bo 5-7.1']);
   });
 
   it('is told from an older one, which takes nothing away', async () => {
-    const log = [[1, 'Ash'], [2, 'Bo'], [3, 'Cy'], [4, 'Ash']];
+    const log = [
+      [1, 'Ash'],
+      [2, 'Bo'],
+      [3, 'Cy'],
+      [4, 'Ash'],
+    ];
     await add(context, switchLog(log));
     expect(listed(await previewOf(context, switchLog(log.slice(0, 2))))).toEqual([]);
   });
