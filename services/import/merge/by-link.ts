@@ -104,16 +104,18 @@ export async function matchByLink(reading: Reading, collection: Collection): Pro
   const changedNamesakes =
     collection === 'members' ? unlinkChangedNamesakes(records, links, list) : [];
 
-  if (links.size > 0) {
-    await pace.each(records, ({ key }, index) => {
-      const link = (list.links[index] = links.get(key));
-      if (!link) return;
-      links.delete(key);
-      // In our own export, the same id is the same record, however it came here.
-      if (incoming.own && link.recordId === key && !wasBrought(link))
-        link.outcome = LINK_OUTCOME.brought;
-      follow(list, index, link);
-    });
+  let followed = 0;
+  await pace.each(links.size > 0 ? records : [], ({ key }, index) => {
+    const link = (list.links[index] = links.get(key));
+    if (!link) return;
+    // In our own export, the same id is the same record, however it came here.
+    if (incoming.own && link.recordId === key && !wasBrought(link))
+      link.outcome = LINK_OUTCOME.brought;
+    follow(list, index, link);
+    followed++;
+  });
+  if (followed < links.size) {
+    await pace.each(records, ({ key }) => links.delete(key));
     list.absentLinks = [...links.values()];
   }
 

@@ -1,5 +1,5 @@
 import { RECORDS } from '@/services/records/registry';
-import { type Collection, LINK_OUTCOME } from '@/types/import-link';
+import { type Collection, LINK_OUTCOME, type LinkOutcome } from '@/types/import-link';
 import type { Pace } from '@/utils/pace';
 
 import type { LinkMemory } from '../incoming';
@@ -22,7 +22,7 @@ export const PIECE_MARK = '\n';
 
 const LINKS_PER_PAGE = 4000;
 
-type LinkRow = [string, string, 0 | 1, ...memory: [number, Link['outcome'], string, number]];
+type LinkColumns = [string[], string[], number[], number[], LinkOutcome[], string[], number[]];
 
 /** Release 1 did not say, and its links count as brought. */
 export function wasBrought({ outcome }: Link): boolean {
@@ -36,32 +36,33 @@ export async function readLinks(
   collection: Collection,
   pace: Pace,
 ): Promise<Map<string, Link>> {
-  // One JSON text crosses from SQLite faster than a row for each link.
-  const sql = `SELECT json_group_array(json_array(external_id, record_id,
-      EXISTS (SELECT 1 FROM "${RECORDS[collection].table}" WHERE id = record_id),
-      origin, outcome, version, guessed_end))
-    FROM (SELECT * FROM import_links WHERE source = ? AND record_type = ? AND external_id > ?
-      ORDER BY external_id LIMIT ${LINKS_PER_PAGE})`;
+  const columns = [
+    'external_id',
+    'record_id',
+    `EXISTS (SELECT 1 FROM "${RECORDS[collection].table}" WHERE id = record_id)`,
+    ...['origin', 'outcome', 'version', 'guessed_end'],
+  ];
+  const page = `(SELECT * FROM import_links WHERE source = ? AND record_type = ? AND external_id > ?
+    ORDER BY external_id LIMIT ${LINKS_PER_PAGE})`;
   const links = new Map<string, Link>();
   for (let after = ''; ;) {
-    const [found] = await stored.rows<[string]>(sql, [source, collection, after]);
-    const page = JSON.parse(found?.[0] ?? '[]') as LinkRow[];
-    for (const [key, recordId, alive, origin, outcome, version, guessedEnd] of page) {
-      const isAlive = alive === 1;
-      links.set(key, {
-        key,
-        recordId,
-        isAlive,
+    const [keys = [], ids, alive, origins, outcomes, versions, guesses] =
+      await stored.columns<LinkColumns>(columns, page, [source, collection, after]);
+    for (let at = 0; at < keys.length; at++) {
+      after = keys[at]!;
+      links.set(after, {
+        key: after,
+        recordId: ids[at]!,
+        isAlive: alive[at] === 1,
         isStored: true,
-        origin,
-        outcome,
-        version,
-        guessedEnd,
+        origin: origins[at]!,
+        outcome: outcomes[at]!,
+        version: versions[at]!,
+        guessedEnd: guesses[at]!,
       });
-      after = key;
     }
     await pace.breathe();
-    if (page.length < LINKS_PER_PAGE) return links;
+    if (keys.length < LINKS_PER_PAGE) return links;
   }
 }
 

@@ -1,4 +1,5 @@
 import { inJsonChunks, type Scan, scanTable } from '@/services/database/bulk';
+import { readColumns } from '@/services/database/columns';
 import type { Session } from '@/services/database/database';
 import type { SqlValue } from '@/services/database/driver';
 import type { Pace } from '@/utils/pace';
@@ -12,6 +13,17 @@ export class StoredRecords {
 
   async rows<Row extends SqlValue[]>(sql: string, params?: SqlValue[]): Promise<Row[]> {
     return (await this.session?.rows<Row>(sql, params)) ?? [];
+  }
+
+  /** Each column as one list, which is the quickest way across. With no session, no lists. */
+  async columns<Columns extends SqlValue[][]>(
+    columns: string[],
+    source: string,
+    params: SqlValue[],
+  ): Promise<Columns> {
+    return this.session
+      ? readColumns<Columns>(this.session, columns, source, params)
+      : ([] as never);
   }
 
   /** Visits each row of a table of any size, oldest row first. */

@@ -1,21 +1,24 @@
 /** What the next import needs to know of this one. */
 import { type BulkRow, insertFromJson } from '@/services/database/bulk';
+import type { SqlValue } from '@/services/database/driver';
 import { importFiles } from '@/services/database/schema';
 import { fieldsOf } from '@/services/records/fields';
 import { type Collection, COLLECTIONS, LINK_OUTCOME } from '@/types/import-link';
 
-import type { CarriedLinks, IncomingEntry, Keyed } from '../incoming';
+import type { CarriedLinks, Keyed } from '../incoming';
 import { columnList, rowMaker } from './rows';
 import type { Writer } from './writer';
-import type { EntryLink } from '../merge/history/entry-links';
 import type { Link } from '../merge/links';
 
-const COLUMNS =
-  'source, record_type, external_id, record_id, outcome, version, guessed_end, origin';
-const PICKS = 'value->>0, value->>1, value->>2, value->>3, value->>4';
 /** Takes the source, the type, an origin for rows that give none, and the rows. */
-const WRITE_LINKS = `REPLACE INTO import_links (${COLUMNS})
-  SELECT ?, ?, ${PICKS}, coalesce(value->>5, ?) FROM json_each(?)`;
+const WRITE_LINKS = `REPLACE INTO import_links
+  (source, record_type, external_id, record_id, outcome, version, guessed_end, origin)
+  SELECT ?, ?, value->>0, value->>1, value->>2, value->>3, value->>4, coalesce(value->>5, ?)
+  FROM json_each(?)`;
+/** The same for most of a first import, whose rows are only key, id and version. */
+const WRITE_BROUGHT = `REPLACE INTO import_links
+  (source, record_type, origin, external_id, record_id, version, outcome)
+  SELECT ?, ?, ?, value->>0, value->>1, value->>2, ${LINK_OUTCOME.brought} FROM json_each(?)`;
 
 const toRow = (link: Partial<Link> & Keyed, recordId: string): BulkRow => [
   link.key,
@@ -33,62 +36,59 @@ function writeCarried(writer: Writer, { source, collection, links }: CarriedLink
   });
 }
 
-/** For a record that the history has no word on. */
-function plainLink(
-  writer: Writer,
-  collection: Collection,
-  record: Keyed,
-  index: number,
-): EntryLink | null {
-  const list = writer.decisions.lists[collection];
-  const recordId = writer.ids[collection][index];
-  const earlier = list.links[index];
-  if (!recordId) return null;
-  if (list.isNew(index)) {
-    const runsOn = (record as IncomingEntry).endAt === null;
-    return {
-      recordId,
-      outcome: runsOn ? LINK_OUTCOME.broughtRunning : LINK_OUTCOME.brought,
-      guessedEnd: null,
-    };
-  }
-  if (!earlier) return { recordId, outcome: LINK_OUTCOME.found, guessedEnd: null };
-  const isBack = earlier.outcome === LINK_OUTCOME.goneFromFile && writer.decisions.standing.isNews;
-  return isBack ? { ...earlier, outcome: LINK_OUTCOME.brought } : earlier;
+/** The links of the records that come over just as the file has them. */
+function writeBrought(writer: Writer, collection: Collection, params: SqlValue[]): Promise<void> {
+  const { fates } = writer.decisions.lists[collection];
+  const [ids, versions] = [writer.ids[collection], writer.decisions.versions[collection]];
+  return writer.send<Keyed>(WRITE_BROUGHT, params, writer.incoming[collection], ({ key }, index) =>
+    fates[index] === 'new' ? [key, ids[index]!, versions[index] ?? null] : null,
+  );
+}
+
+/** The links of the others, where they are to say something else than they do. */
+function writeMatched(writer: Writer, collection: Collection, params: SqlValue[]): Promise<void> {
+  const { standing, history, lists } = writer.decisions;
+  const { origin, isNews } = standing;
+  const { ids, fates, links, isLeftOut } = lists[collection];
+  const versions = writer.decisions.versions[collection];
+  const ofHistory =
+    collection === 'frontEntries' && history.links.size > 0 ? history.links : undefined;
+
+  return writer.send<Keyed>(WRITE_LINKS, params, writer.incoming[collection], ({ key }, index) => {
+    const earlier = links[index];
+    let link = ofHistory?.get(index);
+    if (!link) {
+      if (fates[index] !== 'alreadyHere' || ids[index] === null) return null;
+      link = earlier ?? { recordId: ids[index]!, outcome: LINK_OUTCOME.found, guessedEnd: null };
+      if (isNews && link.outcome === LINK_OUTCOME.goneFromFile)
+        link = { ...link, outcome: LINK_OUTCOME.brought };
+    }
+    // An older file, or a type that was left out, leaves what is remembered as it is.
+    const keepsVersion = isLeftOut || (!isNews && earlier?.version);
+    const version = (keepsVersion ? earlier?.version : versions[index]) ?? null;
+    const isSame =
+      link === earlier &&
+      earlier.isStored &&
+      earlier.version === version &&
+      earlier.origin === origin;
+    return isSame ? null : [key, link.recordId, link.outcome, version, link.guessedEnd];
+  });
 }
 
 async function writeListLinks(writer: Writer, collection: Collection): Promise<void> {
   const { session, incoming, decisions } = writer;
-  const { standing, versions, history } = decisions;
-  const { links, isLeftOut, rewrittenLinks, forgottenKeys } = decisions.lists[collection];
-  const params = [incoming.source, collection, standing.origin];
+  const { rewrittenLinks, forgottenKeys } = decisions.lists[collection];
+  const params = [incoming.source, collection, decisions.standing.origin];
   if (forgottenKeys.length > 0) {
     await session.rows(
-      'DELETE FROM import_links WHERE source = ? AND record_type = ? AND external_id IN (SELECT value FROM json_each(?))',
+      `DELETE FROM import_links WHERE source = ? AND record_type = ?
+       AND external_id IN (SELECT value FROM json_each(?))`,
       [incoming.source, collection, JSON.stringify(forgottenKeys)],
     );
   }
   await writer.send(WRITE_LINKS, params, rewrittenLinks, (link) => toRow(link, link.recordId));
-
-  const ofHistory =
-    collection === 'frontEntries' && history.links.size > 0 ? history.links : undefined;
-  await writer.send<Keyed>(WRITE_LINKS, params, incoming[collection], (record, index) => {
-    const link = ofHistory?.get(index) ?? plainLink(writer, collection, record, index);
-    if (!link) return null;
-    const { recordId, outcome, guessedEnd } = link;
-    const earlier = links[index];
-    // An older file, or a type that was left out, leaves what is remembered as it is.
-    const keepsVersion = isLeftOut || (!standing.isNews && earlier?.version);
-    const version = (keepsVersion ? earlier?.version : versions[collection][index]) ?? null;
-    const isSame =
-      earlier?.isStored &&
-      earlier.recordId === recordId &&
-      earlier.outcome === outcome &&
-      earlier.guessedEnd === guessedEnd &&
-      earlier.version === version &&
-      earlier.origin === standing.origin;
-    return isSame ? null : [record.key, recordId, outcome, version, guessedEnd];
-  });
+  await writeBrought(writer, collection, params);
+  await writeMatched(writer, collection, params);
 }
 
 export async function writeLinks(writer: Writer): Promise<void> {

@@ -7,12 +7,6 @@ import type { Part } from '@/services/records/registry';
 export type IdsFor = (reference: Field) => (string | null)[];
 type Values = Record<string, unknown>;
 
-/** A reference is a place in a list, or in a record from here an id or an item that has one. */
-function idOf(reference: unknown, ids: (string | null)[]): unknown {
-  if (typeof reference === 'number') return ids[reference];
-  return (reference as { id?: string } | null)?.id ?? reference;
-}
-
 export function columnList(first: string[], fields: Field[]): string {
   return [...first, ...fields.map(({ column }) => column)].join(', ');
 }
@@ -22,15 +16,22 @@ export function rowMaker(
   fields: Field[],
   idsFor: IdsFor,
 ): (start: BulkRow, record: object) => BulkRow {
-  const readers = fields.map((field): ((record: Values) => unknown) => {
-    const { kind, name, incomingName } = field;
-    if (kind === 'photo') return (record) => record[name];
-    if (kind === 'json') return (record) => JSON.stringify(record[incomingName]);
-    if (kind === 'reference') return (record) => idOf(record[incomingName], idsFor(field));
-    return (record) => record[incomingName];
+  const names = fields.map(({ kind, name, incomingName }) =>
+    kind === 'photo' ? name : incomingName,
+  );
+  const conversions = fields.map((field): ((value: unknown) => unknown) | undefined => {
+    if (field.kind === 'json') return JSON.stringify;
+    if (field.kind !== 'reference') return undefined;
+    // A place in a list, or in a record from here an id or an item that has one.
+    return (value) =>
+      typeof value === 'number' ? idsFor(field)[value] : ((value as Values | null)?.id ?? value);
   });
   return (row, record) => {
-    for (const read of readers) row.push((read(record as Values) ?? null) as BulkRow[number]);
+    for (let at = 0; at < names.length; at++) {
+      const value = (record as Values)[names[at]!];
+      const convert = conversions[at];
+      row[row.length] = ((convert ? convert(value) : value) ?? null) as BulkRow[number];
+    }
     return row;
   };
 }

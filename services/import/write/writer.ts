@@ -2,7 +2,7 @@ import { type BulkRow, inJsonChunks, insertFromJson } from '@/services/database/
 import type { Session } from '@/services/database/database';
 import type { SqlValue } from '@/services/database/driver';
 import type { Field } from '@/services/records/fields';
-import { collectionOf, RECORDS } from '@/services/records/registry';
+import { RECORDS } from '@/services/records/registry';
 import { type Collection, COLLECTIONS, OWN_SOURCE } from '@/types/import-link';
 import type { Pace } from '@/utils/pace';
 
@@ -14,7 +14,8 @@ import type { Decisions } from '../merge/plan';
 export class Writer {
   /** The id that each record has here once the import is done. Null for one that stays out. */
   readonly ids = {} as Record<Collection, (string | null)[]>;
-  readonly idsFor = (field: Field): (string | null)[] => this.ids[collectionOf(field)!];
+  private readonly idsByTable: Record<string, (string | null)[]> = {};
+  readonly idsFor = ({ target }: Field): (string | null)[] => this.idsByTable[target!]!;
   private itemsDone = 0;
   private readonly itemsInAll: number;
 
@@ -27,8 +28,8 @@ export class Writer {
   ) {
     const records = COLLECTIONS.reduce((sum, name) => sum + incoming[name].length, 0);
     const links = decisions.missingLinks.reduce((sum, carried) => sum + carried.links.length, 0);
-    // Each record is visited once for its row and once for its link.
-    this.itemsInAll = 2 * records + links + decisions.history.written.length;
+    // Each record is visited once for its row and twice for its link.
+    this.itemsInAll = 3 * records + links + decisions.history.written.length;
   }
 
   /** Records of our own exports keep their ids, unless the user wants a second of someone here. */
@@ -37,16 +38,14 @@ export class Writer {
     const existing = keepsIds ? await this.session.rows<[string]>('SELECT id FROM members') : [];
     const membersHere = new Set(existing.map(([id]) => id));
     for (const collection of COLLECTIONS) {
-      const list = this.decisions.lists[collection];
-      this.ids[collection] = await this.pace.map<Keyed, string | null>(
-        this.incoming[collection],
-        ({ key }, index) => {
-          if (!list.isNew(index)) return list.willBeHere(index) ? list.ids[index]! : null;
-          return keepsIds && !(collection === 'members' && membersHere.has(key))
-            ? key
-            : this.newId();
-        },
-      );
+      const { fates, ids } = this.decisions.lists[collection];
+      this.ids[collection] = this.idsByTable[RECORDS[collection].table] = await this.pace.map<
+        Keyed,
+        string | null
+      >(this.incoming[collection], ({ key }, index) => {
+        if (fates[index] !== 'new') return fates[index] === 'alreadyHere' ? ids[index]! : null;
+        return keepsIds && !(collection === 'members' && membersHere.has(key)) ? key : this.newId();
+      });
     }
   }
 
@@ -56,14 +55,15 @@ export class Writer {
     adjust?: (record: Incoming[C][number], index: number) => object,
   ): Promise<void> {
     const { table, fields, parts } = RECORDS[collection];
-    const list = this.decisions.lists[collection];
+    const { fates } = this.decisions.lists[collection];
     const ids = this.ids[collection];
     const toRow = rowMaker(fields, this.idsFor);
     const partRows = new PartRows(Object.values(parts), this.idsFor, this.newId);
+    const hasParts = partRows.byTable.length > 0;
     const sql = insertFromJson(table, columnList(['id'], fields));
     await this.send<Incoming[C][number]>(sql, [], this.incoming[collection], (record, index) => {
-      if (!list.isNew(index)) return null;
-      partRows.add(ids[index]!, record);
+      if (fates[index] !== 'new') return null;
+      if (hasParts) partRows.add(ids[index]!, record);
       return toRow([ids[index]!], adjust?.(record, index) ?? record);
     });
     await this.insertParts(partRows);

@@ -4,7 +4,7 @@ import type { Collection } from '@/types/import-link';
 import { aspectsOf } from './aspects';
 import { type Aspect, type Fact, type KeyOf, type Mention, orderLike, type Values } from './facts';
 import { fieldLabel, labelOf, showFact } from './shown';
-import { Remembered, tokenOf } from './versions';
+import { Remembered, tokenOf } from './tokens';
 import { comparable, standInNames } from '../../names';
 import type { Difference } from '../../preview';
 import { comparesAll, offerDifference, type Planning } from '../planning';

@@ -1,14 +1,12 @@
-/**
- * A record's version is a token for each of its facts: a hash of which fact it is, then a hash of
- * its value. So a link knows what its file said without holding any of the words.
- */
+/** What a file says of each of its records, as the tokens that links remember. */
 import { paletteColor } from '@/constants/palette';
-import { RECORDS, SINGLE_RECORDS } from '@/services/records/registry';
+import { type RecordKind, RECORDS, SINGLE_RECORDS } from '@/services/records/registry';
 import { type Collection, COLLECTIONS } from '@/types/import-link';
 import type { Pace } from '@/utils/pace';
 
 import { aspectsOf } from './aspects';
-import type { Aspect, Fact, KeyOf, Values } from './facts';
+import type { KeyOf, Values } from './facts';
+import { hashOf, toToken } from './tokens';
 import type { Incoming, IncomingEntry } from '../../incoming';
 import { comparable, standInNames } from '../../names';
 
@@ -18,73 +16,22 @@ export type Versions = Record<Collection, string[]> & {
   fingerprint: number;
 };
 
-const NAME_LENGTH = 3;
-const TOKEN_LENGTH = 8;
-const DIGITS = Uint8Array.from(
-  'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_',
-  (digit) => digit.charCodeAt(0),
-);
+// An entry's member and times are one fact, which its role names.
+const [PRIMARY, CO_FRONT] = [hashOf('primary'), hashOf('co-front')];
 
-// FNV-1a. Tokens are stored, so a change to any of this would list declined differences again.
-const mix = (hash: number, part: number): number => Math.imul(hash ^ part, 0x01000193);
-
-function hashOf(value: Fact['value'], seed = 0x811c9dc5): number {
-  if (value === true) return seed;
-  if (typeof value === 'number') return mix(mix(seed, value % 2 ** 24), value / 2 ** 24);
-  let hash = seed;
-  for (let index = 0; index < value.length; index++) hash = mix(hash, value.charCodeAt(index));
-  return hash;
+function hashTimes({ startAt, endAt }: IncomingEntry, memberHash: number): number {
+  return hashOf(endAt ?? 0, hashOf(startAt, memberHash));
 }
-
-function token(name: number, value: number): string {
-  const digit = (hash: number, shift: number): number =>
-    DIGITS[((hash ^ (hash >>> 15)) >>> shift) & 63]!;
-  return String.fromCharCode(
-    digit(name, 0),
-    digit(name, 6),
-    digit(name, 12),
-    digit(value, 0),
-    digit(value, 6),
-    digit(value, 12),
-    digit(value, 18),
-    digit(value, 24),
-  );
-}
-
-export function tokenOf(aspect: string, { item, value }: Pick<Fact, 'item' | 'value'>): string {
-  return token(hashOf(item, hashOf(aspect)), hashOf(value));
-}
-
-const TIMES = hashOf('times');
-export const PRIMARY_TOKEN = tokenOf('isPrimary', { item: '', value: true });
 
 export function timesToken(
   { members }: Incoming,
-  { member, startAt, endAt }: IncomingEntry,
+  entry: IncomingEntry,
+  isPrimary: boolean,
 ): string {
-  return token(TIMES, hashOf(members[member]!.key, hashOf(endAt ?? 0, hashOf(startAt))));
-}
-
-/** What an earlier file said of a record. */
-export class Remembered {
-  private readonly tokens = new Set<string>();
-  private readonly names = new Set<string>();
-
-  constructor(version: string | null) {
-    for (let at = 0; version && at < version.length; at += TOKEN_LENGTH) {
-      this.tokens.add(version.slice(at, at + TOKEN_LENGTH));
-      this.names.add(version.slice(at, at + NAME_LENGTH));
-    }
-  }
-
-  said(factToken: string): boolean {
-    return this.tokens.has(factToken);
-  }
-
-  /** Whether it gave this fact any value. */
-  spokeOf(factToken: string): boolean {
-    return this.names.has(factToken.slice(0, NAME_LENGTH));
-  }
+  return toToken(
+    isPrimary ? PRIMARY : CO_FRONT,
+    hashTimes(entry, hashOf(members[entry.member]!.key)),
+  );
 }
 
 /** Gives a record without what Porch made up for it while reading, which is no word of the file. */
@@ -106,44 +53,77 @@ export function withoutMadeUp(
   };
 }
 
-function versionOf(aspects: Aspect[], record: Values, keyOf: KeyOf): string {
-  let version = '';
-  for (const aspect of aspects) {
-    for (const fact of aspect.read(record, keyOf)) version += tokenOf(aspect.name, fact);
+/** Makes one file's versions, and sums their hashes into its fingerprint. */
+class VersionMaker {
+  fingerprint: number;
+  private readonly memberHashes: number[];
+  private readonly keyOf: KeyOf = ({ collection, target }) =>
+    this.incoming[collection][target as number]!.key;
+
+  constructor(private readonly incoming: Incoming) {
+    this.memberHashes = incoming.members.map(({ key }) => hashOf(key));
+    const counts = COLLECTIONS.map((collection) => incoming[collection].length).join();
+    this.fingerprint = this.memberHashes.reduce(
+      (sum, hash) => (sum + hash) | 0,
+      hashOf(counts, hashOf(incoming.fileTime)),
+    );
   }
-  return version;
+
+  ofRecords(kind: RecordKind): (record: Values) => string {
+    const aspects = aspectsOf(kind);
+    const names = aspects.map(({ name }) => hashOf(name));
+    return (record) => {
+      let version = '';
+      let all = 0;
+      for (let place = 0; place < aspects.length; place++) {
+        const facts = aspects[place]!.read(record, this.keyOf);
+        for (let at = 0; at < facts.length; at++) {
+          const { item, value } = facts[at]!;
+          const name = item ? hashOf(item, names[place]) : names[place]!;
+          const hash = hashOf(value);
+          all = hashOf(hash ^ name, all);
+          version += toToken(name, hash);
+        }
+      }
+      this.fingerprint = (this.fingerprint + all) | 0;
+      return version;
+    };
+  }
+
+  ofEntries(): (entry: IncomingEntry) => string {
+    const ofWords = this.ofRecords(RECORDS.frontEntries);
+    return (entry) => {
+      const role = entry.isPrimary ? PRIMARY : CO_FRONT;
+      const hash = hashTimes(entry, this.memberHashes[entry.member]!);
+      this.fingerprint = (this.fingerprint + (hash ^ role)) | 0;
+      return entry.status || entry.notes
+        ? toToken(role, hash) + ofWords(entry)
+        : toToken(role, hash);
+    };
+  }
 }
 
 async function workOutVersions(incoming: Incoming, pace: Pace): Promise<Versions> {
-  const keyOf: KeyOf = ({ collection, target }) => incoming[collection][target as number]!.key;
-  const { systemProfile, own, members, fileTime } = incoming;
+  const maker = new VersionMaker(incoming);
   const lists = {} as Record<Collection, string[]>;
-  let fingerprint = members.reduce((sum, { key }) => (sum + hashOf(key)) | 0, hashOf(fileTime));
-
   for (const collection of COLLECTIONS) {
-    const aspects = aspectsOf(RECORDS[collection]);
-    const said = withoutMadeUp(incoming, collection);
-    const ofEntry = (entry: IncomingEntry): string =>
-      timesToken(incoming, entry) +
-      (entry.isPrimary ? PRIMARY_TOKEN : '') +
-      (entry.status || entry.notes ? versionOf(aspects, entry, keyOf) : '');
-    fingerprint = mix(fingerprint, incoming[collection].length);
     // Our own export is always compared with what is here.
-    lists[collection] = await pace.map<Values, string>(
-      own ? [] : incoming[collection],
-      (record, index) => {
-        const version =
-          collection === 'frontEntries'
-            ? ofEntry(record as IncomingEntry)
-            : versionOf(aspects, said(record, index), keyOf);
-        fingerprint = (fingerprint + hashOf(version)) | 0;
-        return version;
-      },
-    );
+    if (incoming.own) lists[collection] = [];
+    else if (collection === 'frontEntries')
+      lists[collection] = await pace.map(incoming.frontEntries, maker.ofEntries());
+    else {
+      const [versionOf, said] = [
+        maker.ofRecords(RECORDS[collection]),
+        withoutMadeUp(incoming, collection),
+      ];
+      lists[collection] = await pace.map<Values, string>(incoming[collection], (record, index) =>
+        versionOf(said(record, index)),
+      );
+    }
   }
-  const profile =
-    systemProfile && versionOf(aspectsOf(SINGLE_RECORDS.systemProfile), systemProfile, keyOf);
-  return { ...lists, systemProfile: profile, fingerprint: hashOf(profile ?? '', fingerprint) };
+  const systemProfile =
+    incoming.systemProfile && maker.ofRecords(SINGLE_RECORDS.systemProfile)(incoming.systemProfile);
+  return { ...lists, systemProfile, fingerprint: maker.fingerprint };
 }
 
 // A file is planned again for each choice.

@@ -85,7 +85,7 @@ function addPieces(
 }
 
 /**
- * Leaves an entry new where it comes over just as it is, which spares a first import any copying.
+ * Leaves an ended entry new where it comes over as it is, which spares a first import any copying.
  * Gives the others: those that come in pieces, changed, or not at all.
  */
 export async function addTime(merge: HistoryMerge): Promise<number[]> {
@@ -114,17 +114,24 @@ export async function addTime(merge: HistoryMerge): Promise<number[]> {
       spans.length === 1 &&
       isSameSpan(spans[0]!, whole) &&
       isPrimaryFrom(whole.from) === entry.isPrimary;
-    if (isWhole && list.isNew(index) && !sharing.has(member) && !mayInherit.has(person)) return;
+    if (
+      isWhole &&
+      list.isNew(index) &&
+      entry.endAt !== null &&
+      !sharing.has(member) &&
+      !mayInherit.has(person)
+    )
+      return;
     addPieces(merge, index, spans, isPrimaryFrom);
     reshaped.push(index);
   }
 
-  const meetsNothing = here.size === 0;
+  const meetsNothing = here.size + sharing.size + wanted.size === 0;
   const ofSharing = new Map<number, number[]>();
   await pace.each(incoming.frontEntries, ({ member, endAt }, index) => {
-    if (!list.isNew(index) && !wanted.has(index)) return;
+    if ((meetsNothing && endAt !== null) || (!list.isNew(index) && !wanted.has(index))) return;
     if (sharing.has(member)) addToGroup(ofSharing, member, index);
-    else if (!meetsNothing || endAt === null) add(index);
+    else add(index);
   });
   // One member after the other, so that each finds the time of those before.
   for (const places of ofSharing.values()) await pace.each(places, add);

@@ -11,7 +11,8 @@ import { isSameFront } from './same-fronts';
 import { ALLOWANCE, apart, endOf, isSameSpan, isWithin, spanOf } from './spans';
 import type { ShownValue } from '../../preview';
 import { offerDeleted } from '../deleted';
-import { PRIMARY_TOKEN, Remembered, timesToken } from '../differences/versions';
+import { Remembered } from '../differences/tokens';
+import { timesToken } from '../differences/versions';
 import type { Link } from '../links';
 import { comparesAll, needsComparing, offerDifference } from '../planning';
 
@@ -47,11 +48,13 @@ function differs(merge: HistoryMerge, index: number, own: EntryHere[], time: Mem
   const link = lists.frontEntries.links[index]!;
   const remembered =
     comparesAll(merge) || link.version === null ? null : new Remembered(link.version);
-  const roleIsNews = remembered
-    ? remembered.said(PRIMARY_TOKEN) !== entry.isPrimary
-    : link.outcome !== null;
+  const [inRole, inOtherRole] = [
+    timesToken(incoming, entry, entry.isPrimary),
+    timesToken(incoming, entry, !entry.isPrimary),
+  ];
+  const roleIsNews = remembered ? !remembered.spokeOf(inRole) : link.outcome !== null;
   if (roleIsNews && own.some(({ isPrimary }) => isPrimary !== entry.isPrimary)) return true;
-  if (remembered?.said(timesToken(incoming, entry))) return false;
+  if (remembered?.said(inRole) || remembered?.said(inOtherRole)) return false;
 
   const span = spanOf(entry);
   const found = here.get(link.recordId);

@@ -4,7 +4,7 @@ import { type EntryHere, hasWords, type Words } from './entry-here';
 import { type HistoryMerge, stays } from './history-merge';
 import { overlapOf, spanOf, subtract } from './spans';
 import { markGone } from '../differences/removed-records';
-import { Remembered, tokenOf } from '../differences/versions';
+import { Remembered, tokenOf } from '../differences/tokens';
 import type { Link } from '../links';
 import { offerDifference } from '../planning';
 

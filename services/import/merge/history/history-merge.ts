@@ -125,12 +125,13 @@ export async function startHistoryMerge(planning: Planning): Promise<HistoryMerg
   );
 
   const ids = goneLinks.map(({ recordId }) => recordId);
+  const memberStays = incoming.members.map((_, index) => lists.members.willBeHere(index));
   const revisited: number[] = [];
   const runningInFile: number[] = [];
   let earliest = Infinity;
   let earliestRunning = Infinity;
   await pace.each(incoming.frontEntries, ({ key, member, startAt, endAt }, index) => {
-    if (fates[index] === 'leftOut' || !lists.members.willBeHere(member)) return;
+    if (fates[index] === 'leftOut' || !memberStays[member]) return;
     if (endAt === null) {
       runningInFile.push(index);
       earliestRunning = Math.min(earliestRunning, startAt);

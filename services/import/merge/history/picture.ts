@@ -22,53 +22,59 @@ export async function drawHistory(
 ): Promise<Pick<ImportPreview, 'history' | 'disagreeingMs'>> {
   const { incoming, lists, here, freed, pace } = merge;
   const { frontEntries, fileTime } = incoming;
+  const { fates } = lists.frontEntries;
   let [from, to] = [Infinity, -Infinity];
   await pace.each(frontEntries, ({ startAt, endAt }) => {
-    from = Math.min(from, startAt);
-    to = Math.max(to, endAt ?? Math.max(fileTime, startAt));
+    const end = endAt ?? Math.max(fileTime, startAt);
+    if (startAt < from) from = startAt;
+    if (end > to) to = end;
   });
   if (to <= from) return { history: [], disagreeingMs: 0 };
 
   const width = Math.ceil((to - from) / BUCKETS);
-  const [inFile, added, disagreeing] = [
-    new Float64Array(BUCKETS),
-    new Float64Array(BUCKETS),
-    new Float64Array(BUCKETS),
+  const perBucket = (): Float64Array => new Float64Array(BUCKETS);
+  // `pieces` come from entries that are in `matched`, and `whole` ones are in no other sum.
+  const [matched, whole, pieces, disagreeing] = [
+    perBucket(),
+    perBucket(),
+    perBucket(),
+    perBucket(),
   ];
   function count(sums: Float64Array, start: number, end: number): void {
-    const [first, last] = [Math.max(start, from) - from, Math.min(end, to) - from];
-    for (let bucket = Math.floor(first / width); bucket * width < last; bucket++) {
-      sums[bucket]! += Math.max(
-        0,
-        Math.min(last, (bucket + 1) * width) - Math.max(first, bucket * width),
-      );
+    const last = (end < to ? end : to) - from;
+    for (let at = start > from ? start - from : 0; at < last;) {
+      const bucket = (at / width) | 0;
+      const next = (bucket + 1) * width;
+      sums[bucket]! += (last < next ? last : next) - at;
+      at = next;
     }
   }
 
   const contested = await findContested(merge);
   const clashes: TimeRange[] = [];
-  function countAdded(start: number, end: number): void {
-    count(added, start, end);
+  function countAdded(sums: Float64Array, start: number, end: number): void {
+    count(sums, start, end);
     if (contested.length > 0)
       clashes.push(...intersect({ from: start, to: Math.min(end, to) }, contested));
   }
   await pace.each(frontEntries, ({ startAt, endAt }, index) => {
-    if (lists.frontEntries.willBeHere(index)) count(inFile, startAt, endAt ?? to);
-    if (lists.frontEntries.isNew(index)) countAdded(startAt, endAt ?? to);
+    const fate = fates[index];
+    if (fate === 'alreadyHere') count(matched, startAt, endAt ?? to);
+    else if (fate === 'new') countAdded(whole, startAt, endAt ?? to);
   });
   const wasHere = new Map([...freed].map(([person, spans]) => [person, toRuns(spans)]));
   for (const ours of here.values()) {
     const spans = ours.state === 'added' ? subtract(ours, wasHere.get(ours.person) ?? []) : [];
-    for (const span of spans) countAdded(span.from, span.to);
+    for (const span of spans) countAdded(pieces, span.from, span.to);
   }
   for (const run of toRuns(clashes))
     if (lengthOf(run) > ALLOWANCE) count(disagreeing, run.from, run.to);
 
-  const history = Array.from(inFile, (total, bucket) => ({
+  const history = Array.from(matched, (total, bucket) => ({
     from: from + bucket * width,
     to: from + (bucket + 1) * width,
-    alreadyHereMs: Math.max(0, total - added[bucket]!),
-    newMs: added[bucket]! - disagreeing[bucket]!,
+    alreadyHereMs: Math.max(0, total - pieces[bucket]!),
+    newMs: whole[bucket]! + pieces[bucket]! - disagreeing[bucket]!,
     disagreeingMs: disagreeing[bucket]!,
   }));
   return { history, disagreeingMs: disagreeing.reduce((sum, ms) => sum + ms) };
