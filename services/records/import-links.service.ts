@@ -28,7 +28,3 @@ export async function moveLinks(
     [OWN_SOURCE, collection, json],
   );
 }
-
-export function moveMemberLinks(session: Session, fromId: string, toId: string): Promise<void> {
-  return moveLinks(session, 'members', [[fromId, toId]]);
-}

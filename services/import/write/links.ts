@@ -5,7 +5,7 @@ import { importFiles } from '@/services/database/schema';
 import { fieldsOf } from '@/services/records/fields';
 import { type Collection, COLLECTIONS, LINK_OUTCOME } from '@/types/import-link';
 
-import type { CarriedLinks, Keyed } from '../incoming';
+import type { CarriedLinks, IncomingEntry, Keyed } from '../incoming';
 import { columnList, rowMaker } from './rows';
 import type { Writer } from './writer';
 import type { Link } from '../merge/links';
@@ -15,10 +15,11 @@ const WRITE_LINKS = `REPLACE INTO import_links
   (source, record_type, external_id, record_id, outcome, version, guessed_end, origin)
   SELECT ?, ?, value->>0, value->>1, value->>2, value->>3, value->>4, coalesce(value->>5, ?)
   FROM json_each(?)`;
-/** The same for most of a first import, whose rows are only key, id and version. */
+/** The same for most of a first import, whose rows are short. */
 const WRITE_BROUGHT = `REPLACE INTO import_links
   (source, record_type, origin, external_id, record_id, version, outcome)
-  SELECT ?, ?, ?, value->>0, value->>1, value->>2, ${LINK_OUTCOME.brought} FROM json_each(?)`;
+  SELECT ?, ?, ?, value->>0, value->>1, value->>2, coalesce(value->>3, ${LINK_OUTCOME.brought})
+  FROM json_each(?)`;
 
 const toRow = (link: Partial<Link> & Keyed, recordId: string): BulkRow => [
   link.key,
@@ -32,7 +33,10 @@ const toRow = (link: Partial<Link> & Keyed, recordId: string): BulkRow => [
 function writeCarried(writer: Writer, { source, collection, links }: CarriedLinks): Promise<void> {
   return writer.send(WRITE_LINKS, [source, collection, null], links, (link) => {
     const id = link.record === null ? link.recordId : writer.ids[collection][link.record];
-    return typeof id === 'string' ? toRow(link, id) : null;
+    if (typeof id !== 'string') return null;
+    // What a source brought to the other phone, it did not bring to another record of this one.
+    const isAnother = link.record !== null && id !== writer.incoming[collection][link.record]!.key;
+    return toRow(isAnother ? { ...link, outcome: LINK_OUTCOME.found } : link, id);
   });
 }
 
@@ -40,9 +44,11 @@ function writeCarried(writer: Writer, { source, collection, links }: CarriedLink
 function writeBrought(writer: Writer, collection: Collection, params: SqlValue[]): Promise<void> {
   const { fates } = writer.decisions.lists[collection];
   const [ids, versions] = [writer.ids[collection], writer.decisions.versions[collection]];
-  return writer.send<Keyed>(WRITE_BROUGHT, params, writer.incoming[collection], ({ key }, index) =>
-    fates[index] === 'new' ? [key, ids[index]!, versions[index] ?? null] : null,
-  );
+  return writer.send<Keyed>(WRITE_BROUGHT, params, writer.incoming[collection], (record, index) => {
+    if (fates[index] !== 'new') return null;
+    const row = [record.key, ids[index]!, versions[index] ?? null];
+    return (record as IncomingEntry).endAt === null ? [...row, LINK_OUTCOME.broughtRunning] : row;
+  });
 }
 
 /** The links of the others, where they are to say something else than they do. */

@@ -85,7 +85,7 @@ function addPieces(
 }
 
 /**
- * Leaves an ended entry new where it comes over as it is, which spares a first import any copying.
+ * Leaves an entry new where it comes over as it is, which spares a first import any copying.
  * Gives the others: those that come in pieces, changed, or not at all.
  */
 export async function addTime(merge: HistoryMerge): Promise<number[]> {
@@ -114,14 +114,7 @@ export async function addTime(merge: HistoryMerge): Promise<number[]> {
       spans.length === 1 &&
       isSameSpan(spans[0]!, whole) &&
       isPrimaryFrom(whole.from) === entry.isPrimary;
-    if (
-      isWhole &&
-      list.isNew(index) &&
-      entry.endAt !== null &&
-      !sharing.has(member) &&
-      !mayInherit.has(person)
-    )
-      return;
+    if (isWhole && list.isNew(index) && !sharing.has(member) && !mayInherit.has(person)) return;
     addPieces(merge, index, spans, isPrimaryFrom);
     reshaped.push(index);
   }
