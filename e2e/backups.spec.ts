@@ -11,10 +11,11 @@ import {
   shown,
   test,
 } from './support/app';
+import { closeApp, overwriteDatabase, readStorage } from './support/storage';
 
 const FIRST_BACKUP = /Made by you · /;
 
-/** Waits for the toast, and closes it, since it covers the header. */
+/** Waits for the toast, and closes it. */
 async function expectToast(page, words) {
   await expect(page.getByTestId('toast')).toContainText(words);
   await page.getByTestId('toast').getByRole('button').click();
@@ -45,44 +46,8 @@ async function expectMembers(page, present, absent = []) {
   for (const name of absent) await expect(button(page, new RegExp(`^${name}`))).toBeHidden();
 }
 
-/** Goes to an empty page of the same origin, so that the app lets go of its storage. */
-async function closeApp(page) {
-  await page.route('**/closed', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
-  await page.goto('/closed');
-  await page.evaluate(() => navigator.locks.request('porch-database', () => undefined));
-}
-
-/** Every file in the origin's storage, SQLite's pool included, with its bytes as text. */
-function readStorage(page) {
-  return page.evaluate(async () => {
-    const found = {};
-    async function walk(folder, prefix) {
-      for await (const [name, entry] of folder.entries()) {
-        if (entry.kind === 'directory') await walk(entry, `${prefix}${name}/`);
-        else found[prefix + name] = await (await entry.getFile()).text();
-      }
-    }
-    await walk(await navigator.storage.getDirectory(), '');
-    return found;
-  });
-}
-
-/** Overwrites the start of the database, which follows the 4096 bytes that the pool puts first. */
 async function damageDatabase(page) {
-  await closeApp(page);
-  const [path] = Object.entries(await readStorage(page)).find(([, text]) =>
-    text.startsWith('/porch.db\0'),
-  );
-  const overwrite = async ([folderName, name]) => {
-    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(folderName);
-    const stream = await (
-      await folder.getFileHandle(name)
-    ).createWritable({ keepExistingData: true });
-    await stream.write({ type: 'write', position: 4096, data: 'DAMAGE'.repeat(20) });
-    await stream.close();
-  };
-  // SQLite's worker can outlive its page by a moment.
-  await expect(() => page.evaluate(overwrite, path.split('/'))).toPass();
+  await overwriteDatabase(page, Buffer.from('DAMAGE'.repeat(20)));
   await page.goto('/');
 }
 

@@ -69,7 +69,7 @@ export function BackupsScreen(): ReactElement {
               disabled={isBackingUp}
             />
             {totalBytes > 0 && (
-              <AppText tone="muted">
+              <AppText variant="caption" tone="muted" centered>
                 {t('backups.roomTaken', { size: describeSize(totalBytes, format) })}
               </AppText>
             )}

@@ -63,7 +63,6 @@ export const OVERWRITE_DELETED = 'PRAGMA secure_delete = ON';
 /** Rebuilds the file from its rows, for one written without `OVERWRITE_DELETED`. */
 export async function dropFreePages(connection: Connection): Promise<void> {
   await connection.exec(OVERWRITE_DELETED);
-  // VACUUM works in a temporary file, for which SQLite may find no folder on Android.
-  await connection.exec('PRAGMA temp_store = MEMORY; VACUUM');
+  await connection.exec('VACUUM');
   await emptyJournal(connection);
 }

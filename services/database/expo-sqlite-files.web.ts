@@ -1,12 +1,32 @@
-import { deleteDatabaseAsync, deserializeDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import {
+  backupDatabaseAsync,
+  deleteDatabaseAsync,
+  deserializeDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+} from 'expo-sqlite';
 
 import { writePieces } from '@/services/device/app-files.web';
 
 import { FILE_SUFFIXES, type StoredFile } from './driver';
 import { readFromPool } from './sqlite-pool.web';
 
+/**
+ * Opens a copy of the file in memory. A deserialized database hangs SQLite's worker when a write
+ * makes it grow, as a migration does, so its pages are moved into an ordinary one.
+ */
 export async function openFile({ files, path }: StoredFile): Promise<SQLiteDatabase> {
-  return deserializeDatabaseAsync(await files.read(path), { useNewConnection: true });
+  const fixed = await deserializeDatabaseAsync(await files.read(path), { useNewConnection: true });
+  const growable = await openDatabaseAsync(':memory:', { useNewConnection: true });
+  try {
+    await backupDatabaseAsync({ sourceDatabase: fixed, destDatabase: growable });
+    return growable;
+  } catch (error) {
+    await growable.closeAsync();
+    throw error;
+  } finally {
+    await fixed.closeAsync();
+  }
 }
 
 export const COPIES_WHILE_IN_USE = false;
