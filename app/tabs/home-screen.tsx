@@ -37,9 +37,8 @@ export function HomeScreen(): ReactElement {
   const isLong = members.filter(hasTile).length > TILES_IN_VIEW;
   const panel = members.length > 0 && <FrontPanel />;
   // Each card draws nothing while it is off or has nothing to say, and none lies above a tile.
-  const cards = (
+  const dayCards = (
     <>
-      <UnreadNotesCard />
       <WeatherCard />
       <CalendarCard />
       <ExportReminder />
@@ -47,7 +46,7 @@ export function HomeScreen(): ReactElement {
   );
   const footer = (
     <>
-      {!isLong && cards}
+      {!isLong && dayCards}
       <View style={{ height: shelfHeight }} />
     </>
   );
@@ -64,7 +63,8 @@ export function HomeScreen(): ReactElement {
       </FrontRoles>
       <CardShelf>
         <AwayLine />
-        {isLong && cards}
+        <UnreadNotesCard />
+        {isLong && dayCards}
       </CardShelf>
     </ScreenFrame>
   );

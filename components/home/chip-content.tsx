@@ -65,11 +65,6 @@ export function ChipContent(props: Props): ReactElement {
       {notes ? <Detail ink={ink} icon={NOTES_ICON} text={notes} /> : null}
     </>
   );
-  const fittingName = (
-    <AppText variant="label" size={15} color={ink} numberOfLines={1}>
-      {name.length > FITTING_NAME ? shortName : name}
-    </AppText>
-  );
 
   switch (size) {
     case 'whole':
@@ -91,7 +86,14 @@ export function ChipContent(props: Props): ReactElement {
         <Stack grow gap="none">
           <Stack row gap="sm">
             {picture}
-            {fittingName}
+            <AppText
+              variant="label"
+              size={name.length > FITTING_NAME ? 13 : 15}
+              color={ink}
+              numberOfLines={2}
+            >
+              {name}
+            </AppText>
           </Stack>
           <Detail ink={ink} icon={roleIcon} text={length} />
           {words}
@@ -102,7 +104,9 @@ export function ChipContent(props: Props): ReactElement {
         <>
           {picture}
           <Stack grow gap="none">
-            {fittingName}
+            <AppText variant="label" size={15} color={ink} numberOfLines={1}>
+              {name.length > FITTING_NAME ? shortName : name}
+            </AppText>
             <Detail ink={ink} icon={notes ? NOTES_ICON : roleIcon} text={entry.status ?? length} />
           </Stack>
         </>

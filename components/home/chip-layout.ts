@@ -21,6 +21,6 @@ export function layOutChips(count: number, width: number): ChipLayout {
   const columns = Math.min(Math.ceil(count / ROWS), most);
   const cell = width / columns;
   const size =
-    cell >= ROOM_FOR_DETAILS ? 'detailed' : cell >= ROOM_BESIDE || most === 1 ? 'named' : 'picture';
+    cell >= ROOM_FOR_DETAILS || most === 1 ? 'detailed' : cell >= ROOM_BESIDE ? 'named' : 'picture';
   return { size, columns, shown: count > columns * ROWS ? columns * ROWS - 1 : count };
 }

@@ -32,7 +32,7 @@ export function FrontChip({ entry, name, shortName, size, now }: Props): ReactEl
   const role = t(`front.role.${roleOf(entry)}`);
   const length = format.duration(shownLength(entry, now));
   const notes = entry.notes && plainText(entry.notes, NOTES_PREVIEW);
-  // Not every colour can carry text at the 7:1 that high contrast promises.
+  // Not every colour can carry text at the 7:1 that high contrast promises: a thick edge stands in.
   const isFilled = entry.isPrimary && !highContrast;
   const fill = fillOf(color);
   const ink = isFilled ? inkOn(fill) : colors.text;
@@ -40,6 +40,7 @@ export function FrontChip({ entry, name, shortName, size, now }: Props): ReactEl
   const box = {
     borderColor: edgeOn(colors.card, isFilled ? fill : color, colors.outline),
     backgroundColor: isFilled ? fill : tint,
+    borderWidth: entry.isPrimary && highContrast ? 4 : 2,
   };
 
   return (
@@ -59,7 +60,6 @@ export function FrontChip({ entry, name, shortName, size, now }: Props): ReactEl
 const styles = StyleSheet.create({
   chip: {
     flex: 1,
-    borderWidth: 2,
     borderRadius: RADIUS.iconButton,
     flexDirection: 'row',
     alignItems: 'center',

@@ -48,7 +48,7 @@ export function SwitchTimeLine(): ReactElement {
   const open = useOpenOverlay();
   const moveSwitch = useMoveSwitch();
   const { data: switchAt } = useData(getLatestSwitch);
-  const height = Math.max(TOUCH_SIZE, (font(13, '600').lineHeight ?? 0) + SPACE.lg);
+  const height = Math.max(TOUCH_SIZE, (font(13, '600').lineHeight ?? 0) + SPACE.xl + SPACE.xs);
 
   function content(): ReactElement | null {
     if (switchAt === undefined) return null;
@@ -64,7 +64,11 @@ export function SwitchTimeLine(): ReactElement {
 
     const pickTime = (): void => open(<EarlierSheet switchAt={switchAt} />);
     const change = { spokenLabel: t('corrections.earlier.changeSpoken'), onPress: pickTime };
-    if (isCramped) return <Pill label={t('corrections.earlier.title')} {...change} />;
+    if (isCramped) {
+      const label = t('corrections.earlier.title');
+      const spokenLabel = t('common.labelAndValue', { label: change.spokenLabel, value: label });
+      return <Pill label={label} spokenLabel={spokenLabel} onPress={pickTime} />;
+    }
     if (now - switchAt >= JUST_NOW) {
       const time = isSameDay(switchAt, now)
         ? format.time(switchAt)

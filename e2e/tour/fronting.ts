@@ -1,6 +1,6 @@
 import { t } from './walker';
 
-export async function fronting({ tab, overlay, tap, stop }) {
+export async function fronting({ tab, overlay, tap, find, stop }) {
   await tab('home');
   await overlay('entry-sheet', t('front.chip', { details: 'Ash' }));
   await overlay('several', t('several.action'), async () => {
@@ -11,6 +11,7 @@ export async function fronting({ tab, overlay, tap, stop }) {
   });
   await overlay('earlier', t('corrections.earlier.changeSpoken'));
   await tap(t('front.notSure.name'));
+  await find('button', t('front.chip', { details: t('front.notSure.name') })).waitFor();
   await stop('not-sure');
   await overlay('not-sure-entry', t('front.chip', { details: t('front.notSure.name') }));
   await tap(t('common.undo'));

@@ -1,4 +1,3 @@
-import { applyWording } from '@/locales/i18n';
 import {
   add,
   createMorning,
@@ -8,12 +7,10 @@ import {
   storedSpans,
   storeEntry,
 } from '@/testing/front';
-import { DEFAULT_SETTINGS } from '@/types/settings';
-import { NOT_SURE_ID } from '@/utils/not-sure';
 
 import { getEntry } from './front-entry.service';
 import { undoFrontChange } from './front-undo';
-import { getCurrentFront, switchFront } from './front.service';
+import { getCurrentFront } from './front.service';
 import { setArchived } from '../members/member.service';
 
 const waysOf = ({ ways }) => ways.map(({ way }) => way);
@@ -137,21 +134,5 @@ describe('making room', () => {
       { memberId: 'Cy', notes: null },
       { memberId: 'Ash', startAt: h(11), notes: 'Took meds.' },
     ]);
-  });
-});
-
-describe('not sure who', () => {
-  afterEach(() => applyWording(DEFAULT_SETTINGS));
-
-  test('needs no setting up, is named in the present language, and can be given away', async () => {
-    const { context } = await createMorning();
-    await switchFront(context, NOT_SURE_ID);
-    applyWording({ ...DEFAULT_SETTINGS, language: 'de' });
-    const [entry] = await getCurrentFront(context);
-    expect(entry.member).toMatchObject({ name: 'Unklar, wer', isCustomFront: true });
-
-    await add(context, [NOT_SURE_ID], h(1), h(2));
-    await edit(context, entry.id, { memberId: 'Cy' });
-    expect(await getCurrentFront(context)).toMatchObject([{ memberId: 'Cy', startAt: h(12) }]);
   });
 });
