@@ -40,7 +40,7 @@ test('a database that will not open offers its backups, and keeps the chosen cou
   await press('Try again');
   await text('It still won’t open.');
 
-  await press(/Backup · /);
+  await press(/Made by you · /);
   await press('Restore');
 
   await text('Restored.');
