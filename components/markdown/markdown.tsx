@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/controls/button';
 import { Stack } from '@/components/ui/layout/stack';
-import { foldedStart } from '@/utils/markdown/fold';
+import { FOLDED, foldedStart } from '@/utils/markdown/fold';
 import { parseMarkdown } from '@/utils/markdown/parse';
 import { markSpoilers } from '@/utils/markdown/spoilers';
 
 import { Blocks } from './blocks';
 import { LookContext, type MarkdownLook, RevealSpoilerContext } from './look';
 
-const FOLDED = { characters: 1200, lines: 24 };
 /** What each "Show more" adds: many pages, yet quick to draw. */
 const STEP = { characters: 20_000, lines: 400 };
 

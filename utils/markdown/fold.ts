@@ -1,4 +1,7 @@
-export type FoldSize = { characters: number; lines: number };
+type FoldSize = { characters: number; lines: number };
+
+/** How much of a long text shows at first. */
+export const FOLDED: FoldSize = { characters: 1200, lines: 24 };
 
 /** The start of a text that is longer than `size`, cut between lines or words where it can be. */
 export function foldedStart(text: string, size: FoldSize): string {
