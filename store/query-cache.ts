@@ -40,8 +40,7 @@ export function keyFor(service: object, args: unknown[]): QueryKey {
 }
 
 /** The context for one query, noting which tables it reads. */
-export function contextFor(queryKey: QueryKey): Context {
-  const context = currentContext();
+export function contextFor(queryKey: QueryKey, context = currentContext()): Context {
   const hash = hashKey(queryKey);
   const tables = tablesRead.get(hash) ?? new Set<string>();
   tablesRead.set(hash, tables);
@@ -59,4 +58,15 @@ export async function refreshReadersOf(changed: ReadonlySet<string>): Promise<vo
 /** A restore can bring back a photo whose address was given up when its file was removed. */
 export function refreshPhotoAddresses(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ['photo'] });
+}
+
+/** Reads an answer before the screen that will ask for it is drawn. A failure is left to it. */
+export function prefetch(
+  context: Context,
+  service: (context: Context) => Promise<unknown>,
+): Promise<void> {
+  return queryClient.prefetchQuery({
+    queryKey: keyFor(service, []),
+    queryFn: ({ queryKey }) => service(contextFor(queryKey, context)),
+  });
 }

@@ -8,6 +8,7 @@ import { loadCrisisMessage } from './crisis';
 import { loadDrafts } from './drafts';
 import { followOnDevice } from './follow-on-device';
 import { refreshPhotoAddresses, refreshReadersOf } from './query-cache';
+import { readHomeAhead } from './read-home-ahead';
 import { attempt } from './run-service';
 import { loadSettings, useSettings } from './settings';
 
@@ -33,6 +34,7 @@ export async function connect(): Promise<void> {
     const context = await openContext();
     await Promise.all(Object.values(MIRRORS).map((load) => load(context)));
     followChanges(context);
+    await readHomeAhead(context);
     useConnection.setState({ phase: 'ready', context }, true);
     followOnDevice(context);
   } catch (error) {
