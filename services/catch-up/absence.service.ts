@@ -10,7 +10,7 @@ import { waitsFor } from '../together/note-waiting';
 import { awaitsVoteOf } from '../together/poll.service';
 
 /** A shorter break, such as a mistaken tap, does not hide the absence before it. */
-const SHORTEST_ABSENCE = 5 * MINUTE;
+const SHORTEST_ABSENCE = MINUTE;
 
 export type Absence = {
   memberId: string;

@@ -46,7 +46,7 @@ test('says when a returning member was last here, and who has been since', async
   await front('cy', 9, 20);
   await front('asleep', 20, 30);
   await front('ash', 30, 54);
-  // A mistaken tap on Dee, put right a minute later.
+  // A mistaken tap on Dee, put right within a minute.
   await front('bo', 54, 54.5);
   await front('dee', 54.5, 54.515625);
   await front('bo', 54.515625, null);

@@ -37,4 +37,9 @@ export async function redirectDrafts(
     JSON.stringify(fromId),
     JSON.stringify(toId),
   ]);
+  await rows(
+    `UPDATE OR IGNORE drafts SET key = replace(key, ?, ?)
+     WHERE key LIKE 'note-to:%' OR key LIKE 'vote:%'`,
+    [`:${fromId}`, `:${toId}`],
+  );
 }
