@@ -58,6 +58,8 @@ export async function prepareImport(
     ...(await normalise(file, now, new Pace(task))),
     isUndated: file.exportedAt === null,
     isSwitchLog: file.intervals.length === 0,
+    lacksRoles:
+      file.switches.length === 0 && file.intervals.every(({ primary }) => primary === undefined),
     lacksLastingIds: file.ids === 'file-only',
   };
 }
@@ -124,7 +126,11 @@ function commit(
       await forgetFrontUndo(session);
       await clearRecords(session, incoming.own ? [] : PERSONAL_TABLES);
     }
-    await writeRecords(new Writer(session, incoming, decisions, context.newId, pace), photos);
+    await writeRecords(
+      new Writer(session, incoming, decisions, context.newId, pace),
+      photos,
+      context.now(),
+    );
     pace.checkCancelled();
   });
 }

@@ -70,11 +70,15 @@ type StoredLink = typeof schema.importLinks.$inferSelect;
 export type LinkMemory = Omit<StoredLink, keyof ImportLink>;
 export type ImportedFile = typeof schema.importFiles.$inferSelect;
 
+/** One whose record was deleted has no place in the list, only the id that it had. */
+export type CarriedLink = Keyed & Partial<LinkMemory> & { record: Index | null; recordId?: string };
+/** There can be half a million, so they are made into objects only as they are needed. */
+export type LinkBatch = { length: number; read(): CarriedLink[] };
+
 /** Links that our own export brings along: one source's keys for records of one list. */
 export type CarriedLinks = Pick<ImportLink, 'source'> & {
   collection: Collection;
-  /** One whose record was deleted has no place in the list, only the id that it had. */
-  links: (Keyed & Partial<LinkMemory> & { record: Index | null; recordId?: string })[];
+  batches: LinkBatch[];
 };
 
 /** What only our own full export has. */
@@ -98,6 +102,8 @@ export type Incoming = IncomingRecords & {
   isUndated?: boolean;
   /** Its history is a log of switches, and not entries with a start and an end. */
   isSwitchLog?: boolean;
+  /** None of its entries says whether it is primary, so overlap has decided. */
+  lacksRoles?: boolean;
   /** Its ids only tie its own records together, so keys are made of content. */
   lacksLastingIds?: boolean;
   systemProfile: IncomingSystemProfile | null;

@@ -13,14 +13,18 @@ export async function moveLinks(
 ): Promise<void> {
   if (moves.length === 0) return;
   const json = JSON.stringify(moves);
-  // Links have no index by record, so they are read once, and SQLite indexes the moves.
+  // Links have no index by record, and SQLite makes none for a join with the moves, which would
+  // then cost links times moves. So they are read once, and each is changed by its key.
+  const targets = new Map([...moves.map(([, toId]) => [toId, toId] as const), ...moves]);
+  const links = await rows<[source: string, externalId: string, recordId: string]>(
+    `SELECT source, external_id, record_id FROM import_links
+     WHERE record_type = ? AND record_id IN (SELECT value FROM json_each(?))`,
+    [collection, JSON.stringify([...targets.keys()])],
+  );
   await rows(
-    `WITH move AS MATERIALIZED (
-       SELECT value->>0 AS from_id, value->>1 AS to_id FROM json_each(?)
-       UNION SELECT value->>1, value->>1 FROM json_each(?))
-     UPDATE import_links SET record_id = move.to_id, outcome = ${LINK_OUTCOME.found}
-     FROM move WHERE record_type = ? AND record_id = move.from_id`,
-    [json, json, collection],
+    `UPDATE import_links SET record_id = value->>2, outcome = ${LINK_OUTCOME.found} FROM json_each(?)
+     WHERE source = value->>0 AND record_type = ? AND external_id = value->>1`,
+    [JSON.stringify(links.map(([source, key, id]) => [source, key, targets.get(id)])), collection],
   );
   await rows(
     `REPLACE INTO import_links (source, record_type, external_id, record_id, outcome)

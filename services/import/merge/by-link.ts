@@ -4,7 +4,7 @@ import { type Collection, LINK_OUTCOME, OWN_SOURCE } from '@/types/import-link';
 import { addToGroup } from '@/utils/group-by';
 import type { Pace } from '@/utils/pace';
 
-import type { CarriedLinks, Incoming, Keyed } from '../incoming';
+import type { CarriedLink, CarriedLinks, Incoming, Keyed } from '../incoming';
 import { type Link, NO_RECORD, readLinks, unstoredLink, wasBrought } from './links';
 import { ListPlan } from './list-plan';
 import type { StoredRecords } from './stored-records';
@@ -16,7 +16,7 @@ async function readLinksFor(
   { stored, incoming, pace }: Reading,
   source: string,
   collection: Collection,
-  records: readonly Keyed[],
+  listRecords: () => readonly Keyed[],
 ): Promise<Map<string, Link>> {
   const links = await readLinks(stored, source, collection, pace);
   const { table } = RECORDS[collection];
@@ -25,7 +25,7 @@ async function readLinksFor(
   // Our PluralPort export holds less than its records, so only the full one speaks for them.
   const outcome = incoming.own ? LINK_OUTCOME.brought : LINK_OUTCOME.found;
   const unlinked: string[] = [];
-  await pace.each(records, ({ key }) => links.get(key)?.isAlive || unlinked.push(key));
+  await pace.each(listRecords(), ({ key }) => links.get(key)?.isAlive || unlinked.push(key));
   await stored.eachWith<[string]>({ table, columns: 'id' }, unlinked, ([id]) =>
     links.set(id, unstoredLink(id, id, outcome)),
   );
@@ -69,11 +69,13 @@ async function followCarried(
   carried: CarriedLinks,
 ): Promise<CarriedLinks> {
   const { source, collection } = carried;
-  const links = await readLinksFor(reading, source, collection, carried.links);
+  const links = await readLinksFor(reading, source, collection, () =>
+    carried.batches.flatMap((batch) => batch.read()),
+  );
   if (links.size === 0) return carried;
 
-  const missing: CarriedLinks['links'] = [];
-  await reading.pace.each(carried.links, (theirs) => {
+  const missing: CarriedLink[] = [];
+  const meet = (theirs: CarriedLink): void => {
     const ours = links.get(theirs.key);
     if (!ours) return void missing.push(theirs);
     if (ours.recordId === NO_RECORD) return;
@@ -86,8 +88,9 @@ async function followCarried(
       // There it was deleted, or joined with another record.
       if (ours.isAlive && wasBrought(ours)) list.deletedThere.add(ours.recordId);
     }
-  });
-  return { ...carried, links: missing };
+  };
+  for (const batch of carried.batches) await reading.pace.each(batch.read(), meet);
+  return { ...carried, batches: [{ length: missing.length, read: () => missing }] };
 }
 
 export type LinkedList = {
@@ -100,9 +103,11 @@ export async function matchByLink(reading: Reading, collection: Collection): Pro
   const { incoming, pace } = reading;
   const records: Keyed[] = incoming[collection];
   const list = new ListPlan(records.length);
-  const links = await readLinksFor(reading, incoming.source, collection, records);
+  const links = await readLinksFor(reading, incoming.source, collection, () => records);
   const changedNamesakes =
-    collection === 'members' ? unlinkChangedNamesakes(records, links, list) : [];
+    collection === 'members' && incoming.source !== OWN_SOURCE
+      ? unlinkChangedNamesakes(records, links, list)
+      : [];
 
   let followed = 0;
   await pace.each(links.size > 0 ? records : [], ({ key }, index) => {

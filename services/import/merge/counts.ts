@@ -28,6 +28,15 @@ export async function countHere(session: Session): Promise<CountByType> {
   return byRecordType((type) => row?.[RECORD_TYPES.indexOf(type)] ?? 0);
 }
 
+/** Of two members who are one profile here, only the first one's vote in a poll comes over. */
+export function reportSharedVotes({ incoming, lists, findings }: Planning): void {
+  incoming.polls.forEach(({ votes }, index) => {
+    const voters = new Set(votes.map(({ member }) => lists.members.targetOf(member)));
+    if (lists.polls.isNew(index))
+      findings.skipped(null, 'importing.skipped.extraVote', votes.length - voters.size);
+  });
+}
+
 /** `new` is what will be written, so an entry that comes over in two pieces counts twice. */
 export function countOutcomes(
   { incoming, lists, findings }: Planning,

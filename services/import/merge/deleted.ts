@@ -7,6 +7,9 @@ import { describeRecord } from './differences/shown';
 import { NO_RECORD } from './links';
 import { offerRestoring, type Planning } from './planning';
 
+/** By place in the file's list. */
+type Named = Map<number, DeletedRecord>;
+
 /** Names the record in the preview, and makes it new if the user wants it back. */
 export function offerDeleted(
   planning: Planning,
@@ -18,58 +21,68 @@ export function offerDeleted(
   const key = `${collection}/${record.key}`;
   const named = { key, ...describeRecord(incoming, collection, record), recordsWithIt: 0 };
   if (offerRestoring(planning, named)) {
-    renew(planning, collection, index);
+    lists[collection].renew(index);
     if (collection === 'members') planning.restoredMembers.add(index);
-  } else {
-    lists[collection].fates[index] = 'deletedHere';
   }
   return named;
 }
 
-function renew({ lists }: Planning, collection: Collection, index: number): void {
-  lists[collection].fates[index] = 'new';
-  lists[collection].links[index] = undefined;
+function settle(planning: Planning, collection: Collection, index: number, named: Named): void {
+  const list = planning.lists[collection];
+  const link = list.links[index];
+  // It went because a file no longer had it, and now a newer file has it again.
+  if (link?.outcome === LINK_OUTCOME.goneFromFile && planning.standing.isNews) list.renew(index);
+  // A running front that was left out is linked to nothing, and was never deleted.
+  else if (link?.recordId === NO_RECORD && link.guessedEnd !== null)
+    list.fates[index] = 'alreadyHere';
+  // An entry's time may live on in another, which only the history can tell.
+  else if (collection !== 'frontEntries')
+    named.set(index, offerDeleted(planning, collection, index));
 }
 
-/**
- * A member's entries and a channel's messages go with them, those that are new in the file too.
- * An entry that was deleted by itself is left to the history, where its time may still be.
- */
-export async function settleDeleted(planning: Planning): Promise<void> {
-  const { incoming, lists, standing, restoredMembers, pace } = planning;
-  const named = new Map<Collection | undefined, Map<unknown, DeletedRecord>>();
+/** Before members are matched by name, since one who comes back may have been made anew by hand. */
+export function settleDeletedMembers(planning: Planning): Named {
+  const named: Named = new Map();
+  planning.lists.members.fates.forEach((fate, index) => {
+    const isChosen = planning.choices.memberTargets[index] !== undefined;
+    if (fate === 'deletedHere' && !isChosen) settle(planning, 'members', index, named);
+  });
+  return named;
+}
 
-  for (const collection of COLLECTIONS) {
-    const { fates, links } = lists[collection];
-    const mine = new Map<unknown, DeletedRecord>();
-    named.set(collection, mine);
+/** A member's entries and a channel's messages go with them, those that are new in the file too. */
+export async function settleOtherDeleted(planning: Planning, members: Named): Promise<void> {
+  const { incoming, lists, restoredMembers, pace } = planning;
+  const namedIn = new Map<Collection | undefined, Named>([['members', members]]);
+
+  for (const collection of COLLECTIONS.filter((name) => name !== 'members')) {
+    const list = lists[collection];
+    const named: Named = new Map();
+    namedIn.set(collection, named);
     const field = RECORDS[collection].fields.find(
       ({ target, isNullable }) => target && !isNullable,
     );
     const ownerList = field && collectionOf(field);
-    const owners = named.get(ownerList);
-    if (!fates.includes('deletedHere') && !owners?.size) continue;
+    const ownerFates = ownerList ? lists[ownerList].fates : [];
+    if (
+      !list.fates.includes('deletedHere') &&
+      !ownerFates.includes('deletedHere') &&
+      !namedIn.get(ownerList)?.size
+    )
+      continue;
 
     await pace.each<Record<string, unknown>>(incoming[collection], (record, index) => {
-      const fate = fates[index];
+      const fate = list.fates[index];
       if (fate !== 'new' && fate !== 'deletedHere') return;
       const owner = (field ? record[field.incomingName] : -1) as number;
-      const withOwner = owners?.get(owner);
-      const link = links[index];
-      if (withOwner) withOwner.recordsWithIt++;
+      const namedOwner = namedIn.get(ownerList)?.get(owner);
+      if (namedOwner) namedOwner.recordsWithIt++;
 
-      if (ownerList && lists[ownerList].fates[owner] === 'deletedHere')
-        fates[index] = 'deletedHere';
+      if (ownerFates[owner] === 'deletedHere') list.fates[index] = 'deletedHere';
       else if (fate === 'new') return;
-      else if (withOwner || (ownerList === 'members' && restoredMembers.has(owner)))
-        renew(planning, collection, index);
-      // It went because a file no longer had it, and now a newer file has it again.
-      else if (link?.outcome === LINK_OUTCOME.goneFromFile && standing.isNews)
-        renew(planning, collection, index);
-      else if (link?.recordId === NO_RECORD && link.guessedEnd !== null)
-        fates[index] = 'alreadyHere';
-      else if (collection !== 'frontEntries')
-        mine.set(index, offerDeleted(planning, collection, index));
+      else if (namedOwner || (ownerList === 'members' && restoredMembers.has(owner)))
+        list.renew(index);
+      else settle(planning, collection, index, named);
     });
   }
 }

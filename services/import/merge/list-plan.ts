@@ -21,6 +21,8 @@ export class ListPlan {
   /** Links to be written as they are given, and keys whose links are to go. */
   readonly rewrittenLinks: Link[] = [];
   readonly forgottenKeys: string[] = [];
+  /** A record that comes back gets the id that it had, so that other sources' links find it again. */
+  readonly formerIds = new Map<string, number>();
   /** The whole type is left out: nothing is added, compared or removed. */
   isLeftOut = false;
 
@@ -32,6 +34,14 @@ export class ListPlan {
   match(index: number, id: string | null): void {
     this.ids[index] = id;
     this.fates[index] = id === null ? 'new' : 'alreadyHere';
+  }
+
+  /** For a record that was deleted here and comes back. */
+  renew(index: number): void {
+    const formerId = this.links[index]?.recordId;
+    if (formerId) this.formerIds.set(formerId, index);
+    this.fates[index] = 'new';
+    this.links[index] = undefined;
   }
 
   isNew(index: number): boolean {

@@ -8,8 +8,8 @@ import type { CarriedLinks } from '../incoming';
 import type { ImportPreview } from '../preview';
 import { inheritLinks, matchByLikeness } from './by-likeness';
 import { type LinkedList, matchByLink } from './by-link';
-import { countHere, countOutcomes, findSpan } from './counts';
-import { settleDeleted } from './deleted';
+import { countHere, countOutcomes, findSpan, reportSharedVotes } from './counts';
+import { settleDeletedMembers, settleOtherDeleted } from './deleted';
 import { compareRecords } from './differences/changed-records';
 import { listRemovedRecords } from './differences/removed-records';
 import { versionsOf } from './differences/versions';
@@ -80,11 +80,12 @@ export async function workOutPlan(
   pace.progress(0.4);
 
   // 2. Members, by name and by the user's choice, since every other record names them.
+  const deletedMembers = settleDeletedMembers(planning);
   const members = await matchMembers(planning, linked.members.changedNamesakes);
 
   // 3. What stays out or comes back, so that only what will be here claims a record here.
   await leaveOut(planning);
-  await settleDeleted(planning);
+  await settleOtherDeleted(planning, deletedMembers);
 
   // 4. Likeness for the rest. Writing is alike only under the same author, hence after members.
   await matchGroups(planning);
@@ -106,6 +107,7 @@ export async function workOutPlan(
   // 7. Photos, last because a difference that was taken can bring one.
   const photos = await planPhotos(planning);
 
+  reportSharedVotes(planning);
   const present = await countHere(session);
   const isEmptyHere = Object.values(present).every((count) => count === 0);
   const settings = replaces || isEmptyHere ? (incoming.own?.settings ?? null) : null;

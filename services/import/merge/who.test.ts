@@ -58,6 +58,22 @@ describe('what was deleted here', () => {
     expect((await previewOf(context, richSource())).deleted).toEqual([]);
   });
 
+  it('comes back once, for every app that had them', async () => {
+    const files = [richSource(), richSource({ format: 'prism' })];
+    await add(context, files[1]);
+    await deleteMember(context, await idOf('Ash'));
+    for (const file of files) await add(context, file, { deleted: 'restore' });
+    expect((await historyOf(context)).filter((line) => line.includes('Ash'))).toEqual(['Ash 8-10']);
+    expect((await stored(context)).names.filter((name) => name === 'Ash')).toHaveLength(1);
+  });
+
+  it('comes back to the profile that was made anew by hand', async () => {
+    await deleteMember(context, await idOf('Ash'));
+    const id = await addMember(context, 'Ash');
+    expect((await add(context, richSource(), { deleted: 'restore' })).added.members).toBe(0);
+    expect((await stored(context)).journalEntries).toMatchObject([{ memberId: id }]);
+  });
+
   it('can be brought back one by one', async () => {
     await runSql(context, 'DELETE FROM front_entries WHERE end_at');
     const { deleted } = await previewOf(context, richSource());
@@ -98,6 +114,13 @@ describe('a match that was wrong', () => {
       polls: [{ votes: [{ memberId: id }] }],
     });
     expect((await add(context, richSource())).snapshotId).toBeNull();
+  });
+
+  it('gives the right person the time that the wrong one already had', async () => {
+    const file = entryList([['Ash', 8, 12]]);
+    await addAll(context, switchLog([[1, 'Ash'], [9]]), file);
+    await add(context, file, { memberTargets: { 0: null } });
+    expect(await historyOf(context)).toEqual(['Ash 1-9', '+Ash 8-9', 'Ash 9-12']);
   });
 
   it('moves only the time that the right person does not have', async () => {

@@ -1,6 +1,8 @@
 /** Changes to records that were here. Each comes from an answer in the preview. */
+import { endOpenEntry } from '@/services/front/front.service';
 import { findColumns, RECORDS } from '@/services/records/registry';
 import { COLLECTIONS } from '@/types/import-link';
+import type { Instant } from '@/types/model';
 
 import { PartRows, rowMaker } from './rows';
 import type { Writer } from './writer';
@@ -79,7 +81,17 @@ export async function writeRemovals(writer: Writer): Promise<void> {
       );
     const isRemoved = 'id IN (SELECT value FROM json_each(?))';
     await writer.runFor(`DELETE FROM "${table}" WHERE ${isRemoved}${isUnused.join('')}`, ids);
-    if (collection === 'members')
-      await writer.runFor(`UPDATE members SET archived = 1 WHERE ${isRemoved}`, ids);
+    if (collection !== 'members') continue;
+    await writer.runFor(`UPDATE members SET archived = 1 WHERE ${isRemoved}`, ids);
   }
+}
+
+/** Archiving ends a member's front, as it does anywhere. */
+export async function endArchivedFronts(
+  { session, decisions }: Writer,
+  now: Instant,
+): Promise<void> {
+  const archived = decisions.edits.filter(({ values }) => values.archived === true);
+  const removed = decisions.removals.filter(({ collection }) => collection === 'members');
+  for (const { id } of [...archived, ...removed]) await endOpenEntry(session, id as string, now);
 }

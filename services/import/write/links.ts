@@ -5,7 +5,7 @@ import { importFiles } from '@/services/database/schema';
 import { fieldsOf } from '@/services/records/fields';
 import { type Collection, COLLECTIONS, LINK_OUTCOME } from '@/types/import-link';
 
-import type { CarriedLinks, IncomingEntry, Keyed } from '../incoming';
+import type { CarriedLink, CarriedLinks, IncomingEntry, Keyed } from '../incoming';
 import { columnList, rowMaker } from './rows';
 import type { Writer } from './writer';
 import type { Link } from '../merge/links';
@@ -30,14 +30,19 @@ const toRow = (link: Partial<Link> & Keyed, recordId: string): BulkRow => [
   link.origin ?? null,
 ];
 
-function writeCarried(writer: Writer, { source, collection, links }: CarriedLinks): Promise<void> {
-  return writer.send(WRITE_LINKS, [source, collection, null], links, (link) => {
+async function writeCarried(
+  writer: Writer,
+  { source, collection, batches }: CarriedLinks,
+): Promise<void> {
+  const carriedRow = (link: CarriedLink): BulkRow | null => {
     const id = link.record === null ? link.recordId : writer.ids[collection][link.record];
     if (typeof id !== 'string') return null;
     // What a source brought to the other phone, it did not bring to another record of this one.
     const isAnother = link.record !== null && id !== writer.incoming[collection][link.record]!.key;
     return toRow(isAnother ? { ...link, outcome: LINK_OUTCOME.found } : link, id);
-  });
+  };
+  for (const batch of batches)
+    await writer.send(WRITE_LINKS, [source, collection, null], batch.read(), carriedRow);
 }
 
 /** The links of the records that come over just as the file has them. */

@@ -4,8 +4,9 @@ import { RECORDS } from '@/services/records/registry';
 import { writeSettings } from '@/services/settings/settings.service';
 import { dropTallies } from '@/services/stats/tally-cache';
 import { type Collection, COLLECTIONS } from '@/types/import-link';
+import type { Instant } from '@/types/model';
 
-import { writeEdits, writeRemovals } from './edits';
+import { endArchivedFronts, writeEdits, writeRemovals } from './edits';
 import { withIndexesBuiltLast } from './indexes';
 import { writeLinks } from './links';
 import { columnList, rowMaker } from './rows';
@@ -71,7 +72,11 @@ const WRITTEN_WITH_CARE: Partial<Record<Collection, WriteList>> = {
 };
 
 /** Writes all that the merge decided, inside the caller's transaction. */
-export async function writeRecords(writer: Writer, photos: StoredPhotos): Promise<void> {
+export async function writeRecords(
+  writer: Writer,
+  photos: StoredPhotos,
+  now: Instant,
+): Promise<void> {
   const { session, decisions } = writer;
   await writer.assignIds();
   // A group's parent, or the message that one answers, may come in a later chunk. This lasts
@@ -82,6 +87,7 @@ export async function writeRecords(writer: Writer, photos: StoredPhotos): Promis
   }
   await writeEdits(writer);
   await writeRemovals(writer);
+  await endArchivedFronts(writer, now);
   const systemPhoto = photos.get(THE_SYSTEM);
   if (systemPhoto)
     await session.rows('UPDATE system_profile SET photo_uri = ? WHERE id = ?', [

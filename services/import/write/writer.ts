@@ -27,7 +27,8 @@ export class Writer {
     readonly pace: Pace,
   ) {
     const records = COLLECTIONS.reduce((sum, name) => sum + incoming[name].length, 0);
-    const links = decisions.missingLinks.reduce((sum, carried) => sum + carried.links.length, 0);
+    const batches = decisions.missingLinks.flatMap((carried) => carried.batches);
+    const links = batches.reduce((sum, { length }) => sum + length, 0);
     // Each record is visited once for its row and twice for its link.
     this.itemsInAll = 3 * records + links + decisions.history.written.length;
   }
@@ -38,14 +39,17 @@ export class Writer {
     const existing = keepsIds ? await this.session.rows<[string]>('SELECT id FROM members') : [];
     const membersHere = new Set(existing.map(([id]) => id));
     for (const collection of COLLECTIONS) {
-      const { fates, ids } = this.decisions.lists[collection];
-      this.ids[collection] = this.idsByTable[RECORDS[collection].table] = await this.pace.map<
-        Keyed,
-        string | null
-      >(this.incoming[collection], ({ key }, index) => {
-        if (fates[index] !== 'new') return fates[index] === 'alreadyHere' ? ids[index]! : null;
+      const { fates, ids: matched, formerIds } = this.decisions.lists[collection];
+      const records: Keyed[] = this.incoming[collection];
+      const ids = await this.pace.map(records, ({ key }, index) => {
+        if (fates[index] !== 'new') return fates[index] === 'alreadyHere' ? matched[index]! : null;
         return keepsIds && !(collection === 'members' && membersHere.has(key)) ? key : this.newId();
       });
+      // An entry's former id may have been that of another app's entry, with other times.
+      for (const [id, index] of keepsIds || collection === 'frontEntries' ? [] : formerIds) {
+        if (fates[index] === 'new') ids[index] = id;
+      }
+      this.ids[collection] = this.idsByTable[RECORDS[collection].table] = ids;
     }
   }
 

@@ -92,7 +92,6 @@ it('takes version 1’s links, an object each', async () => {
     recordId: json.members[1].id,
   };
   const { own } = await readContent({ ...json, version: 1, importLinks: [link, null] });
-  expect(own.links).toMatchObject([
-    { source: 'other', collection: 'members', links: [{ key: 'a', record: 1 }] },
-  ]);
+  expect(own.links).toMatchObject([{ source: 'other', collection: 'members' }]);
+  expect(own.links[0].batches[0].read()).toEqual([{ key: 'a', record: 1 }]);
 });

@@ -9,11 +9,9 @@ import type { Pace } from '@/utils/pace';
 import type { RecordReader } from './records';
 import { fieldShapes } from './shapes';
 import type { JsonDocument } from '../../file/json-document';
-import type { CarriedLinks, ImportedFile } from '../../incoming';
+import type { CarriedLink, CarriedLinks, ImportedFile, LinkBatch } from '../../incoming';
 import { asList, asRow, type Row } from '../../values';
 
-type Link = CarriedLinks['links'][number];
-type LinkBatch = { length: number; read(): Link[] };
 /** The record is its place in the file, or its id if it was deleted. Then come the `MEMORY` columns. */
 type LinkRow = [key: string, record: number | string, ...remembered: unknown[]];
 
@@ -40,7 +38,7 @@ function toRows(block: Row, collection: Collection, reader: RecordReader): LinkR
   });
 }
 
-function toLink([key, record, ...remembered]: LinkRow): Link {
+function toLink([key, record, ...remembered]: LinkRow): CarriedLink {
   const link =
     typeof record === 'number' ? { key, record } : { key, record: null, recordId: record };
   MEMORY.forEach((field, index) => {
@@ -60,10 +58,7 @@ export async function readLinks(
   reader: RecordReader,
   pace: Pace,
 ): Promise<CarriedLinks[]> {
-  const kinds = new Map<
-    string,
-    Omit<CarriedLinks, 'links'> & { batches: LinkBatch[]; waiting: LinkRow[] }
-  >();
+  const kinds = new Map<string, CarriedLinks & { waiting: LinkRow[] }>();
   const add = (item: unknown): void => {
     const { source, recordType } = asRow(item);
     const collection = recordType as Collection;
@@ -80,9 +75,6 @@ export async function readLinks(
   return [...kinds.values()].map(({ waiting, batches, ...kind }) => ({
     ...kind,
     batches: [...batches, toBatch(waiting)],
-    get links() {
-      return [...batches, toBatch(waiting)].flatMap((batch) => batch.read());
-    },
   }));
 }
 

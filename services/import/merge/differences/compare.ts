@@ -143,9 +143,11 @@ export class RecordComparer {
     const fact = (theirs ?? ours)!;
     const isStandIn =
       aspect.name === 'name' && ours && this.standIns.has(comparable(ours.value as string));
+    // Not being archived or closed is a state, and no empty field.
+    const isSwitch = aspect.kind === 'flag' && item === '';
     return offerDifference(this.planning, {
       key: `${key}/${aspect.name}/${item}`,
-      kind: ours && !isStandIn ? 'change' : 'fill',
+      kind: (ours && !isStandIn) || isSwitch ? 'change' : 'fill',
       ...about,
       field: fieldLabel(aspect.name),
       item: fact.label ?? (item && fact.mentions ? this.nameOf(fact.mentions) : null),

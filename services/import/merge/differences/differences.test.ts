@@ -116,6 +116,17 @@ it('lists what a later file no longer has, and archives a member who has other h
   expect(await historyOf(context)).toEqual(['Cy 3-4']);
 });
 
+it('archives nobody by filling in, and ends the front of one who is archived', async () => {
+  await add(context, entryList([['Ash', 1]], { at: 2 }));
+  const later = entryList([['Ash', 1]], {
+    at: 3,
+    members: [{ id: 'Ash', name: 'Ash', archived: true }, 'Bo', 'Cy'],
+  });
+  expect(listed(await previewOf(context, later))).toEqual(['change Ash archived']);
+  await add(context, later, TAKE_ALL);
+  expect(await historyOf(context)).toEqual(['Ash 1-732']);
+});
+
 it('never puts a group inside itself', async () => {
   const file = (at, parent) =>
     source({

@@ -7,7 +7,8 @@ import { addWords, type EntryHere } from './entry-here';
 import { wordsWrittenHere } from './gone-entries';
 import { type HistoryMerge, personOf, stays, timeHereNow } from './history-merge';
 import { MemberTime } from './member-time';
-import { ALLOWANCE, intersect, isSameSpan, isWithin, spanOf, subtract, toRuns } from './spans';
+import { settleRoles } from './roles';
+import { intersect, isSameSpan, spanOf, toRuns } from './spans';
 import { markGone } from '../differences/removed-records';
 
 /** Time that entries here give up goes to the linked entries that the file has there. */
@@ -21,20 +22,6 @@ export function claimFreedTime(merge: HistoryMerge): void {
         addToGroup(wanted, index, span);
     }
   }
-}
-
-/** Gives a test of whether someone is primary here for more than the allowance from a time. */
-function createPrimaryTest({ incoming, here }: HistoryMerge): (from: number) => boolean {
-  // A file may name several as primary, and does not contradict itself by that.
-  const isAsInFile = (ours: EntryHere): boolean => {
-    const entry = ours.isSameSource && incoming.frontEntries[ours.claimedBy ?? -1];
-    return !!entry && entry.isPrimary && isWithin(ours, spanOf(entry));
-  };
-  const runs = toRuns(
-    [...here.values()].filter((ours) => ours.isPrimary && stays(ours) && !isAsInFile(ours)),
-  );
-  return (from) =>
-    runs.length > 0 && subtract({ from, to: from + ALLOWANCE + 1 }, runs).length === 0;
 }
 
 /** The members who are one person here with another member of the file. */
@@ -66,16 +53,16 @@ function addPieces(
     const heirOf = place === 0 ? former[0] : undefined;
     const piece: EntryHere = {
       id: heirOf?.id ?? (keepsId && place === 0 ? entry.key : newId()),
-      ...{
-        from,
-        to,
-        status,
-        notes,
-        person: personOf(merge, index),
-        isPrimary: isPrimaryFrom(from),
-      },
+      from,
+      to,
+      status,
+      notes,
+      person: personOf(merge, index),
+      isPrimary: isPrimaryFrom(from),
       state: heirOf ? 'changed' : 'added',
-      ...{ isSameSource: true, claimedBy: index, endByFile: null },
+      isSameSource: true,
+      claimedBy: index,
+      endByFile: null,
     };
     if (heirOf) for (const ours of former) addWords(piece, ours);
     here.set(piece.id, piece);
@@ -89,9 +76,9 @@ function addPieces(
  * Gives the others: those that come in pieces, changed, or not at all.
  */
 export async function addTime(merge: HistoryMerge): Promise<number[]> {
-  const { incoming, lists, here, hereOf, wanted, runningEnds, taken, replaced, pace } = merge;
+  const { incoming, lists, here, hereOf, wanted, runningEnds, replaced, pace } = merge;
   const list = lists.frontEntries;
-  const isSomeonePrimary = createPrimaryTest(merge);
+  const roles = await settleRoles(merge);
   const sharing = membersSharingProfile(merge);
   const mayInherit = new Set(replaced.map(({ entry }) => entry.person));
   const timeOf = new Map<number, MemberTime>();
@@ -107,8 +94,7 @@ export async function addTime(merge: HistoryMerge): Promise<number[]> {
     const spans = toRuns(list.isNew(index) ? [whole] : wanted.get(index)!)
       .flatMap((span) => intersect(span, span.from < end ? [{ from: span.from, to: end }] : []))
       .flatMap((span) => timeOf.get(member)!.missingOf(span));
-    const isPrimaryFrom = (from: number): boolean =>
-      entry.isPrimary && (taken.has(index) || !isSomeonePrimary(from));
+    const isPrimaryFrom = (from: number): boolean => roles.isPrimary(index, from);
 
     const isWhole =
       spans.length === 1 &&
@@ -119,7 +105,7 @@ export async function addTime(merge: HistoryMerge): Promise<number[]> {
     reshaped.push(index);
   }
 
-  const meetsNothing = here.size + sharing.size + wanted.size === 0;
+  const meetsNothing = here.size + sharing.size + wanted.size === 0 && !roles.areReworked;
   const ofSharing = new Map<number, number[]>();
   await pace.each(incoming.frontEntries, ({ member, endAt }, index) => {
     if ((meetsNothing && endAt !== null) || (!list.isNew(index) && !wanted.has(index))) return;

@@ -4,7 +4,7 @@ import { addToGroup } from '@/utils/group-by';
 
 import { changeEntry, type EntryHere } from './entry-here';
 import { type HistoryMerge, personOf, runningHere, stays } from './history-merge';
-import { endIfNotRunning, timeSettled } from './running-fronts';
+import { endIfNotRunning, timeSettled } from './running-ends';
 import { ALLOWANCE, apart, runsMeeting } from './spans';
 import type { FrontQuestion } from '../../preview';
 

@@ -36,8 +36,20 @@ describe('a front left running in the app that they left', () => {
     await add(context, left);
     await add(context, next, { front: 'keep-here' });
     const { snapshotId } = await add(context, next, { front: 'take-file' });
-    expect(await historyOf(context)).toEqual(['Ash 1-10', '+Bo 10-20', 'Cy 20-']);
+    expect(await historyOf(context)).toEqual(['Ash 1-10', 'Bo 10-20', 'Cy 20-']);
     expect(snapshotId).not.toBeNull();
+  });
+
+  it('does not run on into the same member’s front of months later', async () => {
+    await add(
+      context,
+      switchLog([
+        [100, 'Bo'],
+        [200, 'Ash'],
+      ]),
+    );
+    await add(context, left);
+    expect(await historyOf(context)).toEqual(['Ash 1-5', 'Bo 100-200', 'Ash 200-']);
   });
 
   it('comes over ended when its file comes second, with no question', async () => {
@@ -84,7 +96,10 @@ describe('a front that is running in the file', () => {
     [hour(9), 'Ash 2-9'],
   ])('follows the answer %s', async (answer, entry) => {
     await add(context, file, { running: 'end', runningAnswers: { 0: answer } });
-    expect(await historyOf(context)).toEqual([entry, '+Bo 6-7']);
+    expect(await historyOf(context)).toEqual([
+      entry,
+      answer === 'next-front' ? 'Bo 6-7' : '+Bo 6-7',
+    ]);
   });
 
   it.each([
@@ -104,6 +119,24 @@ describe('a front that is running in the file', () => {
     expect(reasons(result)).toEqual({ openNoLength: 1 });
     await add(context, switchLog([[1, 'Ash'], [3]]));
     expect(await historyOf(context)).toEqual(['Ash 1-3', 'Here 732-']);
+  });
+
+  it('that was left out is asked about again, and comes only by an answer', async () => {
+    const log = switchLog([
+      [1, 'Ash'],
+      [20, 'Bo'],
+    ]);
+    await add(context, log, AS_PRESELECTED);
+    await add(context, log);
+    expect(await historyOf(context)).toEqual(['Ash 1-20']);
+    await add(context, log, { runningAnswers: { 1: 'still' } });
+    expect(await historyOf(context)).toEqual(['Ash 1-20', 'Bo 20-']);
+  });
+
+  it('lasts from a log’s last switch to the next one here, if that came soon', async () => {
+    await add(context, entryList([['Cy', 20]]));
+    await add(context, switchLog([[16, 'Ash']]));
+    expect(await historyOf(context)).toEqual(['Ash 16-20', 'Cy 20-']);
   });
 
   it('gets the rest of its time once a later file knows its end', async () => {
@@ -127,5 +160,6 @@ it('ends fronts that were never closed where the next one began', async () => {
   );
   for (let day = 0; day < 9; day++)
     expect(ends[`M${day}`]).toBe(at('2024-01-02T09:00:00Z') + day * DAY);
+  expect(frontEntries.every(({ isPrimary }) => isPrimary)).toBe(true);
   expect(ends.M9).toBe(at('2026-11-10T08:00:00Z'));
 });

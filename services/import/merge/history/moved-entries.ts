@@ -55,7 +55,11 @@ export async function moveEntries(merge: HistoryMerge): Promise<void> {
 
   // An entry that was only found among the wrong person's, or has no time left, is matched afresh.
   await pace.each(places, (index) => {
-    if (brought.get(index)?.some(stays)) return;
+    const own = brought.get(index)?.filter(stays) ?? [];
+    // The wrong person may have had a part of its time, which the right one lacks.
+    const { startAt, endAt } = incoming.frontEntries[index]!;
+    const to = endAt ?? Math.max(startAt, ...own.map(({ from }) => from));
+    if (own.length > 0) return addToGroup(merge.wanted, index, { from: startAt, to });
     brought.delete(index);
     list.match(index, null);
     list.links[index] = undefined;

@@ -1,77 +1,92 @@
 /** The fronts that are running in the file and not here. Each is asked about by itself. */
-import { DAY } from '@/constants/time';
 import type { Instant } from '@/types/model';
 import { firstIndexWhere } from '@/utils/first-index';
 
-import { type HistoryMerge, personOf, runningHere, stays } from './history-merge';
-import { ALLOWANCE } from './spans';
+import { type HistoryMerge, personOf, runningHere, stays, timeHereNow } from './history-merge';
+import { endIfNotRunning, firstLaterSwitchHere, FRESH_FOR, timeSettled } from './running-ends';
+import { ALLOWANCE, spanOf } from './spans';
 import type { RunningAnswer } from '../../choices';
 import type { RunningFront, RunningOption } from '../../preview';
+import { NO_RECORD } from '../links';
 
-/** A file older than this is not taken to know who is fronting now. */
-const FRESH_FOR = 2 * DAY;
-/** An entry that had run this long when others began was more likely never closed. */
-const FORGOTTEN_AFTER = 7 * DAY;
-
-/** Up to when the entry has come over already, so that no answer may end it earlier. */
-export function timeSettled({ incoming, lists, brought }: HistoryMerge, index: number): Instant {
-  const ends = (brought.get(index) ?? []).map(({ to }) => to).filter(Number.isFinite);
-  const guess = lists.frontEntries.links[index]?.guessedEnd ?? -Infinity;
-  return Math.max(incoming.frontEntries[index]!.startAt, guess, ...ends);
+/** A front that an earlier import of this file left out can still be had, but only by an answer. */
+function offerLeftOutAgain({
+  lists,
+  standing,
+  runningInFile,
+  wanted,
+  incoming,
+}: HistoryMerge): Set<number> {
+  const leftOut = runningInFile.filter((index) => {
+    const { fates, links } = lists.frontEntries;
+    return (
+      standing.isLatest &&
+      fates[index] === 'alreadyHere' &&
+      links[index]?.recordId === NO_RECORD &&
+      !wanted.has(index)
+    );
+  });
+  for (const index of leftOut) wanted.set(index, [spanOf(incoming.frontEntries[index]!)]);
+  return new Set(leftOut);
 }
 
-/** The first switch here that is later than all that the file knows of. */
-function firstLaterSwitchHere({ here, file }: HistoryMerge): Instant {
-  const known = file.lastSwitch + ALLOWANCE;
-  let first = Infinity;
-  for (const entry of here.values()) {
-    if (!stays(entry)) continue;
-    // The end of what this source brought may be a guess, and no switch.
-    const time = entry.from > known || entry.isSameSource ? entry.from : entry.to;
-    if (time > known && time < first) first = time;
-  }
-  return first;
+/** Those that would bring time, other than to a front here that is only being written anew. */
+function findAsked(merge: HistoryMerge): number[] {
+  const { incoming, lists, here, wanted } = merge;
+  const rewritten = [...here.values()].filter(
+    (ours) => !stays(ours) && ours.endByFile === Infinity,
+  );
+  const goingOn = new Set(rewritten.map(({ person }) => person));
+  const timeOf = timeHereNow(merge);
+  return merge.runningInFile.filter((index) => {
+    const person = personOf(merge, index);
+    const spans = lists.frontEntries.isNew(index)
+      ? [spanOf(incoming.frontEntries[index]!)]
+      : wanted.get(index);
+    const brings = spans?.some(
+      (span) => span.to === Infinity && timeOf(person).missingOf(span).length > 0,
+    );
+    return brings && !goingOn.has(person);
+  });
 }
 
-/** Gives the likeliest end of a running entry, for when it is not to run on. */
-export function endIfNotRunning(merge: HistoryMerge): (index: number) => Instant {
-  const { frontEntries, fileTime, isSwitchLog } = merge.incoming;
-  const latest = Math.min(fileTime, firstLaterSwitchHere(merge));
-  return (index) => {
-    const { startAt } = frontEntries[index]!;
-    // Each switch of a log says again who is fronting, so nothing there is left open by mistake.
-    const isForgotten = !isSwitchLog && fileTime - startAt > FORGOTTEN_AFTER;
-    return isForgotten ? Math.min(latest, merge.file.startAfter(startAt)) : latest;
-  };
-}
-
-function prefersRunning(merge: HistoryMerge, isAnyoneFronting: boolean): boolean {
-  const { choices, incoming, now } = merge;
+/** Gives, for each entry, whether "still fronting" is on offer and whether it is preselected. */
+function createRunningRule(
+  merge: HistoryMerge,
+  takesFile: boolean,
+): (index: number) => 'no' | 'offered' | 'preselected' {
+  const { incoming, choices, now, file } = merge;
+  const fronting = runningHere(merge);
+  const since = new Map(fronting.map(({ person, from }) => [person, from]));
+  const isAgreed = fronting.every(({ endByFile }) => endByFile === Infinity);
   const isFresh = choices.running
     ? choices.running === 'keep'
     : now - incoming.fileTime < FRESH_FOR;
-  return isFresh && (isAnyoneFronting || firstLaterSwitchHere(merge) === Infinity);
+  const laterSwitch = firstLaterSwitchHere(merge);
+  const knowsOurFront =
+    isAgreed &&
+    fronting.length > 0 &&
+    fronting.every(({ from }) => from <= file.lastSwitch + ALLOWANCE);
+
+  return (index) => {
+    const runsHereSince = since.get(personOf(merge, index));
+    if (runsHereSince !== undefined) {
+      // The file's front leads into theirs here, unless much time or another switch lies between.
+      const leadsIn = laterSwitch >= runsHereSince && runsHereSince - incoming.fileTime < FRESH_FOR;
+      return leadsIn ? 'preselected' : 'offered';
+    }
+    if (!takesFile && !isAgreed) return 'no';
+    return isFresh && (knowsOurFront || laterSwitch === Infinity) ? 'preselected' : 'offered';
+  };
 }
 
 /** Settles where each ends, by the user's answers or else the preselection. */
 export function askAboutRunningFronts(merge: HistoryMerge, takesFile: boolean): RunningFront[] {
-  const { incoming, lists, choices, now, file, here, wanted, runningEnds, names } = merge;
-  const fronting = runningHere(merge);
-  const hasRunningEntry = new Set(fronting.map(({ person }) => person));
-  // One whose running entry is only being written anew does not stop fronting.
-  for (const ours of here.values()) {
-    if (!stays(ours) && ours.endByFile === Infinity) hasRunningEntry.add(ours.person);
-  }
-  const asked = merge.runningInFile.filter((index) => {
-    const comesOver =
-      lists.frontEntries.isNew(index) || wanted.get(index)?.some(({ to }) => to === Infinity);
-    return comesOver && !hasRunningEntry.has(personOf(merge, index));
-  });
+  const { incoming, choices, now, file, here, runningEnds, names } = merge;
+  const leftOutBefore = offerLeftOutAgain(merge);
+  const asked = findAsked(merge);
   if (asked.length === 0) return [];
-
-  const isAgreed = fronting.every(({ endByFile }) => endByFile === Infinity);
-  const canRun = takesFile || isAgreed;
-  const runsUnasked = canRun && prefersRunning(merge, isAgreed && fronting.length > 0);
+  const mayRun = createRunningRule(merge, takesFile);
   const likeliestEnd = endIfNotRunning(merge);
   const startsHere = Float64Array.from([...here.values()].filter(stays), ({ from }) => from).sort();
 
@@ -86,29 +101,23 @@ export function askAboutRunningFronts(merge: HistoryMerge, takesFile: boolean): 
       startsHere[firstIndexWhere(startsHere, (start) => start > startAt + ALLOWANCE)];
     const nextFront = Math.min(file.startAfter(startAt), nextHere ?? Infinity);
     const options = [
-      ...(canRun ? [option('still', Infinity)] : []),
+      ...(mayRun(index) === 'no' ? [] : [option('still', Infinity)]),
       option('file-time', incoming.fileTime),
       ...(nextFront < Infinity ? [option('next-front', nextFront)] : []),
     ];
 
+    const likelyEnd = mayRun(index) === 'preselected' ? Infinity : likeliestEnd(index);
+    const end = leftOutBefore.has(index) ? startAt : likelyEnd;
+    const preselected =
+      options.find(({ endAt }) => endAt === option(end, end).endAt) ?? option(end, end);
     const given = choices.runningAnswers[index];
-    const end = runsUnasked ? Infinity : likeliestEnd(index);
-    const likeliest = option(end, end);
-    const chosen =
-      (typeof given === 'number'
+    const answered =
+      typeof given === 'number'
         ? option(given, given)
-        : options.find(({ answer }) => answer === given)) ??
-      options.find(({ endAt }) => endAt === likeliest.endAt) ??
-      likeliest;
+        : options.find(({ answer }) => answer === given);
+    const chosen = answered ?? preselected;
     runningEnds.set(index, chosen.endAt ?? Infinity);
-    const { color } = incoming.members[member]!;
-    return {
-      index,
-      name: names.get(personOf(merge, index))!,
-      color,
-      since: startAt,
-      options,
-      chosen,
-    };
+    const name = names.get(personOf(merge, index))!;
+    return { index, name, color: incoming.members[member]!.color, since: startAt, options, chosen };
   });
 }

@@ -136,9 +136,6 @@ describe.each(Object.entries(CASES))('%s', (_, { here, hereChoices, file, ...exp
   it('with those answers given only on a second try', async () => {
     await add(context, file);
     await add(context, file, { ...TAKE_ALL, comparesAgain: true });
-    const withoutRoles = (lines) => lines.map((line) => line.replace('+', ''));
-    expect(withoutRoles(await historyOf(context))).toEqual(
-      withoutRoles(expected.allTaken ?? expected.unanswered),
-    );
+    expect(await historyOf(context)).toEqual(expected.allTaken ?? expected.unanswered);
   });
 });
