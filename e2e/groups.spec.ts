@@ -10,6 +10,7 @@ import {
   shown,
   test,
 } from './support/app';
+import { fromMenu } from './support/menu';
 import { deleteWith, pick } from './support/together';
 
 async function saveNamed(page, name) {
@@ -59,6 +60,15 @@ test('groups are made, nested, filled, moved and deleted', async ({ page }) => {
   await expect(heading(page, 'Nights')).toBeVisible();
   await goBack(page);
   await expect(button(page, 'Nights, 0 members')).toBeVisible();
+
+  await button(page, 'Nights, 0 members').click();
+  await fromMenu(page, 'Merge into another group');
+  await control(page, 'radio', 'House').click();
+  await button(page, 'Merge').click();
+  await expect(heading(page, 'House')).toBeVisible();
+  await expect(shown(page, 'Other name: Nights')).toBeVisible();
+  await goBack(page);
+  await expect(button(page, /^Nights/)).toHaveCount(0);
   await goBack(page);
   await expect(shown(page, 'Ash')).toBeVisible();
 });

@@ -142,9 +142,9 @@ export const groups = defineMessages({
     foldAll: 'Alle zuklappen',
     unfoldAll: 'Alle aufklappen',
     merge: {
-      action: 'Mit anderer Gruppe zusammenführen',
-      pick: 'Mit welcher Gruppe zusammenführen?',
-      title: 'Zwei Gruppen zusammenführen',
+      action: 'Mit anderer Gruppe vereinen',
+      pick: 'Mit welcher Gruppe vereinen?',
+      title: 'Zwei Gruppen vereinen',
       message:
         'Profile, Untergruppen und Beschreibung gehen an die Gruppe, die bleibt. Gleichnamige Untergruppen werden eine. Vorher wird unter Sicherungen eine Kopie gespeichert.',
       same: 'Wähle zwei verschiedene Gruppen.',
@@ -156,8 +156,8 @@ export const groups = defineMessages({
       lead: 'Jede heißt wie eine andere Gruppe, etwa nach dem Import aus zwei Apps. Wähle ab, was getrennt bleiben soll.',
       into: 'Geht auf in {{path}}',
       none: 'Keine Gruppe ist doppelt.',
-      done_one: '{{count, number}} Gruppe zusammengeführt.',
-      done_other: '{{count, number}} Gruppen zusammengeführt.',
+      done_one: '{{count, number}} Gruppe vereint.',
+      done_other: '{{count, number}} Gruppen vereint.',
     },
   },
   fr: {

@@ -274,13 +274,13 @@ export const members = defineMessages({
       instead: 'Lieber archivieren',
     },
     merge: {
-      action: 'Mit anderem Profil zusammenführen',
+      action: 'Mit anderem Profil vereinen',
       detail: 'Für zwei Profile derselben Person oder für eine Fusion.',
-      pick: 'Mit welchem Profil zusammenführen?',
-      title: 'Zwei Profile zusammenführen',
+      pick: 'Mit welchem Profil vereinen?',
+      title: 'Zwei Profile vereinen',
       message:
         'Verlauf, Texte, Gruppen und Profilangaben gehen an das Profil, das bleibt. Vorher wird unter Sicherungen eine Kopie gespeichert.',
-      confirm: 'Zusammenführen',
+      confirm: 'Vereinen',
       otherName: 'Anderer Name',
       same: 'Wähle zwei verschiedene Profile.',
       stays: 'Bleibt',
