@@ -8,7 +8,10 @@ export const HOSTILE = '<img src=x onerror=alert(1)> {{range}} & "quoted"';
 /** Ash's night, Bo's morning with Ash co-fronting, and two journal entries. It is 1 December, noon. */
 export async function systemWithWriting() {
   const context = await createTestContext();
-  await addMember(context, 'Ash Winter', { id: 'ash' });
+  await addMember(context, 'Ash Winter', {
+    id: 'ash',
+    customFields: [{ key: 'Display name', value: 'Ashley | Well System', order: 0 }],
+  });
   await addMember(context, 'Bo', { id: 'bo' });
   await addMember(context, 'Bo asleep', { id: 'asleep', isCustomFront: true });
   await storeEntry(context, 'ash', '2026-11-29T22:00:40Z', '2026-11-30T07:00:35Z', {
@@ -23,7 +26,7 @@ export async function systemWithWriting() {
   const written = { memberId: 'ash', createdAt: at('2026-11-30T12:00Z'), updatedAt: 0 };
   await context.db.write(({ orm }) =>
     orm.insert(journalEntries).values([
-      { id: 'chosen', title: 'For Bo', body: 'Ash slept well', ...written },
+      { id: 'chosen', title: 'For Bo', body: 'Ashley slept well', ...written },
       { id: 'private', title: '', body: 'Never to be shared', ...written },
     ]),
   );

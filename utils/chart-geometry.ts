@@ -37,7 +37,7 @@ export function columnShape(x: number, width: number, top: number, bottom: numbe
 
 const AXIS_STEPS = [
   ...[1, 5, 10, 20, 30].map((minutes) => minutes * MINUTE),
-  ...[1, 2, 3, 4, 6, 8, 12, 24, 50, 100, 200, 500].map((hours) => hours * HOUR),
+  ...[1, 2, 3, 4, 6, 8, 12, 24, 50, 100, 200, 250, 500].map((hours) => hours * HOUR),
 ];
 const MOST_GRID_LINES = 3;
 

@@ -1,7 +1,7 @@
 import { createNameHider, distinctInitials } from './initials';
 
 const NAMES = [
-  'Ash',
+  'Ash (she/her)',
   'Anaïs Côté',
   'Remy Ito',
   'Remy Lee',
@@ -29,6 +29,7 @@ test.each([
   ['今日はさくらが来た', '今日はさ.が来た'],
   ['Ashs Tasche, _Ash_, ash123', 'A.s Tasche, _A._, A.123'],
   ['Mary-Jo, or just Jo', 'M., or just M.'],
+  ['She told her that Ash knew', 'She told her that A. knew'],
   ['Nobody is named here.', 'Nobody is named here.'],
 ])('"%s" becomes "%s"', (written, hidden) => {
   expect(hide(written)).toBe(hidden);

@@ -6,19 +6,28 @@ const UNSPACED = '\\u0e00-\\u0eff\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af';
 const WORD = new RegExp(`[${UNSPACED}]|(?:(?![${UNSPACED}])\\p{L}\\p{M}*)+|\\p{N}+`, 'gu');
 const FIRST_LETTERS = /(?:^|\s)[^\p{L}\s]*(\p{L}\p{M}*)/gu;
 const MOST_INITIALS = 2;
-/** Parts of a name that give nobody away, and that would garble every sentence if hidden. */
+/** Articles and pronouns in a name give nobody away, and hiding them would garble every sentence. */
 const SMALL_WORDS = new Set(
-  'the of and an a or in el la los las de del y der die das von und le les du des et da do dos e o'.split(
-    ' ',
+  `the of and an a or in el la los las de del y der die das von und le les du des et da do dos e o
+   he him his she her they them it its any ella elle er sie ihm ihr es il iel ele ela dele dela`.split(
+    /\s+/,
   ),
 );
 
 // NFKC turns decorative letters into plain ones.
 const wordsOf = (text: string): string[] => text.normalize('NFKC').match(WORD) ?? [];
 
+/** A name without the pronouns or system tag that other apps' users put after it. */
+export function withoutTags(name: string): string {
+  return name.replace(/(\p{L}[^([|]*)[([|].*/su, '$1');
+}
+
 /** "Remy Ito" gives "R.I.", and a name without letters "#". */
 function initialsOf(name: string): string {
-  const letters = [...name.normalize('NFKC').matchAll(FIRST_LETTERS)].slice(0, MOST_INITIALS);
+  const letters = [...withoutTags(name).normalize('NFKC').matchAll(FIRST_LETTERS)].slice(
+    0,
+    MOST_INITIALS,
+  );
   return letters.map(([, letter = '']) => `${letter.toUpperCase()}.`).join('') || '#';
 }
 
@@ -44,7 +53,7 @@ function indexNames(people: { name: string; initials: string }[]): Map<string, P
     standIns.set(key, isShared ? initialsOf(words.join(' ')) : initials);
   }
   for (const { name, initials } of people) {
-    const words = wordsOf(name);
+    const words = wordsOf(withoutTags(name));
     if (words.some((word) => /\p{L}/u.test(word))) note(words, initials);
     for (const part of name.normalize('NFKC').match(/[\p{L}\p{M}]{2,}/gu) ?? []) {
       if (!SMALL_WORDS.has(foldText(part))) note(wordsOf(part), initials);

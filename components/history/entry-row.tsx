@@ -19,8 +19,8 @@ import { useOpenOverlay } from '@/hooks/use-overlay';
 import type { ShownEntry } from '@/types/front';
 import type { Instant, TimeRange } from '@/types/model';
 import { shownLength } from '@/utils/history-days';
-import { plainText, spoilerStandIn } from '@/utils/markdown/plain-text';
-import { replaceSpoilers } from '@/utils/markdown/spoilers';
+import { plainText } from '@/utils/markdown/plain-text';
+import { shownStatus } from '@/utils/shown-status';
 
 /** More of the notes than two lines can show; the sheet has them whole. */
 const NOTES_PREVIEW = 200;
@@ -53,7 +53,7 @@ export function EntryRow({ entry, day, now, wholeNotes }: Props): ReactElement {
   const length = format.duration(shownLength(entry, now));
   const role = t(`front.role.${roleOf(entry)}`);
   const notes = entry.notes && !wholeNotes && plainText(entry.notes, NOTES_PREVIEW);
-  const status = entry.status && replaceSpoilers(entry.status, spoilerStandIn());
+  const status = entry.status && shownStatus(entry.status);
   const avatarSize = isCramped ? 24 : 38;
 
   return (

@@ -10,6 +10,7 @@ import { spoilerStandIn } from '@/utils/markdown/plain-text';
 import { replaceSpoilers } from '@/utils/markdown/spoilers';
 import { minuteOf } from '@/utils/minutes';
 import { Pace } from '@/utils/pace';
+import { shownStatus } from '@/utils/shown-status';
 
 import type { Context } from '../context';
 import { readEntryBatches } from './entry-batches';
@@ -52,7 +53,7 @@ export async function* writeHistoryCsv(
       (minuteOf(Math.min(endAt ?? to, to)) - minuteOf(Math.max(startAt, from))) / MINUTE,
     name: (entry) => naming.of(entry.memberId)?.name ?? '',
     role: (entry) => (entry.isPrimary ? primary : coFront),
-    status: (entry) => words(entry.status),
+    status: (entry) => words(entry.status && shownStatus(entry.status)),
     notes: (entry) => words(entry.notes),
   } satisfies Record<string, (entry: ShownEntry) => string | number>;
   const columns = (Object.keys(cells) as (keyof typeof cells)[]).filter(

@@ -12,6 +12,7 @@ import { dayAround } from '@/utils/history-days';
 import { plainText, spoilerStandIn } from '@/utils/markdown/plain-text';
 import { replaceSpoilers } from '@/utils/markdown/spoilers';
 import { NOT_SURE_ID } from '@/utils/not-sure';
+import { shownStatus } from '@/utils/shown-status';
 import { withSharePercents, writeTime, writeTotal } from '@/utils/stats-figures';
 
 import type { Naming } from './naming';
@@ -31,8 +32,6 @@ const DAY_NAME = { weekday: 'short', month: 'short', day: 'numeric' } as const;
 
 const span = (from: string, to: string): string => i18n.t('history.span', { from, to });
 const wholeText = (text: string, { screen }: Naming): string => screen(plainText(text, UNCUT));
-const oneLine = (text: string, { screen }: Naming): string =>
-  screen(replaceSpoilers(text, spoilerStandIn()));
 
 /** A side of the range that is not a midnight has its time too. */
 export function describeRange({ from, to }: TimeRange, format: Formatter): string {
@@ -102,14 +101,14 @@ export function describeEntry(entry: ShownEntry, { naming, format, request }: Wr
   return {
     name: naming.of(entry.memberId)?.name,
     when: span(format.dateTime(startAt), endAt === null ? i18n.t('history.now') : end(endAt)),
-    status: request.statuses && status && oneLine(status, naming),
+    status: request.statuses && status && naming.screen(shownStatus(status)),
     notes: request.notes && notes && wholeText(notes, naming),
   };
 }
 
 export function describeJournalEntry(entry: JournalEntry, { naming, format }: Writing): object {
   return {
-    title: oneLine(entry.title, naming),
+    title: naming.screen(replaceSpoilers(entry.title, spoilerStandIn())),
     byline: [format.dateTime(entry.createdAt), naming.of(entry.memberId)?.name]
       .filter(Boolean)
       .join(' · '),

@@ -33,7 +33,16 @@ article { padding: 5pt 0; border-top: 1px solid ${border} }
 .written { white-space: pre-wrap }
 /* The page's end scrolls clear of the crisis button. */
 @media screen { body { padding: 16px 16px 96px } }
-@media screen and (max-width: 480px) { .strip text { display: none } dd { font-size: 1em } dl div { padding: 6pt } }`;
+@media screen and (max-width: 480px) {
+  .strip text { display: none }
+  dd { font-size: 1em }
+  dl div { padding: 6pt }
+  .who { min-width: 8em }
+  .totals { font-size: 9pt }
+  .totals td, .totals th { padding-left: 4pt; white-space: normal; overflow-wrap: normal }
+  .totals tr > :first-child { width: auto; overflow-wrap: anywhere }
+  .hours span { min-width: 0; overflow: hidden }
+}`;
 
 /**
  * A Mustache template. Every value goes in through double braces, which escape it, and the page's
@@ -49,7 +58,7 @@ export const PAGE_TEMPLATE = `<!doctype html>
 <title>{{words.title}}</title>
 <style>${STYLE}</style>
 </head>
-<body><main>
+<body><main aria-label="{{words.title}}">
 <h1>{{words.title}}</h1>
 <p>{{range}}</p>
 {{#remarks}}<p class="small">{{.}}</p>{{/remarks}}
