@@ -23,6 +23,44 @@ it('imports and exports as JSON, and fails with the app’s words', () => {
   });
 });
 
+it('answers the preview’s questions by flag', () => {
+  const [db, file] = ['porch.db', 'system.json'].map((name) => join(scratchFolder(), name));
+  const members = ['Ash', 'Bo'].map((name) => ({ id: name, name }));
+  const importLog = (log, ...flags) => {
+    const switches = log.map(([hour, id]) => ({
+      timestamp: `2024-05-01T${hour}:00:00Z`,
+      members: [id],
+    }));
+    writeFileSync(file, JSON.stringify({ version: 2, id: 'sssss', members, switches }));
+    return JSON.parse(data('import', file, '--db', db, ...flags).stdout);
+  };
+  expect(
+    importLog([
+      [10, 'Ash'],
+      [12, 'Bo'],
+    ]),
+  ).toMatchObject({ questions: [], differences: 0 });
+  const edited = importLog(
+    [
+      [10, 'Ash'],
+      [11, 'Bo'],
+      [14, 'Ash'],
+    ],
+    '--front',
+    'file',
+    '--differences',
+    'all',
+  );
+  expect(edited).toMatchObject({ questions: ['front'], differences: 1 });
+
+  const { switches } = JSON.parse(data('export', '--db', db, '--as', 'pluralkit').stdout);
+  expect(switches.map(({ timestamp }) => timestamp.slice(11, 13)).sort()).toEqual([
+    '10',
+    '11',
+    '14',
+  ]);
+});
+
 it('prints the statistics of a range', () => {
   const [db, file] = ['porch.db', 'system.json'].map((name) => join(scratchFolder(), name));
   const members = [

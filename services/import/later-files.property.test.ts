@@ -8,8 +8,8 @@ import { arbitraryExports, arbitraryLog, contentOf } from '@/testing/arbitrary-l
 import { arbitraryAnswers } from '@/testing/arbitrary-sources';
 import { at, createTestContext } from '@/testing/context';
 import { exported, importContent } from '@/testing/import-samples';
-import { add, addedInAll, hour, runSql, source, stored } from '@/testing/import-sources';
-import { entryList, NAMES, previewOf, switchLog, TAKE_ALL } from '@/testing/merge-files';
+import { add, addedInAll, hour, runSql, stored } from '@/testing/import-sources';
+import { entryList, previewOf, switchLog, TAKE_ALL } from '@/testing/merge-files';
 
 // Snapshots have tests of their own, and would take most of the time here.
 jest.mock('@/services/backups/snapshot.service', () => ({
@@ -165,14 +165,19 @@ const action = fc.tuple(
 it('two phones used in turns, passing exports, end like one phone', () =>
   holds(
     fc.array(fc.array(action, { maxLength: 4 }), { minLength: 2, maxLength: 5 }),
-    async (turns) => {
-      await add(context, source({ members: NAMES }));
-      const ids = (await stored(context)).members.map(({ id }) => id);
+    fc.boolean(),
+    async (turns, bothImported) => {
+      const file = entryList([
+        ['Ash', 1, 3],
+        ['Bo', 2, 5],
+        ['Cy', 5],
+      ]);
+      for (const phone of bothImported ? [context, other] : [context]) await add(phone, file);
       let [inUse, idle] = [context, other];
       for (const actions of turns) {
         for (const [name, member, minutes] of actions) {
           idle.clock.time = inUse.clock.time += minutes * MINUTE;
-          await ACTIONS[name](inUse, ids[member]);
+          await ACTIONS[name](inUse, (await stored(inUse)).members[member].id);
         }
         idle.clock.time = inUse.clock.time += MINUTE;
         await importContent(idle, await exported(inUse), { ...TAKE_ALL, running: null });

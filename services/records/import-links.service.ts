@@ -4,7 +4,7 @@ import type { Session } from '../database/database';
 
 /**
  * For joining records into one: files that knew `fromId`, our own earlier exports among them, will
- * find `toId`. A joined record is no longer one source's work, so no later file trims or removes it.
+ * find `toId`. A joined entry is no longer one source's work, so no later file trims or removes it.
  */
 export async function moveLinks(
   { rows }: Session,
@@ -15,7 +15,8 @@ export async function moveLinks(
   const json = JSON.stringify(moves);
   // Links have no index by record, and SQLite makes none for a join with the moves, which would
   // then cost links times moves. So they are read once, and each is changed by its key.
-  const targets = new Map([...moves.map(([, toId]) => [toId, toId] as const), ...moves]);
+  const stretched = collection === 'frontEntries' ? moves : [];
+  const targets = new Map([...stretched.map(([, toId]) => [toId, toId] as const), ...moves]);
   const links = await rows<[source: string, externalId: string, recordId: string]>(
     `SELECT source, external_id, record_id FROM import_links
      WHERE record_type = ? AND record_id IN (SELECT value FROM json_each(?))`,

@@ -75,6 +75,7 @@ async function followCarried(
   if (links.size === 0) return carried;
 
   const missing: CarriedLink[] = [];
+  const onlyFound: CarriedLink[] = [];
   const meet = (theirs: CarriedLink): void => {
     const ours = links.get(theirs.key);
     if (!ours) return void missing.push(theirs);
@@ -82,14 +83,24 @@ async function followCarried(
     const { record } = theirs;
     if (record !== null && list.isNew(record)) {
       follow(list, record, ours);
+      // What one source brought to both phones is one record, as if it had one id.
+      const outcome =
+        wasBrought(ours) && wasBrought(theirs) ? LINK_OUTCOME.brought : LINK_OUTCOME.found;
       const { key } = reading.incoming[collection][record]!;
-      if (ours.isAlive) list.links[record] = unstoredLink(key, ours.recordId, LINK_OUTCOME.found);
-    } else if (record === null ? theirs.recordId !== NO_RECORD : source === OWN_SOURCE) {
+      if (ours.isAlive) list.links[record] = unstoredLink(key, ours.recordId, outcome);
+    } else if (
+      record === null ? theirs.recordId !== NO_RECORD : list.ids[record] !== ours.recordId
+    ) {
       // There it was deleted, or joined with another record.
       if (ours.isAlive && wasBrought(ours)) list.deletedThere.add(ours.recordId);
     }
   };
-  for (const batch of carried.batches) await reading.pace.each(batch.read(), meet);
+  for (const batch of carried.batches) {
+    await reading.pace.each(batch.read(), (link) =>
+      wasBrought(link) ? meet(link) : onlyFound.push(link),
+    );
+  }
+  await reading.pace.each(onlyFound, meet);
   return { ...carried, batches: [{ length: missing.length, read: () => missing }] };
 }
 

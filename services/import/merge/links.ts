@@ -25,7 +25,7 @@ const LINKS_PER_PAGE = 4000;
 type LinkColumns = [string[], string[], number[], number[], LinkOutcome[], string[], number[]];
 
 /** Release 1 did not say, and its links count as brought. */
-export function wasBrought({ outcome }: Link): boolean {
+export function wasBrought({ outcome }: Partial<LinkMemory>): boolean {
   return outcome !== LINK_OUTCOME.found;
 }
 

@@ -50,7 +50,7 @@ function singledOut({ inFile, here }: Namesakes): [MemberOutcome, MemberHere][] 
 }
 
 async function matchByName(
-  { incoming, lists, pace }: Planning,
+  { stored, incoming, lists, pace }: Planning,
   outcomes: MemberOutcome[],
   ours: MembersHere,
 ): Promise<void> {
@@ -72,13 +72,29 @@ async function matchByName(
     const isFree = lists.members.isNew(index) && incoming.members[index]!.key !== NOT_SURE_ID;
     if (isFree) namesakesOf(outcome).inFile.push(outcome);
   });
+  const match = (outcome: MemberOutcome, target: MemberHere): void => {
+    outcome.target = target;
+    outcome.matchedBy = 'name';
+    lists.members.match(outcome.index, target.id);
+  };
   await pace.each([...namesakes.values()], (group) => {
-    for (const [outcome, target] of singledOut(group)) {
-      outcome.target = target;
-      outcome.matchedBy = 'name';
-      lists.members.match(outcome.index, target.id);
-    }
+    for (const [outcome, target] of singledOut(group)) match(outcome, target);
   });
+
+  // An app without custom fronts can only have brought "Asleep" as a member.
+  const imported = await stored.rows<[string]>('SELECT id FROM members WHERE import_source <> ?', [
+    incoming.source,
+  ]);
+  const fromOtherApps = new Set(imported.flat());
+  for (const [key, { inFile, here }] of namesakes) {
+    const asMembers = key.startsWith('true ')
+      ? namesakes.get(key.replace('true', 'false'))
+      : undefined;
+    if (here.length > 0 || !asMembers || asMembers.inFile.length > 0) continue;
+    for (const [outcome, target] of singledOut({ inFile, here: asMembers.here })) {
+      if (fromOtherApps.has(target.id)) match(outcome, target);
+    }
+  }
 }
 
 function applyChosenTarget(planning: Planning, outcome: MemberOutcome, ours: MembersHere): void {

@@ -145,6 +145,14 @@ describe('a match that was wrong', () => {
   });
 });
 
+it('matches a custom front with the member that an app without them brought', async () => {
+  const asleep = { id: 'z', name: 'Asleep', isCustomFront: true };
+  await add(context, switchLog([[1, 'Asleep'], [8]], { members: ['Asleep'] }));
+  const file = entryList([['z', 1, 8]], { members: [asleep], marksCustomFronts: true });
+  expect(listed(await previewOf(context, file))).toEqual(['change Asleep isCustomFront']);
+  expect(addedInAll(await add(context, file))).toBe(0);
+});
+
 it('says when a match is archived', async () => {
   await addMember(context, 'Ash', { archived: true });
   expect((await previewOf(context, entryList([]))).members[0].target.archived).toBe(true);

@@ -15,17 +15,23 @@ import { needsComparing, type Planning } from '../planning';
 // So that a large export of our own is never in memory twice.
 const RECORDS_AT_ONCE = 1000;
 
-/** Gives a test of whether a record names a member who is added, brought back or matched anew. */
+/** Gives a test of whether a record names one that is added, brought back or matched anew. */
 function createMentionTest(
   { lists, moves, restoredMembers }: Planning,
   collection: Collection,
 ): (record: Values) => boolean {
   const hasAny = moves.size + restoredMembers.size > 0 || lists.members.fates.includes('new');
-  if (!hasAny) return () => false;
+  const { table, fields } = RECORDS[collection];
+  // A reply, or a group inside another, whose other end was left out before.
+  const intoOwnList = fields.find(({ target }) => target === table)?.incomingName;
+  const pointsAtNew = (record: Values): boolean =>
+    intoOwnList !== undefined && lists[collection].isNew(record[intoOwnList] as number);
+  if (!hasAny) return pointsAtNew;
   const aspects = aspectsOf(RECORDS[collection]);
   const isAffected = (member: number): boolean =>
     lists.members.isNew(member) || moves.has(member) || restoredMembers.has(member);
   return (record) =>
+    pointsAtNew(record) ||
     aspects.some((aspect) =>
       aspect
         .read(record, () => '')

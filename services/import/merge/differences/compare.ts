@@ -47,14 +47,14 @@ export class RecordComparer {
   compare(pair: RecordPair): Values | null {
     const differing = this.aspects.flatMap((aspect) => this.differingFacts(aspect, pair));
     const remembered = new Remembered(differing.length > 0 ? pair.remembered : null);
-    const moved = differing.filter((facts) => this.followsMember(facts, differing, pair));
+    const moved = new Set(differing.filter((facts) => this.followsMember(facts, differing, pair)));
     const taken = differing.filter(
       (facts) =>
-        moved.includes(facts) || (this.isNews(facts, pair, remembered) && this.offer(facts, pair)),
+        moved.has(facts) || (this.isNews(facts, pair, remembered) && this.offer(facts, pair)),
     );
     const followsFile =
       pair.isOwnedByFile &&
-      (taken.length > moved.length || this.planning.choices.differences === 'all');
+      (taken.length > moved.size || this.planning.choices.differences === 'all');
     if (followsFile)
       taken.push(...differing.filter(({ aspect }) => BOOKKEEPING.includes(aspect.name)));
     return this.apply(taken, pair, followsFile);
@@ -136,6 +136,7 @@ export class RecordComparer {
     } else if (remembered.spokeOf(token)) {
       return true;
     }
+    if (aspect.kind === 'time') return !ours || pair.isOwnedByFile;
     return !ours || !isAnotherWayToSay(aspect, ours, theirs);
   }
 
@@ -169,7 +170,10 @@ export class RecordComparer {
     followsFile: boolean,
   ): Values | null {
     const changed = new Set(taken.map(({ aspect }) => aspect));
-    for (const { aspect, item } of taken) aspect.copy(theirs, ours, item, this.keyOf);
+    for (const aspect of changed) {
+      const items = taken.filter((facts) => facts.aspect === aspect).map(({ item }) => item);
+      aspect.copy(theirs, ours, items, this.keyOf);
+    }
     for (const aspect of followsFile ? this.aspects.filter(({ hasOrder }) => hasOrder) : []) {
       const before = ours[aspect.name] as unknown[];
       orderLike(aspect, theirs, ours, this.keyOf);
@@ -186,7 +190,7 @@ export class RecordComparer {
 
 /** Two apps' versions of one record differ in ways that lose nothing. */
 function isAnotherWayToSay({ name, kind }: Aspect, ours: Fact, theirs: Fact): boolean {
-  if (kind === 'time' || kind === 'photo') return true;
+  if (kind === 'photo') return true;
   const [here, inFile] = [comparable(String(ours.value)), comparable(String(theirs.value))];
   if (kind === 'json') {
     const items = (JSON.parse(here) as unknown[]).map((item) => JSON.stringify(item));

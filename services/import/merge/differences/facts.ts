@@ -29,8 +29,8 @@ export type Aspect = {
   canBeCleared: boolean;
   /** For a list, one fact for each of its items, in order. */
   read(record: Values, keyOf: KeyOf): Fact[];
-  /** Makes `to` say about the item what `from` says, which may be nothing. */
-  copy(from: Values, to: Values, item: string, keyOf: KeyOf): void;
+  /** Makes `to` say about these items what `from` says, which may be nothing. */
+  copy(from: Values, to: Values, items: string[], keyOf: KeyOf): void;
   /** Set for a list that follows the file's order once its items do. */
   hasOrder?: boolean;
   /** Mends what copying or ordering has left uneven. */
@@ -47,30 +47,34 @@ export function numbered(names: string[]): string[] {
   });
 }
 
-export function placeOf(aspect: Aspect, record: Values, item: string, keyOf: KeyOf): number {
-  return aspect.read(record, keyOf).findIndex((fact) => fact.item === item);
+/** A list's elements under the items that they are, in order. */
+export function byItem<Element>(
+  aspect: Aspect,
+  record: Values,
+  keyOf: KeyOf,
+): Map<string, Element> {
+  const elements = record[aspect.name] as Element[];
+  return new Map(aspect.read(record, keyOf).map(({ item }, place) => [item, elements[place]!]));
 }
 
-/** The list with `item` at `place`, at its end for -1, or with no item without what was there. */
-export function withItem<Item>(list: Item[], place: number, item: Item | undefined): Item[] {
-  if (item === undefined) return list.filter((_, at) => at !== place);
-  return place < 0 ? [...list, item] : list.map((old, at) => (at === place ? item : old));
-}
-
-export function listAspect<Item>(
+export function listAspect<Element>(
   name: string,
   kind: FieldKind,
-  describe: (items: Item[], record: Values, keyOf: KeyOf) => Fact[],
+  describe: (elements: Element[], record: Values, keyOf: KeyOf) => Fact[],
 ): Aspect {
   const aspect: Aspect = {
     name,
     kind,
     writes: [name],
     canBeCleared: true,
-    read: (record, keyOf) => describe(record[name] as Item[], record, keyOf),
-    copy(from, to, item, keyOf) {
-      const theirs = (from[name] as Item[])[placeOf(aspect, from, item, keyOf)];
-      to[name] = withItem(to[name] as Item[], placeOf(aspect, to, item, keyOf), theirs);
+    read: (record, keyOf) => describe(record[name] as Element[], record, keyOf),
+    copy(from, to, items, keyOf) {
+      const [theirs, ours] = [byItem(aspect, from, keyOf), byItem(aspect, to, keyOf)];
+      for (const item of items) {
+        if (theirs.has(item)) ours.set(item, theirs.get(item));
+        else ours.delete(item);
+      }
+      to[name] = [...ours.values()];
     },
   };
   return aspect;
@@ -78,11 +82,7 @@ export function listAspect<Item>(
 
 /** Puts a list in the order of the file's, with what only it has at the end. */
 export function orderLike(aspect: Aspect, from: Values, to: Values, keyOf: KeyOf): void {
-  const places = new Map(aspect.read(from, keyOf).map(({ item }, place) => [item, place]));
-  const items = to[aspect.name] as unknown[];
-  to[aspect.name] = aspect
-    .read(to, keyOf)
-    .map(({ item }, place) => ({ place, rank: places.get(item) ?? places.size }))
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ place }) => items[place]);
+  const ours = byItem(aspect, to, keyOf);
+  const items = new Set([...byItem(aspect, from, keyOf).keys(), ...ours.keys()]);
+  to[aspect.name] = [...items].filter((item) => ours.has(item)).map((item) => ours.get(item));
 }

@@ -3,12 +3,12 @@ import type { Part } from '@/services/records/registry';
 
 import {
   type Aspect,
+  byItem,
   type Fact,
+  type KeyOf,
   listAspect,
   numbered,
-  placeOf,
   type Values,
-  withItem,
 } from './facts';
 import { comparable } from '../../names';
 import type { Target } from '../list-plan';
@@ -29,20 +29,24 @@ const options: Aspect = {
   ...optionList,
   writes: ['options', 'votes'],
   hasOrder: true,
-  copy(from, to, item, keyOf) {
-    const list = to.options as Option[];
-    const place = placeOf(optionList, to, item, keyOf);
-    const theirs = (from.options as Option[])[placeOf(optionList, from, item, keyOf)];
-    if (theirs && place >= 0) list[place]!.label = theirs.label;
-    else if (theirs) to.options = [...list, { label: theirs.label, id: null }];
-    // An option that someone still votes for stays.
-    else if (!(to.votes as Vote[]).some(({ option }) => option === list[place])) {
-      to.options = withItem(list, place, undefined);
+  copy(from, to, items, keyOf) {
+    const [theirs, ours] = [
+      byItem<Option>(optionList, from, keyOf),
+      byItem<Option>(optionList, to, keyOf),
+    ];
+    const votedFor = new Set((to.votes as Vote[]).map(({ option }) => option));
+    for (const item of items) {
+      const label = theirs.get(item)?.label;
+      if (label !== undefined)
+        ours.set(item, Object.assign(ours.get(item) ?? { id: null }, { label }));
+      // An option that someone still votes for stays.
+      else if (!votedFor.has(ours.get(item)!)) ours.delete(item);
     }
+    to.options = [...ours.values()];
   },
 };
 
-function aboutVoter(vote: Vote, value: Fact['value'], keyOf: Parameters<Aspect['read']>[1]): Fact {
+function aboutVoter(vote: Vote, value: Fact['value'], keyOf: KeyOf): Fact {
   const mentions = { collection: 'members', target: vote.member } as const;
   return { item: keyOf(mentions), value, mentions };
 }
@@ -54,15 +58,27 @@ const voteList = listAspect<Vote>('votes', 'text', (list, poll, keyOf) =>
 const votes: Aspect = {
   ...voteList,
   writes: options.writes,
-  copy(from, to, item, keyOf) {
-    const list = to.votes as Vote[];
-    const place = placeOf(voteList, to, item, keyOf);
-    const theirs = (from.votes as Vote[])[placeOf(voteList, from, item, keyOf)];
-    if (!theirs) return void (to.votes = withItem(list, place, undefined));
-    const chosen = optionList.read(from, keyOf)[theirs.option as number]!.item;
-    if (placeOf(optionList, to, chosen, keyOf) < 0) options.copy(from, to, chosen, keyOf);
-    const option = (to.options as Option[])[placeOf(optionList, to, chosen, keyOf)]!;
-    to.votes = withItem(list, place, { ...(list[place] ?? theirs), option });
+  copy(from, to, items, keyOf) {
+    const [theirs, ours] = [byItem<Vote>(voteList, from, keyOf), byItem<Vote>(voteList, to, keyOf)];
+    const optionsInFile = optionList.read(from, keyOf);
+    const chosenIn = (vote: Vote): string => optionsInFile[vote.option as number]!.item;
+    const cast = items.flatMap((item) => theirs.get(item) ?? []);
+    const present = byItem(optionList, to, keyOf);
+    options.copy(
+      from,
+      to,
+      cast.map(chosenIn).filter((item) => !present.has(item)),
+      keyOf,
+    );
+
+    const optionsHere = byItem<Option>(optionList, to, keyOf);
+    for (const item of items) {
+      const vote = theirs.get(item);
+      if (vote)
+        ours.set(item, { ...(ours.get(item) ?? vote), option: optionsHere.get(chosenIn(vote))! });
+      else ours.delete(item);
+    }
+    to.votes = [...ours.values()];
   },
 };
 
@@ -77,11 +93,19 @@ function voteDetail(name: string, kind: Aspect['kind']): Aspect {
       (poll.votes as Vote[]).flatMap((vote) =>
         vote[name] ? [aboutVoter(vote, vote[name] as Fact['value'], keyOf)] : [],
       ),
-    copy(from, to, item, keyOf) {
-      const theirs = (from.votes as Vote[])[placeOf(voteList, from, item, keyOf)];
-      const ours = (to.votes as Vote[])[placeOf(voteList, to, item, keyOf)];
-      if (ours) ours[name] = theirs?.[name] ?? null;
-      else votes.copy(from, to, item, keyOf);
+    copy(from, to, items, keyOf) {
+      const [theirs, ours] = [
+        byItem<Vote>(voteList, from, keyOf),
+        byItem<Vote>(voteList, to, keyOf),
+      ];
+      for (const item of items.filter((voter) => ours.has(voter)))
+        ours.get(item)![name] = theirs.get(item)?.[name] ?? null;
+      votes.copy(
+        from,
+        to,
+        items.filter((voter) => !ours.has(voter)),
+        keyOf,
+      );
     },
   };
 }

@@ -7,7 +7,7 @@ import { addWords, type EntryHere } from './entry-here';
 import { wordsWrittenHere } from './gone-entries';
 import { type HistoryMerge, personOf, stays, timeHereNow } from './history-merge';
 import { MemberTime } from './member-time';
-import { settleRoles } from './roles';
+import { type Roles, settleRoles } from './roles';
 import { intersect, isSameSpan, spanOf, toRuns } from './spans';
 import { markGone } from '../differences/removed-records';
 
@@ -32,12 +32,7 @@ function membersSharingProfile({ lists }: HistoryMerge): Set<number> {
 }
 
 /** An entry that was released hands its id and its words to the first piece of its successor. */
-function addPieces(
-  merge: HistoryMerge,
-  index: number,
-  spans: TimeRange[],
-  isPrimaryFrom: (from: number) => boolean,
-): void {
+function addPieces(merge: HistoryMerge, index: number, spans: TimeRange[], roles: Roles): void {
   const { incoming, lists, here, hereOf, brought, newId } = merge;
   const entry = incoming.frontEntries[index]!;
   const own = brought.get(index) ?? [];
@@ -58,7 +53,7 @@ function addPieces(
       status,
       notes,
       person: personOf(merge, index),
-      isPrimary: isPrimaryFrom(from),
+      isPrimary: roles.isPrimary(index, { from, to }),
       state: heirOf ? 'changed' : 'added',
       isSameSource: true,
       claimedBy: index,
@@ -94,14 +89,13 @@ export async function addTime(merge: HistoryMerge): Promise<number[]> {
     const spans = toRuns(list.isNew(index) ? [whole] : wanted.get(index)!)
       .flatMap((span) => intersect(span, span.from < end ? [{ from: span.from, to: end }] : []))
       .flatMap((span) => timeOf.get(member)!.missingOf(span));
-    const isPrimaryFrom = (from: number): boolean => roles.isPrimary(index, from);
 
     const isWhole =
       spans.length === 1 &&
       isSameSpan(spans[0]!, whole) &&
-      isPrimaryFrom(whole.from) === entry.isPrimary;
+      roles.isPrimary(index, whole) === entry.isPrimary;
     if (isWhole && list.isNew(index) && !sharing.has(member) && !mayInherit.has(person)) return;
-    addPieces(merge, index, spans, isPrimaryFrom);
+    addPieces(merge, index, spans, roles);
     reshaped.push(index);
   }
 

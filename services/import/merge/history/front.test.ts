@@ -139,6 +139,18 @@ describe('a front that is running in the file', () => {
     expect(await historyOf(context)).toEqual(['Ash 16-20', 'Cy 20-']);
   });
 
+  it('is no second primary beside one that runs here', async () => {
+    await add(context, entryList([['Ash', 5]]));
+    await add(
+      context,
+      switchLog([
+        [2, 'Bo'],
+        [5, 'Bo', 'Ash'],
+      ]),
+    );
+    expect(await historyOf(context)).toEqual(['+Bo 2-', 'Ash 5-']);
+  });
+
   it('gets the rest of its time once a later file knows its end', async () => {
     await add(context, entryList([['Ash', 0]], { format: 'prism' }));
     await add(context, entryList([['Bo', 2]], { at: 4 }));

@@ -8,7 +8,7 @@ import { ALLOWANCE, isWithin, runsMeeting, spanOf, subtract, toRuns } from './sp
 export type Roles = {
   /** Whether some entry's role is not the one that it was read with. */
   areReworked: boolean;
-  isPrimary(index: number, from: number): boolean;
+  isPrimary(index: number, span: TimeRange): boolean;
 };
 
 /**
@@ -74,14 +74,14 @@ export async function settleRoles(merge: HistoryMerge): Promise<Roles> {
         ours.isPrimary && stays(ours) && !(isAsInFile(ours) && isPrimaryInFile(ours.claimedBy!)),
     ),
   );
-  const isPrimary = (index: number, from: number): boolean =>
-    isPrimaryInFile(index) &&
-    (others.length === 0 ||
-      taken.has(index) ||
-      subtract({ from, to: from + ALLOWANCE + 1 }, others).length > 0);
+  // Nor does a second primary run on beside one that is running here.
+  const isTakenByOther = ({ from, to }: TimeRange): boolean =>
+    (to === Infinity && others.at(-1)!.to === Infinity) ||
+    subtract({ from, to: from + ALLOWANCE + 1 }, others).length === 0;
+  const isPrimary = (index: number, span: TimeRange): boolean =>
+    isPrimaryInFile(index) && (others.length === 0 || taken.has(index) || !isTakenByOther(span));
   for (const ours of rejudged) {
-    if (!ours.isPrimary && isPrimary(ours.claimedBy!, ours.from))
-      changeEntry(ours, { isPrimary: true });
+    if (!ours.isPrimary && isPrimary(ours.claimedBy!, ours)) changeEntry(ours, { isPrimary: true });
   }
   return { areReworked: reworked.size > 0, isPrimary };
 }
