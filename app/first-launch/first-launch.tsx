@@ -58,7 +58,18 @@ export function FirstLaunch({ onChoose }: { onChoose: (move: FirstMove) => void 
           <Button label={t('common.continue')} onPress={next} />
         </>
       )}
-      {step === 1 && <MemberWordForm submitLabel={t('common.continue')} onDone={next} />}
+      {step === 1 && (
+        <MemberWordForm
+          submitLabel={t('common.continue')}
+          onDone={next}
+          layout={(fields, submit) => (
+            <>
+              {fields}
+              {submit}
+            </>
+          )}
+        />
+      )}
       {step === 2 && (
         <>
           <Section hint={t('settings.countryHint')}>

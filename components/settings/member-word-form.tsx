@@ -19,9 +19,14 @@ const word = requiredText(MAX_LENGTH.memberWord).trim();
 const schema = z.object({ customWordSingular: word, customWordPlural: word });
 const WORD_INPUT = { max: MAX_LENGTH.memberWord, autoCapitalize: 'none' } as const;
 
-type Props = { submitLabel: string; onDone: () => void };
+type Props = {
+  submitLabel: string;
+  onDone: () => void;
+  /** Lays out the form's two parts: a sheet keeps the button in its footer. */
+  layout: (fields: ReactElement, submit: ReactElement) => ReactElement;
+};
 
-export function MemberWordForm({ submitLabel, onDone }: Props): ReactElement {
+export function MemberWordForm({ submitLabel, onDone, layout }: Props): ReactElement {
   const { t } = useTranslation();
   const { memberWord: stored, customWordSingular, customWordPlural } = useSettings();
   const [memberWord, setMemberWord] = useState(stored);
@@ -34,7 +39,7 @@ export function MemberWordForm({ submitLabel, onDone }: Props): ReactElement {
     if (await changeSettings({ memberWord, ...custom })) onDone();
   }
 
-  return (
+  return layout(
     <>
       <AppText>{t('settings.word.question')}</AppText>
       <Section>
@@ -67,12 +72,10 @@ export function MemberWordForm({ submitLabel, onDone }: Props): ReactElement {
           />
         </Card>
       )}
-      <Button
-        label={submitLabel}
-        onPress={() =>
-          memberWord === 'custom' ? handleSubmit((custom) => save(custom))() : save()
-        }
-      />
-    </>
+    </>,
+    <Button
+      label={submitLabel}
+      onPress={() => (memberWord === 'custom' ? handleSubmit((custom) => save(custom))() : save())}
+    />,
   );
 }

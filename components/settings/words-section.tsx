@@ -19,9 +19,15 @@ const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAME
 function MemberWordSheet(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet title={t('settings.word.title')}>
-      <MemberWordForm submitLabel={t('common.save')} onDone={useCloseOverlay()} />
-    </Sheet>
+    <MemberWordForm
+      submitLabel={t('common.save')}
+      onDone={useCloseOverlay()}
+      layout={(fields, submit) => (
+        <Sheet title={t('settings.word.title')} footer={submit}>
+          {fields}
+        </Sheet>
+      )}
+    />
   );
 }
 

@@ -97,8 +97,8 @@ async function withUnfinished<T>(
 }
 
 /**
- * Copies the database and the photos, checks the copy, and only then gives it its name. Taps wait
- * for none of it, except in a browser for the copying itself. `trim` can take rows out of the copy.
+ * Copies the database and the photos, checks the copy, and only then gives it its name. On a phone
+ * no tap waits for it. `trim` can take rows out of the copy.
  */
 export function addCopy(
   files: FileStore,
@@ -117,7 +117,9 @@ export function addCopy(
       if (trim) {
         await copy.exec(OVERWRITE_DELETED);
         await trim(copy);
-        await copy.save();
+        // Saving keeps a browser's worker busy, so it is done only for a reason.
+        const [[changes] = []] = await copy.rows('SELECT total_changes()', []);
+        if (changes) await copy.save();
       }
       // Before a migration the tables are an older release's, so every photo is kept unasked.
       return label.reason === 'migration' ? undefined : readPhotosInUse(copy);
