@@ -43,17 +43,15 @@ export function MemberGrid({ header, footer }: Props): ReactElement {
   const filter = isLarge ? chosenFilter : NO_FILTER;
   const group = groups.find(({ id }) => id === filter.groupId);
   const columns = isCramped ? 1 : Math.floor(textWidth / TILE_WIDTH);
-  // The recent row is waited for: arriving later, it would push the tiles down.
-  const rows =
-    members.data && recentIds
-      ? gridRows(members.data, {
-          columns,
-          search: filter.search,
-          inGroup: group && membersOfBranch(groups, group.id),
-          recentIds,
-          showsCustomFronts,
-        })
-      : undefined;
+  const rows = members.data
+    ? gridRows(members.data, {
+        columns,
+        search: filter.search,
+        inGroup: group && membersOfBranch(groups, group.id),
+        recentIds,
+        showsCustomFronts,
+      })
+    : undefined;
 
   function renderRow(row: GridRow): ReactElement {
     switch (row.kind) {

@@ -16,9 +16,9 @@ import { IS_LONG_ENTRY } from '../database/schema';
  * history, which keeps it in order. Further ahead, it was the history's clock that was wrong, and
  * following it would file every switch from now on under one instant.
  */
-export const CLOCK_SLACK = 2 * HOUR;
+const CLOCK_SLACK = 2 * HOUR;
 /** A second tap this soon on the only fronter is a slip, and must not use up the first's undo. */
-export const DOUBLE_TAP = 2 * SECOND;
+const DOUBLE_TAP = 2 * SECOND;
 const RECENT_ENTRIES = 100;
 
 export async function readCurrentFront(session: Session): Promise<ShownEntry[]> {
@@ -185,5 +185,3 @@ export async function listRecentFronterIds({ db }: Context): Promise<string[]> {
   );
   return rows.map(([memberId]) => memberId);
 }
-
-export { getUndoableChange, undoFrontChange } from './front-undo';
