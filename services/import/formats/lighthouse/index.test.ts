@@ -31,6 +31,18 @@ it.each(Object.keys(SAVED))('reads the same when saved with %s', async (way) => 
   );
 });
 
+it('counts a row of totals as unreadable, and makes no record of it', async () => {
+  const withTotals = (rows) => csv([...rows, ['Total', ...rows[0].slice(2).fill(''), '2']]);
+  const tables = FILES.map(([name, bytes]) => [
+    name,
+    /alters|systems|posts/.test(name) ? withTotals(rowsOf(bytes)) : bytes,
+  ]);
+  const data = await readContent(zipOf(Object.fromEntries(tables)));
+  const clean = await readContent(sampleBytes('lighthouse/export.zip'));
+  expect({ ...data, findings: null }).toEqual({ ...clean, findings: null });
+  expect(findingCounts(data)).toEqual({ ...findingCounts(clean), unreadable: 3 });
+});
+
 it('reads writing with its author, its time and its formatting', async () => {
   const data = await readContent(sampleBytes('lighthouse/export.zip'));
   expect(data.journal[0]).toMatchObject({
