@@ -28,7 +28,11 @@ module.exports = {
       testMatch: ['<rootDir>/**/*.test.tsx'],
       // Without this resolver Reanimated is mocked as {} and the bottom sheet fails to load.
       resolver: 'react-native-worklets/jest/resolver.js',
-      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/setup-screens.ts'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '<rootDir>/testing/setup-screens.ts',
+        '<rootDir>/testing/setup-text-decoder.ts',
+      ],
       transformIgnorePatterns: expo.transformIgnorePatterns.map((pattern) =>
         pattern.replace('(?!(', `(?!(${ES_MODULES}|@shopify|@gorhom|`),
       ),

@@ -27,8 +27,6 @@ export const formats = defineMessages({
       unpackedTooLarge: 'The file is too large: it would unpack to more than 1 GB.',
       largerThanStated:
         'The archive unpacks to more than it says, so it is damaged or too large. Porch unpacks up to 1 GB.',
-      utf16:
-        'It was saved as UTF-16 (“Unicode”), probably by a text editor. Use the original file, or save it as UTF-8.',
       gzipTooLarge:
         'The file is cut short, or would unpack to more than Porch reads: {{megabytes, number}} MB.',
       tooDeep:
@@ -68,8 +66,6 @@ export const formats = defineMessages({
       unpackedTooLarge: 'El archivo es demasiado grande: descomprimido ocuparía más de 1 GB.',
       largerThanStated:
         'El archivo se descomprime a más de lo que indica, así que está dañado o es demasiado grande. Porch descomprime hasta 1 GB.',
-      utf16:
-        'Se guardó como UTF-16 («Unicode»), probablemente con un editor de texto. Usa el archivo original o guárdalo como UTF-8.',
       gzipTooLarge:
         'El archivo está incompleto, o al descomprimirse ocuparía más de lo que Porch lee: {{megabytes, number}} MB.',
       tooDeep:
@@ -109,8 +105,6 @@ export const formats = defineMessages({
       unpackedTooLarge: 'Die Datei ist zu groß: Entpackt wäre sie größer als 1 GB.',
       largerThanStated:
         'Das Archiv ist entpackt größer als angegeben, also beschädigt oder zu groß. Porch entpackt bis zu 1 GB.',
-      utf16:
-        'Sie wurde als UTF-16 („Unicode“) gespeichert, vermutlich von einem Texteditor. Nimm die Originaldatei oder speichere sie als UTF-8.',
       gzipTooLarge:
         'Die Datei ist unvollständig oder wäre entpackt größer, als Porch liest: {{megabytes, number}} MB.',
       tooDeep:
@@ -150,8 +144,6 @@ export const formats = defineMessages({
       unpackedTooLarge: 'Le fichier est trop volumineux : décompressé, il dépasserait 1 Go.',
       largerThanStated:
         'L’archive décompressée dépasse la taille annoncée : elle est endommagée ou trop volumineuse. Porch décompresse jusqu’à 1 Go.',
-      utf16:
-        'Il a été enregistré en UTF-16 (« Unicode »), sans doute par un éditeur de texte. Utilise le fichier d’origine, ou enregistre-le en UTF-8.',
       gzipTooLarge:
         'Le fichier est incomplet, ou dépasserait une fois décompressé ce que Porch lit : {{megabytes, number}} Mo.',
       tooDeep:
@@ -190,8 +182,6 @@ export const formats = defineMessages({
       unpackedTooLarge: 'O arquivo é grande demais: descompactado, passaria de 1 GB.',
       largerThanStated:
         'O pacote descompactado é maior do que informa, então está danificado ou é grande demais. O Porch descompacta até 1 GB.',
-      utf16:
-        'Ele foi salvo como UTF-16 (“Unicode”), provavelmente por um editor de texto. Use o arquivo original ou salve-o como UTF-8.',
       gzipTooLarge:
         'O arquivo está incompleto ou, descompactado, passaria do que o Porch lê: {{megabytes, number}} MB.',
       tooDeep:

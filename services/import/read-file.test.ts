@@ -46,9 +46,6 @@ describe('a file that cannot be read', () => {
     ['only a byte order mark and spaces', '\ufeff \r\n', 'empty'],
     ['a web page', '<!doctype html><p>Please sign in', 'notJson'],
     ['a picture', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0, 0, 16), 'notJson'],
-    ['JSON saved as UTF-16', Buffer.from(`\ufeff${json}`, 'utf16le'), 'utf16'],
-    ['the same, big-endian', Buffer.from(`\ufeff${json}`, 'utf16le').swap16(), 'utf16'],
-    ['the same with no mark, zipped', zipOf({ 'a.json': Buffer.from(json, 'utf16le') }), 'utf16'],
     ['JSON cut inside a text', json.slice(0, -5), 'cutShort'],
     ['JSON cut after an inner brace', json.slice(0, -2), 'cutShort'],
     ['JSON with a stray comma', json.replace(']', ',]'), 'brokenJson'],
@@ -62,6 +59,19 @@ describe('a file that cannot be read', () => {
     ['a zip whose entry lies outside it', withHeaderField(zip, 42, 1e6), 'damaged'],
   ])('names the cause: %s', async (_, content, cause) => {
     await expect(readContent(content)).rejects.toMatchObject(refusal(cause));
+  });
+});
+
+describe('JSON saved as UTF-16', () => {
+  const name = 'Émile 🌙'.repeat(40_000);
+  const json = JSON.stringify({ tuppers: [{ name }] });
+
+  it.each([
+    ['by Notepad', () => Buffer.from(`\ufeff${json}`, 'utf16le')],
+    ['big-endian', () => Buffer.from(`\ufeff${json}`, 'utf16le').swap16()],
+    ['with no mark, and zipped', () => zipOf({ 'a.json': Buffer.from(json, 'utf16le') })],
+  ])('reads like UTF-8: %s', async (_, content) => {
+    expect((await names(content()))[0] === name).toBe(true);
   });
 });
 

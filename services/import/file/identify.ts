@@ -3,7 +3,7 @@ import { strFromU8 } from 'fflate';
 import type { Pace } from '@/utils/pace';
 
 import { type Content, readHead } from './content';
-import { isUtf16Json, mayBeJson } from './json';
+import { decoderFor, mayBeJson } from './json';
 import type { Format } from '../format';
 import { FORMATS } from '../formats';
 import type { ReadFile } from '../incoming';
@@ -18,7 +18,7 @@ const WRAPPERS = {
 type Wrapper = keyof typeof WRAPPERS;
 
 export type Identity =
-  | { kind: Wrapper | 'json' | 'empty' | 'utf16' | 'notJson'; format?: undefined }
+  | { kind: Wrapper | 'json' | 'empty' | 'notJson'; format?: undefined }
   | { kind: 'binary' | 'streamed'; format: Format<ReadFile> };
 
 /** What a content is, by its first bytes alone: a video picked by mistake is not read through. */
@@ -32,8 +32,7 @@ export async function identify(content: Content, pace: Pace): Promise<Identity> 
   const binary = FORMATS.find((format) => format.binary?.matches(head));
   if (binary) return { kind: 'binary', format: binary };
 
-  const start = new TextDecoder().decode(head);
-  if (isUtf16Json(start)) return { kind: 'utf16' };
+  const start = decoderFor(head).decode(head);
   if (!mayBeJson(start)) return { kind: 'notJson' };
   const streamed = FORMATS.find((format) => format.streamed?.matches(start));
   return streamed ? { kind: 'streamed', format: streamed } : { kind: 'json' };

@@ -1,13 +1,16 @@
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+
 import { fileFromBytes } from '@/services/device/picked-file';
 import { Pace } from '@/utils/pace';
 
-import { type Content, contentOf, verify, verifyIfSuspect } from './content';
+import { type Content, contentOf, readHead, verify, verifyIfSuspect } from './content';
 import { JsonReader } from './json-reader';
 import { checkSize, isUnreadable, unreadable } from './unreadable';
 
-/** What Windows editors call "Unicode" reads as an unknown mark and a NUL beside each letter. */
-export function isUtf16Json(start: string): boolean {
-  return /^\ufffd{0,2}\0?[\s[{]\0[\t-~]/.test(start);
+/** UTF-8, or the UTF-16 of Notepad and PowerShell. JSON starts in ASCII, where that has a NUL. */
+export function decoderFor(head: Uint8Array): InstanceType<typeof TextDecoder> {
+  const unmarked = head[0] === 0 ? 'utf-16be' : head[1] === 0 ? 'utf-16le' : 'utf-8';
+  return new TextDecoder(getBOMEncoding(head) ?? unmarked);
 }
 
 /** Whether text that starts like this may be a JSON list or object. Blank text may yet go on. */
@@ -16,19 +19,21 @@ export function mayBeJson(start: string): boolean {
 }
 
 async function* decodePieces(content: Content, pace: Pace): AsyncGenerator<string> {
-  const decoder = new TextDecoder();
+  const decoder = decoderFor(await readHead(content, pace));
   for await (const piece of content.pieces(pace)) yield decoder.decode(piece, { stream: true });
   yield decoder.decode();
 }
 
 /** On a phone the decoder is JavaScript, and the platform decodes a file many times faster. */
 async function* decodeAtOnce(content: Content, pace: Pace): AsyncGenerator<string> {
-  if (!content.file) return yield* decodePieces(content, pace);
+  if (!content.file || decoderFor(await readHead(content, pace)).encoding !== 'utf-8') {
+    return yield* decodePieces(content, pace);
+  }
   const text = await content.file.text();
   yield text.startsWith('\ufeff') ? text.slice(1) : text;
 }
 
-/** A reader of UTF-8 JSON, with or without a byte order mark, that holds little of it at a time. */
+/** A reader of JSON, with or without a byte order mark, that holds little of it at a time. */
 export function openJson(content: Content, pace: Pace): JsonReader {
   return new JsonReader(decodePieces(content, pace), pace);
 }

@@ -52,7 +52,7 @@ class Surveyor {
   async asCandidate(entry: ZipEntry): Promise<Candidate | undefined> {
     const identity = await identify(entry, this.pace);
     const { kind } = identity;
-    if (kind === 'empty' || kind === 'utf16' || kind === 'notJson') {
+    if (kind === 'empty' || kind === 'notJson') {
       if (/\.json$/i.test(entry.baseName)) throw unreadable(kind);
       return undefined;
     }
