@@ -4,7 +4,7 @@ import { type Field, fieldsOf } from '@/services/records/fields';
 import { RECORDS } from '@/services/records/registry';
 import { type ImportLink, OWN_SOURCE } from '@/types/import-link';
 
-import { fieldJson, fieldsJson, listJson, objectJson } from './json-sql';
+import { columnJson, fieldsJson, objectJson } from './json-sql';
 import type { SteadyReader } from './steady-reader';
 
 /** A block's links share their source and type, so those are written once. */
@@ -12,8 +12,8 @@ const COLUMNS = fieldsOf(importLinks).filter(
   ({ name }) => !['source', 'recordType'].includes(name),
 );
 
-function columnJson(field: Field): string {
-  const pair = `',"${field.name}":' || ${listJson(fieldJson(field))}`;
+function columnIfUsed(field: Field): string {
+  const pair = `',"${field.name}":' || ${columnJson(field)}`;
   return `iif(count(${field.column}), ${pair}, '')`;
 }
 
@@ -35,7 +35,7 @@ export async function* linkBlocks(
     const pages = reader.pages<[string]>({
       table: 'import_links',
       key: 'external_id',
-      select: `concat(${COLUMNS.map(columnJson).join(', ')})`,
+      select: `concat(${COLUMNS.map(columnIfUsed).join(', ')})`,
       scope: { where: 'source = ? AND record_type = ?', params: [source, recordType] },
       filter: source === OWN_SOURCE ? `NOT (${isImplied(recordType)})` : undefined,
     });

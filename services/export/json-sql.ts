@@ -14,7 +14,7 @@ const BY_KIND: Partial<Record<FieldKind, (column: string) => string>> = {
   json: (column) => `coalesce(${column}, 'null')`,
 };
 
-export function fieldJson({ kind, column }: Field): string {
+function fieldJson({ kind, column }: Field): string {
   return BY_KIND[kind]?.(column) ?? `json_quote(${column})`;
 }
 
@@ -24,12 +24,17 @@ export function fieldsJson(fields: Field[]): Record<string, string> {
 
 /** An object from SQL that gives each of its values as JSON. The names must be plain words. */
 export function objectJson(values: Record<string, string>): string {
-  const pairs = Object.keys(values).map((name) => `"${name}":%s`);
-  return `format('{${pairs.join(',')}}', ${Object.values(values).join(', ')})`;
+  const pairs = Object.entries(values).map(([name, value]) => `"${name}":', ${value}, '`);
+  return `concat('{${pairs.join(',')}}')`;
 }
 
-export function listJson(item: string): string {
+function listJson(item: string): string {
   return `concat('[', group_concat(${item}, ','), ']')`;
+}
+
+/** One column of all the rows, as a list. */
+export function columnJson(field: Field): string {
+  return field.kind in BY_KIND ? listJson(fieldJson(field)) : `json_group_array(${field.column})`;
 }
 
 /** The list that belongs to the row called `record`. */

@@ -10,11 +10,12 @@ export function isoTime(time: number): string {
 /** A further key of an open object. Each of `runs` is some of its list's items, or none. */
 export async function* listText(key: string, runs: Texts): AsyncGenerator<string> {
   yield `,\n"${key}":[`;
-  let comma = '';
+  let isFirst = true;
   for await (const run of runs) {
     if (!run) continue;
-    yield comma + run;
-    comma = ',';
+    if (!isFirst) yield ',';
+    yield run;
+    isFirst = false;
   }
   yield ']';
 }

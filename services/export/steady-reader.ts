@@ -7,12 +7,6 @@ import type { Pace } from '@/utils/pace';
 const ROWS_PER_PAGE = 1000;
 const WATCHED_TABLES = [...RECORD_TABLES, 'import_links', 'import_files'];
 
-export class RecordsChanged extends AppError {
-  constructor() {
-    super('exporting.errors.changedMeanwhile');
-  }
-}
-
 export type PagedQuery = {
   table: string;
   /** The indexed column that orders the rows. Rows that share a value share a page. */
@@ -41,7 +35,9 @@ export class SteadyReader {
     await this.pace.breathe();
     return this.db.read((session) => {
       const changes = this.db.countChanges(WATCHED_TABLES);
-      if (changes !== (this.changesAtStart ??= changes)) throw new RecordsChanged();
+      if (changes !== (this.changesAtStart ??= changes)) {
+        throw new AppError('exporting.errors.changedMeanwhile');
+      }
       return work(session);
     });
   }
