@@ -7,7 +7,14 @@ import type { Place, PlaceKind } from '@/types/place';
 
 import type { Context } from '../context';
 import type { Session } from '../database/database';
-import { chatMessages, frontEntries, journalEntries, notes, polls } from '../database/schema';
+import {
+  chatMessages,
+  frontEntries,
+  HAS_WORDS,
+  journalEntries,
+  notes,
+  polls,
+} from '../database/schema';
 import { rowidsAcross } from '../front/front-rows';
 import { waitsFor } from '../together/note-waiting';
 import { awaitsVoteOf } from '../together/poll.service';
@@ -61,7 +68,7 @@ function listStreams(filter: CatchUpFilter, runningRowids: unknown[]): Stream[] 
   const { since, readerId, writtenOnly } = filter;
   const [startAt, createdAt, updatedAt] = [sql`start_at`, sql`created_at`, sql`updated_at`];
   const isNew = { time: createdAt, where: gte(createdAt, since) };
-  const isWanted = writtenOnly ? sql`(status <> '' OR notes <> '')` : undefined;
+  const isWanted = writtenOnly ? sql`(${sql.raw(HAS_WORDS)})` : undefined;
   const front = {
     kind: 'front',
     table: frontEntries,

@@ -24,21 +24,31 @@ export async function readCandidates(
   word: string,
   top: Position,
 ): Promise<{ candidates: Candidate[]; next: Position | null }> {
-  const { table, time = 'rowid', texts, lists = [], rowsPerRead, ...shown } = SOURCES[kind];
-  const below = `FROM ${table} WHERE (${time}, rowid) < (?, ?)`;
-  const order = `ORDER BY ${time} DESC, rowid DESC`;
+  const {
+    table,
+    time = 'rowid',
+    where = 'true',
+    texts,
+    lists = [],
+    rowsPerRead,
+    ...shown
+  } = SOURCES[kind];
+  const below = `FROM ${table} WHERE (${where}) AND (${time}, rowid) < (?, ?)`;
   const [next = null] = await rows<Position>(
-    `SELECT ${time}, rowid ${below} ${order} LIMIT 1 OFFSET ${rowsPerRead - 1}`,
+    `SELECT ${time}, rowid ${below} ORDER BY ${time} DESC, rowid DESC
+     LIMIT 1 OFFSET ${rowsPerRead - 1}`,
     top,
   );
-  const found = await rows<[string]>(
-    `SELECT json_object('id', id, 'rowid', rowid, 'at', ${time},
+  // One JSON text crosses from SQLite faster than a row for each record.
+  const [found] = await rows<[string]>(
+    `SELECT json_group_array(json_object('id', id, 'rowid', rowid, 'at', ${time},
        'memberId', ${shown.memberId ?? 'NULL'}, 'channelId', ${shown.channelId ?? 'NULL'},
        'title', ${shown.title ?? 'NULL'},
-       'texts', json_array(${[...texts, ...lists.map((list) => `json((${list}))`)].join()}))
+       'texts', json_array(${[...texts, ...lists.map((list) => `json((${list}))`)].join()})))
      ${below} AND (${time}, rowid) >= (?, ?)
-       AND (${lists.length > 0 ? 'true OR' : ''} ${texts.map(mayHold).join(' OR ')}) ${order}`,
+       AND (${lists.length > 0 ? 'true OR' : ''} ${texts.map(mayHold).join(' OR ')})`,
     [...top, ...(next ?? BOTTOM), ...texts.map(() => word)],
   );
-  return { candidates: found.map(([json]) => JSON.parse(json) as Candidate), next };
+  const candidates = JSON.parse(found![0]) as Candidate[];
+  return { candidates: candidates.sort((a, b) => b.at - a.at || b.rowid - a.rowid), next };
 }

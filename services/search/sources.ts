@@ -1,10 +1,14 @@
 import type { PlaceKind } from '@/types/place';
 
+import { HAS_WORDS } from '../database/schema';
+
 /** Where one kind of record is searched. The values are SQL over its table. */
 export type Source = {
   table: string;
   /** The indexed column that results are ordered by. Without one, they are ordered by name. */
   time?: string;
+  /** Leaves out rows with nothing to search. */
+  where?: string;
   memberId?: string;
   channelId?: string;
   title?: string;
@@ -71,8 +75,9 @@ export const SOURCES: Record<PlaceKind, Source> = {
   front: {
     table: 'front_entries',
     time: 'start_at',
+    where: HAS_WORDS,
     memberId: 'member_id',
     texts: ['status', 'notes'],
-    rowsPerRead: 4000,
+    rowsPerRead: 2000,
   },
 };

@@ -29,6 +29,7 @@ ALTER TABLE `notes` ADD `settled` integer DEFAULT false NOT NULL;--> statement-b
 CREATE INDEX `notes_by_date` ON `notes` (`created_at`);--> statement-breakpoint
 ALTER TABLE `poll_votes` ADD `comment` text;--> statement-breakpoint
 ALTER TABLE `polls` ADD `description` text;--> statement-breakpoint
+CREATE INDEX `front_entries_written` ON `front_entries` (`start_at`,`status`,`notes`,`member_id`,`id`) WHERE status IS NOT NULL OR notes IS NOT NULL;--> statement-breakpoint
 DELETE FROM `local_state` WHERE `key` = 'front.lastChange';--> statement-breakpoint
 CREATE TABLE `new_import_links` (
 	`source` text NOT NULL,

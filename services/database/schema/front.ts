@@ -8,6 +8,9 @@ import { members } from './members';
 /** A query must hold these very words for SQLite to use the index of long entries. */
 export const IS_LONG_ENTRY = `end_at - start_at > ${DAY}`;
 
+/** Likewise for the index of entries with a status or notes. */
+export const HAS_WORDS = 'status IS NOT NULL OR notes IS NOT NULL';
+
 export const frontEntries = sqliteTable(
   'front_entries',
   {
@@ -26,6 +29,10 @@ export const frontEntries = sqliteTable(
     index('front_entries_by_member').on(table.memberId, table.startAt, table.endAt),
     // With this, what ran at an instant is found without reading all that began before it.
     index('front_entries_long').on(table.endAt, table.startAt).where(sql.raw(IS_LONG_ENTRY)),
+    // Search reads only the entries that have words, and all that it shows of them, from here.
+    index('front_entries_written')
+      .on(table.startAt, table.status, table.notes, table.memberId, table.id)
+      .where(sql.raw(HAS_WORDS)),
     // Finds the current front at once, and refuses a second open entry for one member.
     uniqueIndex('front_entries_open')
       .on(table.memberId)
