@@ -6,7 +6,7 @@ export const exportPluralKit = defineMessages({
     about:
       'In a direct message to PluralKit, send pk;import with this file attached. It updates the profiles that are already there with what is written here.',
     holds:
-      'Holds: {{members}}, groups and switches. Custom fronts become PluralKit members. No photos or notes.',
+      'Holds: the system’s profile, {{members}}, groups and switches. Custom fronts become PluralKit members. No photos or notes.',
     limits:
       'Descriptions are cut to 1,000 characters, and only the latest 100,000 switches fit. PluralKit normally takes up to 1,000 profiles and 250 groups.',
     private: 'Mark everything private',
@@ -20,7 +20,7 @@ export const exportPluralKit = defineMessages({
     about:
       'En un mensaje directo a PluralKit, envía pk;import con este archivo adjunto. Actualiza los perfiles que ya están allí con lo escrito aquí.',
     holds:
-      'Incluye: {{members}}, grupos y cambios. Los frentes personalizados pasan a ser miembros de PluralKit. Sin fotos ni notas.',
+      'Incluye: el perfil del sistema, {{members}}, grupos y cambios. Los frentes personalizados pasan a ser miembros de PluralKit. Sin fotos ni notas.',
     limits:
       'Las descripciones se recortan a 1000 caracteres y solo caben los últimos 100 000 cambios. PluralKit suele aceptar hasta 1000 perfiles y 250 grupos.',
     private: 'Marcar todo como privado',
@@ -34,7 +34,7 @@ export const exportPluralKit = defineMessages({
     about:
       'Sende PluralKit in einer Direktnachricht pk;import mit dieser Datei. Profile, die es dort schon gibt, werden mit dem aktualisiert, was hier steht.',
     holds:
-      'Enthält: {{members}}, Gruppen und Wechsel. Eigene Fronts werden zu PluralKit-Mitgliedern. Keine Fotos oder Notizen.',
+      'Enthält: das Systemprofil, {{members}}, Gruppen und Wechsel. Eigene Fronts werden zu PluralKit-Mitgliedern. Keine Fotos oder Notizen.',
     limits:
       'Beschreibungen werden auf 1.000 Zeichen gekürzt, und nur die letzten 100.000 Wechsel passen. PluralKit nimmt normalerweise bis zu 1.000 Profile und 250 Gruppen.',
     private: 'Alles als privat markieren',
@@ -48,7 +48,7 @@ export const exportPluralKit = defineMessages({
     about:
       'En message privé à PluralKit, envoie pk;import avec ce fichier joint. Les profils qui y sont déjà sont mis à jour avec ce qui est écrit ici.',
     holds:
-      'Contient : {{members}}, groupes et switchs. Les fronts personnalisés deviennent des membres PluralKit. Ni photos ni notes.',
+      'Contient : le profil du système, {{members}}, groupes et switchs. Les fronts personnalisés deviennent des membres PluralKit. Ni photos ni notes.',
     limits:
       'Les descriptions sont coupées à 1 000 caractères, et seuls les 100 000 derniers switchs tiennent. PluralKit accepte en général jusqu’à 1 000 profils et 250 groupes.',
     private: 'Tout marquer comme privé',
@@ -62,7 +62,7 @@ export const exportPluralKit = defineMessages({
     about:
       'Em uma mensagem direta ao PluralKit, envie pk;import com este arquivo anexado. Os perfis que já estão lá são atualizados com o que está escrito aqui.',
     holds:
-      'Inclui: {{members}}, grupos e trocas. Fronts personalizados viram membros do PluralKit. Sem fotos nem notas.',
+      'Inclui: o perfil do sistema, {{members}}, grupos e trocas. Fronts personalizados viram membros do PluralKit. Sem fotos nem notas.',
     limits:
       'As descrições são cortadas em 1.000 caracteres, e só cabem as últimas 100.000 trocas. O PluralKit costuma aceitar até 1.000 perfis e 250 grupos.',
     private: 'Marcar tudo como privado',

@@ -23,7 +23,7 @@ export const exporting = defineMessages({
     pluralPort: {
       title: 'For another app',
       about: 'PluralPort, also called OpenPlural, is a format that several plural apps share.',
-      holds: 'Holds: {{members}}, photos, groups and front history.',
+      holds: 'Holds: the system’s profile, {{members}}, photos, groups and front history.',
       leavesOut:
         'Leaves out: notes, chat, journal, polls, the safety plan, the crisis message, reminders and settings.',
       kind: 'Kind of file',
@@ -71,7 +71,7 @@ export const exporting = defineMessages({
       title: 'Para otra app',
       about:
         'PluralPort, también llamado OpenPlural, es un formato que comparten varias apps plurales.',
-      holds: 'Incluye: {{members}}, fotos, grupos e historial del frente.',
+      holds: 'Incluye: el perfil del sistema, {{members}}, fotos, grupos e historial del frente.',
       leavesOut:
         'No incluye: notas, chat, diario, encuestas, el plan de seguridad, el mensaje de crisis, recordatorios ni ajustes.',
       kind: 'Tipo de archivo',
@@ -119,7 +119,7 @@ export const exporting = defineMessages({
     pluralPort: {
       title: 'Für eine andere App',
       about: 'PluralPort, auch OpenPlural genannt, ist ein Format, das mehrere Plural-Apps teilen.',
-      holds: 'Enthält: {{members}}, Fotos, Gruppen und Front-Verlauf.',
+      holds: 'Enthält: das Systemprofil, {{members}}, Fotos, Gruppen und Front-Verlauf.',
       leavesOut:
         'Enthält nicht: Notizen, Chat, Tagebuch, Umfragen, Notfallplan, Krisennachricht, Erinnerungen und Einstellungen.',
       kind: 'Dateiart',
@@ -168,7 +168,8 @@ export const exporting = defineMessages({
       title: 'Pour une autre appli',
       about:
         'PluralPort, aussi appelé OpenPlural, est un format commun à plusieurs applis plurielles.',
-      holds: 'Contient : {{members}}, photos, groupes et historique de front.',
+      holds:
+        'Contient : le profil du système, {{members}}, photos, groupes et historique de front.',
       leavesOut:
         'Ne contient pas : notes, discussions, journal, sondages, plan de sécurité, message de crise, rappels et réglages.',
       kind: 'Type de fichier',
@@ -217,7 +218,7 @@ export const exporting = defineMessages({
       title: 'Para outro app',
       about:
         'PluralPort, também chamado de OpenPlural, é um formato que vários apps plurais compartilham.',
-      holds: 'Inclui: {{members}}, fotos, grupos e histórico de front.',
+      holds: 'Inclui: o perfil do sistema, {{members}}, fotos, grupos e histórico de front.',
       leavesOut:
         'Não inclui: recados, chat, diário, enquetes, o plano de segurança, a mensagem de crise, lembretes e configurações.',
       kind: 'Tipo de arquivo',

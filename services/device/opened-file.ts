@@ -14,13 +14,12 @@ function isOpenedFile(address: string): boolean {
   return /^file:\/\/.*\/Documents\/Inbox\/[^/]+$/.test(address);
 }
 
+/** Android's providers put a whole path, or only a number, into the address's last part. */
 function nameIn(address: string): string {
-  const last = address.slice(address.lastIndexOf('/') + 1);
-  // Android's providers put a whole path, or only a number, into the last part.
-  return new URLSearchParams(`name=${last.replaceAll('+', '%2B')}`)
-    .get('name')!
-    .split(/[/:]/)
-    .at(-1)!;
+  // Unlike decodeURIComponent, this never throws on a stray percent sign.
+  const query = `path=${address.replace(/[+&]/g, encodeURIComponent)}`;
+  const path = new URLSearchParams(query).get('path') ?? '';
+  return path.replace(/^.*[/:]/s, '').normalize();
 }
 
 /** iOS copies each file into the app's inbox, where one that was never taken would stay. */
