@@ -46,6 +46,7 @@ it('adding twice equals adding once', () =>
       await startWith(earlier);
       await add(context, file, answers);
       const once = await readEverything(context);
+      context.clock.time += 1000;
       expect(addedInAll(await add(context, file, answers))).toBe(0);
       expect(await readEverything(context)).toEqual(once);
     }),

@@ -3,7 +3,7 @@ import { collectionOf, RECORDS } from '@/services/records/registry';
 import { COLLECTIONS } from '@/types/import-link';
 
 import type { Incoming } from '../incoming';
-import type { GroupInFile } from '../preview';
+import type { GroupInFile, MemberOutcome } from '../preview';
 import { typeOf } from './differences/shown';
 import { parentsFirst } from './groups';
 import type { Planning } from './planning';
@@ -65,4 +65,17 @@ export async function leaveOut(planning: Planning): Promise<void> {
       if (isOut) list.fates[index] = 'leftOut';
     });
   }
+}
+
+export function isAnyLeftOut({ lists }: Planning): boolean {
+  return Object.values(lists).some(
+    ({ isLeftOut, fates }) => isLeftOut || fates.includes('leftOut'),
+  );
+}
+
+export function withWhoStaysOut({ lists }: Planning, members: MemberOutcome[]): MemberOutcome[] {
+  return members.map((member) => {
+    const fate = lists.members.fates[member.index];
+    return fate === 'leftOut' || fate === 'deletedHere' ? { ...member, staysOut: fate } : member;
+  });
 }

@@ -129,7 +129,12 @@ export async function matchMembers(
     const { name, pronouns, color, isCustomFront } = member;
     const target = ours.get(lists.members.ids[index] ?? null) ?? null;
     return {
-      ...{ index, name, pronouns, color, isCustomFront, target },
+      index,
+      name,
+      pronouns,
+      color,
+      isCustomFront,
+      target,
       matchedBy: target && 'link',
       hasNamesake: false,
       needsChecking: null,

@@ -15,7 +15,7 @@ import { listRemovedRecords } from './differences/removed-records';
 import { versionsOf } from './differences/versions';
 import { matchGroups } from './groups';
 import { type HistoryPlan, planHistory } from './history';
-import { leaveOut, listGroupsInFile } from './left-out';
+import { isAnyLeftOut, leaveOut, listGroupsInFile, withWhoStaysOut } from './left-out';
 import { matchMembers } from './members';
 import { type PhotoPlan, planPhotos } from './photos';
 import type { Planning } from './planning';
@@ -51,15 +51,17 @@ async function followLinks(
   const standing = await findStanding(stored, incoming, lists.members, versions.fingerprint);
   const planning: Planning = {
     ...request,
-    ...{ stored, lists, versions, standing, findings: new Findings(incoming.findings) },
-    ...{
-      moves: new Map(),
-      restoredMembers: new Set(),
-      differences: [],
-      deleted: [],
-      edits: [],
-      removals: [],
-    },
+    stored,
+    lists,
+    versions,
+    standing,
+    findings: new Findings(incoming.findings),
+    moves: new Map(),
+    restoredMembers: new Set(),
+    differences: [],
+    deleted: [],
+    edits: [],
+    removals: [],
   };
   return { planning, linked };
 }
@@ -74,7 +76,7 @@ export async function workOutPlan(
   const hasRecords = incoming.own !== null || COLLECTIONS.some((name) => incoming[name].length > 0);
   if (replaces && !hasRecords) throw new AppError('importing.errors.nothingToReplaceWith');
 
-  // 1. Links, for every list before anything else, so that likeness takes no record that is spoken for.
+  // 1. Links, for every list first, so that likeness takes no record that is spoken for.
   const stored = new StoredRecords(replaces ? null : session, pace);
   const { planning, linked } = await followLinks(stored, request);
   pace.progress(0.4);
@@ -110,31 +112,8 @@ export async function workOutPlan(
   reportSharedVotes(planning);
   const present = await countHere(session);
   const isEmptyHere = Object.values(present).every((count) => count === 0);
-  const settings = replaces || isEmptyHere ? (incoming.own?.settings ?? null) : null;
   const { lists, versions, standing, edits, removals, differences, deleted } = planning;
-  for (const outcome of members) {
-    const fate = lists.members.fates[outcome.index];
-    outcome.staysOut = fate === 'leftOut' || fate === 'deletedHere' ? fate : null;
-  }
-  const preview: ImportPreview = {
-    ...{ format: incoming.format, producer: incoming.producer, fileTime: incoming.fileTime },
-    span: await findSpan(incoming, pace),
-    counts: countOutcomes(planning, history, photos),
-    findings: planning.findings.list(),
-    groups: listGroupsInFile(incoming),
-    ...{ members, differences, deleted, ...history.preview },
-    canCompareAgain: standing.isKnown && !incoming.own,
-    alsoBrings: settings ? [...brought, 'settings'] : brought,
-    // Another app's file does not take the place of our reminders.
-    willRemove: replaces ? { ...present, ...(!incoming.own && { reminders: 0 }) } : null,
-    offersReplace: hasRecords && (!isEmptyHere || incoming.own !== null),
-  };
-  pace.progress(1);
-  const missingLinks = COLLECTIONS.flatMap((collection) => linked[collection].missingLinks);
-  const isWholeFile = COLLECTIONS.every(
-    (name) => !lists[name].isLeftOut && !lists[name].fates.includes('leftOut'),
-  );
-  const decisions = {
+  const decisions: Decisions = {
     lists,
     versions,
     standing,
@@ -142,9 +121,28 @@ export async function workOutPlan(
     removals,
     history,
     photos,
-    missingLinks,
-    settings,
-    isWholeFile,
+    missingLinks: COLLECTIONS.flatMap((collection) => linked[collection].missingLinks),
+    settings: replaces || isEmptyHere ? (incoming.own?.settings ?? null) : null,
+    isWholeFile: !isAnyLeftOut(planning),
   };
+  const preview: ImportPreview = {
+    format: incoming.format,
+    producer: incoming.producer,
+    fileTime: incoming.fileTime,
+    span: await findSpan(incoming, pace),
+    counts: countOutcomes(planning, history, photos),
+    findings: planning.findings.list(),
+    members: withWhoStaysOut(planning, members),
+    groups: listGroupsInFile(incoming),
+    ...history.preview,
+    differences,
+    deleted,
+    canCompareAgain: standing.isKnown && !incoming.own,
+    alsoBrings: decisions.settings ? [...brought, 'settings'] : brought,
+    // Another app's file does not take the place of our reminders.
+    willRemove: replaces ? { ...present, ...(!incoming.own && { reminders: 0 }) } : null,
+    offersReplace: hasRecords && (!isEmptyHere || incoming.own !== null),
+  };
+  pace.progress(1);
   return { decisions, preview };
 }

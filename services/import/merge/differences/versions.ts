@@ -62,10 +62,12 @@ class VersionMaker {
 
   constructor(private readonly incoming: Incoming) {
     this.memberHashes = incoming.members.map(({ key }) => hashOf(key));
+    // The time of a file that gives none may be that of reading it.
+    const exportedAt = incoming.isUndated ? 0 : incoming.fileTime;
     const counts = COLLECTIONS.map((collection) => incoming[collection].length).join();
     this.fingerprint = this.memberHashes.reduce(
       (sum, hash) => (sum + hash) | 0,
-      hashOf(counts, hashOf(incoming.fileTime)),
+      hashOf(counts, hashOf(exportedAt)),
     );
   }
 

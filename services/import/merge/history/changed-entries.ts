@@ -41,20 +41,29 @@ function standingGuess(link: Link, own: EntryHere[], time: MemberTime): number |
   return time.entryCovering({ from: guess - 1, to: guess }) ? guess : null;
 }
 
+/** What the file says of an entry that it has not said before. */
+function newsOf(merge: HistoryMerge, index: number, link: Link): { role: boolean; times: boolean } {
+  // Release 1 gave roles by other rules, so those are not held against its entries.
+  if (comparesAll(merge) || link.version === null)
+    return { role: link.outcome !== null, times: true };
+  const entry = merge.incoming.frontEntries[index]!;
+  const remembered = new Remembered(link.version);
+  const inRole = timesToken(merge.incoming, entry, entry.isPrimary);
+  const inOtherRole = timesToken(merge.incoming, entry, !entry.isPrimary);
+  return {
+    role: !remembered.spokeOf(inRole),
+    times: !remembered.said(inRole) && !remembered.said(inOtherRole),
+  };
+}
+
 /** Whether the file has time that is not here, or what the entry brought is no longer the file's. */
 function differs(merge: HistoryMerge, index: number, own: EntryHere[], time: MemberTime): boolean {
   const { incoming, lists, here } = merge;
   const entry = incoming.frontEntries[index]!;
   const link = lists.frontEntries.links[index]!;
-  const remembered =
-    comparesAll(merge) || link.version === null ? null : new Remembered(link.version);
-  const [inRole, inOtherRole] = [
-    timesToken(incoming, entry, entry.isPrimary),
-    timesToken(incoming, entry, !entry.isPrimary),
-  ];
-  const roleIsNews = remembered ? !remembered.spokeOf(inRole) : link.outcome !== null;
-  if (roleIsNews && own.some(({ isPrimary }) => isPrimary !== entry.isPrimary)) return true;
-  if (remembered?.said(inRole) || remembered?.said(inOtherRole)) return false;
+  const news = newsOf(merge, index, link);
+  if (news.role && own.some(({ isPrimary }) => isPrimary !== entry.isPrimary)) return true;
+  if (!news.times) return false;
 
   const span = spanOf(entry);
   const found = here.get(link.recordId);
@@ -68,12 +77,9 @@ function differs(merge: HistoryMerge, index: number, own: EntryHere[], time: Mem
   const person = personOf(merge, index);
   if (own.some((ours) => ours.person !== person || !isWithin(undisputedSpan(ours), span)))
     return true;
-  return (
-    time.missingOf({
-      from: span.from,
-      to: Math.min(span.to, standingGuess(link, own, time) ?? Infinity),
-    }).length > 0
-  );
+  // Time after a guessed end is added without asking.
+  const to = Math.min(span.to, standingGuess(link, own, time) ?? Infinity);
+  return time.missingOf({ from: span.from, to }).length > 0;
 }
 
 function offerTimes(merge: HistoryMerge, index: number, own: EntryHere[]): boolean {
@@ -127,11 +133,9 @@ export async function compareLinkedEntries(merge: HistoryMerge): Promise<EntryHe
       addToGroup(wanted, index, span);
       toRelease.push(...own);
     } else if (own.some((ours) => !isSameSpan(undisputedSpan(ours), span))) {
-      if (
-        !own.every((ours) => mayBeRecut(merge, ours, link!) && isWithin(undisputedSpan(ours), span))
-      )
-        return;
-      if (own.some(({ isPrimary }) => isPrimary !== entry.isPrimary)) return;
+      const isPartOfEntry = (ours: EntryHere): boolean =>
+        ours.isPrimary === entry.isPrimary && isWithin(undisputedSpan(ours), span);
+      if (!own.every((ours) => isPartOfEntry(ours) && mayBeRecut(merge, ours, link!))) return;
       toRelease.push(...own);
       replaced.push(...own.map((ours) => ({ entry: ours, link: undefined, mustGo: false })));
     }

@@ -1,6 +1,7 @@
 /** What the links of the entries that the merge has looked at are to say. */
-import { LINK_OUTCOME } from '@/types/import-link';
+import { LINK_OUTCOME, type LinkOutcome } from '@/types/import-link';
 
+import type { EntryHere } from './entry-here';
 import { type HistoryMerge, personOf, stays, timeHereNow } from './history-merge';
 import { spanOf } from './spans';
 import { type Link, NO_RECORD, PIECE_MARK, unstoredLink } from '../links';
@@ -17,6 +18,14 @@ function guessAfter(
   const isKnownNow = standing.isNews && incoming.frontEntries[index]!.endAt !== null;
   const runsHere = brought.get(index)?.some((ours) => ours.to === Infinity && stays(ours));
   return isKnownNow || runsHere ? null : (lists.frontEntries.links[index]?.guessedEnd ?? null);
+}
+
+/** `whileRunning` is the entry's earlier link, if the file still has the entry running. */
+function outcomeOf(own: EntryHere[], whileRunning: Link | undefined): LinkOutcome {
+  if (own.length === 0) return LINK_OUTCOME.found;
+  const cameRunning =
+    own.some(({ to }) => to === Infinity) || whileRunning?.outcome === LINK_OUTCOME.broughtRunning;
+  return cameRunning ? LINK_OUTCOME.broughtRunning : LINK_OUTCOME.brought;
 }
 
 /** Also settles each entry's fate, since one of which nothing is here was skipped. */
@@ -41,17 +50,10 @@ export async function linkEntries(
       own.find((ours) => ours === linked) ??
       own[0] ??
       (linked && stays(linked) ? linked : timeOf(personOf(merge, index)).entryCovering(span));
+    // Its counterpart lies before all that was read, and its link stays as it is.
     if (!main && list.ids[index] !== null && !linked) return;
 
-    const runsOn =
-      own.some(({ to }) => to === Infinity) ||
-      (entry.endAt === null && earlier?.outcome === LINK_OUTCOME.broughtRunning);
-    const outcome =
-      own.length === 0
-        ? LINK_OUTCOME.found
-        : runsOn
-          ? LINK_OUTCOME.broughtRunning
-          : LINK_OUTCOME.brought;
+    const outcome = outcomeOf(own, entry.endAt === null ? earlier : undefined);
     links.set(index, { recordId: main?.id ?? NO_RECORD, outcome, guessedEnd });
     for (const piece of own.filter((ours) => ours !== main && ours.state === 'added')) {
       const link = unstoredLink(`${entry.key}${PIECE_MARK}${piece.from}`, piece.id, outcome);

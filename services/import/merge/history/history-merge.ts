@@ -155,7 +155,11 @@ export async function startHistoryMerge(planning: Planning): Promise<HistoryMerg
   incoming.members.forEach(({ name }, index) => names.set(index, name));
   const merge: HistoryMerge = {
     ...planning,
-    ...{ here, names, revisited, runningInFile, goneLinks },
+    here,
+    names,
+    revisited,
+    runningInFile,
+    goneLinks,
     file: await FileFronts.since(here.size > 0 ? from : earliestRunning, planning),
     hereOf: new Map(),
     brought: new Map(),

@@ -28,7 +28,11 @@ export type HistoryPlan = {
 };
 
 const NOTHING: HistoryPlan = {
-  ...{ removedIds: [], written: [], links: new Map(), addedEntries: 0, entriesAdding: 0 },
+  removedIds: [],
+  written: [],
+  links: new Map(),
+  addedEntries: 0,
+  entriesAdding: 0,
   preview: { frontQuestion: null, runningFronts: [], history: [], disagreeingMs: 0 },
 };
 
