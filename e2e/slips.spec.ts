@@ -33,11 +33,12 @@ test('a double tap is one tap, whatever comes to lie under the finger', async ({
   await expect(heading(page, 'Profile')).toBeVisible();
 });
 
-test('a half-written entry keeps its times until someone comes back to it', async ({ page }) => {
+test('a half-written entry keeps its times, but never overrides who was just chosen', async ({ page }) => {
   await setClock(page, '2026-12-01T10:00');
-  await startWith(page, 'Ash');
+  await startWith(page, 'Ash', 'Bo');
   await openTab(page, 'History');
   await button(page, 'Add an entry').first().click();
+  await control(page, 'checkbox', 'Ash').click();
   await field(page, 'Status').fill('at the dentist');
   await page.keyboard.press('Escape');
 
@@ -46,6 +47,14 @@ test('a half-written entry keeps its times until someone comes back to it', asyn
   await expect(field(page, 'Status')).toHaveValue('at the dentist');
   await expect(page.getByLabel('Start, date')).toHaveValue('2026-12-01');
   await expect(page.getByLabel('End, time')).toHaveValue('10:00');
+  await page.keyboard.press('Escape');
+
+  await openTab(page, 'Members');
+  await button(page, /^Bo/).click();
+  await button(page, 'Front history').click();
+  await button(page, 'Add an entry').first().click();
+  await expect(control(page, 'checkbox', 'Bo')).toBeChecked();
+  await expect(control(page, 'checkbox', 'Ash')).not.toBeChecked();
 });
 
 test('a name that is one long word pushes nothing off the screen', async ({ page }) => {

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { DAY, HOUR, MINUTE, SECOND } from '@/constants/time';
 import { createSystem, storedEntries } from '@/testing/front';
 import { AppError } from '@/utils/app-error';
+import { edgesOf } from '@/utils/entry-rules';
 
 import { correctHistory, deleteEntry } from './front-entry.service';
 import { getUndoableChange, undoFrontChange } from './front-undo';
@@ -111,7 +112,16 @@ async function correct(context, move, before) {
   const was = new Map(before.map((entry) => [entry.id, entry]));
   const subjects = result.change.after.slice(0, result.change.memberIds.length);
   const picked = correction.fields ?? { ...was.get(correction.id), ...correction.changes };
-  for (const subject of subjects) expect(shown(subject)).toEqual(shown(picked));
+  const otherEdges = before.filter(({ id }) => id !== correction.id).flatMap(edgesOf);
+  for (const subject of subjects) {
+    expect(shown(subject)).toEqual(shown(picked));
+    // A picked time lands on the switch that is shown at its minute, to the millisecond.
+    const kept = was.has(subject.id) ? edgesOf(was.get(subject.id)) : [];
+    for (const edge of edgesOf(subject).filter((at) => !kept.includes(at))) {
+      const switches = otherEdges.filter((at) => minute(at) === minute(edge));
+      expect(switches.length > 0 ? switches : [minute(edge)]).toContain(edge);
+    }
+  }
 
   const others = after.filter((entry) => !subjects.some(({ id }) => id === entry.id));
   const newSlivers = others.filter(
