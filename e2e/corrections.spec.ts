@@ -63,11 +63,14 @@ test('"Not sure" takes one tap, and its entry is given to someone later', async 
   await button(page, 'Not sure who').click();
   await longPress(tile(page, 'Bo'));
   await chip(page, 'Not sure who, Primary').click();
+  await field(page, 'Status').fill('after ||the call||');
   await field(page, 'Notes').fill('The car is ||on Elm Street||.');
   await button(page, /^Who was it\?/).click();
   await control(page, 'radio', 'Ash').click();
   await save(page);
-  await expect(chip(page, 'Ash, Primary, .*The car is \\[Spoiler\\]')).toBeVisible();
+  await expect(
+    chip(page, 'Ash, Primary, .*after \\[Spoiler\\], The car is \\[Spoiler\\]'),
+  ).toBeVisible();
   await expect(page.getByTestId('member-tile')).toHaveCount(2);
 });
 

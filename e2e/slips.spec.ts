@@ -33,7 +33,9 @@ test('a double tap is one tap, whatever comes to lie under the finger', async ({
   await expect(heading(page, 'Profile')).toBeVisible();
 });
 
-test('a half-written entry keeps its times, but never overrides who was just chosen', async ({ page }) => {
+test('a half-written entry keeps its times, but never overrides who was just chosen', async ({
+  page,
+}) => {
   await setClock(page, '2026-12-01T10:00');
   await startWith(page, 'Ash', 'Bo');
   await openTab(page, 'History');

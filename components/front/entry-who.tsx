@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MemberField } from '@/components/members/member-field';
 import { Segmented } from '@/components/ui/controls/segmented';
+import { NOT_SURE_ID } from '@/utils/not-sure';
 
 import type { EntryValues } from './entry-schema';
 import { type Role, roleOf } from './role';
@@ -19,9 +20,11 @@ export function EntryWho({ label }: { label: string }): ReactElement {
     <>
       <MemberField
         label={label}
-        value={member.value}
-        include={({ archived }) => !(archived && isRunning)}
-        onChange={member.onChange}
+        // As the first row, since it is no stored profile until it has been used.
+        noneLabel={t('front.notSure.name')}
+        value={member.value === NOT_SURE_ID ? null : member.value}
+        include={({ id, archived }) => id !== NOT_SURE_ID && !(archived && isRunning)}
+        onChange={(id) => member.onChange(id ?? NOT_SURE_ID)}
       />
       <Segmented
         label={t('front.entry.role')}

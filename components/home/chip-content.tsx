@@ -32,6 +32,8 @@ type Props = {
   shortName: string;
   role: string;
   length: string;
+  /** Both as plain text, with their spoilers hidden. */
+  status: string | null;
   notes: string | null;
   ink: string;
   isFilled: boolean;
@@ -50,7 +52,7 @@ function Detail(props: { text: string; icon?: IconName; ink: string }): ReactEle
 
 /** As much about a fronter as the chip has room for. The picture and the name are the last to go. */
 export function ChipContent(props: Props): ReactElement {
-  const { entry, size, name, shortName, role, length, notes, ink, isFilled } = props;
+  const { entry, size, name, shortName, role, length, status, notes, ink, isFilled } = props;
   const { t } = useTranslation();
   const { isCramped } = useLayout();
   const roleIcon = ROLE_ICONS[roleOf(entry)];
@@ -61,7 +63,7 @@ export function ChipContent(props: Props): ReactElement {
   );
   const words = (
     <>
-      <Detail ink={ink} text={entry.status ?? `+ ${t('front.entry.status')}`} />
+      <Detail ink={ink} text={status ?? `+ ${t('front.status')}`} />
       {notes ? <Detail ink={ink} icon={NOTES_ICON} text={notes} /> : null}
     </>
   );
@@ -107,7 +109,7 @@ export function ChipContent(props: Props): ReactElement {
             <AppText variant="label" size={15} color={ink} numberOfLines={1}>
               {name.length > FITTING_NAME ? shortName : name}
             </AppText>
-            <Detail ink={ink} icon={notes ? NOTES_ICON : roleIcon} text={entry.status ?? length} />
+            <Detail ink={ink} icon={notes ? NOTES_ICON : roleIcon} text={status ?? length} />
           </Stack>
         </>
       );

@@ -31,6 +31,7 @@ export function FrontChip({ entry, name, shortName, size, now }: Props): ReactEl
   const { color } = entry.member;
   const role = t(`front.role.${roleOf(entry)}`);
   const length = format.duration(shownLength(entry, now));
+  const status = entry.status && plainText(entry.status);
   const notes = entry.notes && plainText(entry.notes, NOTES_PREVIEW);
   // Not every colour can carry text at the 7:1 that high contrast promises: a thick edge stands in.
   const isFilled = entry.isPrimary && !highContrast;
@@ -46,13 +47,15 @@ export function FrontChip({ entry, name, shortName, size, now }: Props): ReactEl
   return (
     <Touchable
       label={t('front.chip', {
-        details: [name, role, length, entry.status, notes].filter(Boolean).join(', '),
+        details: [name, role, length, status, notes].filter(Boolean).join(', '),
       })}
       accessibilityHint={t('front.chipHint')}
       onPress={() => open(<EntrySheet entryId={entry.id} />)}
       style={[styles.chip, box, SHAPES[size]]}
     >
-      <ChipContent {...{ entry, name, shortName, size, role, length, notes, ink, isFilled }} />
+      <ChipContent
+        {...{ entry, name, shortName, size, role, length, status, notes, ink, isFilled }}
+      />
     </Touchable>
   );
 }

@@ -2,17 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import { EntrySheet } from '@/components/front/entry-sheet';
-import { roleOf } from '@/components/front/role';
 import { useFronters } from '@/components/front/use-fronters';
 import { MemberAvatar } from '@/components/members/member-avatar';
 import { Touchable } from '@/components/ui/controls/touchable';
 import { AppText } from '@/components/ui/display/app-text';
-import { PickerSheet } from '@/components/ui/overlays/picker-sheet';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import { useTheme } from '@/hooks/use-theme';
 import type { ShownEntry } from '@/types/front';
+
+import { FrontListSheet } from './front-list-sheet';
 
 const PICTURES = 4;
 
@@ -25,24 +24,11 @@ export function OtherFronters({ entries, shown, withPictures }: Props): ReactEle
   const open = useOpenOverlay();
   const { namesOf } = useFronters();
   const others = entries.slice(shown);
-  const list = (): void =>
-    open(
-      <PickerSheet<string>
-        title={t('front.now')}
-        options={entries.map((entry) => ({
-          value: entry.id,
-          label: namesOf([entry.memberId]),
-          detail: [t(`front.role.${roleOf(entry)}`), entry.status].filter(Boolean).join(' · '),
-          leading: <MemberAvatar member={entry.member} size={36} />,
-        }))}
-        onPick={(entryId) => open(<EntrySheet entryId={entryId} />)}
-      />,
-    );
 
   return (
     <Touchable
       label={t('several.others', { names: namesOf(others.map(({ memberId }) => memberId)) })}
-      onPress={list}
+      onPress={() => open(<FrontListSheet />)}
       style={[styles.chip, { backgroundColor: colors.inset, borderColor: colors.outline }]}
     >
       <AppText variant="label">{`+${others.length}`}</AppText>
