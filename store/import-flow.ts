@@ -143,7 +143,7 @@ export class ImportFlow {
     if (!(await run(undoImport, result)).ok) return;
     this.origin = { name: 'start' };
     this.giveUp();
-    showToast({ message: i18n.t('importFlow.undo.done') });
+    showToast({ message: i18n.t('importResult.undo.done') });
   }
 
   /** Stops what is running and removes the app's copy of the file. */

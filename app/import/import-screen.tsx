@@ -73,7 +73,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
     <ScreenFrame
       // Each step starts at its top.
       key={step.name}
-      title={t(step.name === 'preview' ? 'importFlow.preview.title' : 'importFlow.title')}
+      title={t(step.name === 'preview' ? 'importPreview.title' : 'importFlow.title')}
       onBack={holdsFile ? stepBack : undefined}
     >
       <ScrollContent>{content()}</ScrollContent>

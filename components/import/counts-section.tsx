@@ -48,7 +48,7 @@ export function CountsSection({ tense, counts, findings, children }: Props): Rea
     const reasons = findings.filter((finding) => finding.type === type);
     const asides = ASIDES.flatMap((aside) => {
       const count = counts[type][aside];
-      return count ? [t(`importFlow.counts.${aside}`, { count })] : [];
+      return count ? [t(`importPreview.counts.${aside}`, { count })] : [];
     });
     const count = counts[type].new;
     const showReasons = (): void => open(<FindingsSheet title={label} findings={reasons} />);
@@ -57,7 +57,7 @@ export function CountsSection({ tense, counts, findings, children }: Props): Rea
         key={type}
         icon={ICONS[type]}
         label={label}
-        figure={count ? t(`importFlow.counts.${tense}`, { count }) : undefined}
+        figure={count ? t(`importPreview.counts.${tense}`, { count }) : undefined}
         asides={asides}
         onPress={reasons.length > 0 ? showReasons : undefined}
       />
@@ -65,7 +65,7 @@ export function CountsSection({ tense, counts, findings, children }: Props): Rea
   }
 
   return (
-    <Section title={t(`importFlow.countsTitle.${tense}`)}>
+    <Section title={t(`importPreview.countsTitle.${tense}`)}>
       {children}
       <View style={styles.tiles}>{types.map(tile)}</View>
     </Section>

@@ -26,7 +26,7 @@ export function FindingsSection({ findings }: { findings: Finding[] }): ReactEle
     <Section>
       {COUNTED_KINDS.map((kind) => {
         const ofKind = findings.filter((finding) => finding.kind === kind);
-        const label = t(`importFlow.kinds.${kind}`);
+        const label = t(`importPreview.kinds.${kind}`);
         return (
           ofKind.length > 0 && (
             <Row

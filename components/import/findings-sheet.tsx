@@ -35,7 +35,7 @@ export function FindingsSheet(props: { title: string; findings: Finding[] }): Re
   const { t } = useTranslation();
   const groups = COUNTED_KINDS.map((kind) => ({
     kind,
-    label: t(`importFlow.kinds.${kind}`),
+    label: t(`importPreview.kinds.${kind}`),
     findings: props.findings.filter((finding) => finding.kind === kind),
   })).filter(({ findings }) => findings.length > 0);
 
@@ -51,7 +51,7 @@ export function FindingsSheet(props: { title: string; findings: Finding[] }): Re
                 </AppText>
               )}
               <AppText variant="caption" tone="muted">
-                {t(`importFlow.kindHints.${kind}`)}
+                {t(`importPreview.kindHints.${kind}`)}
               </AppText>
             </Stack>
             {findings.map((finding) => (

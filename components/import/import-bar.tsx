@@ -32,14 +32,14 @@ export function ImportBar({ flow, step: { plan, choices } }: Props): ReactElemen
       return count ? [`• ${t('common.labelAndValue', { label, value: number(count) })}`] : [];
     });
     const paragraphs = [
-      ...(going.length > 0 ? [[t('importFlow.replace.going'), ...going].join('\n')] : []),
-      t(format === 'porch' ? 'importFlow.replace.ownExport' : 'importFlow.replace.staying'),
-      t('importFlow.replace.snapshot'),
+      ...(going.length > 0 ? [[t('importPreview.replace.going'), ...going].join('\n')] : []),
+      t(format === 'porch' ? 'importPreview.replace.ownExport' : 'importPreview.replace.staying'),
+      t('importPreview.replace.snapshot'),
     ];
     return confirm({
-      title: t('importFlow.replace.title'),
+      title: t('importPreview.replace.title'),
       message: paragraphs.join('\n\n'),
-      confirmLabel: t('importFlow.mode.replace'),
+      confirmLabel: t('importPreview.mode.replace'),
       danger: true,
     });
   }
@@ -59,8 +59,8 @@ export function ImportBar({ flow, step: { plan, choices } }: Props): ReactElemen
     >
       <Button
         variant={asksFirst ? 'danger' : 'primary'}
-        label={t(asksFirst ? 'importFlow.mode.replace' : 'importFlow.preview.start')}
-        spokenLabel={asksFirst ? t('importFlow.replace.title') : undefined}
+        label={t(asksFirst ? 'importPreview.mode.replace' : 'importPreview.start')}
+        spokenLabel={asksFirst ? t('importPreview.replace.title') : undefined}
         busy={choices !== plan.choices}
         onPress={start}
       />

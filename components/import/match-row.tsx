@@ -39,13 +39,12 @@ export function MatchRow({ flow, member, chosen }: Props): ReactElement {
 
   function outcome(): string {
     if (member.staysOut) return t(`importChoices.match.${member.staysOut}`);
-    if (!target)
-      return t(member.hasNamesake ? 'importFlow.match.namesake' : 'importFlow.match.new');
+    if (!target) return t(member.hasNamesake ? 'importMatches.namesake' : 'importMatches.new');
     const here = withPronouns(target);
     if (here === name && chosen === undefined) {
-      return t(isByLink ? 'importFlow.match.byLink' : 'importFlow.match.byName');
+      return t(isByLink ? 'importMatches.byLink' : 'importMatches.byName');
     }
-    return t(isByLink ? 'importFlow.match.importedBefore' : 'importFlow.match.same', {
+    return t(isByLink ? 'importMatches.importedBefore' : 'importMatches.same', {
       name: here,
     });
   }
@@ -61,8 +60,8 @@ export function MatchRow({ flow, member, chosen }: Props): ReactElement {
   const pick = (): void =>
     open(
       <MemberPicker
-        title={t('importFlow.match.whoIs', { name })}
-        noneLabel={t('importFlow.match.addAsNew')}
+        title={t('importMatches.whoIs', { name })}
+        noneLabel={t('importMatches.addAsNew')}
         value={target?.id ?? null}
         onPick={pointAt}
       />,
@@ -84,8 +83,8 @@ export function MatchRow({ flow, member, chosen }: Props): ReactElement {
           <Button
             small
             variant="secondary"
-            label={t('importFlow.match.undo')}
-            spokenLabel={t('importFlow.match.undoFor', { name })}
+            label={t('importMatches.undo')}
+            spokenLabel={t('importMatches.undoFor', { name })}
             onPress={() => pointAt(null)}
           />
         </View>

@@ -39,7 +39,7 @@ export function MatchesSection({ flow, step }: Props): ReactElement | null {
     .filter((member) => doubt(member) > 0 || member.index in memberTargets);
 
   return (
-    <Section title={t('importFlow.match.title')}>
+    <Section title={t('importMatches.title')}>
       {toCheck.slice(0, MOST_SHOWN).map((member) => (
         <MatchRow
           key={`member ${member.index}`}
@@ -50,11 +50,11 @@ export function MatchesSection({ flow, step }: Props): ReactElement | null {
       ))}
       <Row
         icon="list-outline"
-        label={t('importFlow.match.everyone')}
+        label={t('importMatches.everyone')}
         detail={
           toCheck.length > MOST_SHOWN
             ? t('importFronts.more', { count: toCheck.length - MOST_SHOWN })
-            : t('importFlow.match.everyoneDetail')
+            : t('importMatches.everyoneDetail')
         }
         value={number(members.length)}
         onPress={() => open(<MatchesSheet flow={flow} members={order} />)}

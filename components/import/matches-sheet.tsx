@@ -21,10 +21,10 @@ export function MatchesSheet({ flow, members }: Props): ReactElement | null {
   if (!step) return null;
   return (
     <SearchSheet
-      title={t('importFlow.match.everyone')}
+      title={t('importMatches.everyone')}
       header={
         <AppText variant="caption" tone="muted">
-          {t('importFlow.match.hint')}
+          {t('importMatches.hint')}
         </AppText>
       }
       items={members}

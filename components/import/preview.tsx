@@ -27,7 +27,7 @@ export function Preview({ flow, step }: Props): ReactElement {
   const isAnyNew = Object.values(counts).some((count) => count.new > 0) || alsoBrings.length > 0;
   const hasChoices = differences.length + deleted.length > 0;
   const isAnyHere = Object.values(counts).some((count) => count.alreadyHere > 0);
-  const parts = alsoBrings.map((part) => t(`importFlow.parts.${part}`)).join(', ');
+  const parts = alsoBrings.map((part) => t(`importPreview.parts.${part}`)).join(', ');
 
   return (
     <>
@@ -36,7 +36,7 @@ export function Preview({ flow, step }: Props): ReactElement {
       {!isAnyNew && !hasChoices && (
         <Notice
           icon={isAnyHere ? 'checkmark-circle-outline' : undefined}
-          message={t(isAnyHere ? 'importFlow.preview.allHere' : 'importFlow.preview.nothing')}
+          message={t(isAnyHere ? 'importPreview.allHere' : 'importPreview.nothing')}
         />
       )}
       <FrontQuestion flow={flow} step={step} />
@@ -46,7 +46,7 @@ export function Preview({ flow, step }: Props): ReactElement {
       <CountsSection tense="new" counts={counts} findings={findings}>
         {preview.history.length > 0 && <HistoryPicture preview={preview} />}
       </CountsSection>
-      {parts ? <Notice message={t('importFlow.preview.alsoBrings', { parts })} /> : null}
+      {parts ? <Notice message={t('importPreview.alsoBrings', { parts })} /> : null}
       {findings.map(
         ({ kind, reason }) => kind === 'notice' && <Notice key={reason} message={t(reason)} />,
       )}
@@ -54,11 +54,11 @@ export function Preview({ flow, step }: Props): ReactElement {
       <MoreChoices flow={flow} step={step} />
       {preview.offersReplace && (isAnyoneHere || !flow.isFirstLaunch) && (
         <Question
-          title={t('importFlow.mode.title')}
+          title={t('importPreview.mode.title')}
           answers={(['add', 'replace'] as const).map((mode) => ({
             value: mode,
-            label: t(`importFlow.mode.${mode}`),
-            detail: t(`importFlow.mode.${mode}Detail`),
+            label: t(`importPreview.mode.${mode}`),
+            detail: t(`importPreview.mode.${mode}Detail`),
           }))}
           value={step.choices.mode}
           onAnswer={(mode) => flow.choose({ mode })}

@@ -26,8 +26,8 @@ export function SourceCard(props: { preview: ImportPreview; fileName: string }):
   const app = APP_NAMES[format];
   const title =
     producer && producer !== app
-      ? t('importFlow.preview.fromProducer', { app, producer })
-      : t('importFlow.preview.from', { app });
+      ? t('importPreview.fromProducer', { app, producer })
+      : t('importPreview.from', { app });
   useEffect(() => announce(title), [title]);
   const dates = span && [...new Set([date(span.from), date(span.to)])].join(' – ');
 

@@ -39,17 +39,17 @@ export function Summary({
     result.format === 'simply-plural' &&
     Object.entries(added).every(([type, count]) => (type === 'photos') === count > 0);
   const whatUndoDoes = isPhotoStep
-    ? t('importFlow.undo.photosMessage')
-    : t('importFlow.undo.message', { file: fileName });
+    ? t('importResult.undo.photosMessage')
+    : t('importResult.undo.message', { file: fileName });
 
   async function undo(): Promise<void> {
     const losesMore = result.recordedSince();
     const agreed = await confirm({
-      title: t('importFlow.undo.title'),
+      title: t('importResult.undo.title'),
       message: losesMore
-        ? `${t('importFlow.undo.recordedSince')}\n\n${whatUndoDoes}`
+        ? `${t('importResult.undo.recordedSince')}\n\n${whatUndoDoes}`
         : whatUndoDoes,
-      confirmLabel: t(losesMore ? 'importFlow.undo.anyway' : 'common.undo'),
+      confirmLabel: t(losesMore ? 'importResult.undo.anyway' : 'common.undo'),
       danger: losesMore,
     });
     if (!agreed) return;
@@ -62,22 +62,22 @@ export function Summary({
     <>
       <StepCard
         icon="checkmark-circle-outline"
-        title={t(changed ? 'importFlow.done.title' : 'importFlow.done.nothingTitle')}
-        message={t(changed ? 'importFlow.done.message' : 'importFlow.done.nothingMessage')}
+        title={t(changed ? 'importResult.done.title' : 'importResult.done.nothingTitle')}
+        message={t(changed ? 'importResult.done.message' : 'importResult.done.nothingMessage')}
       >
         <Stack gap="xs">
           <Button label={t('common.done')} disabled={isUndoing} onPress={onDone} />
           {changed && (
             <Button
               variant="quiet"
-              label={t(isPhotoStep ? 'importFlow.undo.photos' : 'importFlow.undo.start')}
+              label={t(isPhotoStep ? 'importResult.undo.photos' : 'importResult.undo.start')}
               busy={isUndoing}
               onPress={undo}
             />
           )}
           {changed && (
             <AppText variant="caption" tone="muted" centered>
-              {t('importFlow.undo.later')}
+              {t('importResult.undo.later')}
             </AppText>
           )}
         </Stack>

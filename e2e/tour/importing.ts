@@ -10,10 +10,10 @@ export async function importing({ stop, find, tab, tap, reach, back, overlay, ch
   await stop('import-passphrase');
   await back();
   await choose('fixtures/imports/simply-plural/export-2026.json');
-  await find('heading', t('importFlow.preview.title')).waitFor();
+  await find('heading', t('importPreview.title')).waitFor();
   await stop('import-preview');
-  await overlay('import-reasons', t('importFlow.kinds.notBroughtOver'));
-  await overlay('import-matches', t('importFlow.match.everyone'));
+  await overlay('import-reasons', t('importPreview.kinds.notBroughtOver'));
+  await overlay('import-matches', t('importMatches.everyone'));
   await overlay('import-leave-out', t('importChoices.leaveOut.title'));
   await back();
   await choose(laterExport(settings));

@@ -78,10 +78,10 @@ export async function arrive({ page, stop, find, tap, choose }, settings) {
   }
   await stop('import');
   await choose(sampleExport(settings));
-  await find('heading', t('importFlow.preview.title')).waitFor();
-  await page.getByRole('button', { name: t('importFlow.preview.start'), exact: true }).click();
+  await find('heading', t('importPreview.title')).waitFor();
+  await page.getByRole('button', { name: t('importPreview.start'), exact: true }).click();
   applyWording({ ...DEFAULT_SETTINGS, ...settings });
-  await find('button', t('importFlow.undo.start')).waitFor();
+  await find('button', t('importResult.undo.start')).waitFor();
   await stop('import-summary');
   await tap(t('common.done'));
   await find('tab', t('navigation.home')).waitFor();
