@@ -63,7 +63,7 @@ export function ChipContent(props: Props): ReactElement {
   );
   const words = (
     <>
-      <Detail ink={ink} text={status ?? `+ ${t('front.status')}`} />
+      <Detail ink={ink} text={status ?? `+ ${t('front.entry.status')}`} />
       {notes ? <Detail ink={ink} icon={NOTES_ICON} text={notes} /> : null}
     </>
   );

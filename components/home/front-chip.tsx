@@ -14,6 +14,7 @@ import type { Instant } from '@/types/model';
 import { edgeOn, fillOf, inkOn, withOpacity } from '@/utils/color';
 import { shownLength } from '@/utils/history-days';
 import { plainText } from '@/utils/markdown/plain-text';
+import { shownStatus } from '@/utils/shown-status';
 
 import { ChipContent } from './chip-content';
 import type { ChipSize } from './chip-layout';
@@ -31,7 +32,7 @@ export function FrontChip({ entry, name, shortName, size, now }: Props): ReactEl
   const { color } = entry.member;
   const role = t(`front.role.${roleOf(entry)}`);
   const length = format.duration(shownLength(entry, now));
-  const status = entry.status && plainText(entry.status);
+  const status = entry.status && shownStatus(entry.status);
   const notes = entry.notes && plainText(entry.notes, NOTES_PREVIEW);
   // Not every colour can carry text at the 7:1 that high contrast promises: a thick edge stands in.
   const isFilled = entry.isPrimary && !highContrast;

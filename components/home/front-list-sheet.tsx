@@ -11,7 +11,7 @@ import { Sheet } from '@/components/ui/overlays/sheet';
 import { useData } from '@/hooks/use-data';
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import { getCurrentFront } from '@/services/front/front.service';
-import { plainText } from '@/utils/markdown/plain-text';
+import { shownStatus } from '@/utils/shown-status';
 
 /** Everyone who is fronting, for when Home's card has no room for them all. */
 export function FrontListSheet(): ReactElement {
@@ -26,7 +26,7 @@ export function FrontListSheet(): ReactElement {
           <Row
             key={entry.id}
             label={namesOf([entry.memberId])}
-            detail={[t(`front.role.${roleOf(entry)}`), entry.status && plainText(entry.status)]
+            detail={[t(`front.role.${roleOf(entry)}`), entry.status && shownStatus(entry.status)]
               .filter(Boolean)
               .join(' · ')}
             leading={<MemberAvatar member={entry.member} size={36} />}
