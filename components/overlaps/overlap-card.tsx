@@ -17,6 +17,7 @@ import { joinRun } from '@/services/members/join-entries';
 import type { Overlap } from '@/services/members/overlap.service';
 import type { FrontEntry, Instant } from '@/types/model';
 import { plainText } from '@/utils/markdown/plain-text';
+import { shownStatus } from '@/utils/shown-status';
 
 const LINES_SHOWN = 4;
 const WORDS_SHOWN = 120;
@@ -53,7 +54,9 @@ function EntryLines({
           </AppText>
           {status || notes ? (
             <AppText variant="caption" tone="muted">
-              {[status, notes && plainText(notes, WORDS_SHOWN)].filter(Boolean).join(' · ')}
+              {[status && shownStatus(status), notes && plainText(notes, WORDS_SHOWN)]
+                .filter(Boolean)
+                .join(' · ')}
             </AppText>
           ) : null}
         </Stack>

@@ -1,6 +1,7 @@
 /** How one member's overlapping entries become entries that do not overlap. No storage here. */
 import { DAY, MINUTE } from '@/constants/time';
 import type { FrontEntry, Instant } from '@/types/model';
+import { withSpoilerClosed } from '@/utils/shown-status';
 
 /** A co-front this short beside a primary entry is two apps disagreeing about one switch. */
 const ALLOWANCE = 15 * MINUTE;
@@ -55,7 +56,7 @@ function spansOf(run: FrontEntry[]): Span[] {
 function wordsOf(sources: FrontEntry[]): Pick<FrontEntry, 'status' | 'notes'> {
   const status = sources.find((entry) => entry.status)?.status ?? null;
   const texts = sources.flatMap((entry) => [
-    entry.status === status ? null : entry.status,
+    entry.status && entry.status !== status ? withSpoilerClosed(entry.status) : null,
     entry.notes,
   ]);
   return { status, notes: [...new Set(texts)].filter(Boolean).join('\n\n') || null };

@@ -57,6 +57,16 @@ test('a front logged twice becomes one entry with all its words, and the snapsho
   expect(await storedEntries(context)).toEqual(before);
 });
 
+test('a status that was cut inside a spoiler uncovers nothing when it joins the notes', async () => {
+  await store('Ash', 8, 12, { status: 'At work' });
+  await store('Ash', 9, 10, { status: 'after ||the ca', notes: 'after ||the call||' });
+
+  await joinAll();
+
+  const [{ notes }] = await storedEntries(context);
+  expect(notes).toBe('after ||the ca||\n\nafter ||the call||');
+});
+
 test.each([
   [
     'two apps disagree about the role',
