@@ -48,7 +48,7 @@ async function followLinks(
     lists[collection] = linked[collection].list;
   }
   const versions = await versionsOf(incoming, pace);
-  const standing = await findStanding(stored, incoming, lists.members, versions.fingerprint);
+  const standing = await findStanding(stored, incoming, lists.members, versions);
   const planning: Planning = {
     ...request,
     stored,

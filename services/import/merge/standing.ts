@@ -1,5 +1,6 @@
 /** How a file stands to those that were imported before it. */
 import type { Incoming } from '../incoming';
+import type { Versions } from './differences/versions';
 import type { Link } from './links';
 import type { ListPlan } from './list-plan';
 import type { StoredRecords } from './stored-records';
@@ -20,8 +21,14 @@ export type Standing = {
 type FileRow = [fingerprint: number, fileTime: number, profileVersion: string | null];
 
 /** A file belongs with those that its members came from. */
-function findOrigin({ lacksLastingIds }: Incoming, members: ListPlan): number | null {
-  const linked = members.links.filter((link): link is Link => link !== undefined);
+function findOrigin(
+  { lacksLastingIds, members: inFile }: Incoming,
+  members: ListPlan,
+): number | null {
+  // A custom front may be one that its reader made up, with one key in every system's file.
+  const linked = members.links.filter(
+    (link, index): link is Link => link !== undefined && !inFile[index]!.isCustomFront,
+  );
   const origin = linked.find((link) => link.origin !== null)?.origin ?? null;
   const missing = members.absentLinks.filter((link) => link.origin === origin);
   // Keyed by name alone, two systems share the link of each name that both happen to have.
@@ -50,7 +57,7 @@ export async function findStanding(
   stored: StoredRecords,
   incoming: Incoming,
   members: ListPlan,
-  fingerprint: number,
+  { fingerprint, outlines }: Versions,
 ): Promise<Standing> {
   const origin = findOrigin(incoming, members) ?? fingerprint;
   const files = await stored.rows<FileRow>(
@@ -61,7 +68,9 @@ export async function findStanding(
   const [, latestTime = -Infinity, profileVersion = null] = files[0] ?? [];
   const isLatest =
     incoming.fileTime >= latestTime || (await lacksOnlyLastSwitch(stored, incoming, origin));
-  const isSeen = files.some(([earlier]) => earlier === fingerprint);
+  const isSeen = files.some(
+    ([earlier]) => earlier === fingerprint || outlines.inOtherLanguages.includes(earlier),
+  );
   const isKnown = members.links.some(Boolean);
   return { origin, isKnown, isLatest, isNews: isLatest && !isSeen, profileVersion };
 }

@@ -111,8 +111,10 @@ export async function writeLinks(writer: Writer): Promise<void> {
   const files = [...(incoming.own?.importedFiles ?? [])];
   if (isWholeFile && incoming.members.length > 0) {
     const { source, fileTime } = incoming;
-    const { fingerprint, systemProfile: profileVersion } = versions;
-    files.push({ source, fingerprint, origin: standing.origin, fileTime, profileVersion });
+    const { fingerprint, outlines, systemProfile: profileVersion } = versions;
+    const file = { source, origin: standing.origin, fileTime, profileVersion };
+    files.push({ ...file, fingerprint });
+    if (standing.isNews) files.push({ ...file, fingerprint: outlines.inThisLanguage });
   }
   const fields = fieldsOf(importFiles);
   const toFileRow = rowMaker(fields, writer.idsFor);

@@ -147,10 +147,15 @@ it('never puts a group inside itself', async () => {
 });
 
 it('finds no difference in Porch’s own labels after a change of language', async () => {
-  const file = () => source({ members: [{ id: 'a', name: '', birthday: '03-14' }] });
-  await add(context, file());
+  const members = [{ id: 'a', name: '', birthday: '03-14' }];
+  const file = (yes) =>
+    source({
+      members,
+      polls: [{ id: 'p', question: 'Tea?', options: [{ id: 'y', label: yes }], votes: [] }],
+    });
+  await add(context, file('Yes'));
   applyWording({ ...DEFAULT_SETTINGS, language: 'de' });
-  const preview = await previewOf(context, file()).finally(() =>
+  const preview = await previewOf(context, file('Ja')).finally(() =>
     applyWording({ ...DEFAULT_SETTINGS, language: 'en' }),
   );
   expect(listed(preview)).toEqual([]);

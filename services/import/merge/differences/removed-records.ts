@@ -5,19 +5,32 @@ import { NOT_SURE_ID } from '@/utils/not-sure';
 
 import { readRecords } from './read-records';
 import { describeRecord } from './shown';
+import type { Incoming } from '../../incoming';
 import { type Link, NO_RECORD, unstoredLink, wasBrought } from '../links';
 import { comparesAll, offerDifference, type Planning } from '../planning';
+
+/** Other apps let the user, or the writer, choose which types a file holds. */
+const ALWAYS_WHOLE: Incoming['format'][] = ['simply-plural', 'pluralkit', 'porch'];
+
+/** Whether the file may lack records of this list that its app still has. */
+function isPartial(incoming: Incoming, collection: Collection): boolean {
+  const { source, own, format, findings } = incoming;
+  // Our exports for other apps leave records out.
+  if (source === OWN_SOURCE) return !own;
+  // Messages that cannot be read, such as encrypted ones, are not deleted ones.
+  const hasUnread =
+    collection === 'chatMessages' &&
+    findings.some(({ type, kind }) => type === collection && kind !== 'repaired');
+  return hasUnread || (incoming[collection].length === 0 && !ALWAYS_WHOLE.includes(format));
+}
 
 /** Whether a record's absence from the file can mean that it was deleted there. */
 export function speaksOfRemovals(planning: Planning, collection: Collection): boolean {
   const { incoming, standing, lists } = planning;
-  // Our exports for other apps leave records out, and PluralPort's writers choose their types.
-  const isPartial =
-    incoming.source === OWN_SOURCE
-      ? !incoming.own
-      : incoming.format === 'pluralport' && incoming[collection].length === 0;
   const isLater = standing.isNews || (standing.isLatest && comparesAll(planning));
-  return isLater && standing.isKnown && !isPartial && !lists[collection].isLeftOut;
+  return (
+    isLater && standing.isKnown && !isPartial(incoming, collection) && !lists[collection].isLeftOut
+  );
 }
 
 /** Whether a link that the file lacks is one to a record that this file's forerunners brought. */

@@ -1,7 +1,9 @@
 /** What a file says of each of its records, as the tokens that links remember. */
 import { paletteColor } from '@/constants/palette';
+import { i18n } from '@/locales/i18n';
 import { type RecordKind, RECORDS, SINGLE_RECORDS } from '@/services/records/registry';
 import { type Collection, COLLECTIONS } from '@/types/import-link';
+import { LANGUAGES } from '@/types/settings';
 import type { Pace } from '@/utils/pace';
 
 import { aspectsOf } from './aspects';
@@ -14,6 +16,11 @@ export type Versions = Record<Collection, string[]> & {
   systemProfile: string | null;
   /** The same for the same file, however it was saved. */
   fingerprint: number;
+  /**
+   * Reading writes some words in the app's language, such as a poll's "Yes". So a file is also known
+   * by its outline, which leaves out all text, under the language in which it was read.
+   */
+  outlines: { inThisLanguage: number; inOtherLanguages: number[] };
 };
 
 // An entry's member and times are one fact, which its role names.
@@ -53,9 +60,10 @@ export function withoutMadeUp(
   };
 }
 
-/** Makes one file's versions, and sums their hashes into its fingerprint. */
+/** Makes one file's versions, and sums their hashes. */
 class VersionMaker {
-  fingerprint: number;
+  outline: number;
+  texts = 0;
   private readonly memberHashes: number[];
   private readonly keyOf: KeyOf = ({ collection, target }) =>
     this.incoming[collection][target as number]!.key;
@@ -65,7 +73,7 @@ class VersionMaker {
     // The time of a file that gives none may be that of reading it.
     const exportedAt = incoming.isUndated ? 0 : incoming.fileTime;
     const counts = COLLECTIONS.map((collection) => incoming[collection].length).join();
-    this.fingerprint = this.memberHashes.reduce(
+    this.outline = this.memberHashes.reduce(
       (sum, hash) => (sum + hash) | 0,
       hashOf(counts, hashOf(exportedAt)),
     );
@@ -87,7 +95,7 @@ class VersionMaker {
           version += toToken(name, hash);
         }
       }
-      this.fingerprint = (this.fingerprint + all) | 0;
+      this.texts = (this.texts + all) | 0;
       return version;
     };
   }
@@ -97,7 +105,7 @@ class VersionMaker {
     return (entry) => {
       const role = entry.isPrimary ? PRIMARY : CO_FRONT;
       const hash = hashTimes(entry, this.memberHashes[entry.member]!);
-      this.fingerprint = (this.fingerprint + (hash ^ role)) | 0;
+      this.outline = (this.outline + (hash ^ role)) | 0;
       return entry.status || entry.notes
         ? toToken(role, hash) + ofWords(entry)
         : toToken(role, hash);
@@ -125,7 +133,13 @@ async function workOutVersions(incoming: Incoming, pace: Pace): Promise<Versions
   }
   const systemProfile =
     incoming.systemProfile && maker.ofRecords(SINGLE_RECORDS.systemProfile)(incoming.systemProfile);
-  return { ...lists, systemProfile, fingerprint: maker.fingerprint };
+  const outlineIn = (language: string): number => hashOf(language, maker.outline);
+  const others = LANGUAGES.filter((language) => language !== i18n.language);
+  const outlines = {
+    inThisLanguage: outlineIn(i18n.language),
+    inOtherLanguages: others.map(outlineIn),
+  };
+  return { ...lists, systemProfile, fingerprint: hashOf(maker.texts, maker.outline), outlines };
 }
 
 // A file is planned again for each choice.

@@ -4,12 +4,11 @@ import type { TimeRange } from '@/types/model';
 import { addToGroup } from '@/utils/group-by';
 
 import { addWords, type EntryHere } from './entry-here';
-import { wordsWrittenHere } from './gone-entries';
-import { type HistoryMerge, personOf, stays, timeHereNow } from './history-merge';
+import { type HistoryMerge, personOf, stays } from './history-merge';
 import { MemberTime } from './member-time';
+import { createHeirTest } from './replaced-entries';
 import { type Roles, settleRoles } from './roles';
 import { intersect, isSameSpan, spanOf, toRuns } from './spans';
-import { markGone } from '../differences/removed-records';
 
 /** Time that entries here give up goes to the linked entries that the file has there. */
 export function claimFreedTime(merge: HistoryMerge): void {
@@ -71,11 +70,11 @@ function addPieces(merge: HistoryMerge, index: number, spans: TimeRange[], roles
  * Gives the others: those that come in pieces, changed, or not at all.
  */
 export async function addTime(merge: HistoryMerge): Promise<number[]> {
-  const { incoming, lists, here, hereOf, wanted, runningEnds, replaced, pace } = merge;
+  const { incoming, lists, here, hereOf, wanted, runningEnds, pace } = merge;
   const list = lists.frontEntries;
   const roles = await settleRoles(merge);
   const sharing = membersSharingProfile(merge);
-  const mayInherit = new Set(replaced.map(({ entry }) => entry.person));
+  const mayInherit = createHeirTest(merge);
   const timeOf = new Map<number, MemberTime>();
   const reshaped: number[] = [];
 
@@ -94,7 +93,7 @@ export async function addTime(merge: HistoryMerge): Promise<number[]> {
       spans.length === 1 &&
       isSameSpan(spans[0]!, whole) &&
       roles.isPrimary(index, whole) === entry.isPrimary;
-    if (isWhole && list.isNew(index) && !sharing.has(member) && !mayInherit.has(person)) return;
+    if (isWhole && list.isNew(index) && !sharing.has(member) && !mayInherit(whole)) return;
     addPieces(merge, index, spans, roles);
     reshaped.push(index);
   }
@@ -109,23 +108,4 @@ export async function addTime(merge: HistoryMerge): Promise<number[]> {
   // One member after the other, so that each finds the time of those before.
   for (const places of ofSharing.values()) await pace.each(places, add);
   return reshaped;
-}
-
-/** Hands on the words of entries that others have replaced. One with no successor may stay after all. */
-export function settleReplaced(merge: HistoryMerge): void {
-  const successors = new Map(
-    [...merge.hereOf].map(([person, entries]) => [
-      person,
-      entries.filter(({ state }) => state !== 'kept'),
-    ]),
-  );
-  const timeOf = timeHereNow({ ...merge, hereOf: successors });
-  for (const { entry, link, mustGo } of merge.replaced) {
-    if (merge.here.get(entry.id) !== entry) continue;
-    const successor = timeOf(entry.person).entryCovering(entry);
-    if (successor)
-      addWords(successor, link && mustGo ? wordsWrittenHere(merge, entry, link) : entry);
-    else if (!mustGo) entry.state = 'changed';
-    if (link && !stays(entry)) markGone(merge, 'frontEntries', link, true);
-  }
 }

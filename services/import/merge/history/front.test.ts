@@ -32,6 +32,12 @@ describe('a front left running in the app that they left', () => {
     expect(reasons(preview)).toEqual({ openNoLength: 1 });
   });
 
+  it('leaves the file’s fronter fronting if the file is right, however old its last switch', async () => {
+    await add(context, left);
+    await add(context, next, { ...AS_PRESELECTED, front: 'take-file' });
+    expect(await historyOf(context)).toEqual(['Ash 1-10', 'Bo 10-20', 'Cy 20-']);
+  });
+
   it('can be answered otherwise by importing the file again', async () => {
     await add(context, left);
     await add(context, next, { front: 'keep-here' });

@@ -1,5 +1,5 @@
 /** The merge of front history, which works on time and not on rows. */
-import { addTime, claimFreedTime, settleReplaced } from './add-time';
+import { addTime, claimFreedTime } from './add-time';
 import { compareLinkedEntries } from './changed-entries';
 import type { EntryHere } from './entry-here';
 import { type EntryLink, linkEntries } from './entry-links';
@@ -9,6 +9,7 @@ import { listGoneEntries } from './gone-entries';
 import { release, startHistoryMerge, stays } from './history-merge';
 import { moveEntries } from './moved-entries';
 import { drawHistory } from './picture';
+import { settleReplaced } from './replaced-entries';
 import { askAboutRunningFronts } from './running-fronts';
 import { matchSameFronts } from './same-fronts';
 import type { ImportPreview } from '../../preview';

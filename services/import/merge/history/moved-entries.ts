@@ -40,7 +40,10 @@ export async function moveEntries(merge: HistoryMerge): Promise<void> {
     const { member } = incoming.frontEntries[index]!;
     const move = moves.get(member)!;
     const entries = brought.get(index)?.filter(({ person }) => person === move.from.id) ?? [];
-    for (const entry of entries) addToGroup(movingTo, member, entry);
+    for (const entry of entries) {
+      addToGroup(movingTo, member, entry);
+      addToGroup(merge.freed, entry.person, { from: entry.from, to: entry.to });
+    }
     move.frontEntries += entries.length;
   });
 

@@ -63,6 +63,7 @@ function createRunningRule(
     ? choices.running === 'keep'
     : now - incoming.fileTime < FRESH_FOR;
   const laterSwitch = firstLaterSwitchHere(merge);
+  const likeliestEnd = endIfNotRunning(merge);
   const knowsOurFront =
     isAgreed &&
     fronting.length > 0 &&
@@ -76,7 +77,12 @@ function createRunningRule(
       return leadsIn ? 'preselected' : 'offered';
     }
     if (!takesFile && !isAgreed) return 'no';
-    return isFresh && (knowsOurFront || laterSwitch === Infinity) ? 'preselected' : 'offered';
+    // To say that the file is right about who is fronting is to say that its fronts run on.
+    const isConfirmed =
+      takesFile && choices.running === null && likeliestEnd(index) >= incoming.fileTime;
+    return (isFresh || isConfirmed) && (knowsOurFront || laterSwitch === Infinity)
+      ? 'preselected'
+      : 'offered';
   };
 }
 

@@ -109,6 +109,21 @@ describe('a later file of the same source', () => {
     expect(await historyOf(context)).toEqual(['Ash 9-12']);
   });
 
+  it('hands what was written here to whoever the switch was changed to', async () => {
+    await add(context, switchLog([[5, 'Bo'], [8]]));
+    await runSql(context, "UPDATE front_entries SET notes = 'Dentist'");
+    await add(context, switchLog([[5, 'Cy'], [8]]), TAKE_ALL);
+    expect((await stored(context)).frontEntries).toMatchObject([{ notes: 'Bo: Dentist' }]);
+    expect(await historyOf(context)).toEqual(['Cy 5-8']);
+  });
+
+  it('removes nothing of a type that the user chose not to export', async () => {
+    await add(context, entryList([['Ash', 1, 2]], { format: 'plural-star', at: 3 }));
+    expect(
+      listed(await previewOf(context, entryList([], { format: 'plural-star', at: 4 }))),
+    ).toEqual([]);
+  });
+
   it('does not undo a correction made here, nor mind an end recorded here minutes apart', async () => {
     await add(
       context,
