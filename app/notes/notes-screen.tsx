@@ -19,7 +19,7 @@ export function NotesScreen({ navigation, route }: ScreenProps<'Notes'>): ReactE
   const { t } = useTranslation();
   const open = useOpenOverlay();
   const { readerId: initialId, unreadOnly: startsUnread = false, ...opened } = route.params ?? {};
-  const [readerId, setReaderId] = useActingMember({ initialId });
+  const [readerId, setReaderId] = useActingMember({ initialId, membersOnly: true });
   const [unreadOnly, setUnreadOnly] = useState(startsUnread);
   const [narrowing, setNarrowing] = useState(opened);
   const filter = { ...narrowing, readerId, unreadOnly };

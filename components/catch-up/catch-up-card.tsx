@@ -20,6 +20,7 @@ import type { CatchUpItem } from '@/services/catch-up/catch-up.service';
 import { setNoteRead } from '@/services/together/note.service';
 import { run } from '@/store/run-service';
 import { plainText } from '@/utils/markdown/plain-text';
+import { shownStatus } from '@/utils/shown-status';
 
 type Props = { item: CatchUpItem; readerId: string | null };
 
@@ -52,9 +53,9 @@ export function CatchUpCard({ item, readerId }: Props): ReactElement {
   const member = useMembers().byId.get(item.memberId ?? '');
   const detail = useDetail(item);
   const { kind, id, body, isWaiting } = item;
-  const title = plainText(item.title ?? '');
-  const heading = kind === 'front' || kind === 'journal' ? title : '';
   const isFront = kind === 'front';
+  const title = (isFront ? shownStatus : plainText)(item.title ?? '');
+  const heading = isFront || kind === 'journal' ? title : '';
 
   return (
     <Card flush>

@@ -80,6 +80,19 @@ test('a spoiler stays hidden, also when the word is inside it or the passage cut
   expect(await find('today')).toMatchObject([{ excerpt: 'Avoid [Spoiler] today' }]);
 });
 
+test('a status that an import cut inside its spoiler stays hidden too', async () => {
+  const words = { status: 'after ||the ca', notes: 'after ||the call||' };
+  await store(schema.frontEntries, {
+    id: 'f',
+    memberId: ash,
+    startAt: 5,
+    isPrimary: true,
+    ...words,
+  });
+  for (const text of ['after', 'the'])
+    expect(await find(text)).toMatchObject([{ excerpt: 'after [Spoiler]' }]);
+});
+
 test('shows the passage from deep in a long text', async () => {
   await note(`${'Größe '.repeat(20_000)}in der Straße dort`);
   expect((await find('strasse'))[0].excerpt).toBe('…Größe Größe Größe in der Straße dort');

@@ -2,6 +2,7 @@ import type { Page } from '@/types/page';
 import type { Place, PlaceKind } from '@/types/place';
 import { Pace } from '@/utils/pace';
 import { searchWords } from '@/utils/search-words';
+import { shownStatus } from '@/utils/shown-status';
 import { compareText, foldText } from '@/utils/text';
 
 import type { Context } from '../context';
@@ -69,9 +70,15 @@ async function findByName(context: Context, kind: PlaceKind, words: string[]): P
 }
 
 function toHit(kind: PlaceKind, { candidate, texts }: Match, words: string[]): SearchHit {
-  const { rowid: _rowid, texts: _texts, ...place } = candidate;
+  const {
+    rowid: _rowid,
+    texts: [first],
+    ...place
+  } = candidate;
   const isTitleSearched = SOURCES[kind].texts[0] === SOURCES[kind].title;
-  return { ...place, kind, excerpt: findExcerpt(texts.slice(isTitleSearched ? 1 : 0), words) };
+  const passages = texts.slice(isTitleSearched ? 1 : 0);
+  if (kind === 'front' && typeof first === 'string') passages[0] = shownStatus(first);
+  return { ...place, kind, excerpt: findExcerpt(passages, words) };
 }
 
 async function readPage(
