@@ -119,6 +119,14 @@ describe('making room', () => {
     expect(await storedEntries(context)).toEqual(before);
   });
 
+  test('uncovers no spoiler in the words that it keeps', async () => {
+    const { context, middle } = await createMorning();
+    await edit(context, middle, { status: 'after ||the ca', notes: 'after ||the call||' });
+    await add(context, ['Cy'], h(8), h(10), 'room');
+    const [, { notes }] = await storedEntries(context);
+    expect(notes).toBe('Bo: after ||the ca||\nafter ||the call||');
+  });
+
   test('can be declined, which keeps both primaries', async () => {
     const { context } = await createMorning();
     const before = await storedSpans(context);

@@ -3,6 +3,7 @@ import type { Effect, EntryRewrite } from '@/types/front';
 import type { FrontEntry } from '@/types/model';
 import { AppError } from '@/utils/app-error';
 import { hasWords } from '@/utils/entry-rules';
+import { withSpoilerClosed } from '@/utils/shown-status';
 
 import type { Scene } from './ways';
 
@@ -51,7 +52,8 @@ export function toRewrite(scene: Scene, changes: Effect[], newId: () => string):
   const heir = findHeir(scene, after);
   for (const { entry, left } of changes) {
     if (left.length > 0 || !hasWords(entry)) continue;
-    const words = [entry.status, entry.notes].filter(Boolean).join('\n');
+    const status = entry.status && withSpoilerClosed(entry.status);
+    const words = [status, entry.notes].filter(Boolean).join('\n');
     addNotes(
       heir,
       entry.memberId === heir.memberId ? words : `${scene.names.get(entry.memberId)}: ${words}`,
