@@ -9,6 +9,7 @@ import { WIDGET_NAMES } from './constants/widgets';
 import { withAndroidPrivacy } from './plugins/android-privacy';
 import { withIosPrivacy } from './plugins/ios-privacy';
 import { withIosWidget } from './plugins/ios-widget';
+import { withOpenWith } from './plugins/open-with';
 import {
   ANDROID_PERMISSIONS,
   BLOCKED_ANDROID_PERMISSIONS,
@@ -128,4 +129,6 @@ const config: ExpoConfig = {
 };
 
 // Applied before the plugins above, which makes their changes the last to be made.
-export default withIosWidget(withIosPrivacy(withReleaseSigning(withAndroidPrivacy(config))));
+export default withIosWidget(
+  withIosPrivacy(withReleaseSigning(withAndroidPrivacy(withOpenWith(config)))),
+);

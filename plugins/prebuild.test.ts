@@ -115,11 +115,16 @@ describe('Android', () => {
     expect(dependencies).not.toHaveProperty('expo-updates');
   });
 
-  test('can be opened by its icon and by no link', () => {
+  test('can be opened by its icon or with a file, and by no link', () => {
     const filters = application().activity.flatMap((activity) => activity['intent-filter']);
     expect(filters.flatMap(({ action }) => action.map(nameOf))).toEqual([
       'android.intent.action.MAIN',
+      'android.intent.action.VIEW',
     ]);
+    const { category, data } = filters[1];
+    expect(category.map(nameOf)).toEqual(['android.intent.category.DEFAULT']);
+    expect(new Set(data.map(({ $ }) => $['android:scheme']))).toEqual(new Set(['content']));
+    expect(data.map(({ $ }) => $['android:mimeType'])).toContain('application/zip');
   });
 
   test('is numbered, and signs a release with the builder’s key or not at all', () => {
@@ -201,7 +206,8 @@ describe('iOS', () => {
 
   test('shows its folders to neither the Files app nor iCloud backup, from before React starts', () => {
     expect(info()).not.toHaveProperty('UIFileSharingEnabled');
-    expect(info()).not.toHaveProperty('LSSupportsOpeningDocumentsInPlace');
+    expect(info().LSSupportsOpeningDocumentsInPlace).toBe(false);
+    expect(info().CFBundleDocumentTypes[0].LSItemContentTypes).toContain('public.json');
     const delegate = read('ios/Porch/AppDelegate.swift');
     expect(delegate).toMatch(
       /didFinishLaunchingWithOptions[^}]*Privacy\.shared\.start\(\)[^}]*ExpoReactNativeFactory\(/,

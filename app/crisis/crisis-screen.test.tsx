@@ -8,7 +8,11 @@ import { useCrisis } from '@/store/crisis';
 import { phone } from '@/testing/phone';
 import { control, createAppContext, press, renderApp, text } from '@/testing/render-app';
 
-jest.mock('expo-linking', () => ({ openURL: jest.fn(), canOpenURL: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openURL: jest.fn(),
+  canOpenURL: jest.fn(),
+}));
 
 beforeEach(() => {
   jest.mocked(openURL).mockReset().mockResolvedValue(true);

@@ -5,6 +5,7 @@ export const REVIEWED: Record<string, string[]> = {
   '/react-hook-form/': ['crypto.randomUUID'],
   '/react-native-quick-crypto/src/utils/noble': ['Uint8Array.fromHex'],
   '/@exodus/bytes/': ['Uint8Array.fromBase64'],
+  '/@scure/base/': ['Uint8Array.fromBase64', 'Uint8Array.fromHex'],
   // The polyfill itself.
   '/intl-pluralrules/': ['Intl.PluralRules'],
   // Plural rules are polyfilled, Locale is in a `try`, and no string uses the other two formats.
@@ -13,7 +14,12 @@ export const REVIEWED: Record<string, string[]> = {
   '/drizzle-orm/cache/': ['crypto.subtle'],
   // Only in the asynchronous API, which is not used.
   '/fflate/': ['new Worker'],
-  // Hex is guarded, and no random bytes are asked of it.
+  // Only for keys, never for a passphrase.
+  '/age-encryption/dist/x25519': ['crypto.subtle'],
+  // Only for random ids, and Porch asks it for derived ones.
+  '/uuid/': ['crypto.getRandomValues', 'crypto.randomUUID'],
+  // Hex is guarded, and services/device/random-source supplies the random bytes.
+  '/@noble/ciphers/utils': ['Uint8Array.fromHex', 'crypto.getRandomValues'],
   '/@noble/hashes/utils': ['Uint8Array.fromHex', 'crypto.getRandomValues'],
   // Only inside a string.
   '/util/support/types': ['WebAssembly'],

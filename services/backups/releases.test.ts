@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 
 import { createTestContext, scratchFolder } from '@/testing/context';
+import { flatLinks } from '@/testing/export-links';
 
 import { listKeptCopies } from './backup.service';
 import { restoreSnapshot } from './restore.service';
@@ -29,7 +30,8 @@ describe.each(readdirSync(RELEASES))('what version %s wrote opens whole', (versi
   async function expectWhole(context) {
     const { exportedAt, version: formatVersion, ...content } = JSON.parse(String(exported));
     expect(content.members.some((member) => member.photoBase64)).toBe(true);
-    expect(await json(exportFull(context))).toMatchObject(content);
+    const flat = (file) => ({ ...file, importLinks: flatLinks(file.importLinks) });
+    expect(flat(await json(exportFull(context)))).toMatchObject(flat(content));
   }
 
   test('its database', async () => {
