@@ -5,8 +5,8 @@ import { Image } from 'expo-image';
 import type { FileStore } from './file-store';
 
 const ROOT = 'porch';
-/** Where Expo's modules leave their copies of what was picked, inside the cache directory. */
-const PICKER_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+/** Where Expo's modules leave their copies of what was picked or printed, inside the cache directory. */
+const PICKER_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Print'];
 
 const fileAt = (path: string): File => new File(Paths.document, ROOT, path);
 const folderAt = (path: string): Directory => new Directory(Paths.document, ROOT, path);
