@@ -1,4 +1,5 @@
 import type { TimeRange } from '@/types/model';
+import { withSpoilerClosed } from '@/utils/shown-status';
 
 import type { Target } from '../list-plan';
 import type { StoredRecords } from '../stored-records';
@@ -84,8 +85,10 @@ export function hasWords({ status, notes }: Words, text: string | null): boolean
 /** Keeps the words of an entry that goes. A second status stands in the notes. */
 export function addWords(entry: EntryHere, { status, notes }: Words): void {
   if (status !== null && entry.status === null) changeEntry(entry, { status });
+  // A status that was cut inside a spoiler would pair with the next marks, and uncover what they hide.
   for (const text of [status, notes]) {
-    if (!hasWords(entry, text))
-      changeEntry(entry, { notes: entry.notes ? `${entry.notes}\n\n${text}` : text });
+    if (text === null || hasWords(entry, text)) continue;
+    const added = text === status ? withSpoilerClosed(text) : text;
+    changeEntry(entry, { notes: entry.notes ? `${entry.notes}\n\n${added}` : added });
   }
 }

@@ -55,6 +55,12 @@ it('pairs the nearest first, and each entry here once', async () => {
   expect(await historyOf(context)).toEqual(['Ash 0.8-0.85', 'Ash 1-1.05']);
 });
 
+it('closes the spoiler of a cut status that joins another entry’s notes', async () => {
+  await add(context, fromAnotherApp(['Ash', 1, 2, { status: 'Calm' }]));
+  await add(context, entryList([['Ash', 1, 2, { status: 'after ||the ca' }]]), TAKE_ALL);
+  expect((await stored(context)).frontEntries[0].notes).toMatch(/^after \|\|the ca.?\|\|$/);
+});
+
 it('matches a crowd of entries that share one start', async () => {
   const crowd = (format) =>
     source({
