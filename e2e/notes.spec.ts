@@ -1,4 +1,4 @@
-import { button, expect, field, goBack, shown, test } from './support/app';
+import { button, expect, field, goBack, openTab, shown, test } from './support/app';
 import { deleteWith, launchWith, openTogether, pick, switchTo } from './support/together';
 
 test('a note waits on Home for the member that it is for', async ({ page }) => {
@@ -32,4 +32,22 @@ test('a note waits on Home for the member that it is for', async ({ page }) => {
   await openTogether(page, 'Notes');
   await deleteWith(page, 'Delete note');
   await expect(button(page, 'Write the first note')).toBeVisible();
+});
+
+test("what is written from another member's filtered list shows once saved", async ({ page }) => {
+  await launchWith(page, 'Ash', 'Bo');
+  await openTab(page, 'Members');
+  await button(page, 'Bo').click();
+  for (const [list, write, label] of [
+    ['Notes from Bo', 'New note', 'Note'],
+    ['Journal', 'New entry', 'Text'],
+  ]) {
+    await button(page, list).click();
+    await button(page, write).click();
+    await field(page, label).fill('Written by Ash');
+    await button(page, 'Save').click();
+    await expect(button(page, write)).toBeVisible();
+    await expect(shown(page, 'Written by Ash')).toBeVisible();
+    await goBack(page);
+  }
 });

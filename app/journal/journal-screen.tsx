@@ -18,7 +18,12 @@ export function JournalScreen({ navigation, route }: ScreenProps<'Journal'>): Re
   const [filter, setFilter] = useState<JournalFilter>({ ...EVERYTHING, ...route.params });
   const query = usePagedData(listJournal, filter);
   const isFiltered = filter.authorId !== null || filter.day !== null;
-  const write = (): void => navigation.navigate('JournalEditor');
+
+  // A filter could hide the new entry, which would look as if it had not been saved.
+  function write(): void {
+    navigation.navigate('JournalEditor');
+    setFilter(EVERYTHING);
+  }
   return (
     <ScreenFrame
       title={t('journal.title')}

@@ -25,11 +25,16 @@ export function NotesScreen({ navigation, route }: ScreenProps<'Notes'>): ReactE
   const filter = { ...narrowing, readerId, unreadOnly };
   const query = usePagedData(listNotes, filter);
   const isFiltered = unreadOnly || Object.keys(narrowing).length > 0;
-  const write = (): void => navigation.navigate('NoteEditor', { toMemberId: narrowing.toId });
 
   function showAll(): void {
     setUnreadOnly(false);
     setNarrowing({});
+  }
+
+  // A filter could hide the new note, which would look as if it had not been saved.
+  function write(): void {
+    navigation.navigate('NoteEditor', { toMemberId: narrowing.toId });
+    showAll();
   }
 
   function setRead(noteId: string, isRead: boolean): void {
