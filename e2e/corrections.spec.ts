@@ -56,6 +56,12 @@ test('several are set at once, put an hour earlier with one tap, and moved again
   ]);
   await save(page);
   await expect(chip(page, 'Bo, Co-front, 2 h')).toBeVisible();
+
+  await chip(page, 'Cy').click();
+  await setTime(page, 'Start', { time: '09:30' });
+  await save(page);
+  await expect(page.getByTestId('effect')).toHaveCount(2);
+  expect(await page.getByTestId('toast').count()).toBe(0);
 });
 
 test('"Not sure" takes one tap, and its entry is given to someone later', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { useOpenOverlay } from '@/hooks/use-overlay';
 import { correctHistory, type CorrectionResult } from '@/services/front/front-entry.service';
 import { type Outcome, run } from '@/store/run-service';
+import { hideToast } from '@/store/toasts';
 import type { Correction, FrontChange, Way, WayToSave } from '@/types/front';
 
 import { WaysSheet } from './ways-sheet';
@@ -24,6 +25,8 @@ export function useCorrection(): (correction: Correction) => Promise<Saved> {
       const outcome: Outcome<CorrectionResult> = await run(correctHistory, correction, way);
       if (!outcome.ok) return outcome;
       if ('change' in outcome.value) return { ok: true, value: outcome.value.change };
+      // The Undo of the correction before would lie over the effects.
+      hideToast();
       way = await ask(outcome.value.ways);
     }
     return CALLED_OFF;
