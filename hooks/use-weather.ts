@@ -24,8 +24,9 @@ type Weather = {
   unit: 'celsius' | 'fahrenheit';
 };
 
-async function refresh(location: PermissionState | undefined, isOnline: boolean): Promise<null> {
-  if (location === 'granted' && isOnline) await attempt(refreshWeather, weatherSource);
+/** `_isOnline` only makes a change of connection a new question: the service looks for itself. */
+async function refresh(location: PermissionState | undefined, _isOnline: boolean): Promise<null> {
+  if (location === 'granted') await attempt(refreshWeather, weatherSource);
   return null;
 }
 

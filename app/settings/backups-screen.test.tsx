@@ -41,7 +41,7 @@ test('a launch makes the weekly backup, and the list shows it', async () => {
   const context = await withAsh();
   await openFromSettings(context, /^Backups/);
 
-  await control(/Made by you · /);
+  await control(/Weekly backup · /);
   expect((await listKeptCopies(context)).backups).toHaveLength(1);
 });
 
