@@ -14,7 +14,10 @@ import { showToast } from '@/store/toasts';
 import { passTime, phone, pressBack, setAppState } from '@/testing/phone';
 import { control, createAppContext, press, renderApp, text } from '@/testing/render-app';
 
-jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openURL: jest.fn(async () => true),
+}));
 
 const { deviceLock } = phone;
 const CRISIS_BUTTON = 'I need to talk to someone';

@@ -6,7 +6,7 @@ import { AppError } from '@/utils/app-error';
 import type { Context } from '../context';
 import { inFileTurn } from './file-turns';
 import { createSession, type Session } from '../database/database';
-import { emptyJournal, withConnection } from '../database/driver';
+import { dropFreePages, emptyJournal, withConnection } from '../database/driver';
 import { writeLastSettings } from '../database/last-settings';
 import { migrate } from '../database/migrate';
 import { crisisMessage, localState, reminders, safetyPlan, settings } from '../database/schema';
@@ -59,6 +59,8 @@ export function deleteAllData(context: Context): Promise<void> {
       withConnection(driver.openSide(), async (blank) => {
         await migrate(blank);
         await writeLocalState(createSession(blank), UNFINISHED, true);
+        // A migration that drops a table leaves free pages even in a new database.
+        await dropFreePages(blank);
         await blank.install();
       }),
     );
