@@ -13,6 +13,15 @@ export type ToastContent = {
 export const useShownToast = create<{ toast: ToastContent | null }>(() => ({ toast: null }));
 
 let shownAt = 0;
+let canBeSeen = false;
+
+/** For as long as toasts are drawn, which they are not behind the lock. Returns how to end that. */
+export function markToastsVisible(): () => void {
+  canBeSeen = true;
+  return () => {
+    canBeSeen = false;
+  };
+}
 
 export function showToast(toast: ToastContent): void {
   shownAt = performance.now();
@@ -24,7 +33,8 @@ export function hideToast(): void {
   useShownToast.setState({ toast: null });
 }
 
-/** Call it on leaving a screen or sheet. An error that came with the leaving is still unread. */
+/** Call it on leaving a screen or sheet. An error that nobody could read yet stays. */
 export function leaveErrorBehind(): void {
-  if (useShownToast.getState().toast?.isError && performance.now() - shownAt > SECOND) hideToast();
+  const couldBeRead = canBeSeen && performance.now() - shownAt > SECOND;
+  if (couldBeRead && useShownToast.getState().toast?.isError) hideToast();
 }

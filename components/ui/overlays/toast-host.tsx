@@ -8,7 +8,7 @@ import { SECOND } from '@/constants/time';
 import { useFloatingBottom } from '@/hooks/use-floating-bottom';
 import { useLayout } from '@/hooks/use-layout';
 import { useTheme } from '@/hooks/use-theme';
-import { hideToast, useShownToast } from '@/store/toasts';
+import { hideToast, markToastsVisible, useShownToast } from '@/store/toasts';
 
 import { Button } from '../controls/button';
 import { IconButton } from '../controls/icon-button';
@@ -27,6 +27,7 @@ export function ToastHost(): ReactElement | null {
   const { isCramped } = useLayout();
   const toast = useShownToast((state) => state.toast);
 
+  useEffect(() => markToastsVisible(), []);
   useEffect(() => {
     if (!toast || toast.isError) return undefined;
     const timer = setTimeout(hideToast, (toast.action ? 12 : 4) * SECOND);
