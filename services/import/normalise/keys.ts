@@ -3,6 +3,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import type { Findings, RecordType } from '../findings';
 import type { SourceData } from '../source-data';
+import { storable } from './text';
 
 const HASH_BYTES = 12;
 
@@ -14,7 +15,8 @@ export function contentKey(...parts: (string | number | null | undefined)[]): st
 /** The key that an id gives, or null where the file's ids do not last. */
 export function idKey({ ids, systemId }: SourceData, id: string | null | undefined): string | null {
   if (!id || ids === 'file-only') return null;
-  return systemId === null ? id : `${systemId}/${id}`;
+  // A key that SQLite gave back altered would not be found by the next import.
+  return storable(systemId === null ? id : `${systemId}/${id}`);
 }
 
 /** Gives each record of one list a key that no other in it has. */
