@@ -1,6 +1,7 @@
 import { HOUR } from '@/constants/time';
 import type { Session } from '@/services/database/database';
 import * as schema from '@/services/database/schema';
+import { LINK_OUTCOME } from '@/types/import-link';
 import { SAFETY_SECTIONS } from '@/types/safety-plan';
 
 export const MADE_AT = Date.parse('2027-01-01T12:00:00Z');
@@ -22,6 +23,7 @@ async function addPeople({ orm }: Session, photoUri: string): Promise<void> {
       ],
       description: 'Two lines,\nwith “quotes”.',
       helps: 'A walk',
+      emoji: '🌿',
       createdAt: ago(100),
     },
     {
@@ -36,11 +38,26 @@ async function addPeople({ orm }: Session, photoUri: string): Promise<void> {
     { id: 'asleep', name: 'Asleep', color: '#64748b', isCustomFront: true, createdAt: ago(98) },
   ]);
   await orm
-    .insert(schema.importLinks)
-    .values({ source: 'pluralkit', recordType: 'members', externalId: 'zzzzz', recordId: 'zoe' });
+    .insert(schema.systemProfile)
+    .values({ id: schema.ONLY_ROW, name: 'Lantern', description: 'All of **us**', photoUri });
+  await orm
+    .insert(schema.importFiles)
+    .values({
+      source: 'pluralkit',
+      fingerprint: 7,
+      origin: 7,
+      fileTime: ago(99),
+      profileVersion: 'p',
+    });
+  const link = { source: 'pluralkit', origin: 7, outcome: LINK_OUTCOME.brought, version: 'v' };
+  await orm.insert(schema.importLinks).values([
+    { ...link, recordType: 'members', externalId: 'zzzzz', recordId: 'zoe' },
+    { ...link, recordType: 'members', externalId: 'yyyyy', recordId: 'deleted-here' },
+    { ...link, recordType: 'frontEntries', externalId: 'x', recordId: 'visit', guessedEnd: ago(3) },
+  ]);
   await orm.insert(schema.groups).values([
     { id: 'house', name: 'House', description: 'Everyone', color: '#db2777', order: 0 },
-    { id: 'attic', name: 'Attic', parentId: 'house', order: 0 },
+    { id: 'attic', name: 'Attic', parentId: 'house', emoji: '🏠', order: 0 },
   ]);
   await orm.insert(schema.groupMembers).values({ groupId: 'attic', memberId: 'ash' });
   await orm.insert(schema.frontEntries).values([
@@ -64,6 +81,7 @@ async function addWriting({ orm }: Session): Promise<void> {
     toMemberId: 'ash',
     body: 'Water the fern',
     pinned: true,
+    settled: true,
     createdAt: ago(4),
   });
   await orm.insert(schema.noteReads).values({ noteId: 'note', memberId: 'ash' });
@@ -77,7 +95,13 @@ async function addWriting({ orm }: Session): Promise<void> {
       createdAt: ago(5),
       editedAt: ago(4),
     },
-    { id: 'unsigned', channelId: 'general', body: 'Who wrote this?', createdAt: ago(3) },
+    {
+      id: 'unsigned',
+      channelId: 'general',
+      replyToId: 'hello',
+      body: 'Who wrote this?',
+      createdAt: ago(3),
+    },
   ]);
   await orm.insert(schema.journalEntries).values({
     id: 'day',
@@ -89,20 +113,30 @@ async function addWriting({ orm }: Session): Promise<void> {
   });
   await orm
     .insert(schema.polls)
-    .values({ id: 'dinner', question: 'Dinner?', closed: true, createdAt: ago(5) });
+    .values({
+      id: 'dinner',
+      question: 'Dinner?',
+      description: 'For Friday',
+      closed: true,
+      createdAt: ago(5),
+    });
   await orm.insert(schema.pollOptions).values([
     { id: 'soup', pollId: 'dinner', label: 'Soup', order: 0 },
     { id: 'rice', pollId: 'dinner', label: 'Rice', order: 1 },
   ]);
   await orm
     .insert(schema.pollVotes)
-    .values({ pollId: 'dinner', memberId: 'ash', optionId: 'rice' });
+    .values({ pollId: 'dinner', memberId: 'ash', optionId: 'rice', comment: 'With peas' });
   await orm.insert(schema.drafts).values({ key: 'chat:general', value: '"Not sent yet"' });
 }
 
 async function addPersonalThings({ orm }: Session): Promise<void> {
   const single = { id: schema.ONLY_ROW, updatedAt: ago(50) };
-  const sections = SAFETY_SECTIONS.map((key, index) => ({ key, items: [`Step ${index + 1}`] }));
+  const sections = SAFETY_SECTIONS.map((key, index) => ({
+    key,
+    items: [`Step ${index + 1}`],
+    ...(key === 'peopleAndPlaces' && { phones: ['+1 555 0100'] }),
+  }));
   await orm.insert(schema.safetyPlan).values({ ...single, sections });
   await orm.insert(schema.crisisMessage).values({ ...single, body: 'Can you talk?' });
   await orm
