@@ -15,8 +15,8 @@ import { useOpenOverlay } from '@/hooks/use-overlay';
 import { useTheme } from '@/hooks/use-theme';
 import type { Difference, ShownValue } from '@/services/import/preview';
 import { differingExcerpts } from '@/utils/differing-excerpts';
-import { plainText, spoilerStandIn } from '@/utils/markdown/plain-text';
-import { replaceSpoilers } from '@/utils/markdown/spoilers';
+import { plainText } from '@/utils/markdown/plain-text';
+import { shownStatus } from '@/utils/shown-status';
 
 import { BothTextsSheet } from './both-texts-sheet';
 
@@ -35,10 +35,7 @@ export function DifferenceRow({ difference, isTaken, onChange }: Props): ReactEl
   const { kind, label, at, field, item } = difference;
   const title = plainText(label, 80) || t(field);
   const texts = { here: textOf(difference.here), there: textOf(difference.there) };
-  const [here, there] = differingExcerpts(
-    replaceSpoilers(texts.here, spoilerStandIn()),
-    replaceSpoilers(texts.there, spoilerStandIn()),
-  );
+  const [here, there] = differingExcerpts(shownStatus(texts.here), shownStatus(texts.there));
   const excerpts = { here, there };
 
   function describe(side: 'here' | 'there'): string {
