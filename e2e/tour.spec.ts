@@ -2,7 +2,8 @@ import { existsSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { expect, setTextSize, test } from './support/app';
-import { axeFaults, crisisButtonFaults, layoutFaults, settle } from './support/screen-checks';
+import { axeFaults } from './support/axe';
+import { crisisButtonFaults, layoutFaults, settle } from './support/screen-checks';
 import * as TOUR from './tour/parts';
 import { arrive, comeBack, createWalker } from './tour/walker';
 
