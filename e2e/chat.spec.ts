@@ -43,7 +43,7 @@ test('members post, edit and delete, and unsent text keeps its author through a 
   expect(input.x + input.width).toBeLessThan(crisis.x);
   expect((await button(page, 'Send').boundingBox()).y).toBeGreaterThan(crisis.y + crisis.height);
 
-  await restart(page);
+  await restart(page, unsent);
   await openTogether(page, 'Chat');
   await button(page, /^Kitchen, 2 messages/).click();
   await expect(field(page, 'Message')).toHaveValue(unsent);

@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-import AxeBuilder from '@axe-core/playwright';
-
 import { button, control, expect, launch, openSettings, shown, test } from './support/app';
+import { axeFaults } from './support/axe';
 
 const SAMPLE = 'fixtures/imports/pluralport/typical.pluralport.zip';
 const PASSPHRASE = 'a lantern in the hall';
@@ -61,7 +60,7 @@ test('a full export, with a passphrase too, gives everything back on a new insta
   await startFrom(page, SAMPLE);
   await expect(shown(page, /^Anyone who gets an export/)).toBeVisible();
   await expect(shown(page, 'No export yet')).toBeVisible();
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await axeFaults(page)).toEqual([]);
 
   const file = await download(page, 'Export everything');
   expect(file.name).toMatch(/^porch-\d{4}-\d\d-\d\d\.json$/);

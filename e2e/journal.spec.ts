@@ -9,7 +9,7 @@ test('an entry keeps its words and author through a restart and a switch', async
   await expect(shown(page, 'Write a title or some text.')).toBeVisible();
   await field(page, 'Text').fill('We walked to the river.');
 
-  await restart(page);
+  await restart(page, 'We walked to the river.');
   await switchTo(page, 'Bo');
   await openTogether(page, 'Journal');
   await button(page, 'New entry').click();

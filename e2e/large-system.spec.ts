@@ -1,6 +1,7 @@
 import { button, control, expect, field, heading, openTab, test } from './support/app';
+import { axeFaults } from './support/axe';
 import { startWithSystem } from './support/front';
-import { axeFaults, crisisButtonFaults, layoutFaults, settle } from './support/screen-checks';
+import { crisisButtonFaults, layoutFaults, settle } from './support/screen-checks';
 
 // The tour's system is too small to have these parts.
 test('a large system’s Home and its full list of times are accessible, and the list is searched', async ({

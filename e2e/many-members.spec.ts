@@ -10,10 +10,11 @@ import {
   shown,
   test,
 } from './support/app';
+import { axeFaults } from './support/axe';
 import { manyMembersExport } from './support/many-members';
 import { fromMenu } from './support/menu';
 import { SAMPLE_NOW } from './support/sample-system';
-import { axeFaults, crisisButtonFaults, layoutFaults, settle } from './support/screen-checks';
+import { crisisButtonFaults, layoutFaults, settle } from './support/screen-checks';
 import { pick } from './support/together';
 
 const toast = (page) => page.getByTestId('toast');

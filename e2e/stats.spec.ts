@@ -1,7 +1,5 @@
 import { readFileSync } from 'node:fs';
 
-import AxeBuilder from '@axe-core/playwright';
-
 import {
   button,
   control,
@@ -14,6 +12,7 @@ import {
   shown,
   test,
 } from './support/app';
+import { axeFaults } from './support/axe';
 
 const NOW = new Date('2026-11-10T15:00:00-05:00');
 const at = (text) => Date.parse(`2026-${text}:00-05:00`);
@@ -120,8 +119,7 @@ test('each chart has a spoken summary, and columns are read by touch or by butto
   await columns.tap({ position: { x: 10, y: 100 } });
   await expect(shown(page, 'Wednesday, Nov 4')).toBeVisible();
 
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-  expect(violations.map(({ id, nodes }) => [id, nodes[0].html])).toEqual([]);
+  expect(await axeFaults(page)).toEqual([]);
 });
 
 test('nothing runs off a 320 px screen with 200% text', async ({ page }) => {

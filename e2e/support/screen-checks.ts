@@ -1,5 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
-
 import { CRISIS_BUTTON, TAB_BAR_HEIGHT, TOUCH_SIZE } from '@/constants/theme';
 import { i18n } from '@/locales/i18n';
 
@@ -23,13 +21,6 @@ export function settle(page) {
       before = now;
     }
   });
-}
-
-export async function axeFaults(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations.flatMap(({ id, nodes }) =>
-    nodes.slice(0, 2).map(({ html }) => `${id}: ${html.slice(0, 160)}`),
-  );
 }
 
 /** Controls under the crisis button that cannot be scrolled clear of it, and a sheet's Save. */

@@ -1,4 +1,5 @@
 import { button, control, createMembers, expect, launch, openTab } from './app';
+import { readStorage } from './storage';
 
 export const dialog = (page, title) => control(page, 'dialog', title);
 
@@ -32,9 +33,15 @@ export async function deleteWith(page, label) {
   await dialog(page, /\?$/).getByRole('button', { name: 'Delete' }).click();
 }
 
-/** Closes and opens the app, once what was typed has had its moment to be stored. */
-export async function restart(page) {
-  await page.waitForTimeout(1500);
+/** Closes and opens the app, once `typed` is in the database and its write has ended. */
+export async function restart(page, typed) {
+  await expect(async () => {
+    const files = Object.values(await readStorage(page));
+    expect(
+      files.find((text) => text.startsWith('/porch.db\0'))?.includes(JSON.stringify(typed)),
+    ).toBe(true);
+    expect(files.some((text) => text.startsWith('/porch.db-journal'))).toBe(false);
+  }).toPass();
   await page.reload();
   await expect(control(page, 'tab', 'Home')).toBeVisible({ timeout: 120_000 });
 }
