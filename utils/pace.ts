@@ -31,7 +31,7 @@ export class Pace {
 
   /** Gives the screen a turn if it has waited long enough. Call it between steps. */
   async breathe(): Promise<void> {
-    if (Math.abs(Date.now() - this.restedAt) >= LONGEST_RUN_MS) {
+    if (this.isRestDue()) {
       await nextTurn();
       this.restedAt = Date.now();
     }
@@ -55,17 +55,33 @@ export class Pace {
 
   /** `forEach` for a list of any length. */
   async each<T>(items: readonly T[], visit: (item: T, index: number) => void): Promise<void> {
-    for (let index = 0; index < items.length;) {
-      const stop = Math.min(index + ITEMS_PER_LOOK, items.length);
-      for (; index < stop; index++) visit(items[index] as T, index);
-      await this.breathe();
-    }
+    await this.inStretches(items.length, (start, stop) => {
+      for (let index = start; index < stop; index++) visit(items[index] as T, index);
+    });
   }
 
   /** `map` for a list of any length. */
   async map<T, U>(items: readonly T[], convert: (item: T, index: number) => U): Promise<U[]> {
-    const converted: U[] = [];
-    await this.each(items, (item, index) => converted.push(convert(item, index)));
+    const converted = new Array<U>(items.length);
+    await this.inStretches(items.length, (start, stop) => {
+      for (let index = start; index < stop; index++)
+        converted[index] = convert(items[index] as T, index);
+    });
     return converted;
+  }
+
+  private async inStretches(
+    length: number,
+    work: (start: number, stop: number) => void,
+  ): Promise<void> {
+    for (let start = 0; start < length; start += ITEMS_PER_LOOK) {
+      work(start, Math.min(start + ITEMS_PER_LOOK, length));
+      if (this.isRestDue()) await this.breathe();
+      else this.checkCancelled();
+    }
+  }
+
+  private isRestDue(): boolean {
+    return Math.abs(Date.now() - this.restedAt) >= LONGEST_RUN_MS;
   }
 }

@@ -28,10 +28,16 @@ export async function inJsonChunks<T>(
   }
 }
 
+/**
+ * The rows of one parameter, a JSON array of `BulkRow`, each as `value`. The subquery parses a row
+ * once for all of its columns, and its OFFSET keeps SQLite from dissolving it.
+ */
+export const JSON_ROWS = '(SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSET 0)';
+
 /** A statement that inserts the rows of its one parameter, a JSON array of `BulkRow`. */
 export function insertFromJson(table: string, columns: string, verb = 'INSERT'): string {
   const values = columns.split(',').map((_, index) => `value->>${index}`);
-  return `${verb} INTO "${table}" (${columns}) SELECT ${values.join(', ')} FROM json_each(?)`;
+  return `${verb} INTO "${table}" (${columns}) SELECT ${values.join(', ')} FROM ${JSON_ROWS}`;
 }
 
 export type Scan = { table: string; columns: string; where?: string; params?: SqlValue[] };

@@ -182,15 +182,15 @@ export class JsonReader {
   private async readMore(): Promise<boolean> {
     const unread = this.text.length - this.at;
     checkSize(unread, 'json');
-    const pieces = [this.text.slice(this.at)];
-    for (let added = 0; added < Math.max(WINDOW, unread);) {
+    // Unlike joining a list, adding does not copy a file that comes as one piece.
+    let text = this.text.slice(this.at);
+    while (text.length - unread < Math.max(WINDOW, unread)) {
       const piece = await this.pieces.next();
       if (piece.done) break;
-      pieces.push(piece.value);
-      added += piece.value.length;
+      text += piece.value;
     }
     this.dropped += this.at;
-    this.text = pieces.join('');
+    this.text = text;
     this.at = 0;
     return this.text.length > unread;
   }

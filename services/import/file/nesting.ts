@@ -9,11 +9,17 @@ export function checkLevel(level: number): void {
 
 /** Refuses a value so deeply nested that a reader which walks it could overflow the stack. */
 export function checkNesting(value: unknown, level = 1): void {
-  if (typeof value !== 'object' || value === null || ArrayBuffer.isView(value)) return;
-  checkLevel(level);
-  const items: unknown[] = Array.isArray(value) ? value : Object.values(value);
-  for (let index = 0; index < items.length; index++) {
-    const item = items[index];
-    if (typeof item === 'object' && item !== null) checkNesting(item, level + 1);
+  if (Array.isArray(value)) {
+    checkLevel(level);
+    for (let index = 0, { length } = value; index < length; index++) {
+      if (typeof value[index] === 'object') checkNesting(value[index], level + 1);
+    }
+  } else if (typeof value === 'object' && value !== null && !ArrayBuffer.isView(value)) {
+    checkLevel(level);
+    // A list of each object's values would take twice as long as this.
+    for (const key in value) {
+      const item = value[key as keyof object];
+      if (typeof item === 'object') checkNesting(item, level + 1);
+    }
   }
 }

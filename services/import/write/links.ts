@@ -1,5 +1,5 @@
 /** What the next import needs to know of this one. */
-import { type BulkRow, insertFromJson } from '@/services/database/bulk';
+import { type BulkRow, insertFromJson, JSON_ROWS } from '@/services/database/bulk';
 import type { SqlValue } from '@/services/database/driver';
 import { importFiles } from '@/services/database/schema';
 import { fieldsOf } from '@/services/records/fields';
@@ -14,12 +14,12 @@ import type { Link } from '../merge/links';
 const WRITE_LINKS = `REPLACE INTO import_links
   (source, record_type, external_id, record_id, outcome, version, guessed_end, origin)
   SELECT ?, ?, value->>0, value->>1, value->>2, value->>3, value->>4, coalesce(value->>5, ?)
-  FROM json_each(?)`;
+  FROM ${JSON_ROWS}`;
 /** The same for most of a first import, whose rows are short. */
 const WRITE_BROUGHT = `REPLACE INTO import_links
   (source, record_type, origin, external_id, record_id, version, outcome)
   SELECT ?, ?, ?, value->>0, value->>1, value->>2, coalesce(value->>3, ${LINK_OUTCOME.brought})
-  FROM json_each(?)`;
+  FROM ${JSON_ROWS}`;
 
 const toRow = (link: Partial<Link> & Keyed, recordId: string): BulkRow => [
   link.key,
@@ -47,10 +47,8 @@ async function writeCarried(
 
 /** The links of the records that come over just as the file has them. */
 function writeBrought(writer: Writer, collection: Collection, params: SqlValue[]): Promise<void> {
-  const { fates } = writer.decisions.lists[collection];
   const [ids, versions] = [writer.ids[collection], writer.decisions.versions[collection]];
-  return writer.send<Keyed>(WRITE_BROUGHT, params, writer.incoming[collection], (record, index) => {
-    if (fates[index] !== 'new') return null;
+  return writer.sendNew(WRITE_BROUGHT, params, collection, (record, index) => {
     const row = [record.key, ids[index]!, versions[index] ?? null];
     return (record as IncomingEntry).endAt === null ? [...row, LINK_OUTCOME.broughtRunning] : row;
   });

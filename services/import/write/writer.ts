@@ -59,14 +59,12 @@ export class Writer {
     adjust?: (record: Incoming[C][number], index: number) => object,
   ): Promise<void> {
     const { table, fields, parts } = RECORDS[collection];
-    const { fates } = this.decisions.lists[collection];
     const ids = this.ids[collection];
     const toRow = rowMaker(fields, this.idsFor);
     const partRows = new PartRows(Object.values(parts), this.idsFor, this.newId);
     const hasParts = partRows.byTable.length > 0;
     const sql = insertFromJson(table, columnList(['id'], fields));
-    await this.send<Incoming[C][number]>(sql, [], this.incoming[collection], (record, index) => {
-      if (fates[index] !== 'new') return null;
+    await this.sendNew(sql, [], collection, (record, index) => {
       if (hasParts) partRows.add(ids[index]!, record);
       return toRow([ids[index]!], adjust?.(record, index) ?? record);
     });
@@ -107,5 +105,20 @@ export class Writer {
       this.pace,
     );
     this.itemsDone += items.length;
+  }
+
+  /** The same for a list's new records. */
+  async sendNew<C extends Collection>(
+    sql: string,
+    params: SqlValue[],
+    collection: C,
+    toRow: (record: Incoming[C][number], index: number) => BulkRow,
+  ): Promise<void> {
+    const { fates } = this.decisions.lists[collection];
+    const records: Incoming[C][number][] = this.incoming[collection];
+    if (!fates.includes('new')) return void (this.itemsDone += records.length);
+    await this.send(sql, params, records, (record, index) =>
+      fates[index] === 'new' ? toRow(record, index) : null,
+    );
   }
 }

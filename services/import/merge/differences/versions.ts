@@ -7,7 +7,7 @@ import { LANGUAGES } from '@/types/settings';
 import type { Pace } from '@/utils/pace';
 
 import { aspectsOf } from './aspects';
-import type { KeyOf, Values } from './facts';
+import type { Fact, KeyOf, Values } from './facts';
 import { hashOf, toToken } from './tokens';
 import type { Incoming, IncomingEntry } from '../../incoming';
 import { comparable, standInNames } from '../../names';
@@ -65,6 +65,8 @@ class VersionMaker {
   outline: number;
   texts = 0;
   private readonly memberHashes: number[];
+  /** Thousands of messages name the same few members and channels. */
+  private readonly keyHashes = new Map<Fact['value'], number>();
   private readonly keyOf: KeyOf = ({ collection, target }) =>
     this.incoming[collection][target as number]!.key;
 
@@ -79,6 +81,12 @@ class VersionMaker {
     );
   }
 
+  private hashOfKey(key: Fact['value']): number {
+    let hash = this.keyHashes.get(key);
+    if (hash === undefined) this.keyHashes.set(key, (hash = hashOf(key)));
+    return hash;
+  }
+
   ofRecords(kind: RecordKind): (record: Values) => string {
     const aspects = aspectsOf(kind);
     const names = aspects.map(({ name }) => hashOf(name));
@@ -88,9 +96,9 @@ class VersionMaker {
       for (let place = 0; place < aspects.length; place++) {
         const facts = aspects[place]!.read(record, this.keyOf);
         for (let at = 0; at < facts.length; at++) {
-          const { item, value } = facts[at]!;
+          const { item, value, mentions } = facts[at]!;
           const name = item ? hashOf(item, names[place]) : names[place]!;
-          const hash = hashOf(value);
+          const hash = mentions ? this.hashOfKey(value) : hashOf(value);
           all = hashOf(hash ^ name, all);
           version += toToken(name, hash);
         }
