@@ -25,8 +25,9 @@ const countNew = ({ decisions }: Writer, collection: Collection): number =>
 
 function insertMany(writer: Writer, collection: Collection): Promise<void> {
   const insert = (): Promise<void> => writer.insertNew(collection);
-  if (countNew(writer, collection) < MANY_RECORDS) return insert();
-  return withIndexesBuiltLast(writer.session, RECORDS[collection].table, insert);
+  const count = countNew(writer, collection);
+  if (count < MANY_RECORDS) return insert();
+  return withIndexesBuiltLast(writer.session, RECORDS[collection].table, count, insert);
 }
 
 const writeMembers: WriteList = async (writer, photos) => {

@@ -8,7 +8,7 @@ import { type HistoryMerge, personOf, stays } from './history-merge';
 import { MemberTime } from './member-time';
 import { createHeirTest } from './replaced-entries';
 import { type Roles, settleRoles } from './roles';
-import { intersect, isSameSpan, spanOf, toRuns } from './spans';
+import { extentOf, intersect, isSameSpan, spanOf, toRuns } from './spans';
 
 /** Time that entries here give up goes to the linked entries that the file has there. */
 export function claimFreedTime(merge: HistoryMerge): void {
@@ -98,12 +98,14 @@ export async function addTime(merge: HistoryMerge): Promise<number[]> {
     reshaped.push(index);
   }
 
-  const meetsNothing = here.size + sharing.size + wanted.size === 0 && !roles.areReworked;
+  const { from, to } = extentOf(here.values());
   const ofSharing = new Map<number, number[]>();
-  await pace.each(incoming.frontEntries, ({ member, endAt }, index) => {
-    if ((meetsNothing && endAt !== null) || (!list.isNew(index) && !wanted.has(index))) return;
-    if (sharing.has(member)) addToGroup(ofSharing, member, index);
-    else add(index);
+  await pace.each(incoming.frontEntries, ({ member, startAt, endAt }, index) => {
+    const isNew = list.fates[index] === 'new';
+    if (!isNew && !wanted.has(index)) return;
+    if (sharing.has(member)) return addToGroup(ofSharing, member, index);
+    const meetsNothing = endAt !== null && (endAt <= from || startAt >= to);
+    if (!isNew || !meetsNothing || roles.areReworked) add(index);
   });
   // One member after the other, so that each finds the time of those before.
   for (const places of ofSharing.values()) await pace.each(places, add);

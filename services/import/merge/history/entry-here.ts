@@ -42,12 +42,6 @@ export async function readEntriesHere(
   const entries = new Map<string, EntryHere>();
   let earliest = from;
   const keep = ([id, person, start, end, isPrimary, status, notes]: Row): void => {
-    const unrelated = {
-      state: 'kept',
-      isSameSource: false,
-      claimedBy: null,
-      endByFile: null,
-    } as const;
     entries.set(id, {
       id,
       person,
@@ -56,7 +50,10 @@ export async function readEntriesHere(
       isPrimary: isPrimary === 1,
       status,
       notes,
-      ...unrelated,
+      state: 'kept',
+      isSameSource: false,
+      claimedBy: null,
+      endByFile: null,
     });
   };
   const reachBack = (row: Row): void => void (earliest = Math.min(earliest, row[2]));

@@ -7,12 +7,14 @@ import type { IncomingEntry } from '../../incoming';
 import type { Target } from '../list-plan';
 import type { Planning } from '../planning';
 
+type Role = 'any' | 'primary' | 'coFront';
+
 const firstAfter = (times: Float64Array, after: Instant): Instant =>
   times[firstIndexWhere(times, (time) => time > after)] ?? Infinity;
 
 /** What the file says about who fronted when, from some time on. "Never" is Infinity. */
 export class FileFronts {
-  private readonly runs = new Map<string, TimeRange[]>();
+  private readonly runs = new Map<Target, Partial<Record<Role, TimeRange[]>>>();
 
   private constructor(
     private readonly entries: IncomingEntry[],
@@ -54,16 +56,13 @@ export class FileFronts {
 
   /** When the person fronted, or with `isPrimary` when they did in that role. */
   runsOf(person: Target, isPrimary?: boolean): TimeRange[] {
-    const key = JSON.stringify([person, isPrimary]);
-    if (!this.runs.has(key)) {
-      const entries = this.entriesOf(person).map((index) => this.entries[index]!);
-      this.runs.set(
-        key,
-        toRuns(
-          entries.filter((entry) => entry.isPrimary === (isPrimary ?? entry.isPrimary)).map(spanOf),
-        ),
-      );
-    }
-    return this.runs.get(key)!;
+    const role: Role = isPrimary === undefined ? 'any' : isPrimary ? 'primary' : 'coFront';
+    if (!this.runs.has(person)) this.runs.set(person, {});
+    return (this.runs.get(person)![role] ??= toRuns(
+      this.entriesOf(person)
+        .map((index) => this.entries[index]!)
+        .filter((entry) => role === 'any' || entry.isPrimary === isPrimary)
+        .map(spanOf),
+    ));
   }
 }

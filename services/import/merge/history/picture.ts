@@ -2,7 +2,7 @@
 import type { TimeRange } from '@/types/model';
 
 import { type HistoryMerge, stays } from './history-merge';
-import { ALLOWANCE, intersect, lengthOf, subtract, toRuns } from './spans';
+import { ALLOWANCE, extentOf, intersect, lengthOf, subtract, toRuns } from './spans';
 import type { ImportPreview } from '../../preview';
 
 const BUCKETS = 48;
@@ -51,10 +51,11 @@ export async function drawHistory(
   }
 
   const contested = await findContested(merge);
+  const { from: contestedFrom, to: contestedTo } = extentOf(contested);
   const clashes: TimeRange[] = [];
   function countAdded(sums: Float64Array, start: number, end: number): void {
     count(sums, start, end);
-    if (contested.length > 0)
+    if (end > contestedFrom && start < contestedTo)
       clashes.push(...intersect({ from: start, to: Math.min(end, to) }, contested));
   }
   await pace.each(frontEntries, ({ startAt, endAt }, index) => {

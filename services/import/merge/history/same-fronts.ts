@@ -36,11 +36,11 @@ export async function matchSameFronts(merge: HistoryMerge): Promise<number[]> {
       if (!list.isNew(index)) return;
       const span = spanOf(incoming.frontEntries[index]!);
       const next = firstIndexWhere(free, ({ from }) => from >= span.from);
-      const near = free.slice(
-        Math.max(0, next - NEIGHBOURS_EACH_SIDE),
-        next + NEIGHBOURS_EACH_SIDE,
-      );
-      for (const ours of near.filter((other) => isSameFront(span, other))) {
+      const end = Math.min(next + NEIGHBOURS_EACH_SIDE, free.length);
+      for (let at = Math.max(0, next - NEIGHBOURS_EACH_SIDE); at < end; at++) {
+        const ours = free[at]!;
+        if (ours.from > span.from + ALLOWANCE) break;
+        if (ours.from < span.from - ALLOWANCE || !isSameFront(span, ours)) continue;
         const distance = apart(span.from, ours.from) + apart(span.to, ours.to);
         // Equal times are the nearest there are, and by far the most usual.
         if (distance === 0) claim(index, ours);

@@ -26,23 +26,33 @@ export const overlapOf = (a: TimeRange, b: TimeRange): number =>
 /** Two ends that are both Infinity are not apart. */
 export const apart = (a: number, b: number): number => (a === b ? 0 : Math.abs(a - b));
 
+/** From the first start to the last end. With no spans, it ends before it starts. */
+export function extentOf(spans: Iterable<TimeRange>): TimeRange {
+  const extent = { from: Infinity, to: -Infinity };
+  for (const { from, to } of spans) {
+    if (from < extent.from) extent.from = from;
+    if (to > extent.to) extent.to = to;
+  }
+  return extent;
+}
+
 /** The same time as runs: in order, with no two that touch. */
 export function toRuns(spans: readonly TimeRange[]): TimeRange[] {
   const runs: TimeRange[] = [];
+  let last: TimeRange | undefined;
   for (const { from, to } of [...spans].sort((a, b) => a.from - b.from)) {
-    const last = runs.at(-1);
     if (last && from <= last.to) last.to = Math.max(last.to, to);
-    else if (to > from) runs.push({ from, to });
+    else if (to > from) runs.push((last = { from, to }));
   }
   return runs;
 }
 
 /** The runs that share time with the span, whole. */
 export function runsMeeting(span: TimeRange, runs: TimeRange[]): TimeRange[] {
-  return runs.slice(
-    firstIndexWhere(runs, ({ to }) => to > span.from),
-    firstIndexWhere(runs, ({ from }) => from >= span.to),
-  );
+  const first = firstIndexWhere(runs, ({ to }) => to > span.from);
+  let after = first;
+  while (after < runs.length && runs[after]!.from < span.to) after++;
+  return runs.slice(first, after);
 }
 
 export function intersect(span: TimeRange, runs: TimeRange[]): TimeRange[] {
