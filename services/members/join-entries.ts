@@ -1,10 +1,7 @@
 /** How one member's overlapping entries become entries that do not overlap. No storage here. */
-import { DAY, MINUTE } from '@/constants/time';
+import { DAY } from '@/constants/time';
 import type { FrontEntry, Instant } from '@/types/model';
 import { withSpoilerClosed } from '@/utils/shown-status';
-
-/** A co-front this short beside a primary entry is two apps disagreeing about one switch. */
-const ALLOWANCE = 15 * MINUTE;
 
 type Times = Pick<FrontEntry, 'startAt' | 'endAt'>;
 type Span = { from: Instant; to: Instant; isPrimary: boolean };
@@ -30,25 +27,21 @@ function reachOf(entries: Times[]): number {
   return entries.reduce((reach, entry) => Math.max(reach, endOf(entry)), -Infinity);
 }
 
-/** The run's time, cut by role: primary wherever one of its entries is. */
+/** The run's time, cut by role: primary wherever one of its entries is, and nowhere else. */
 function spansOf(run: FrontEntry[]): Span[] {
   const spans: Span[] = [];
-  const add = (from: Instant, to: Instant, isPrimary: boolean): void => {
+  const extendTo = (to: Instant, isPrimary: boolean): void => {
     const last = spans.at(-1);
+    const from = last?.to ?? run[0]!.startAt;
     if (to <= from) return;
     if (last?.isPrimary === isPrimary) last.to = to;
     else spans.push({ from, to, isPrimary });
   };
-  const primaries = overlappingRuns(run.filter(({ isPrimary }) => isPrimary));
-  const fillUpTo = (to: Instant): void => {
-    const from = spans.at(-1)?.to ?? run[0]!.startAt;
-    add(from, to, primaries.length > 0 && to - from <= ALLOWANCE);
-  };
-  for (const entries of primaries) {
-    fillUpTo(entries[0]!.startAt);
-    add(entries[0]!.startAt, reachOf(entries), true);
+  for (const entries of overlappingRuns(run.filter(({ isPrimary }) => isPrimary))) {
+    extendTo(entries[0]!.startAt, false);
+    extendTo(reachOf(entries), true);
   }
-  fillUpTo(reachOf(run));
+  extendTo(reachOf(run), false);
   return spans;
 }
 
@@ -64,7 +57,7 @@ function wordsOf(sources: FrontEntry[]): Pick<FrontEntry, 'status' | 'notes'> {
 
 /**
  * What a run becomes: usually one entry. The member's time stays exactly what it was, and so does
- * a change of role that lasted, since one long primary entry would invent who was in front.
+ * every change of role, however short, since someone else may have been primary meanwhile.
  */
 export function joinRun(run: FrontEntry[]): JoinedEntry[] {
   const spans = spansOf(run).map((span) => ({ ...span, sources: [] as FrontEntry[] }));

@@ -74,7 +74,7 @@ test.each([
       [8, 12],
       [8.1, 12.1, CO],
     ],
-    ['Ash 8-12.1'],
+    ['Ash 8-12', 'Ash 12-12.1 co'],
   ],
   [
     'both apps saw the role change',
@@ -114,6 +114,17 @@ test.each([
   for (const entry of entries) await store('Ash', ...entry);
   await joinAll();
   expect(await history()).toEqual(expected);
+});
+
+test.each([
+  ['joining', 'Ash', joinAll],
+  ['merging', 'Bo', () => mergeMembers(context, 'Bo', 'Ash')],
+])('%s leaves a short co-front beside another primary a co-front', async (_, twin, join) => {
+  await store('Ash', 8, 12);
+  await store(twin, 11, 12.2, CO);
+  await store('Cy', 12, 14);
+  await join();
+  expect((await history()).sort()).toEqual(['Ash 12-12.2 co', 'Ash 8-12', 'Cy 12-14']);
 });
 
 test('only what was ticked, and is still as it was shown, is joined', async () => {
@@ -192,7 +203,7 @@ test('merging two members keeps their time, primary time and words, and leaves n
         .filter(Boolean)
         .sort();
     expect(stepsOf(after)).toEqual(stepsOf(before));
-    expect(primary(after)).toEqual(expect.arrayContaining(primary(before)));
+    expect(primary(after)).toEqual(primary(before));
     expect(words(after)).toEqual(words(before));
     expect(await listOverlaps(context)).toEqual([]);
   });
