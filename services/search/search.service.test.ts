@@ -1,10 +1,12 @@
 import { addMember, createTestContext } from '@/testing/context';
 import { allPages } from '@/testing/pages';
+import { NOT_SURE_ID } from '@/utils/not-sure';
 import { findWord } from '@/utils/search-words';
 
 import { searchKind, searchKinds } from './search.service';
 import { PROFILE_KINDS, WRITING_KINDS } from './sources';
 import * as schema from '../database/schema';
+import { switchFront } from '../front/front.service';
 
 let context, ash;
 const store = (table, ...rows) => context.db.write(({ orm }) => orm.insert(table).values(rows));
@@ -124,4 +126,10 @@ test('typing on stops the search for the earlier words', async () => {
   const [earlier, later] = await Promise.allSettled([find('a'), find('as')]);
   expect(earlier.status).toBe('rejected');
   expect(later).toMatchObject({ value: [{ title: 'Ash' }] });
+});
+
+test('the built-in "Not sure who" is no profile to find', async () => {
+  await switchFront(context, NOT_SURE_ID);
+  await addMember(context, 'Sure thing', { isCustomFront: true });
+  expect(await find('sure')).toMatchObject([{ kind: 'member', title: 'Sure thing' }]);
 });

@@ -1,4 +1,5 @@
 import type { PlaceKind } from '@/types/place';
+import { NOT_SURE_ID } from '@/utils/not-sure';
 
 import { HAS_WORDS } from '../database/schema';
 
@@ -7,7 +8,7 @@ export type Source = {
   table: string;
   /** The indexed column that results are ordered by. Without one, they are ordered by name. */
   time?: string;
-  /** Leaves out rows with nothing to search. */
+  /** Leaves out rows that are not to be searched. */
   where?: string;
   memberId?: string;
   channelId?: string;
@@ -26,6 +27,7 @@ export const WRITING_KINDS: PlaceKind[] = ['note', 'message', 'journal', 'poll',
 export const SOURCES: Record<PlaceKind, Source> = {
   member: {
     table: 'members',
+    where: `id != '${NOT_SURE_ID}'`,
     memberId: 'id',
     title: 'name',
     texts: ['name', 'pronouns', 'helps', 'description'],
