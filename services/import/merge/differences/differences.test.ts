@@ -210,6 +210,16 @@ describe('our own export', () => {
     }
   });
 
+  it("shows a reminder's weekdays by name", async () => {
+    await runSql(context, `INSERT INTO reminders VALUES ('r', '09:00', '[1,7]', 0)`);
+    const file = await exported(context);
+    await runSql(context, `UPDATE reminders SET weekdays = '[3]'`);
+    const { differences } = await previewOf(context, await readContent(file));
+    expect(differences).toMatchObject([
+      { here: { text: 'Wednesday' }, there: { text: 'Monday, Sunday' } },
+    ]);
+  });
+
   it('brings its settings only to an app with no records', async () => {
     await updateSettings(context, { language: 'de' });
     const file = await exported(context);

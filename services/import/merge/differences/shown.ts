@@ -1,9 +1,12 @@
 /** Records and facts as the preview shows them. */
 import type { ParseKeys } from 'i18next';
 
+import { i18n } from '@/locales/i18n';
 import { merging } from '@/locales/merging';
 import type { Collection } from '@/types/import-link';
+import { formatterFor } from '@/utils/formatter';
 import { plainText } from '@/utils/markdown/plain-text';
+import { sampleInstant } from '@/utils/reminder-times';
 
 import type { Aspect, Fact, Values } from './facts';
 import type { RecordType } from '../../findings';
@@ -49,6 +52,10 @@ function wordsIn(value: unknown): string[] {
   );
 }
 
+function weekdayName(day: number): string {
+  return formatterFor(i18n.language).parts(sampleInstant('12:00', day), { weekday: 'long' });
+}
+
 export function showFact(
   { name, kind }: Aspect,
   fact: Fact | undefined,
@@ -59,13 +66,11 @@ export function showFact(
   if (kind === 'flag' || kind === 'photo') return { kind: 'present' };
   if (kind === 'time') return { kind: 'time', at: value as number };
   if (kind === 'reference') return { kind: 'text', text: mentioned };
-  if (kind === 'json')
-    return {
-      kind: 'text',
-      text: wordsIn(JSON.parse(value as string))
-        .filter(Boolean)
-        .join(', '),
-    };
+  if (kind === 'json') {
+    const parsed: unknown = JSON.parse(value as string);
+    const words = name === 'weekdays' ? (parsed as number[]).map(weekdayName) : wordsIn(parsed);
+    return { kind: 'text', text: words.filter(Boolean).join(', ') };
+  }
   return name === 'color'
     ? { kind: 'color', color: value as string }
     : { kind: 'text', text: String(value) };
