@@ -10,7 +10,9 @@ export type Candidate = Omit<Place, 'kind'> & {
   texts: (string | null | (string | null)[])[];
 };
 
-const BOTTOM: Position = [Number.MIN_SAFE_INTEGER, 0];
+/** Where a read stops: at its last row, or below every row if fewer are left. */
+const LAST_POSITION = `coalesce((SELECT last_time FROM last), ${Number.MIN_SAFE_INTEGER}),
+  coalesce((SELECT last_rowid FROM last), 0)`;
 
 /** SQLite folds only ASCII, so any other text is let through for `foldText` to judge. */
 export function mayHold(column: string): string {
@@ -34,21 +36,21 @@ export async function readCandidates(
     ...shown
   } = SOURCES[kind];
   const below = `FROM ${table} WHERE (${where}) AND (${time}, rowid) < (?, ?)`;
-  const [next = null] = await rows<Position>(
-    `SELECT ${time}, rowid ${below} ORDER BY ${time} DESC, rowid DESC
-     LIMIT 1 OFFSET ${rowsPerRead - 1}`,
-    top,
-  );
-  // One JSON text crosses from SQLite faster than a row for each record.
-  const [found] = await rows<[string]>(
-    `SELECT json_group_array(json_object('id', id, 'rowid', rowid, 'at', ${time},
-       'memberId', ${shown.memberId ?? 'NULL'}, 'channelId', ${shown.channelId ?? 'NULL'},
-       'title', ${shown.title ?? 'NULL'},
-       'texts', json_array(${[...texts, ...lists.map((list) => `json((${list}))`)].join()})))
-     ${below} AND (${time}, rowid) >= (?, ?)
+  // One statement that gives JSON, since trips to SQLite's thread cost more than the reading does.
+  const [answer] = await rows<[string, string]>(
+    `WITH last AS MATERIALIZED (SELECT ${time} AS last_time, rowid AS last_rowid ${below}
+       ORDER BY ${time} DESC, rowid DESC LIMIT 1 OFFSET ${rowsPerRead - 1})
+     SELECT json_group_array(json_object('id', id, 'rowid', rowid, 'at', ${time},
+         'memberId', ${shown.memberId ?? 'NULL'}, 'channelId', ${shown.channelId ?? 'NULL'},
+         'title', ${shown.title ?? 'NULL'},
+         'texts', json_array(${[...texts, ...lists.map((list) => `json((${list}))`)].join()}))),
+       coalesce((SELECT json_array(last_time, last_rowid) FROM last), 'null')
+     ${below} AND (${time}, rowid) >= (${LAST_POSITION})
        AND (${lists.length > 0 ? 'true OR' : ''} ${texts.map(mayHold).join(' OR ')})`,
-    [...top, ...(next ?? BOTTOM), ...texts.map(() => word)],
+    [...top, ...top, ...texts.map(() => word)],
   );
-  const candidates = JSON.parse(found![0]) as Candidate[];
-  return { candidates: candidates.sort((a, b) => b.at - a.at || b.rowid - a.rowid), next };
+  const [found, last] = answer!;
+  const candidates = JSON.parse(found) as Candidate[];
+  candidates.sort((a, b) => b.at - a.at || b.rowid - a.rowid);
+  return { candidates, next: JSON.parse(last) as Position | null };
 }
