@@ -38,10 +38,11 @@ export async function readPackedEntries(
   const [from, to] = [range.from - 1, Math.min(range.to, now + 1)];
   const across = rowidsAcross(from);
   const isEveryone = scope.kind === 'except' && scope.memberIds.length === 0;
-  // The plus keeps SQLite from choosing the index by member, whose rows it would have to sort.
+  // A group's entries are found by member and then sorted. For nearly everyone's, the plus keeps
+  // SQLite to the index by start, which needs no sorting.
   const inScope = isEveryone
     ? ''
-    : `AND +member_id ${scope.kind === 'only' ? 'IN' : 'NOT IN'} (SELECT value FROM json_each(?))`;
+    : `AND ${scope.kind === 'only' ? 'member_id IN' : '+member_id NOT IN'} (SELECT value FROM json_each(?))`;
   const listed = isEveryone ? [] : [JSON.stringify(scope.memberIds)];
   const select = 'SELECT member_id, start_at, end_at FROM front_entries';
 
@@ -49,7 +50,8 @@ export async function readPackedEntries(
     session,
     ['member_id', 'start_at', 'end_at - start_at'],
     `(${select} WHERE rowid IN (${across.sql}) ${inScope}
-      UNION ALL ${select} WHERE start_at >= ? AND start_at < ? ${inScope} ORDER BY start_at)`,
+      UNION ALL SELECT * FROM (
+        ${select} WHERE start_at >= ? AND start_at < ? ${inScope} ORDER BY start_at))`,
     [...across.params, ...listed, from, to, ...listed],
   );
   return { memberIds, starts, lengths };
