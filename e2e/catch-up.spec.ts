@@ -21,6 +21,7 @@ async function launchWithLongChat(page) {
   const file = sampleExport({});
   const full = JSON.parse(file.buffer.toString());
   full.frontEntries[0].notes = 'The car is on level 3';
+  full.notes.push({ ...full.notes[0], id: 'for-wren', toMemberId: 'Wren', pinned: false });
   for (let index = 0; index < 600; index++) {
     const body =
       index === 200
@@ -52,6 +53,9 @@ test('someone who comes back reads what happened', async ({ page }) => {
   await tile(page, 'Wren').click();
   const line = button(page, /^Wren was last here .*Since then: /);
   await expect(line).toBeInViewport();
+  for (const name of [/unread notes? for Wren/, /^Pinned: /]) {
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  }
   expect(await tile(page, 'Kai').boundingBox()).toEqual(before);
   await line.click();
 

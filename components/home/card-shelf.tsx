@@ -4,9 +4,12 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { CRISIS_BUTTON, SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-/** The most that the shelf covers. The grid always leaves this much free at its end. */
+/**
+ * The most that the shelf covers: on a usual phone, the away line, an unread count and a pinned
+ * note. The grid always leaves this much free at its end.
+ */
 export function useShelfHeight(): number {
-  return Math.round(useWindowDimensions().height * 0.18);
+  return Math.round(useWindowDimensions().height * 0.23);
 }
 
 /**

@@ -19,20 +19,22 @@ export function UnreadNotesCard(): ReactElement | null {
   const { data } = useData(getHomeNotes);
   if (!data || data.unread.length + data.pinnedCount === 0) return null;
   const morePinned = data.pinnedCount - data.pinned.length;
+  // The shelf shows two of these rows unscrolled, so co-fronters' counts follow the pinned notes.
+  const [firstUnread, ...otherUnread] = data.unread.map(({ memberId, count }) => (
+    <GlanceRow
+      key={memberId}
+      icon="mail-unread-outline"
+      label={t(memberId ? 'notes.waiting' : 'notes.waitingForAnyone', {
+        count,
+        name: nameOf(memberId),
+      })}
+      onPress={() => navigate('Notes', { readerId: memberId, unreadOnly: true })}
+    />
+  ));
 
   return (
     <Section>
-      {data.unread.map(({ memberId, count }) => (
-        <GlanceRow
-          key={memberId}
-          icon="mail-unread-outline"
-          label={t(memberId ? 'notes.waiting' : 'notes.waitingForAnyone', {
-            count,
-            name: nameOf(memberId),
-          })}
-          onPress={() => navigate('Notes', { readerId: memberId, unreadOnly: true })}
-        />
-      ))}
+      {firstUnread}
       {data.pinned.map(({ id, preview }) => {
         const value = plainText(preview, PREVIEW_LENGTH).replace(/\s+/g, ' ');
         return (
@@ -52,6 +54,7 @@ export function UnreadNotesCard(): ReactElement | null {
           onPress={() => navigate('Notes')}
         />
       )}
+      {otherUnread}
     </Section>
   );
 }
