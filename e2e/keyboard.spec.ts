@@ -1,18 +1,19 @@
 import { button, control, expect, heading, launch, openSettings, test } from './support/app';
 import { startWith } from './support/front';
 
-test('the focus returns from screens, and from a dialog that followed a sheet', async ({
+test('the focus returns from screens, and from a sheet that followed another', async ({
   page,
 }) => {
   await startWith(page, 'Ash', 'Bo');
   await control(page, 'tab', 'Members').press('Space');
   await button(page, 'Ash').press('Enter');
+  await button(page, 'More actions').press('Enter');
   await button(page, /^Merge/).press('Enter');
   await control(page, 'radio', 'Bo').press('Enter');
-  await expect(heading(page, /^Merge Ash/)).toBeFocused();
+  await expect(heading(page, /^Merge/)).toBeFocused();
 
   await page.keyboard.press('Escape');
-  await expect(button(page, /^Merge/)).toBeFocused();
+  await expect(button(page, 'More actions')).toBeFocused();
   await button(page, 'Back').press('Enter');
   await expect(button(page, 'Ash')).toBeFocused();
 });
