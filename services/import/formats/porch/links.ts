@@ -13,7 +13,7 @@ import type { CarriedLink, CarriedLinks, ImportedFile, LinkBatch } from '../../i
 import { asList, asRow, type Row } from '../../values';
 
 /** The record is its place in the file, or its id if it was deleted. Then come the `MEMORY` columns. */
-type LinkRow = [key: string, record: number | string, ...remembered: unknown[]];
+type LinkRow = [key: string, record: number | string, remembered: unknown[]];
 
 const LINKS_PER_BATCH = 1000;
 /** What a link remembers besides its record. */
@@ -34,15 +34,15 @@ function toRows(block: Row, collection: Collection, reader: RecordReader): LinkR
     const recordId = recordIds[index];
     if (typeof key !== 'string' || typeof recordId !== 'string') return [];
     const remembered = memory.map((column) => column[index]);
-    return [[key, reader.placeOf(collection, recordId) ?? recordId, ...remembered]];
+    return [[key, reader.placeOf(collection, recordId) ?? recordId, remembered]];
   });
 }
 
-function toLink([key, record, ...remembered]: LinkRow): CarriedLink {
-  const link =
+function toLink([key, record, remembered]: LinkRow): CarriedLink {
+  const link: CarriedLink & Record<string, unknown> =
     typeof record === 'number' ? { key, record } : { key, record: null, recordId: record };
   MEMORY.forEach((field, index) => {
-    if (fits(field, remembered[index])) Object.assign(link, { [field.name]: remembered[index] });
+    if (fits(field, remembered[index])) link[field.name] = remembered[index];
   });
   return link;
 }
