@@ -40,15 +40,13 @@ async function addPeople({ orm }: Session, photoUri: string): Promise<void> {
   await orm
     .insert(schema.systemProfile)
     .values({ id: schema.ONLY_ROW, name: 'Lantern', description: 'All of **us**', photoUri });
-  await orm
-    .insert(schema.importFiles)
-    .values({
-      source: 'pluralkit',
-      fingerprint: 7,
-      origin: 7,
-      fileTime: ago(99),
-      profileVersion: 'p',
-    });
+  await orm.insert(schema.importFiles).values({
+    source: 'pluralkit',
+    fingerprint: 7,
+    origin: 7,
+    fileTime: ago(99),
+    profileVersion: 'p',
+  });
   const link = { source: 'pluralkit', origin: 7, outcome: LINK_OUTCOME.brought, version: 'v' };
   await orm.insert(schema.importLinks).values([
     { ...link, recordType: 'members', externalId: 'zzzzz', recordId: 'zoe' },
@@ -111,15 +109,13 @@ async function addWriting({ orm }: Session): Promise<void> {
     createdAt: ago(2),
     updatedAt: ago(1),
   });
-  await orm
-    .insert(schema.polls)
-    .values({
-      id: 'dinner',
-      question: 'Dinner?',
-      description: 'For Friday',
-      closed: true,
-      createdAt: ago(5),
-    });
+  await orm.insert(schema.polls).values({
+    id: 'dinner',
+    question: 'Dinner?',
+    description: 'For Friday',
+    closed: true,
+    createdAt: ago(5),
+  });
   await orm.insert(schema.pollOptions).values([
     { id: 'soup', pollId: 'dinner', label: 'Soup', order: 0 },
     { id: 'rice', pollId: 'dinner', label: 'Rice', order: 1 },
