@@ -11,10 +11,13 @@ import { arrive, comeBack, createWalker } from './tour/walker';
 const PICTURES = process.env.PICTURES;
 const CRISIS_SCREEN = /^crisis/;
 
+// These two have the same elements as the light look, so of axe's rules only those on colour can differ.
+const COLOUR_RULES = ['color-contrast', 'link-in-text-block'];
+
 const LOOKS = {
-  light: {},
-  dark: { browser: { colorScheme: 'dark' } },
-  'high-contrast': { settings: { highContrast: true } },
+  light: { browser: { reducedMotion: 'no-preference' } },
+  dark: { browser: { colorScheme: 'dark' }, rules: COLOUR_RULES },
+  'high-contrast': { settings: { highContrast: true }, rules: COLOUR_RULES },
   'large-german': {
     browser: { viewport: { width: 320, height: 640 }, colorScheme: 'dark' },
     settings: { language: 'de', font: 'dyslexic', highContrast: true },
@@ -38,9 +41,12 @@ async function startAtHome(walker, look, settings) {
 
 // The fixture also fails each of these if any request leaves the app's own origin.
 for (const [part, walk] of Object.entries(TOUR)) {
-  for (const [look, { browser = {}, settings = {}, textSize = 100 }] of Object.entries(LOOKS)) {
+  for (const [look, { browser = {}, settings = {}, textSize = 100, rules }] of Object.entries(
+    LOOKS,
+  )) {
     test.describe(`every screen is accessible and clear of the crisis button: ${look}`, () => {
-      test.use(browser);
+      // Waiting for sheets to slide is most of a stop, and one look is enough to do it in.
+      test.use({ reducedMotion: 'reduce', ...browser });
 
       test(part, async ({ page }) => {
         const faults = [];
@@ -48,7 +54,7 @@ for (const [part, walk] of Object.entries(TOUR)) {
           await settle(page);
           if (PICTURES) await page.screenshot({ path: `${PICTURES}/${look}/${name}.png` });
           const found = [
-            ...(await axeFaults(page)),
+            ...(await axeFaults(page, rules)),
             ...(await layoutFaults(page)),
             ...(CRISIS_SCREEN.test(name) ? [] : await crisisButtonFaults(page)),
           ];
