@@ -1,9 +1,7 @@
 import { button, control, expect, heading, launch, openSettings, test } from './support/app';
 import { startWith } from './support/front';
 
-test('the focus returns from screens, and from a sheet that followed another', async ({
-  page,
-}) => {
+test('the focus returns from screens, and from a sheet that followed another', async ({ page }) => {
   await startWith(page, 'Ash', 'Bo');
   await control(page, 'tab', 'Members').press('Space');
   await button(page, 'Ash').press('Enter');
