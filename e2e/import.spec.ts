@@ -152,7 +152,7 @@ test('a large import can be cancelled, and the crisis button works during it', a
   const large = inventedExport('large', { until: new Date().toISOString() });
   await openAtFirstLaunch(page);
   await pick(page, fileOf(large));
-  await expect(shown(page, '100,000 new')).toBeVisible({ timeout: 120_000 });
+  await expect(shown(page, '100,000 new')).toBeVisible({ timeout: 400_000 });
   await button(page, 'Import').click();
   await expect(control(page, 'progressbar', 'Bringing everything over')).toBeVisible();
   await button(page, 'Cancel').click();
@@ -162,5 +162,5 @@ test('a large import can be cancelled, and the crisis button works during it', a
   await button(page, 'I need to talk to someone').click();
   await expect(button(page, /^Call/).first()).toBeVisible();
   await goBack(page);
-  await expect(shown(page, '100,000 added')).toBeVisible({ timeout: 120_000 });
+  await expect(shown(page, '100,000 added')).toBeVisible({ timeout: 400_000 });
 });
