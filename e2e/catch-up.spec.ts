@@ -66,9 +66,8 @@ test('someone who comes back reads what happened', async ({ page }) => {
   await button(page, /^What shall we cook\?, Poll/).click();
   await expect(button(page, 'Voting as: Wren')).toBeVisible();
   await goBack(page);
-  await button(page, /^Ash, Fronting/)
-    .first()
-    .click();
+  // By its time: the list reuses rows, so the first in the page need not be the top one.
+  await button(page, /^Ash, Fronting.*12:05/).click();
   await expect(button(page, /^Ash, Primary, .*at the library/)).toBeVisible();
 });
 
