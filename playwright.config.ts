@@ -13,6 +13,8 @@ export default defineConfig({
   fullyParallel: true,
   workers: '100%',
   forbidOnly: Boolean(process.env.CI),
+  // CI runs these beside Jest. A flow that passes only at its second try is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   use: {
     baseURL: running ?? `http://localhost:${PORT}`,
