@@ -1,6 +1,5 @@
 import { Platform } from 'react-native';
 import NetInfo from '@react-native-community/netinfo';
-import { openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import {
   Accuracy,
@@ -14,6 +13,7 @@ import {
 import { HOUR } from '@/constants/time';
 import type { Conditions, Place } from '@/types/weather';
 
+import { openAddress } from './open-address';
 import { askOpenMeteo } from './open-meteo';
 import {
   type Guarded,
@@ -58,5 +58,5 @@ export const weatherSource: WeatherSource = {
   },
   conditionsAt: (place) => askOpenMeteo('https://api.open-meteo.com', place),
   prefersFahrenheit: () => getLocales()[0].temperatureUnit === 'fahrenheit',
-  openProviderPage: () => void openURL('https://open-meteo.com/').catch(() => undefined),
+  openProviderPage: () => void openAddress('https://open-meteo.com/'),
 };
