@@ -3,6 +3,9 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { MEGABYTE } from '@/constants/file-limits';
+import { contentOf } from '@/services/import/file/content';
+import { readJsonEntry } from '@/services/import/file/json';
+import { Pace } from '@/utils/pace';
 
 import { chooseFile } from './choose-file';
 
@@ -10,6 +13,8 @@ import { chooseFile } from './choose-file';
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 afterEach(() => jest.restoreAllMocks());
+
+const jsonOf = (file) => readJsonEntry(contentOf(file), new Pace());
 
 async function choose(platform, bytes, folder = 'app-Inbox') {
   jest.replaceProperty(Platform, 'OS', platform);
@@ -24,11 +29,11 @@ async function choose(platform, bytes, folder = 'app-Inbox') {
 test('Android reads a large file in pieces, whose edges split no character', async () => {
   // 1,027 bytes a line, so that the edges fall everywhere, inside a moon too.
   const written = `${'🌙'.repeat(64)}${'x'.repeat(769)}é`.repeat(13_000);
-  const bytes = Buffer.from(written);
+  const bytes = Buffer.from(JSON.stringify([written]));
   const file = await choose('android', bytes);
   const whole = [jest.spyOn(File.prototype, 'text'), jest.spyOn(File.prototype, 'bytes')];
 
-  expect((await file.text()) === written).toBe(true);
+  expect((await jsonOf(file))[0] === written).toBe(true);
   expect(bytes.equals(await file.read(0, Infinity))).toBe(true);
   expect(bytes.subarray(10, MEGABYTE + 17).equals(await file.read(10, MEGABYTE + 17))).toBe(true);
   expect(await file.read(bytes.length + 1, bytes.length + 9)).toHaveLength(0);
@@ -36,9 +41,9 @@ test('Android reads a large file in pieces, whose edges split no character', asy
 });
 
 test('a file that iOS refuses over one stray byte is still read', async () => {
-  const file = await choose('ios', [0x61, 0xff, 0x62]);
+  const file = await choose('ios', Buffer.from('["a\xffb"]', 'latin1'));
   jest.spyOn(File.prototype, 'text').mockRejectedValue(new Error('unknown encoding'));
-  expect(await file.text()).toBe('a\ufffdb');
+  expect(await jsonOf(file)).toEqual(['a\ufffdb']);
 });
 
 test.each([

@@ -3,7 +3,6 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode, Paths } from 'expo-file-system';
 
 import { MEGABYTE } from '@/constants/file-limits';
-import { nextTurn } from '@/utils/next-turn';
 
 import type { ChosenFile } from './picked-file';
 
@@ -22,17 +21,6 @@ function readPiece(file: File, start: number, wanted: number): Uint8Array {
   } finally {
     handle.close();
   }
-}
-
-async function decodeInPieces(file: File): Promise<string> {
-  const { size } = file;
-  const decoder = new TextDecoder();
-  const parts: string[] = [];
-  for (let start = 0; start < size; start += PIECE_BYTES) {
-    parts.push(decoder.decode(readPiece(file, start, size - start), { stream: true }));
-    await nextTurn();
-  }
-  return [...parts, decoder.decode()].join('');
 }
 
 /**
@@ -74,9 +62,9 @@ export async function takeFile(uri: string, name: string): Promise<ChosenFile> {
       return bytes;
     },
     async text() {
-      if (!isIos && sizeBytes > ANDROID_WHOLE_TEXT_BYTES) return decodeInPieces(copy);
+      if (!isIos && sizeBytes > ANDROID_WHOLE_TEXT_BYTES) return null;
       // iOS refuses a whole file over one byte that is not UTF-8, and it may be the only copy.
-      return copy.text().catch(() => decodeInPieces(copy));
+      return copy.text().catch(() => null);
     },
     discard() {
       if (copy.exists) copy.delete();

@@ -1,4 +1,4 @@
-import { open, readFile, stat } from 'node:fs/promises';
+import { open, stat } from 'node:fs/promises';
 
 import type { PickedFile } from './picked-file';
 
@@ -6,7 +6,6 @@ export async function fileFromPath(path: string): Promise<PickedFile> {
   const { size } = await stat(path);
   return {
     sizeBytes: size,
-    text: async () => (await readFile(path)).toString(),
     async read(start, end) {
       const bytes = new Uint8Array(Math.max(0, Math.min(end, size) - start));
       const handle = await open(path);

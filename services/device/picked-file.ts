@@ -3,8 +3,11 @@ export interface PickedFile {
   sizeBytes: number;
   /** The bytes from `start` up to `end`; fewer if the file ends first. */
   read(start: number, end: number): Promise<Uint8Array>;
-  /** All of it as UTF-8, decoded by the platform. A byte order mark may still lead. */
-  text(): Promise<string>;
+  /**
+   * Only a phone has this, since its decoder for pieces is JavaScript: all of the file as UTF-8,
+   * decoded by the system. A byte order mark may still lead. Null where the system cannot.
+   */
+  text?(): Promise<string | null>;
 }
 
 /** What the system's file picker gives. */
@@ -18,6 +21,5 @@ export function fileFromBytes(bytes: Uint8Array): PickedFile {
   return {
     sizeBytes: bytes.length,
     read: async (start, end) => bytes.subarray(start, end),
-    text: async () => new TextDecoder().decode(bytes),
   };
 }

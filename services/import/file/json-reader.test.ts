@@ -54,3 +54,17 @@ describe('a long document', () => {
     expect(Object.keys(json)).toEqual(['__proto__', 'last']);
   });
 });
+
+it.each([
+  ['objects', `${'{"a":'.repeat(100)}1${'}'.repeat(100)}`],
+  ['lists', `${'['.repeat(100)}${']'.repeat(100)}`],
+  ['objects beside numbers', `${'1,'.repeat(100)}${'{"a":'.repeat(100)}1${'}'.repeat(100)}`],
+])('refuses %s nested too deep among the flat records of a long list', (_, deep) => {
+  const flat = '{"id":1},'.repeat(10_000);
+  return expect(read(`[${flat}${deep},${flat}0]`, 5000)).rejects.toThrow('tooDeep');
+});
+
+it('reads records that are each longer than its usual window', async () => {
+  const list = Array.from({ length: 9 }, (_, id) => ({ id, photo: 'x'.repeat(id * 40_000) }));
+  expect(await read(JSON.stringify(list), 16_000)).toEqual(list);
+});

@@ -5,10 +5,12 @@
  */
 import type { Pace } from '@/utils/pace';
 
-import { checkLevel, checkNesting } from './nesting';
+import { areFlat, checkLevel, checkNesting } from './nesting';
 import { checkSize, unreadable } from './unreadable';
 
-const WINDOW = 2 ** 17;
+/** How much of a long list is parsed at once. Longer strings would cost the collector far more. */
+const WINDOW = 2 ** 15;
+const WIDEST_WINDOW = 2 ** 18;
 const NOT_SPACE = /[^ \t\r\n]/g;
 const AFTER_LITERAL = /[\s,\]}]/g;
 const QUOTE_OR_BRACKET = /["[\]{}]/g;
@@ -119,19 +121,21 @@ export class JsonReader {
    * Most lists are of objects that open alike, so this cuts before the last such opening in the
    * window. What lies before it parses as a list only if the cut really fell between two items.
    */
-  private async guessBatch(): Promise<unknown[] | null> {
-    if (this.text.length - this.at < WINDOW / 2) await this.readMore();
-    const window = this.text.slice(this.at, this.at + WINDOW);
+  private async guessBatch(size = WINDOW): Promise<unknown[] | null> {
+    if (this.text.length - this.at < size / 2) await this.readMore(size);
+    const window = this.text.slice(this.at, this.at + size);
     const opening = OBJECT_OPENING.exec(window)?.[0];
     const comma = window.lastIndexOf(',', opening ? window.lastIndexOf(opening) : Infinity);
-    if (comma <= 0) return null;
+    if (comma <= 0) return size < WIDEST_WINDOW ? this.guessBatch(WIDEST_WINDOW) : null;
+    const listed = window.slice(0, comma);
     let items: unknown[];
     try {
-      items = JSON.parse(`[${window.slice(0, comma)}]`) as unknown[];
+      items = JSON.parse(`[${listed}]`) as unknown[];
     } catch {
       return null;
     }
-    checkNesting(items, this.level);
+    if (areFlat(items, listed)) checkLevel(this.level + 1);
+    else checkNesting(items, this.level);
     this.at += comma;
     return items;
   }
@@ -179,12 +183,12 @@ export class JsonReader {
   }
 
   /** At least doubles what is unread, so that searching one long string anew costs little. */
-  private async readMore(): Promise<boolean> {
+  private async readMore(size = WINDOW): Promise<boolean> {
     const unread = this.text.length - this.at;
     checkSize(unread, 'json');
     // Unlike joining a list, adding does not copy a file that comes as one piece.
     let text = this.text.slice(this.at);
-    while (text.length - unread < Math.max(WINDOW, unread)) {
+    while (text.length - unread < Math.max(size, unread)) {
       const piece = await this.pieces.next();
       if (piece.done) break;
       text += piece.value;

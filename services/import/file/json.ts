@@ -7,6 +7,9 @@ import { type Content, contentOf, readHead, verify, verifyIfSuspect } from './co
 import { JsonReader } from './json-reader';
 import { checkSize, isUnreadable, unreadable } from './unreadable';
 
+/** An engine frees short strings almost at once, and long ones only at a cost. */
+const DECODED_BYTES = 2 ** 14;
+
 /** UTF-8, or the UTF-16 of Notepad and PowerShell. JSON starts in ASCII, where that has a NUL. */
 export function decoderFor(head: Uint8Array): InstanceType<typeof TextDecoder> {
   const unmarked = head[0] === 0 ? 'utf-16be' : head[1] === 0 ? 'utf-16le' : 'utf-8';
@@ -20,17 +23,19 @@ export function mayBeJson(start: string): boolean {
 
 async function* decodePieces(content: Content, pace: Pace): AsyncGenerator<string> {
   const decoder = decoderFor(await readHead(content, pace));
-  for await (const piece of content.pieces(pace)) yield decoder.decode(piece, { stream: true });
+  for await (const piece of content.pieces(pace)) {
+    for (let at = 0; at < piece.length; at += DECODED_BYTES)
+      yield decoder.decode(piece.subarray(at, at + DECODED_BYTES), { stream: true });
+  }
   yield decoder.decode();
 }
 
-/** On a phone the decoder is JavaScript, and the platform decodes a file many times faster. */
-async function* decodeAtOnce(content: Content, pace: Pace): AsyncGenerator<string> {
-  if (!content.file || decoderFor(await readHead(content, pace)).encoding !== 'utf-8') {
-    return yield* decodePieces(content, pace);
-  }
-  const text = await content.file.text();
-  yield text.startsWith('\ufeff') ? text.slice(1) : text;
+/** For a document that is kept whole anyway, so that a phone's system may decode it in one go. */
+async function* decodeDocument(content: Content, pace: Pace): AsyncGenerator<string> {
+  const isUtf8 = decoderFor(await readHead(content, pace)).encoding === 'utf-8';
+  const text = isUtf8 && (await content.file?.text?.());
+  if (text) yield text.startsWith('\ufeff') ? text.slice(1) : text;
+  else yield* decodePieces(content, pace);
 }
 
 /** A reader of JSON, with or without a byte order mark, that holds little of it at a time. */
@@ -61,9 +66,9 @@ async function readAll(reader: JsonReader): Promise<unknown> {
 export async function readJsonEntry(content: Content, pace: Pace): Promise<unknown> {
   checkSize(content.sizeBytes, 'json');
   await verifyIfSuspect(content, pace);
-  return blamingDamage(content, pace, readAll(new JsonReader(decodeAtOnce(content, pace), pace)));
+  return blamingDamage(content, pace, readAll(new JsonReader(decodeDocument(content, pace), pace)));
 }
 
 export function parseJson(bytes: Uint8Array, pace = new Pace()): Promise<unknown> {
-  return readJsonEntry({ ...contentOf(fileFromBytes(bytes)), file: undefined }, pace);
+  return readJsonEntry(contentOf(fileFromBytes(bytes)), pace);
 }

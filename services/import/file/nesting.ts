@@ -1,10 +1,16 @@
 import { MAX_NESTING } from '@/constants/file-limits';
 
 import { unreadable } from './unreadable';
+import { isRow } from '../values';
 
 /** Refuses a list or object at this level, the outermost being 1, if that is past the limit. */
 export function checkLevel(level: number): void {
   if (level > MAX_NESTING.json) throw unreadable('tooDeep', { levels: MAX_NESTING.json });
+}
+
+/** Whether these objects, parsed from `text`, surely hold none. It spares walking them. */
+export function areFlat(items: unknown[], text: string): boolean {
+  return !text.includes('[') && text.split('{').length <= items.length + 1 && items.every(isRow);
 }
 
 /** Refuses a value so deeply nested that a reader which walks it could overflow the stack. */
