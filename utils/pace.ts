@@ -55,30 +55,19 @@ export class Pace {
 
   /** `forEach` for a list of any length. */
   async each<T>(items: readonly T[], visit: (item: T, index: number) => void): Promise<void> {
-    await this.inStretches(items.length, (start, stop) => {
-      for (let index = start; index < stop; index++) visit(items[index] as T, index);
-    });
+    for (let index = 0, { length } = items; index < length;) {
+      const stop = Math.min(index + ITEMS_PER_LOOK, length);
+      for (; index < stop; index++) visit(items[index] as T, index);
+      if (this.isRestDue()) await this.breathe();
+      else this.checkCancelled();
+    }
   }
 
   /** `map` for a list of any length. */
   async map<T, U>(items: readonly T[], convert: (item: T, index: number) => U): Promise<U[]> {
     const converted = new Array<U>(items.length);
-    await this.inStretches(items.length, (start, stop) => {
-      for (let index = start; index < stop; index++)
-        converted[index] = convert(items[index] as T, index);
-    });
+    await this.each(items, (item, index) => (converted[index] = convert(item, index)));
     return converted;
-  }
-
-  private async inStretches(
-    length: number,
-    work: (start: number, stop: number) => void,
-  ): Promise<void> {
-    for (let start = 0; start < length; start += ITEMS_PER_LOOK) {
-      work(start, Math.min(start + ITEMS_PER_LOOK, length));
-      if (this.isRestDue()) await this.breathe();
-      else this.checkCancelled();
-    }
   }
 
   private isRestDue(): boolean {

@@ -1,13 +1,15 @@
 import { HOUR } from '@/constants/time';
 import type { Session } from '@/services/database/database';
 import * as schema from '@/services/database/schema';
+import { writeBlock } from '@/services/records/link-blocks';
 import { LINK_OUTCOME } from '@/types/import-link';
 import { SAFETY_SECTIONS } from '@/types/safety-plan';
 
 export const MADE_AT = Date.parse('2027-01-01T12:00:00Z');
 const ago = (hours: number): number => MADE_AT - hours * HOUR;
 
-async function addPeople({ orm }: Session, photoUri: string): Promise<void> {
+async function addPeople(session: Session, photoUri: string): Promise<void> {
+  const { orm } = session;
   await orm.insert(schema.members).values([
     {
       id: 'ash',
@@ -47,11 +49,13 @@ async function addPeople({ orm }: Session, photoUri: string): Promise<void> {
     fileTime: ago(99),
     profileVersion: 'p',
   });
-  const link = { source: 'pluralkit', origin: 7, outcome: LINK_OUTCOME.brought, version: 'v' };
-  await orm.insert(schema.importLinks).values([
-    { ...link, recordType: 'members', externalId: 'zzzzz', recordId: 'zoe' },
-    { ...link, recordType: 'members', externalId: 'yyyyy', recordId: 'deleted-here' },
-    { ...link, recordType: 'frontEntries', externalId: 'x', recordId: 'visit', guessedEnd: ago(3) },
+  const link = { origin: 7, outcome: LINK_OUTCOME.brought, version: 'v', guessedEnd: null };
+  await writeBlock(session, { source: 'pluralkit', collection: 'members' }, [
+    { ...link, key: 'zzzzz', recordId: 'zoe' },
+    { ...link, key: 'yyyyy', recordId: 'deleted-here' },
+  ]);
+  await writeBlock(session, { source: 'pluralkit', collection: 'frontEntries' }, [
+    { ...link, key: 'x', recordId: 'visit', guessedEnd: ago(3) },
   ]);
   await orm.insert(schema.groups).values([
     { id: 'house', name: 'House', description: 'Everyone', color: '#db2777', order: 0 },

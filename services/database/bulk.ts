@@ -10,29 +10,39 @@ const ROWS_PER_CHUNK = 1000;
 /** Booleans arrive in SQLite as 0 and 1. */
 export type BulkRow = (SqlValue | boolean)[];
 
-/** Hands each chunk of `items` to `send` as a JSON array, leaving out those that give null. */
-export async function inJsonChunks<T>(
+/** Hands each chunk of `items` to `send` as values, leaving out those that give null. */
+export async function inChunks<T, Value>(
   items: readonly T[],
-  toValue: (item: T, index: number) => unknown,
-  send: (json: string, itemsDone: number) => Promise<unknown>,
+  toValue: (item: T, index: number) => Value | null,
+  send: (values: Value[], itemsDone: number) => Promise<unknown>,
   pace: Pace,
 ): Promise<void> {
-  for (let index = 0; index < items.length;) {
-    const values: unknown[] = [];
-    for (; index < items.length && values.length < ROWS_PER_CHUNK; index++) {
+  for (let index = 0, { length } = items; index < length;) {
+    const values: Value[] = [];
+    for (let count = 0; index < length && count < ROWS_PER_CHUNK; index++) {
       const value = toValue(items[index] as T, index);
-      if (value !== null) values.push(value);
+      if (value !== null) values[count++] = value;
     }
-    if (values.length > 0) await send(JSON.stringify(values), index);
+    if (values.length > 0) await send(values, index);
     await pace.breathe();
   }
+}
+
+/** The same, with each chunk as a JSON array. */
+export function inJsonChunks<T>(
+  items: readonly T[],
+  toValue: (item: T, index: number) => unknown,
+  send: (json: string) => Promise<unknown>,
+  pace: Pace,
+): Promise<void> {
+  return inChunks(items, toValue, (values) => send(JSON.stringify(values)), pace);
 }
 
 /**
  * The rows of one parameter, a JSON array of `BulkRow`, each as `value`. The subquery parses a row
  * once for all of its columns, and its OFFSET keeps SQLite from dissolving it.
  */
-export const JSON_ROWS = '(SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSET 0)';
+const JSON_ROWS = '(SELECT jsonb(value) AS value FROM json_each(?) LIMIT -1 OFFSET 0)';
 
 /** A statement that inserts the rows of its one parameter, a JSON array of `BulkRow`. */
 export function insertFromJson(table: string, columns: string, verb = 'INSERT'): string {

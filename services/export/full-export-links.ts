@@ -1,49 +1,40 @@
 /** What the full export says of earlier imports. See docs/maintainers/export-format.md. */
-import { importFiles, importLinks } from '@/services/database/schema';
-import { type Field, fieldsOf } from '@/services/records/fields';
-import { RECORDS } from '@/services/records/registry';
-import { type ImportLink, OWN_SOURCE } from '@/types/import-link';
+import { importFiles } from '@/services/database/schema';
+import { fieldsOf } from '@/services/records/fields';
+import {
+  type FoundLink,
+  readBlock,
+  readBlockJson,
+  toBlockJson,
+} from '@/services/records/link-blocks';
+import { type Collection, OWN_SOURCE } from '@/types/import-link';
 
-import { columnJson, fieldsJson, objectJson } from './json-sql';
+import { fieldsJson, objectJson } from './json-sql';
 import type { SteadyReader } from './steady-reader';
 
-/** A block's links share their source and type, so those are written once. */
-const COLUMNS = fieldsOf(importLinks).filter(
-  ({ name }) => !['source', 'recordType'].includes(name),
-);
-
-function columnIfUsed(field: Field): string {
-  const pair = `',"${field.name}":' || ${columnJson(field)}`;
-  return `iif(count(${field.column}), ${pair}, '')`;
-}
-
 /** Importing this export makes these links again by itself. */
-function isImplied(type: ImportLink['recordType']): string {
-  const exists = `EXISTS (SELECT 1 FROM "${RECORDS[type].table}" WHERE id = record.record_id)`;
-  return `record_id = '' OR (external_id = record_id AND ${exists})`;
+function isImplied({ key, recordId, isAlive }: FoundLink): boolean {
+  return recordId === '' || (key === recordId && isAlive);
 }
 
 /** Blocks of links, each with a list for every column that has a value in it. */
 export async function* linkBlocks(
   reader: SteadyReader,
-  onPage: () => void,
+  onBlock: () => void,
 ): AsyncGenerator<string> {
-  const kinds = await reader.rows<[string, ImportLink['recordType']]>(
-    'SELECT DISTINCT source, record_type FROM import_links ORDER BY source, record_type',
+  const blocks = await reader.rows<[number, string, Collection]>(
+    'SELECT id, source, record_type FROM import_links ORDER BY source, record_type, id',
   );
-  for (const [source, recordType] of kinds) {
-    const pages = reader.pages<[string]>({
-      table: 'import_links',
-      key: 'external_id',
-      select: `concat(${COLUMNS.map(columnIfUsed).join(', ')})`,
-      scope: { where: 'source = ? AND record_type = ?', params: [source, recordType] },
-      filter: source === OWN_SOURCE ? `NOT (${isImplied(recordType)})` : undefined,
+  for (const [id, source, recordType] of blocks) {
+    const json = await reader.read(async (session) => {
+      if (source !== OWN_SOURCE) return readBlockJson(session, id);
+      const links = await readBlock(session, recordType, id);
+      return toBlockJson(links.filter((link) => !isImplied(link)));
     });
-    const opening = JSON.stringify({ source, recordType }).slice(0, -1);
-    for await (const [[columns] = []] of pages) {
-      if (columns) yield `${opening}${columns}}`;
-      onPage();
-    }
+    const lists = Object.entries(json).map(([name, list]) => (list ? `,"${name}":${list}` : ''));
+    if (json.externalId)
+      yield `${JSON.stringify({ source, recordType }).slice(0, -1)}${lists.join('')}}`;
+    onBlock();
   }
 }
 

@@ -45,10 +45,10 @@ async function* recordRuns(
 
 async function startJob(context: Context, pace: Pace): Promise<Job> {
   const reader = new SteadyReader(context.db, pace);
-  const tables = [...Object.values(RECORDS).map(({ table }) => table), 'import_links'];
-  const pages = await reader.countPages(tables);
+  const pages = await reader.countPages(Object.values(RECORDS).map(({ table }) => table));
+  const blocks = await reader.rows('SELECT id FROM import_links');
   const photos = await listStoredPhotos(context);
-  const onStep = pace.inSteps(pages + photos.size);
+  const onStep = pace.inSteps(pages + blocks.length + photos.size);
   async function photoJson(path: string | null): Promise<string> {
     if (!path || !photos.has(path)) return 'null';
     onStep();

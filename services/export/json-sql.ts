@@ -32,11 +32,6 @@ function listJson(item: string): string {
   return `concat('[', group_concat(${item}, ','), ']')`;
 }
 
-/** One column of all the rows, as a list. */
-export function columnJson(field: Field): string {
-  return field.kind in BY_KIND ? listJson(fieldJson(field)) : `json_group_array(${field.column})`;
-}
-
 /** The list that belongs to the row called `record`. */
 export function partJson({ table, owner, fields, position, isBare }: Part): string {
   const item = isBare ? fieldJson(fields[0]!) : objectJson(fieldsJson(fields));

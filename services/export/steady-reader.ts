@@ -13,10 +13,6 @@ export type PagedQuery = {
   key: string;
   /** What to give for a page, whose rows are called `record` and stand in order. */
   select: string;
-  /** Picks the rows by the columns that come before `key` in its index. */
-  scope?: { where: string; params: SqlValue[] };
-  /** Leaves further rows out, so a page can be empty. */
-  filter?: string;
 };
 
 /**
@@ -52,18 +48,16 @@ export class SteadyReader {
     return count;
   }
 
-  async *pages<Row extends SqlValue[]>(query: PagedQuery): AsyncGenerator<Row[]> {
-    const { table, key, select, scope = { where: '1', params: [] }, filter = '1' } = query;
+  async *pages<Row extends SqlValue[]>({ table, key, select }: PagedQuery): AsyncGenerator<Row[]> {
     for (let after: SqlValue[] | undefined = []; after;) {
-      const rest: string = `"${table}" record WHERE ${scope.where} ${after.length ? `AND ${key} > ?` : ''}`;
-      const params: SqlValue[] = [...scope.params, ...after];
+      const rest: string = `"${table}" record WHERE ${after.length ? `${key} > ?` : '1'}`;
       const [last]: SqlValue[][] = await this.rows(
         `SELECT ${key} FROM ${rest} ORDER BY ${key} LIMIT 1 OFFSET ${ROWS_PER_PAGE - 1}`,
-        params,
+        after,
       );
-      const page = `SELECT * FROM ${rest} ${last ? `AND ${key} <= ?` : ''} AND (${filter}) ORDER BY ${key}`;
+      const page = `SELECT * FROM ${rest} ${last ? `AND ${key} <= ?` : ''} ORDER BY ${key}`;
       yield await this.rows<Row>(`SELECT ${select} FROM (${page}) record`, [
-        ...params,
+        ...after,
         ...(last ?? []),
       ]);
       after = last;

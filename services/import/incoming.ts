@@ -1,6 +1,6 @@
 /** A file's records once they are fit to be stored: what the merge compares and the writer writes. */
 import type * as schema from '@/services/database/schema';
-import type { Collection, ImportLink } from '@/types/import-link';
+import type { Collection, LinkMemory } from '@/types/import-link';
 import type { CrisisMessage, Instant } from '@/types/model';
 import type { SafetyPlan } from '@/types/safety-plan';
 import type { PortableSettings } from '@/types/settings';
@@ -65,18 +65,16 @@ export type IncomingRecords = {
   reminders: (Keyed & Imported<typeof schema.reminders>)[];
 };
 
-type StoredLink = typeof schema.importLinks.$inferSelect;
-/** What a link remembers besides its record. */
-export type LinkMemory = Omit<StoredLink, keyof ImportLink>;
 export type ImportedFile = typeof schema.importFiles.$inferSelect;
 
 /** One whose record was deleted has no place in the list, only the id that it had. */
-export type CarriedLink = Keyed & Partial<LinkMemory> & { record: Index | null; recordId?: string };
+export type CarriedLink = Keyed & LinkMemory & { record: Index | null; recordId: string | null };
 /** There can be half a million, so they are made into objects only as they are needed. */
 export type LinkBatch = { length: number; read(): CarriedLink[] };
 
 /** Links that our own export brings along: one source's keys for records of one list. */
-export type CarriedLinks = Pick<ImportLink, 'source'> & {
+export type CarriedLinks = {
+  source: string;
   collection: Collection;
   batches: LinkBatch[];
 };

@@ -63,7 +63,10 @@ test('two members and their entries', async () => {
 
 test('entries that the first release doubled', async () => {
   await runSql(context, 'UPDATE front_entries SET member_id = ?', [ash]);
-  await runSql(context, 'UPDATE import_links SET record_id = ? WHERE record_id = ?', [ash, ashe]);
+  await runSql(context, 'UPDATE import_links SET record_id = replace(record_id, ?, ?)', [
+    ashe,
+    ash,
+  ]);
   await runSql(context, 'UPDATE group_members SET member_id = ?', [ash]);
   await runSql(context, 'DELETE FROM members WHERE id = ?', [ashe]);
   await joinOverlaps(

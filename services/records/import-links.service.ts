@@ -1,5 +1,7 @@
-import { type Collection, LINK_OUTCOME, OWN_SOURCE } from '@/types/import-link';
+import { type Collection, LINK_OUTCOME, NO_MEMORY, OWN_SOURCE } from '@/types/import-link';
 
+import { LINKS_PER_BLOCK, readBlock, writeBlock } from './link-blocks';
+import { LinkWriter } from './link-writer';
 import type { Session } from '../database/database';
 
 /**
@@ -7,29 +9,31 @@ import type { Session } from '../database/database';
  * find `toId`. A joined entry is no longer one source's work, so no later file trims or removes it.
  */
 export async function moveLinks(
-  { rows }: Session,
+  session: Session,
   collection: Collection,
   moves: [fromId: string, toId: string][],
 ): Promise<void> {
   if (moves.length === 0) return;
-  const json = JSON.stringify(moves);
-  // Links have no index by record, and SQLite makes none for a join with the moves, which would
-  // then cost links times moves. So they are read once, and each is changed by its key.
+  const outcome = LINK_OUTCOME.found;
   const stretched = collection === 'frontEntries' ? moves : [];
   const targets = new Map([...stretched.map(([, toId]) => [toId, toId] as const), ...moves]);
-  const links = await rows<[source: string, externalId: string, recordId: string]>(
-    `SELECT source, external_id, record_id FROM import_links
-     WHERE record_type = ? AND record_id IN (SELECT value FROM json_each(?))`,
+  const blocks = await session.rows<[number, string]>(
+    `SELECT id, source FROM import_links WHERE record_type = ? AND EXISTS
+     (SELECT 1 FROM json_each(record_id) WHERE value IN (SELECT value FROM json_each(?)))`,
     [collection, JSON.stringify([...targets.keys()])],
   );
-  await rows(
-    `UPDATE import_links SET record_id = value->>2, outcome = ${LINK_OUTCOME.found} FROM json_each(?)
-     WHERE source = value->>0 AND record_type = ? AND external_id = value->>1`,
-    [JSON.stringify(links.map(([source, key, id]) => [source, key, targets.get(id)])), collection],
-  );
-  await rows(
-    `REPLACE INTO import_links (source, record_type, external_id, record_id, outcome)
-     SELECT ?, ?, value->>0, value->>1, ${LINK_OUTCOME.found} FROM json_each(?)`,
-    [OWN_SOURCE, collection, json],
-  );
+  for (const [id, source] of blocks) {
+    const links = (await readBlock(session, collection, id)).map((link) => {
+      const recordId = targets.get(link.recordId);
+      return recordId === undefined ? link : { ...link, recordId, outcome };
+    });
+    await writeBlock(session, { source, collection }, links, id);
+  }
+
+  const own = new LinkWriter(session, { source: OWN_SOURCE, collection });
+  for (let start = 0; start < moves.length; start += LINKS_PER_BLOCK) {
+    const some = moves.slice(start, start + LINKS_PER_BLOCK);
+    await own.add(some.map(([key, recordId]) => ({ ...NO_MEMORY, key, recordId, outcome })));
+  }
+  await own.finish();
 }

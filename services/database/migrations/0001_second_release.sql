@@ -32,18 +32,21 @@ ALTER TABLE `polls` ADD `description` text;--> statement-breakpoint
 CREATE INDEX `front_entries_written` ON `front_entries` (`start_at`,`status`,`notes`,`member_id`,`id`) WHERE status IS NOT NULL OR notes IS NOT NULL;--> statement-breakpoint
 DELETE FROM `local_state` WHERE `key` = 'front.lastChange';--> statement-breakpoint
 CREATE TABLE `new_import_links` (
+	`id` integer PRIMARY KEY NOT NULL,
 	`source` text NOT NULL,
 	`record_type` text NOT NULL,
 	`external_id` text NOT NULL,
 	`record_id` text NOT NULL,
-	`origin` integer,
-	`outcome` integer,
+	`origin` text,
+	`outcome` text,
 	`version` text,
-	`guessed_end` integer,
-	PRIMARY KEY(`source`, `record_type`, `external_id`)
-) WITHOUT ROWID;
+	`guessed_end` text
+);
 --> statement-breakpoint
 INSERT INTO `new_import_links` (`source`, `record_type`, `external_id`, `record_id`)
-	SELECT * FROM `import_links` ORDER BY 1, 2, 3;--> statement-breakpoint
+	SELECT source, record_type, json_group_array(external_id ORDER BY place), json_group_array(record_id ORDER BY place)
+	FROM (SELECT *, row_number() OVER (ORDER BY source, record_type, external_id) AS place FROM `import_links`)
+	GROUP BY source, record_type, place / 1000 ORDER BY min(place);--> statement-breakpoint
 DROP TABLE `import_links`;--> statement-breakpoint
-ALTER TABLE `new_import_links` RENAME TO `import_links`;
+ALTER TABLE `new_import_links` RENAME TO `import_links`;--> statement-breakpoint
+CREATE INDEX `import_links_by_list` ON `import_links` (`source`,`record_type`);

@@ -1,31 +1,28 @@
-import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-
-import type { LinkOutcome } from '@/types/import-link';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /**
  * Remembers which of our records a record of a file became, without changing ours.
  *
  * A link outlives its record, which is how the next import knows that it was deleted here. So
  * deleting needs to know nothing of links. A link holds ids, times and hashes, never a name or text.
- * The table is WITHOUT ROWID, which its migration says and Drizzle cannot.
+ *
+ * Links are only ever wanted a whole list at a time, so a row is a block of them, as in the full
+ * export: a JSON list for each part of an `ImportLink`, with a link's parts at the same place.
  */
 export const importLinks = sqliteTable(
   'import_links',
   {
+    id: integer().primaryKey(),
     source: text().notNull(),
     recordType: text().notNull(),
     externalId: text().notNull(),
-    /** Empty for a front entry of which nothing was stored. */
     recordId: text().notNull(),
-    // Release 1 wrote none of the rest.
-    origin: integer(),
-    outcome: integer().$type<LinkOutcome>(),
-    /** Hashes of what the file last said, so that only what it changes is offered again. */
+    origin: text(),
+    outcome: text(),
     version: text(),
-    /** Where a front that was running in the file was made to end. */
-    guessedEnd: integer(),
+    guessedEnd: text(),
   },
-  (table) => [primaryKey({ columns: [table.source, table.recordType, table.externalId] })],
+  (table) => [index('import_links_by_list').on(table.source, table.recordType)],
 );
 
 /** The files that were imported, so that a later one can be told from an older one or the same. */

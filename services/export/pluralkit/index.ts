@@ -4,6 +4,7 @@ import { asc } from 'drizzle-orm';
 import { APP } from '@/constants/app';
 import type { Context } from '@/services/context';
 import { groupMembers, groups, members, systemProfile } from '@/services/database/schema';
+import { EACH_LINK } from '@/services/records/link-blocks';
 import { addToGroup } from '@/utils/group-by';
 import { Pace, type TaskOptions } from '@/utils/pace';
 
@@ -31,8 +32,8 @@ async function readPluralKitIds(
   reader: SteadyReader,
 ): Promise<{ systemId: string | undefined; ids: Map<string, string> }> {
   const links = await reader.rows<[string, string]>(
-    `SELECT external_id, record_id FROM import_links
-     WHERE source = 'pluralkit' AND record_type IN ('members', 'groups')`,
+    `SELECT external_id->>link.key, link.value FROM ${EACH_LINK}
+     WHERE source = 'pluralkit' AND record_type IN ('members', 'groups') ORDER BY 1`,
   );
   const known = links.flatMap(([key, recordId]) => {
     const [, systemId, id] = PLURALKIT_KEY.exec(key) ?? [];

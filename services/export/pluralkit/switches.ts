@@ -1,3 +1,4 @@
+import { EACH_LINK } from '@/services/records/link-blocks';
 import type { Instant } from '@/types/model';
 import type { Pace } from '@/utils/pace';
 
@@ -67,7 +68,7 @@ export async function readSwitches(reader: SteadyReader, pace: Pace): Promise<Sw
 export async function readImportedInstants(reader: SteadyReader): Promise<Set<Instant>> {
   const [[json] = ['[]']] = await reader.rows<[string]>(
     `WITH imported AS (
-       SELECT start_at, end_at FROM import_links JOIN front_entries ON id = record_id
+       SELECT start_at, end_at FROM ${EACH_LINK} JOIN front_entries entry ON entry.id = link.value
        WHERE source = 'pluralkit' AND record_type = 'frontEntries')
      SELECT json_group_array(at) FROM (
        SELECT start_at AS at FROM imported UNION ALL

@@ -1,24 +1,26 @@
 /** Matching by source and id. A link whose record is gone means that it was deleted here. */
+import type { LinkList } from '@/services/records/link-blocks';
 import { RECORDS } from '@/services/records/registry';
 import { type Collection, LINK_OUTCOME, OWN_SOURCE } from '@/types/import-link';
 import { addToGroup } from '@/utils/group-by';
 import type { Pace } from '@/utils/pace';
 
 import type { CarriedLink, CarriedLinks, Incoming, Keyed } from '../incoming';
-import { type Link, NO_RECORD, readLinks, unstoredLink, wasBrought } from './links';
+import { type Link, NO_RECORD, unstoredLink, wasBrought } from './links';
 import { ListPlan } from './list-plan';
 import type { StoredRecords } from './stored-records';
 
 type Reading = { stored: StoredRecords; incoming: Incoming; pace: Pace };
 
-/** A source's links. The keys of our own files are ids, which need no link to be found. */
-async function readLinksFor(
+/** These links by key. The keys of our own files are ids, which need no link to be found. */
+async function linksByKey(
   { stored, incoming, pace }: Reading,
-  source: string,
-  collection: Collection,
+  { source, collection }: LinkList,
+  found: Link[],
   listRecords: () => readonly Keyed[],
 ): Promise<Map<string, Link>> {
-  const links = await readLinks(stored, source, collection, pace);
+  const links = new Map<string, Link>();
+  await pace.each(found, (link) => links.set(link.key, link));
   const { table } = RECORDS[collection];
   if (source !== OWN_SOURCE || !(await stored.hasAny(table))) return links;
 
@@ -68,8 +70,8 @@ async function followCarried(
   list: ListPlan,
   carried: CarriedLinks,
 ): Promise<CarriedLinks> {
-  const { source, collection } = carried;
-  const links = await readLinksFor(reading, source, collection, () =>
+  const { collection } = carried;
+  const links = await linksByKey(reading, carried, await reading.stored.links(carried), () =>
     carried.batches.flatMap((batch) => batch.read()),
   );
   if (links.size === 0) return carried;
@@ -110,19 +112,27 @@ export type LinkedList = {
   changedNamesakes: number[];
 };
 
+/** A file that has only grown starts with the records of the one before, which need no looking up. */
+function countInStep(records: Keyed[], links: Link[]): number {
+  const first = links.findIndex(({ key, isAlive }, at) => !isAlive || key !== records[at]?.key);
+  return first < 0 ? links.length : first;
+}
+
 export async function matchByLink(reading: Reading, collection: Collection): Promise<LinkedList> {
-  const { incoming, pace } = reading;
+  const { stored, incoming, pace } = reading;
   const records: Keyed[] = incoming[collection];
   const list = new ListPlan(records.length);
-  const links = await readLinksFor(reading, incoming.source, collection, () => records);
-  const changedNamesakes =
-    collection === 'members' && incoming.source !== OWN_SOURCE
-      ? unlinkChangedNamesakes(records, links, list)
-      : [];
+  const linkList = { source: incoming.source, collection };
+  const found = await stored.links(linkList);
+  const hasNamesakes = collection === 'members' && incoming.source !== OWN_SOURCE;
+  const inStep = hasNamesakes ? 0 : countInStep(records, found);
+  const rest = records.slice(inStep);
+  const links = await linksByKey(reading, linkList, found.slice(inStep), () => rest);
+  const changedNamesakes = hasNamesakes ? unlinkChangedNamesakes(records, links, list) : [];
 
   let followed = 0;
-  await pace.each(links.size > 0 ? records : [], ({ key }, index) => {
-    const link = (list.links[index] = links.get(key));
+  await pace.each(inStep + links.size > 0 ? records : [], ({ key }, index) => {
+    const link = (list.links[index] = index < inStep ? found[index] : links.get(key));
     if (!link) return;
     // In our own export, the same id is the same record, however it came here.
     if (incoming.own && link.recordId === key && !wasBrought(link))
@@ -130,8 +140,8 @@ export async function matchByLink(reading: Reading, collection: Collection): Pro
     follow(list, index, link);
     followed++;
   });
-  if (followed < links.size) {
-    await pace.each(records, ({ key }) => links.delete(key));
+  if (followed < inStep + links.size) {
+    await pace.each(rest, ({ key }) => links.delete(key));
     list.absentLinks = [...links.values()];
   }
 

@@ -18,8 +18,8 @@ export class ListPlan {
   absentLinks: Link[] = [];
   /** Records here that our own export knows to have been deleted on the phone that made it. */
   readonly deletedThere = new Set<string>();
-  /** Links to be written as they are given, and keys whose links are to go. */
-  readonly rewrittenLinks: Link[] = [];
+  /** By key, links of no record of the file that are to be written. And keys whose links are to go. */
+  readonly rewrittenLinks = new Map<string, Link>();
   readonly forgottenKeys: string[] = [];
   /** A record that comes back gets the id that it had, so that other sources' links find it again. */
   readonly formerIds = new Map<string, number>();

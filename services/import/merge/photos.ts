@@ -2,7 +2,6 @@ import { MAX_BYTES } from '@/constants/file-limits';
 import { AppError } from '@/utils/app-error';
 
 import type { SourcePhoto } from '../source-data';
-import { readLinks } from './links';
 import type { Target } from './list-plan';
 import type { Planning } from './planning';
 
@@ -19,10 +18,9 @@ async function ownersInPhotoStep({
   stored,
   incoming,
   lists,
-  pace,
 }: Planning): Promise<(Target | null)[]> {
   const owners = new Map<string, Target | null>();
-  for (const link of (await readLinks(stored, incoming.source, 'members', pace)).values()) {
+  for (const link of await stored.links({ source: incoming.source, collection: 'members' })) {
     if (link.isAlive) owners.set(link.key, link.recordId);
   }
   const { members } = lists;

@@ -1,4 +1,6 @@
 /** How a file stands to those that were imported before it. */
+import { EACH_LINK } from '@/services/records/link-blocks';
+
 import type { Incoming } from '../incoming';
 import type { Versions } from './differences/versions';
 import type { Link } from './links';
@@ -46,9 +48,10 @@ async function lacksOnlyLastSwitch(
 ): Promise<boolean> {
   if (!isUndated) return false;
   const laterStarts = await stored.rows(
-    `SELECT DISTINCT start_at FROM import_links JOIN front_entries ON id = record_id
-     WHERE source = ? AND record_type = 'frontEntries' AND origin = ? AND start_at > ? LIMIT 2`,
-    [source, origin, fileTime],
+    `SELECT DISTINCT start_at FROM ${EACH_LINK} JOIN front_entries entry ON entry.id = link.value
+     WHERE source = ? AND record_type = 'frontEntries' AND start_at > ? AND origin->>link.key = ?
+     LIMIT 2`,
+    [source, fileTime, origin],
   );
   return laterStarts.length < 2;
 }

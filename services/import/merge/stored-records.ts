@@ -1,7 +1,12 @@
 import { inJsonChunks, type Scan, scanTable } from '@/services/database/bulk';
-import { readColumns } from '@/services/database/columns';
 import type { Session } from '@/services/database/database';
 import type { SqlValue } from '@/services/database/driver';
+import {
+  type FoundLink,
+  type LinkList,
+  listBlocks,
+  readBlock,
+} from '@/services/records/link-blocks';
 import type { Pace } from '@/utils/pace';
 
 /** What is here, as the merge reads it. Replace plans against nothing, so it has no session. */
@@ -15,15 +20,16 @@ export class StoredRecords {
     return (await this.session?.rows<Row>(sql, params)) ?? [];
   }
 
-  /** Each column as one list, which is the quickest way across. With no session, no lists. */
-  async columns<Columns extends SqlValue[][]>(
-    columns: string[],
-    source: string,
-    params: SqlValue[],
-  ): Promise<Columns> {
-    return this.session
-      ? readColumns<Columns>(this.session, columns, source, params)
-      : ([] as never);
+  /** In the order in which they were written. */
+  async links(list: LinkList): Promise<FoundLink[]> {
+    const { session, pace } = this;
+    if (!session) return [];
+    const links: FoundLink[] = [];
+    for (const id of await listBlocks(session, list)) {
+      links.push(...(await readBlock(session, list.collection, id)));
+      await pace.breathe();
+    }
+    return links;
   }
 
   /** Visits each row of a table of any size, oldest row first. */

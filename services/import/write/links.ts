@@ -1,69 +1,43 @@
 /** What the next import needs to know of this one. */
-import { type BulkRow, insertFromJson, JSON_ROWS } from '@/services/database/bulk';
-import type { SqlValue } from '@/services/database/driver';
+import { insertFromJson } from '@/services/database/bulk';
 import { importFiles } from '@/services/database/schema';
 import { fieldsOf } from '@/services/records/fields';
-import { type Collection, COLLECTIONS, LINK_OUTCOME } from '@/types/import-link';
+import { writeBlock } from '@/services/records/link-blocks';
+import { LinkWriter } from '@/services/records/link-writer';
+import { type Collection, COLLECTIONS, type ImportLink, LINK_OUTCOME } from '@/types/import-link';
 
 import type { CarriedLink, CarriedLinks, IncomingEntry, Keyed } from '../incoming';
 import { columnList, rowMaker } from './rows';
 import type { Writer } from './writer';
-import type { Link } from '../merge/links';
 
-/** Takes the source, the type, an origin for rows that give none, and the rows. */
-const WRITE_LINKS = `REPLACE INTO import_links
-  (source, record_type, external_id, record_id, outcome, version, guessed_end, origin)
-  SELECT ?, ?, value->>0, value->>1, value->>2, value->>3, value->>4, coalesce(value->>5, ?)
-  FROM ${JSON_ROWS}`;
-/** The same for most of a first import, whose rows are short. */
-const WRITE_BROUGHT = `REPLACE INTO import_links
-  (source, record_type, origin, external_id, record_id, version, outcome)
-  SELECT ?, ?, ?, value->>0, value->>1, value->>2, coalesce(value->>3, ${LINK_OUTCOME.brought})
-  FROM ${JSON_ROWS}`;
-
-const toRow = (link: Partial<Link> & Keyed, recordId: string): BulkRow => [
-  link.key,
-  recordId,
-  link.outcome ?? null,
-  link.version ?? null,
-  link.guessedEnd ?? null,
-  link.origin ?? null,
-];
-
-async function writeCarried(
-  writer: Writer,
-  { source, collection, batches }: CarriedLinks,
-): Promise<void> {
-  const carriedRow = (link: CarriedLink): BulkRow | null => {
-    const id = link.record === null ? link.recordId : writer.ids[collection][link.record];
-    if (typeof id !== 'string') return null;
+/** The plan has left out those whose keys are here already. */
+async function writeCarried(writer: Writer, carried: CarriedLinks): Promise<void> {
+  const [ids, records] = [writer.ids[carried.collection], writer.incoming[carried.collection]];
+  const toLink = (link: CarriedLink): ImportLink | null => {
+    const { key, record, origin, version, guessedEnd } = link;
+    const recordId = record === null ? link.recordId : ids[record];
+    if (typeof recordId !== 'string') return null;
     // What a source brought to the other phone, it did not bring to another record of this one.
-    const isAnother = link.record !== null && id !== writer.incoming[collection][link.record]!.key;
-    return toRow(isAnother ? { ...link, outcome: LINK_OUTCOME.found } : link, id);
+    const isAnother = record !== null && recordId !== records[record]!.key;
+    const outcome = isAnother ? LINK_OUTCOME.found : link.outcome;
+    return { key, recordId, origin, outcome, version, guessedEnd };
   };
-  for (const batch of batches)
-    await writer.send(WRITE_LINKS, [source, collection, null], batch.read(), carriedRow);
+  for (const batch of carried.batches)
+    await writer.send(batch.read(), toLink, (links) => writeBlock(writer.session, carried, links));
 }
 
-/** The links of the records that come over just as the file has them. */
-function writeBrought(writer: Writer, collection: Collection, params: SqlValue[]): Promise<void> {
-  const [ids, versions] = [writer.ids[collection], writer.decisions.versions[collection]];
-  return writer.sendNew(WRITE_BROUGHT, params, collection, (record, index) => {
-    const row = [record.key, ids[index]!, versions[index] ?? null];
-    return (record as IncomingEntry).endAt === null ? [...row, LINK_OUTCOME.broughtRunning] : row;
-  });
-}
-
-/** The links of the others, where they are to say something else than they do. */
-function writeMatched(writer: Writer, collection: Collection, params: SqlValue[]): Promise<void> {
+/** Gives each record's link, or null where it has none or is to say what it says already. */
+function linkMaker(
+  writer: Writer,
+  collection: Collection,
+): (record: Keyed, index: number) => ImportLink | null {
   const { standing, history, lists } = writer.decisions;
   const { origin, isNews } = standing;
   const { ids, fates, links, isLeftOut } = lists[collection];
-  const versions = writer.decisions.versions[collection];
-  const ofHistory =
-    collection === 'frontEntries' && history.links.size > 0 ? history.links : undefined;
+  const [newIds, versions] = [writer.ids[collection], writer.decisions.versions[collection]];
+  const ofHistory = collection === 'frontEntries' ? history.links : undefined;
 
-  return writer.send<Keyed>(WRITE_LINKS, params, writer.incoming[collection], ({ key }, index) => {
+  function matched(key: string, index: number): ImportLink | null {
     const earlier = links[index];
     let link = ofHistory?.get(index);
     if (!link) {
@@ -75,29 +49,40 @@ function writeMatched(writer: Writer, collection: Collection, params: SqlValue[]
     // An older file, or a type that was left out, leaves what is remembered as it is.
     const keepsVersion = isLeftOut || (!isNews && earlier?.version);
     const version = (keepsVersion ? earlier?.version : versions[index]) ?? null;
+    const { recordId, outcome, guessedEnd } = link;
     const isSame =
-      link === earlier &&
-      earlier.isStored &&
+      earlier?.isStored &&
+      earlier.recordId === recordId &&
+      earlier.origin === origin &&
+      earlier.outcome === outcome &&
       earlier.version === version &&
-      earlier.origin === origin;
-    return isSame ? null : [key, link.recordId, link.outcome, version, link.guessedEnd];
-  });
+      earlier.guessedEnd === guessedEnd;
+    return isSame ? null : { key, recordId, origin, outcome, version, guessedEnd };
+  }
+
+  const { brought, broughtRunning } = LINK_OUTCOME;
+  return (record, index) => {
+    const { key } = record;
+    if (fates[index] !== 'new') return matched(key, index);
+    const outcome = (record as IncomingEntry).endAt === null ? broughtRunning : brought;
+    const version = versions[index] ?? null;
+    return { key, recordId: newIds[index]!, origin, outcome, version, guessedEnd: null };
+  };
 }
 
 async function writeListLinks(writer: Writer, collection: Collection): Promise<void> {
   const { session, incoming, decisions } = writer;
   const { rewrittenLinks, forgottenKeys } = decisions.lists[collection];
-  const params = [incoming.source, collection, decisions.standing.origin];
-  if (forgottenKeys.length > 0) {
-    await session.rows(
-      `DELETE FROM import_links WHERE source = ? AND record_type = ?
-       AND external_id IN (SELECT value FROM json_each(?))`,
-      [incoming.source, collection, JSON.stringify(forgottenKeys)],
-    );
-  }
-  await writer.send(WRITE_LINKS, params, rewrittenLinks, (link) => toRow(link, link.recordId));
-  await writeBrought(writer, collection, params);
-  await writeMatched(writer, collection, params);
+  const stored = new LinkWriter(session, { source: incoming.source, collection });
+  const add = (links: ImportLink[]): Promise<void> => stored.add(links);
+  await stored.forget(forgottenKeys);
+  await writer.send<Keyed, ImportLink>(incoming[collection], linkMaker(writer, collection), add);
+  await writer.send(
+    [...rewrittenLinks.values()],
+    (link) => ({ ...link, origin: link.origin ?? decisions.standing.origin }),
+    add,
+  );
+  await stored.finish();
 }
 
 export async function writeLinks(writer: Writer): Promise<void> {

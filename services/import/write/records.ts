@@ -59,7 +59,7 @@ const writeEntries: WriteList = async (writer) => {
     removedIds,
   );
   await insertMany(writer, 'frontEntries');
-  await writer.send(insertFromJson(table, columnList(['id'], fields)), [], written, (entry) =>
+  await writer.insert(insertFromJson(table, columnList(['id'], fields)), written, (entry) =>
     toRow([entry.id], { ...entry, member: entry.person, startAt: entry.from, endAt: endOf(entry) }),
   );
 };

@@ -1,6 +1,5 @@
-import { type BulkRow, inJsonChunks, insertFromJson } from '@/services/database/bulk';
+import { type BulkRow, inChunks, inJsonChunks, insertFromJson } from '@/services/database/bulk';
 import type { Session } from '@/services/database/database';
-import type { SqlValue } from '@/services/database/driver';
 import type { Field } from '@/services/records/fields';
 import { RECORDS } from '@/services/records/registry';
 import { type Collection, COLLECTIONS, OWN_SOURCE } from '@/types/import-link';
@@ -29,8 +28,8 @@ export class Writer {
     const records = COLLECTIONS.reduce((sum, name) => sum + incoming[name].length, 0);
     const batches = decisions.missingLinks.flatMap((carried) => carried.batches);
     const links = batches.reduce((sum, { length }) => sum + length, 0);
-    // Each record is visited once for its row and twice for its link.
-    this.itemsInAll = 3 * records + links + decisions.history.written.length;
+    // Each record is visited once for its row and once for its link.
+    this.itemsInAll = 2 * records + links + decisions.history.written.length;
   }
 
   /** Records of our own exports keep their ids, unless the user wants a second of someone here. */
@@ -59,12 +58,16 @@ export class Writer {
     adjust?: (record: Incoming[C][number], index: number) => object,
   ): Promise<void> {
     const { table, fields, parts } = RECORDS[collection];
+    const { fates } = this.decisions.lists[collection];
+    const records: Incoming[C][number][] = this.incoming[collection];
+    if (!fates.includes('new')) return void (this.itemsDone += records.length);
     const ids = this.ids[collection];
     const toRow = rowMaker(fields, this.idsFor);
     const partRows = new PartRows(Object.values(parts), this.idsFor, this.newId);
     const hasParts = partRows.byTable.length > 0;
     const sql = insertFromJson(table, columnList(['id'], fields));
-    await this.sendNew(sql, [], collection, (record, index) => {
+    await this.insert(sql, records, (record, index) => {
+      if (fates[index] !== 'new') return null;
       if (hasParts) partRows.add(ids[index]!, record);
       return toRow([ids[index]!], adjust?.(record, index) ?? record);
     });
@@ -88,37 +91,30 @@ export class Writer {
     );
   }
 
-  /** The same for the lists that the progress bar follows. The JSON is the last parameter. */
-  async send<T>(
+  /** The same for the lists that the progress bar follows. */
+  insert<T>(
     sql: string,
-    params: SqlValue[],
     items: readonly T[],
     toRow: (item: T, index: number) => BulkRow | null,
   ): Promise<void> {
-    await inJsonChunks(
+    return this.send(items, toRow, (rows) => this.session.rows(sql, [JSON.stringify(rows)]));
+  }
+
+  /** Stores what the items give a chunk at a time, and moves the progress bar. */
+  async send<T, Value>(
+    items: readonly T[],
+    toValue: (item: T, index: number) => Value | null,
+    store: (values: Value[]) => Promise<unknown>,
+  ): Promise<void> {
+    await inChunks(
       items,
-      toRow,
-      async (json, done) => {
-        await this.session.rows(sql, [...params, json]);
+      toValue,
+      async (values, done) => {
+        await store(values);
         this.pace.progress((this.itemsDone + done) / this.itemsInAll);
       },
       this.pace,
     );
     this.itemsDone += items.length;
-  }
-
-  /** The same for a list's new records. */
-  async sendNew<C extends Collection>(
-    sql: string,
-    params: SqlValue[],
-    collection: C,
-    toRow: (record: Incoming[C][number], index: number) => BulkRow,
-  ): Promise<void> {
-    const { fates } = this.decisions.lists[collection];
-    const records: Incoming[C][number][] = this.incoming[collection];
-    if (!fates.includes('new')) return void (this.itemsDone += records.length);
-    await this.send(sql, params, records, (record, index) =>
-      fates[index] === 'new' ? toRow(record, index) : null,
-    );
   }
 }

@@ -54,7 +54,7 @@ export function markGone(
 ): void {
   const recordId = isRemoved && collection === 'frontEntries' ? NO_RECORD : link.recordId;
   if (!isRemoved && (!link.isStored || link.outcome === LINK_OUTCOME.goneFromFile)) return;
-  lists[collection].rewrittenLinks.push({
+  lists[collection].rewrittenLinks.set(link.key, {
     ...link,
     recordId,
     outcome: LINK_OUTCOME.goneFromFile,

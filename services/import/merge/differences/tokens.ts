@@ -9,6 +9,7 @@ const NAME_LENGTH = 3;
 const TOKEN_LENGTH = 8;
 const FACTOR = 0x9e3779b1;
 
+const { imul } = Math;
 const encoder = new TextEncoder();
 const words = new Int32Array(4096);
 const bytes = new Uint8Array(words.buffer);
@@ -20,17 +21,20 @@ function hashText(text: string, seed: number): number {
     const { read, written } = encoder.encodeInto(rest, bytes);
     for (let at = written; at & 3; at++) bytes[at] = 0;
     for (let at = 0, count = (written + 3) >> 2; at < count; at++) {
-      hash = Math.imul(hash ^ (hash >>> 15) ^ words[at]!, FACTOR);
+      hash = imul(hash ^ (hash >>> 15) ^ words[at]!, FACTOR);
     }
     if (read >= rest.length) return hash;
     rest = rest.slice(read);
   }
 }
 
+export function hashNumber(value: number, seed: number): number {
+  return imul(imul(seed ^ (seed >>> 15) ^ value, FACTOR) ^ (value / 2 ** 32), FACTOR);
+}
+
 export function hashOf(value: Fact['value'], seed = 1): number {
   if (typeof value === 'string') return hashText(value, seed);
-  if (value === true) return seed;
-  return Math.imul(Math.imul(seed ^ (seed >>> 15) ^ value, FACTOR) ^ (value / 2 ** 32), FACTOR);
+  return value === true ? seed : hashNumber(value, seed);
 }
 
 /** Six bits to a character, from "0" on, highest first since those are the best mixed. */

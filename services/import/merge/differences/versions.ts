@@ -8,7 +8,7 @@ import type { Pace } from '@/utils/pace';
 
 import { aspectsOf } from './aspects';
 import type { Fact, KeyOf, Values } from './facts';
-import { hashOf, toToken } from './tokens';
+import { hashNumber, hashOf, toToken } from './tokens';
 import type { Incoming, IncomingEntry } from '../../incoming';
 import { comparable, standInNames } from '../../names';
 
@@ -27,7 +27,7 @@ export type Versions = Record<Collection, string[]> & {
 const [PRIMARY, CO_FRONT] = [hashOf('primary'), hashOf('co-front')];
 
 function hashTimes({ startAt, endAt }: IncomingEntry, memberHash: number): number {
-  return hashOf(endAt ?? 0, hashOf(startAt, memberHash));
+  return hashNumber(endAt ?? 0, hashNumber(startAt, memberHash));
 }
 
 export function timesToken(
@@ -99,7 +99,7 @@ class VersionMaker {
           const { item, value, mentions } = facts[at]!;
           const name = item ? hashOf(item, names[place]) : names[place]!;
           const hash = mentions ? this.hashOfKey(value) : hashOf(value);
-          all = hashOf(hash ^ name, all);
+          all = hashNumber(hash ^ name, all);
           version += toToken(name, hash);
         }
       }

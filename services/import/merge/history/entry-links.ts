@@ -57,7 +57,7 @@ export async function linkEntries(
     links.set(index, { recordId: main?.id ?? NO_RECORD, outcome, guessedEnd });
     for (const piece of own.filter((ours) => ours !== main && ours.state === 'added')) {
       const link = unstoredLink(`${entry.key}${PIECE_MARK}${piece.from}`, piece.id, outcome);
-      list.rewrittenLinks.push({
+      list.rewrittenLinks.set(link.key, {
         ...link,
         origin: standing.origin,
         version: merge.versions.frontEntries[index] ?? null,

@@ -1,0 +1,45 @@
+import type { ImportLink } from '@/types/import-link';
+
+import { type LinkList, listBlocks, readBlock, readBlockJson, writeBlock } from './link-blocks';
+import type { Session } from '../database/database';
+
+/** Adds blocks to one list of links. `finish` removes the earlier links that have the same keys. */
+export class LinkWriter {
+  /** The block of each key that was there before the first change. */
+  private blockOf: Map<string, number> | undefined;
+  private readonly goingKeys = new Set<string>();
+
+  constructor(
+    private readonly session: Session,
+    private readonly list: LinkList,
+  ) {}
+
+  async add(links: ImportLink[]): Promise<void> {
+    await this.forget(links.map(({ key }) => key));
+    await writeBlock(this.session, this.list, links);
+  }
+
+  async forget(keys: string[]): Promise<void> {
+    if (keys.length === 0) return;
+    const blockOf = (this.blockOf ??= await this.findKeys());
+    if (blockOf.size > 0) for (const key of keys) if (blockOf.has(key)) this.goingKeys.add(key);
+  }
+
+  async finish(): Promise<void> {
+    const { session, list, blockOf, goingKeys } = this;
+    for (const id of new Set([...goingKeys].map((key) => blockOf!.get(key)!))) {
+      const links = await readBlock(session, list.collection, id);
+      const staying = links.filter(({ key }) => !goingKeys.has(key));
+      await writeBlock(session, list, staying, id);
+    }
+  }
+
+  private async findKeys(): Promise<Map<string, number>> {
+    const blockOf = new Map<string, number>();
+    for (const id of await listBlocks(this.session, this.list)) {
+      const { externalId } = await readBlockJson(this.session, id);
+      for (const key of JSON.parse(externalId!) as string[]) blockOf.set(key, id);
+    }
+    return blockOf;
+  }
+}
