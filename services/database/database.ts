@@ -21,6 +21,8 @@ const PRAGMAS = [
   // On iOS a plain sync leaves writes in the drive's cache, where a power cut could reorder them.
   'PRAGMA checkpoint_fullfsync = ON',
   OVERWRITE_DELETED,
+  // 16 MB. With the usual 2, each search or chart of a long history reads it all from the file again.
+  'PRAGMA cache_size = -16000',
   // Without this, a row that REPLACE pushes out fires no trigger, and statistics would keep it.
   'PRAGMA recursive_triggers = ON',
 ];

@@ -44,14 +44,15 @@ export async function readPackedEntries(
     ? ''
     : `AND ${scope.kind === 'only' ? 'member_id IN' : '+member_id NOT IN'} (SELECT value FROM json_each(?))`;
   const listed = isEveryone ? [] : [JSON.stringify(scope.memberIds)];
-  const select = 'SELECT member_id, start_at, end_at FROM front_entries';
 
   const [memberIds, starts, lengths] = await readColumns<[string[], Instant[], (number | null)[]]>(
     session,
     ['member_id', 'start_at', 'end_at - start_at'],
-    `(${select} WHERE rowid IN (${across.sql}) ${inScope}
-      UNION ALL SELECT * FROM (
-        ${select} WHERE start_at >= ? AND start_at < ? ${inScope} ORDER BY start_at))`,
+    [
+      `front_entries WHERE rowid IN (${across.sql}) ${inScope}`,
+      `(SELECT member_id, start_at, end_at FROM front_entries
+        WHERE start_at >= ? AND start_at < ? ${inScope} ORDER BY start_at)`,
+    ],
     [...across.params, ...listed, from, to, ...listed],
   );
   return { memberIds, starts, lengths };
