@@ -47,7 +47,7 @@ export function useData<Args extends unknown[], Result>(
 ): Data<Result> {
   const query = useQuery({
     queryKey: keyFor(service, args),
-    queryFn: ({ queryKey }) => service(contextFor(queryKey), ...args),
+    queryFn: (asked) => service(contextFor(asked), ...args),
     subscribed: useScreenActive(),
   });
   return useOnceFresh(query.data, query);
@@ -60,8 +60,7 @@ export function usePagedData<Filter, Item, Cursor>(
 ): Data<Item[]> & { loadMore: () => void } {
   const query = useInfiniteQuery({
     queryKey: keyFor(service, [filter]),
-    queryFn: ({ queryKey, pageParam }) =>
-      service(contextFor(queryKey), filter, pageParam as Cursor | null),
+    queryFn: (asked) => service(contextFor(asked), filter, asked.pageParam as Cursor | null),
     initialPageParam: null as Cursor | null,
     getNextPageParam: (page) => page.next,
     subscribed: useScreenActive(),

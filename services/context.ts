@@ -10,4 +10,6 @@ export interface Context {
   shrinkImage: ShrinkImage;
   now(): Instant;
   newId(): string;
+  /** For a screen's read: fires once no screen waits for the answer, as when someone types on. */
+  signal?: AbortSignal;
 }

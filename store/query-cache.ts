@@ -40,11 +40,21 @@ export function keyFor(service: object, args: unknown[]): QueryKey {
 }
 
 /** The context for one query, noting which tables it reads. */
-export function contextFor(queryKey: QueryKey, context = currentContext()): Context {
-  const hash = hashKey(queryKey);
+export function contextFor(
+  query: { queryKey: QueryKey; signal: AbortSignal },
+  context = currentContext(),
+): Context {
+  const hash = hashKey(query.queryKey);
   const tables = tablesRead.get(hash) ?? new Set<string>();
   tablesRead.set(hash, tables);
-  return { ...context, db: context.db.tracking(tables) };
+  return {
+    ...context,
+    db: context.db.tracking(tables),
+    // Asking for it makes a query cancellable. The others finish, and their answers are kept.
+    get signal() {
+      return query.signal;
+    },
+  };
 }
 
 export async function refreshReadersOf(changed: ReadonlySet<string>): Promise<void> {
@@ -67,6 +77,6 @@ export function prefetch(
 ): Promise<void> {
   return queryClient.prefetchQuery({
     queryKey: keyFor(service, []),
-    queryFn: ({ queryKey }) => service(contextFor(queryKey, context)),
+    queryFn: (asked) => service(contextFor(asked, context)),
   });
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -9,14 +9,14 @@ import { SearchField } from '@/components/ui/fields/search-field';
 import { ScreenFrame } from '@/components/ui/screens/screen-frame';
 import { ScrollContent } from '@/components/ui/screens/scroll-content';
 import { SPACE } from '@/constants/theme';
-import { useSettled } from '@/hooks/use-settled';
 import type { ScreenProps } from '@/types/navigation';
 
 export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState(route.params?.text ?? '');
   const [kind, setKind] = useState(route.params?.kind);
-  const text = useSettled(typed).trim();
+  // No wait for typing to pause: each key stops the search before it.
+  const text = useDeferredValue(typed).trim();
 
   function renderResults(): ReactElement {
     if (!text)

@@ -14,9 +14,13 @@ export type Candidate = Omit<Place, 'kind'> & {
 const LAST_POSITION = `coalesce((SELECT last_time FROM last), ${Number.MIN_SAFE_INTEGER}),
   coalesce((SELECT last_rowid FROM last), 0)`;
 
-/** SQLite folds only ASCII, so any other text is let through for `foldText` to judge. */
+/**
+ * SQLite folds only ASCII, so any other text is let through for `foldText` to judge. So is what
+ * LIKE's wildcards and its limit on a pattern's length let through.
+ */
 export function mayHold(column: string): string {
-  return `instr(lower(${column}), ?) OR length(${column}) < octet_length(${column})`;
+  const pattern = `'%' || replace(substr(?, 1, 100), '%', '_') || '%'`;
+  return `length(${column}) < octet_length(${column}) OR ${column} LIKE ${pattern}`;
 }
 
 /** Of the next rows below `top`, those that may hold the word. `next` is null after the last. */

@@ -20,17 +20,6 @@ const PAGE_SIZE = 40;
 const SHOWN_PER_KIND = 3;
 const TOP: Position = [Number.MAX_SAFE_INTEGER, 0];
 
-let latest = { words: '', stopper: new AbortController() };
-
-/** Someone who types on has no use for the search before, so it stops at its next pause. */
-function paceFor(words: string[]): Pace {
-  if (words.join(' ') !== latest.words) {
-    latest.stopper.abort();
-    latest = { words: words.join(' '), stopper: new AbortController() };
-  }
-  return new Pace({ signal: latest.stopper.signal });
-}
-
 function holdsAll(texts: string[], words: string[]): boolean {
   const folded = foldText(texts.join('\n'));
   return words.every((word) => folded.includes(word));
@@ -38,12 +27,12 @@ function holdsAll(texts: string[], words: string[]): boolean {
 
 /** The newest matches below `top`, until there are more than `enough`. */
 async function findMatches(
-  { db }: Context,
+  { db, signal }: Context,
   kind: PlaceKind,
   words: string[],
   { top, enough }: { top: Position; enough: number },
 ): Promise<Match[]> {
-  const pace = paceFor(words);
+  const pace = new Pace({ signal });
   const matches: Match[] = [];
   for (let next: Position | null = top; next;) {
     const from: Position = next;
