@@ -8,13 +8,17 @@ export const TABLE_NAMES: string[] = TABLES.map((table) => getTableName(table));
 const MENTION = new RegExp(`\\b(?:${TABLE_NAMES.join('|')})\\b`, 'g');
 const WRITE = /\b(insert(?: or \w+)? into|replace into|update(?: or \w+)?|delete from)\s+"?(\w+)/gi;
 
+/** Each table with the tables that it refers to. */
+const REFERENCES = TABLES.map(getTableConfig).map(({ name, foreignKeys }) => ({
+  child: name,
+  parents: foreignKeys.map((key) => getTableName(key.reference().foreignTable)),
+}));
+
 /** The table itself, and those that a delete from it reaches through foreign keys. */
 function withDependents(name: string, found = new Set<string>()): Set<string> {
   found.add(name);
-  for (const table of TABLES) {
-    const { name: child, foreignKeys } = getTableConfig(table);
-    const depends = foreignKeys.some((key) => getTableName(key.reference().foreignTable) === name);
-    if (depends && !found.has(child)) withDependents(child, found);
+  for (const { child, parents } of REFERENCES) {
+    if (parents.includes(name) && !found.has(child)) withDependents(child, found);
   }
   return found;
 }
