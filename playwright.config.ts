@@ -20,11 +20,16 @@ export default defineConfig({
     baseURL: running ?? `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // Drawing a sheet's every frame is a quarter of a flow's work. Flows that it bears on turn it on.
+    reducedMotion: 'reduce',
     locale: 'en-US',
     timezoneId: 'America/New_York',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--disable-software-rasterizer'],
+    },
   },
   webServer: running
     ? undefined

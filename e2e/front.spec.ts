@@ -13,6 +13,8 @@ import {
 import { chip, setClock, setTime, startWith, startWithSystem, tile } from './support/front';
 import { settle } from './support/screen-checks';
 
+test.use({ reducedMotion: 'no-preference' });
+
 test('a tap and a long press are still there after a reload, on Home and in History', async ({
   page,
 }) => {

@@ -1,5 +1,7 @@
 import { button, expect, heading, launch, openTab, shown, test } from './support/app';
 
+test.use({ reducedMotion: 'no-preference' });
+
 // The same words are also in a live region for screen readers, outside the app's root.
 const cue = (page, words) => page.locator('#root').getByText(words, { exact: true });
 const circleWidth = async (page) =>

@@ -1,6 +1,8 @@
 import { button, control, expect, heading, launch, openSettings, test } from './support/app';
 import { startWith } from './support/front';
 
+test.use({ reducedMotion: 'no-preference' });
+
 test('the focus returns from screens, and from a sheet that followed another', async ({ page }) => {
   await startWith(page, 'Ash', 'Bo');
   await control(page, 'tab', 'Members').press('Space');

@@ -2,6 +2,8 @@ import { button, control, expect, field, heading, openTab, test } from './suppor
 import { chip, setClock, startWith, tile } from './support/front';
 import { layoutFaults, settle } from './support/screen-checks';
 
+test.use({ reducedMotion: 'no-preference' });
+
 /** Slow enough for the screen to change between the two taps, as it does under a finger. */
 async function doubleTap(locator) {
   const page = locator.page();

@@ -45,8 +45,7 @@ for (const [part, walk] of Object.entries(TOUR)) {
     LOOKS,
   )) {
     test.describe(`every screen is accessible and clear of the crisis button: ${look}`, () => {
-      // Waiting for sheets to slide is most of a stop, and one look is enough to do it in.
-      test.use({ reducedMotion: 'reduce', ...browser });
+      test.use(browser);
 
       test(part, async ({ page }) => {
         const faults = [];

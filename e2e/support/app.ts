@@ -1,9 +1,19 @@
+import { rm } from 'node:fs/promises';
+
 import { test as base, expect } from '@playwright/test';
 
 export { expect };
 
 /** Any uncaught error in the page, and any request beyond its own origin, fails the test. */
 export const test = base.extend({
+  // A profile on disk, as a user has. A private window's files take five times as long to write.
+  context: async ({ playwright, launchOptions }, provide, info) => {
+    const profile = info.outputPath('profile');
+    const context = await playwright.chromium.launchPersistentContext(profile, launchOptions);
+    await provide(context);
+    await context.close();
+    await rm(profile, { recursive: true });
+  },
   page: async ({ page, baseURL }, provide) => {
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.message));
