@@ -48,7 +48,8 @@ async function launchWithLongChat(page) {
 test('someone who comes back reads what happened', async ({ page }) => {
   await launchWithLongChat(page);
   await openTab(page, 'Home');
-  await tile(page, 'Kai').click({ trial: true });
+  // Any scrolling that it takes to reach the tile comes first.
+  await tile(page, 'Wren').click({ trial: true });
   const before = await tile(page, 'Kai').boundingBox();
   await tile(page, 'Wren').click();
   const line = button(page, /^Wren was last here .*Since then: /);

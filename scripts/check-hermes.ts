@@ -1,8 +1,9 @@
-// Fails if a phone bundle uses a built-in that Node and browsers have and Hermes lacks: it would
-// pass every test, and throw only on a phone. Run it on an export made with `--source-maps`.
+// Fails if Hermes cannot compile a phone bundle, or lacks a built-in that it uses: that would pass
+// every test, and throw only on a phone. Run it on an export made with `--source-maps --no-bytecode`.
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { compileWithHermes } from './hermes/compile';
 import { findLacking } from './hermes/find-lacking';
 
 type SourceMap = { sources: string[]; sourcesContent: (string | null)[] };
@@ -15,6 +16,7 @@ if (maps.length === 0) throw new Error(`No source maps in ${folder}. Export with
 
 const modules = new Map<string, string>();
 for (const name of maps) {
+  compileWithHermes(join(folder, name.replace(/\.map$/, '')));
   const map = JSON.parse(readFileSync(join(folder, name), 'utf8')) as SourceMap;
   map.sources.forEach((path, index) => modules.set(path, map.sourcesContent[index] ?? ''));
 }

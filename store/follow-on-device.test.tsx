@@ -15,7 +15,7 @@ import { takeSnapshot } from '@/testing/snapshots';
 import { loadWidgetCard } from './follow-on-device';
 
 const { frontDisplay: display, reminderScheduler: scheduler } = phone;
-const eventually = (check) => waitFor(check, { timeout: 20_000 });
+const eventually = (check) => waitFor(check);
 const widgetReads = (headline) => eventually(() => expect(display.widget?.headline).toBe(headline));
 const reminderTexts = (...texts) =>
   eventually(() =>

@@ -6,8 +6,12 @@ import { scratchFolder } from './context';
 
 const ROOT = join(__dirname, '..');
 
-/** What a bundle needs to find SQLite, which is native and stays outside it. */
-export const BUNDLE_ENV = { ...process.env, NODE_PATH: join(ROOT, 'node_modules') };
+/** Node's usual memory settings, and the way to SQLite, which is native and stays outside a bundle. */
+export const BUNDLE_ENV = {
+  ...process.env,
+  NODE_OPTIONS: '',
+  NODE_PATH: join(ROOT, 'node_modules'),
+};
 
 /** A script as one file, since starting a process through a TypeScript loader takes five times as long. */
 export function bundled(script) {

@@ -1,4 +1,4 @@
-import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { AppRoot } from '@/app/app-root';
 import { useCalendarRefusal } from '@/hooks/use-calendar';
@@ -14,6 +14,9 @@ import { useShownToast } from '@/store/toasts';
 
 import { createTestContext } from './context';
 import { resetPhone } from './phone';
+
+// A module is transformed when it is first used, which can be in the middle of any wait.
+configure({ asyncUtilTimeout: 20_000 });
 
 // Answers from SQLite arrive between a test's steps, as they do between a user's.
 beforeAll(() => {
@@ -46,7 +49,7 @@ export function renderApp(context) {
 }
 
 /** Waits for the control with this label, as a screen reader names it. */
-export const control = (label) => screen.findByLabelText(label, {}, { timeout: 20_000 });
-export const text = (words) => screen.findByText(words, {}, { timeout: 20_000 });
+export const control = (label) => screen.findByLabelText(label);
+export const text = (words) => screen.findByText(words);
 /** Does not wait for the handler, which may itself be waiting for the answer to a dialog. */
 export const press = async (label) => void fireEvent.press(await control(label));

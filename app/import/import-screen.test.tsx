@@ -28,7 +28,7 @@ async function pick(content) {
 }
 
 async function pressImport() {
-  await waitFor(() => expect(screen.getByLabelText('Import')).toBeEnabled(), { timeout: 20_000 });
+  await waitFor(() => expect(screen.getByLabelText('Import')).toBeEnabled());
   await press('Import');
 }
 
@@ -43,7 +43,7 @@ it('leaves Back to the crisis screen when the preview arrives under it', async (
   await control('Cancel');
   await press('I need to talk to someone');
   finishReading();
-  await screen.findByText('From Tupperbox', { includeHiddenElements: true }, { timeout: 20_000 });
+  await screen.findByText('From Tupperbox', { includeHiddenElements: true });
 
   act(pressBack);
   await text('From Tupperbox');

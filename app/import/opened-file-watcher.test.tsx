@@ -34,7 +34,7 @@ it('reads the file that launched the app only after the unlock, and leaves no co
   phone.deviceLock.outcome = 'cancelled';
   renderApp(await createAppContext({ biometricLock: true }));
   await control('Unlock');
-  await waitFor(() => expect(stale.exists).toBe(false), { timeout: 20_000 });
+  await waitFor(() => expect(stale.exists).toBe(false));
   expect(inbox().list()).toHaveLength(1);
   expect(screen.queryByText(/Tupperbox/, { includeHiddenElements: true })).toBeNull();
 

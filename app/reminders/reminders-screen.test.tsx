@@ -11,8 +11,7 @@ import { control, createAppContext, press, renderApp, text } from '@/testing/ren
 const scheduler = phone.reminderScheduler;
 const BANNER = 'Notifications are off for Porch, so reminders can’t appear.';
 const MORNING = { time: '09:00', weekdays: [1, 3], enabled: true };
-const scheduledCount = (count) =>
-  waitFor(() => expect(scheduler.scheduled.size).toBe(count), { timeout: 20_000 });
+const scheduledCount = (count) => waitFor(() => expect(scheduler.scheduled.size).toBe(count));
 
 async function openReminders(context) {
   renderApp(context);

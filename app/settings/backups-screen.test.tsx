@@ -5,8 +5,6 @@ import { addMember } from '@/testing/context';
 import { control, createAppContext, press, renderApp, text } from '@/testing/render-app';
 import { filesUnder, memberNames, readEverything } from '@/testing/stored-data';
 
-const PATIENTLY = { timeout: 20_000 };
-
 async function withAsh() {
   const context = await createAppContext();
   await addMember(context, 'Ash');
@@ -66,5 +64,5 @@ test('acceptance 12: typing DELETE returns the app to first launch with no recor
   await text('Welcome to Porch');
   await text('All data was deleted.');
   expect(Object.values(await readEverything(context)).flat()).toEqual([]);
-  await waitFor(() => expect(filesUnder(`${context.path}-files`)).toEqual([]), PATIENTLY);
+  await waitFor(() => expect(filesUnder(`${context.path}-files`)).toEqual([]));
 });

@@ -17,9 +17,7 @@ const chips = () =>
     .queryAllByLabelText(/^Fronting: /)
     .map((chip) => chip.props.accessibilityLabel.split(', ').slice(0, 2).join(', '));
 const expectChips = (...shown) =>
-  waitFor(() => expect(chips()).toEqual(shown.map((one) => `Fronting: ${one}`)), {
-    timeout: 20_000,
-  });
+  waitFor(() => expect(chips()).toEqual(shown.map((one) => `Fronting: ${one}`)));
 
 test('acceptance 1: a fresh Home asks for the first member and shows the crisis button', async () => {
   renderApp(await createAppContext());

@@ -70,7 +70,7 @@ test('offline, it shows the last value with its time, or nothing', async () => {
   Object.assign(source, { permission: 'granted', online: false, prefersFahrenheit: () => true });
   const isOnline = jest.spyOn(source, 'isOnline');
   renderApp(await createAppContext({ weatherEnabled: true }));
-  await waitFor(() => expect(isOnline).toHaveBeenCalled(), { timeout: 20_000 });
+  await waitFor(() => expect(isOnline).toHaveBeenCalled());
   expect(screen.queryByText(/Open-Meteo|Location off/)).toBeNull();
 
   source.online = true;

@@ -14,11 +14,12 @@ export const test = base.extend({
     await context.close();
     await rm(profile, { recursive: true });
   },
-  page: async ({ page, baseURL }, provide) => {
+  page: async ({ context, baseURL }, provide) => {
+    const [page] = context.pages();
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.message));
     // A test that expects a request answers it with `page.route`, which comes before this.
-    await page.context().route(
+    await context.route(
       (url) => url.protocol.startsWith('http') && url.origin !== baseURL,
       (route) => {
         faults.push(`request to ${route.request().url()}`);

@@ -5,7 +5,7 @@ import { REVIEWED } from './reviewed';
 // From Hermes's PredefinedStrings.def and Intl.cpp at v250829098, which React Native 0.86 ships,
 // less what React Native and Expo add. Look again when React Native is upgraded.
 const LACKING = [
-  /\.toSorted\(/,
+  /\.(toSorted|isWellFormed|toWellFormed)\(/,
   /\b(Object|Map)\.groupBy\b/,
   /\bArray\.fromAsync\b/,
   /\bIterator\.(from|prototype)\b/,

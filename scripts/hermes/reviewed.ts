@@ -5,7 +5,7 @@ export const REVIEWED: Record<string, string[]> = {
   '/react-hook-form/': ['crypto.randomUUID'],
   '/react-native-quick-crypto/src/utils/noble': ['Uint8Array.fromHex'],
   '/@exodus/bytes/': ['Uint8Array.fromBase64'],
-  '/@scure/base/': ['Uint8Array.fromBase64', 'Uint8Array.fromHex'],
+  '/@scure/base/': ['Uint8Array.fromBase64', 'Uint8Array.fromHex', '.isWellFormed('],
   // The polyfill itself.
   '/intl-pluralrules/': ['Intl.PluralRules'],
   // Plural rules are polyfilled, Locale is in a `try`, and no string uses the other two formats.
