@@ -11,7 +11,8 @@ export default defineConfig({
   timeout: 300_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
-  workers: '100%',
+  // A flow spends about a third of its time waiting for a screen to settle.
+  workers: '150%',
   forbidOnly: Boolean(process.env.CI),
   // CI runs these beside Jest. A flow that passes only at its second try is reported as flaky.
   retries: process.env.CI ? 1 : 0,

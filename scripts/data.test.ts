@@ -2,14 +2,20 @@ import { spawnSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { BUNDLE_ENV, bundled } from '@/testing/bundled';
 import { scratchFolder } from '@/testing/context';
 
-const data = (...args) =>
+const throughNpm = (...args) =>
   spawnSync('npm', ['run', '-s', 'data', '--', ...args], { encoding: 'utf8' });
+const data = (...args) =>
+  spawnSync(process.execPath, [bundled('scripts/data.ts'), ...args], {
+    encoding: 'utf8',
+    env: BUNDLE_ENV,
+  });
 
 it('imports and exports as JSON, and fails with the app’s words', () => {
   const db = join(scratchFolder(), 'new', 'porch.db');
-  const imported = data('import', 'fixtures/imports/tupperbox/tuppers.json', '--db', db);
+  const imported = throughNpm('import', 'fixtures/imports/tupperbox/tuppers.json', '--db', db);
   const { format, added } = JSON.parse(imported.stdout);
   expect(format).toBe('tupperbox');
   expect(JSON.parse(data('export', '--db', db).stdout).members).toHaveLength(added.members);

@@ -6,7 +6,7 @@ import { constants, crc32, deflateRawSync } from 'node:zlib';
 
 import { MAX_BYTES, MEGABYTE } from '@/constants/file-limits';
 import { fileFromBytes } from '@/services/device/picked-file';
-import { bundled } from '@/testing/bundled';
+import { BUNDLE_ENV, bundled } from '@/testing/bundled';
 import { scratchFolder } from '@/testing/context';
 import { withHeaderField, withStatedSize, zipOf } from '@/testing/import-files';
 
@@ -73,11 +73,11 @@ it('refuses each file past a limit by name, in less memory than any of them hold
     writeFileSync(path, start);
     if (sizeBytes) truncateSync(path, sizeBytes);
 
-    const printed = execFileSync(process.execPath, [
-      `--max-old-space-size=${HEAP_MB}`,
-      script,
-      path,
-    ]);
+    const printed = execFileSync(
+      process.execPath,
+      [`--max-old-space-size=${HEAP_MB}`, script, path],
+      { env: BUNDLE_ENV },
+    );
     const { peakMb, ...outcome } = JSON.parse(printed);
     expect({ name, ...outcome, isSmall: peakMb < PEAK_MB }).toEqual({
       name,
