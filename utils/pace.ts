@@ -1,5 +1,6 @@
 import { AppError } from './app-error';
 import { nextTurn } from './next-turn';
+import { type LongList, PackedList } from './packed-list';
 
 /** How a screen follows and stops long work. */
 export type TaskOptions = {
@@ -54,17 +55,19 @@ export class Pace {
   }
 
   /** `forEach` for a list of any length. */
-  async each<T>(items: readonly T[], visit: (item: T, index: number) => void): Promise<void> {
+  async each<T>(items: LongList<T>, visit: (item: T, index: number) => void): Promise<void> {
     for (let index = 0, { length } = items; index < length;) {
       const stop = Math.min(index + ITEMS_PER_LOOK, length);
-      for (; index < stop; index++) visit(items[index] as T, index);
+      if (items instanceof PackedList)
+        for (; index < stop; index++) visit(items.at(index) as T, index);
+      else for (; index < stop; index++) visit(items[index] as T, index);
       if (this.isRestDue()) await this.breathe();
       else this.checkCancelled();
     }
   }
 
   /** `map` for a list of any length. */
-  async map<T, U>(items: readonly T[], convert: (item: T, index: number) => U): Promise<U[]> {
+  async map<T, U>(items: LongList<T>, convert: (item: T, index: number) => U): Promise<U[]> {
     const converted = new Array<U>(items.length);
     await this.each(items, (item, index) => (converted[index] = convert(item, index)));
     return converted;

@@ -1,18 +1,19 @@
 import type { Pace } from './pace';
+import type { LongList } from './packed-list';
 
 /**
  * Earliest first; ties keep their order. It is a merge sort so that it can pause: the built-in sort
  * of a long history would freeze the screen. A list that is in order already is given back as it is.
  */
-export async function sortByTime<T>(
-  items: T[],
+export async function sortByTime<T, List extends LongList<T> = T[]>(
+  items: List & LongList<T>,
   timeOf: (item: T) => number,
   pace: Pace,
-): Promise<T[]> {
+): Promise<List | T[]> {
   const { length } = items;
   const times = new Float64Array(length);
   let inOrder = true;
-  await pace.each(items, (item, index) => {
+  await pace.each<T>(items, (item, index) => {
     times[index] = timeOf(item);
     if (index > 0 && times[index]! < times[index - 1]!) inOrder = false;
   });
@@ -33,5 +34,5 @@ export async function sortByTime<T>(
     [order, merged] = [merged, order];
     await pace.breathe();
   }
-  return pace.map(items, (_, index) => items[order[index]!] as T);
+  return pace.map(items, (_, index) => items.at(order[index]!) as T);
 }

@@ -1,4 +1,5 @@
 import type { Pace } from '@/utils/pace';
+import type { LongList } from '@/utils/packed-list';
 
 import type { Session } from './database';
 import type { SqlValue } from './driver';
@@ -12,7 +13,7 @@ export type BulkRow = (SqlValue | boolean)[];
 
 /** Hands each chunk of `items` to `send` as values, leaving out those that give null. */
 export async function inChunks<T, Value>(
-  items: readonly T[],
+  items: LongList<T>,
   toValue: (item: T, index: number) => Value | null,
   send: (values: Value[], itemsDone: number) => Promise<unknown>,
   pace: Pace,
@@ -20,7 +21,7 @@ export async function inChunks<T, Value>(
   for (let index = 0, { length } = items; index < length;) {
     const values: Value[] = [];
     for (let count = 0; index < length && count < ROWS_PER_CHUNK; index++) {
-      const value = toValue(items[index] as T, index);
+      const value = toValue(items.at(index) as T, index);
       if (value !== null) values[count++] = value;
     }
     if (values.length > 0) await send(values, index);

@@ -2,7 +2,13 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import { createQueue } from '@/utils/queue';
 
-import { type Connection, type Driver, OVERWRITE_DELETED, type SqlValue } from './driver';
+import {
+  type Connection,
+  type Driver,
+  OVERWRITE_DELETED,
+  USUAL_CACHE,
+  type SqlValue,
+} from './driver';
 import { migrate } from './migrate';
 import { TABLE_NAMES, tablesChanged, tablesMentioned } from './table-use';
 
@@ -21,8 +27,7 @@ const PRAGMAS = [
   // On iOS a plain sync leaves writes in the drive's cache, where a power cut could reorder them.
   'PRAGMA checkpoint_fullfsync = ON',
   OVERWRITE_DELETED,
-  // 16 MB. With the usual 2, each search or chart of a long history reads it all from the file again.
-  'PRAGMA cache_size = -16000',
+  USUAL_CACHE,
   // Without this, a row that REPLACE pushes out fires no trigger, and statistics would keep it.
   'PRAGMA recursive_triggers = ON',
 ];

@@ -59,6 +59,8 @@ export function emptyJournal(connection: Connection): Promise<void> {
 
 /** Without it, deleted text stays in the file's free pages. It holds for one connection. */
 export const OVERWRITE_DELETED = 'PRAGMA secure_delete = ON';
+/** 16 MB. With SQLite's own 2, each search or chart of a long history reads it all from the file. */
+export const USUAL_CACHE = 'PRAGMA cache_size = -16000';
 
 /** Rebuilds the file from its rows, for one written without `OVERWRITE_DELETED`. */
 export async function dropFreePages(connection: Connection): Promise<void> {

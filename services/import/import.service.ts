@@ -20,6 +20,7 @@ import type { Incoming, ReadFile } from './incoming';
 import { type Decisions, workOutPlan } from './merge/plan';
 import { normalise } from './normalise';
 import { type ImportPreview, type ImportResult } from './preview';
+import type { SourceData } from './source-data';
 import { watchRecords } from './watch-records';
 import { storeImportedPhoto } from './write/photos';
 import { type StoredPhotos, writeRecords } from './write/records';
@@ -46,6 +47,10 @@ export class PlanChanged extends AppError {
 /** For the progress bar: storing a photo takes about as long as writing this many records. */
 const RECORDS_PER_PHOTO = 1000;
 
+function statesRoles({ switches, intervals }: SourceData): boolean {
+  return switches.length > 0 || intervals.some(({ primary }) => primary !== undefined);
+}
+
 /** Repairs what was read. Keep the result and let go of `file`, which takes more memory. */
 export async function prepareImport(
   context: Context,
@@ -58,8 +63,7 @@ export async function prepareImport(
     ...(await normalise(file, now, new Pace(task))),
     isUndated: file.exportedAt === null,
     isSwitchLog: file.intervals.length === 0,
-    lacksRoles:
-      file.switches.length === 0 && file.intervals.every(({ primary }) => primary === undefined),
+    lacksRoles: !statesRoles(file),
     lacksLastingIds: file.ids === 'file-only',
   };
 }

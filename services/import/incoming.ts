@@ -4,6 +4,7 @@ import type { Collection, LinkMemory } from '@/types/import-link';
 import type { CrisisMessage, Instant } from '@/types/model';
 import type { SafetyPlan } from '@/types/safety-plan';
 import type { PortableSettings } from '@/types/settings';
+import type { LongList } from '@/utils/packed-list';
 
 import type { Finding } from './findings';
 import type { ForeignFormat, SourceData, SourcePhoto } from './source-data';
@@ -56,7 +57,7 @@ export type IncomingSystemProfile = Imported<typeof schema.systemProfile>;
 export type IncomingRecords = {
   members: IncomingMember[];
   groups: IncomingGroup[];
-  frontEntries: IncomingEntry[];
+  frontEntries: LongList<IncomingEntry>;
   notes: IncomingNote[];
   chatChannels: (Keyed & Imported<typeof schema.chatChannels>)[];
   chatMessages: IncomingMessage[];

@@ -9,6 +9,7 @@
  */
 import type { Instant } from '@/types/model';
 import type { Pace } from '@/utils/pace';
+import type { PackedList } from '@/utils/packed-list';
 
 import { Findings } from './findings';
 
@@ -228,7 +229,7 @@ export type SourceData = {
   /** The custom fields that the file defines. Only those that someone has filled in have a home. */
   fieldNames: Set<string>;
   groups: SourceGroup[];
-  intervals: SourceInterval[];
+  intervals: SourceInterval[] | PackedList<SourceInterval>;
   switches: SourceSwitch[];
   /** Where intervals take over: the log's fronts end then, and later switches are reported. */
   switchesUntil: Instant | null;

@@ -4,6 +4,7 @@ import type { Field } from '@/services/records/fields';
 import { RECORDS } from '@/services/records/registry';
 import { type Collection, COLLECTIONS } from '@/types/import-link';
 import { addToGroup } from '@/utils/group-by';
+import type { LongList } from '@/utils/packed-list';
 
 import type { IncomingPoll, Keyed } from '../incoming';
 import { comparable, standInNames } from '../names';
@@ -74,7 +75,7 @@ async function matchAlike(
 ): Promise<void> {
   const { stored, incoming, lists, pace } = planning;
   const list = lists[collection];
-  const records: Values[] = incoming[collection];
+  const records: LongList<Values> = incoming[collection];
   const { table, fields: all } = RECORDS[collection];
   const fields = names.map((wanted) => all.find(({ name }) => name === wanted)!);
   const labelsOf = collection === 'polls' ? await readOptionLabels(planning) : undefined;

@@ -4,6 +4,7 @@ import { RECORDS } from '@/services/records/registry';
 import { type Collection, LINK_OUTCOME, OWN_SOURCE } from '@/types/import-link';
 import { addToGroup } from '@/utils/group-by';
 import type { Pace } from '@/utils/pace';
+import type { LongList } from '@/utils/packed-list';
 
 import type { CarriedLink, CarriedLinks, Incoming, Keyed } from '../incoming';
 import { type Link, NO_RECORD, unstoredLink, wasBrought } from './links';
@@ -17,7 +18,8 @@ async function linksByKey(
   { stored, incoming, pace }: Reading,
   { source, collection }: LinkList,
   found: Link[],
-  listRecords: () => readonly Keyed[],
+  listRecords: () => LongList<Keyed>,
+  from = 0,
 ): Promise<Map<string, Link>> {
   const links = new Map<string, Link>();
   await pace.each(found, (link) => links.set(link.key, link));
@@ -27,7 +29,10 @@ async function linksByKey(
   // Our PluralPort export holds less than its records, so only the full one speaks for them.
   const outcome = incoming.own ? LINK_OUTCOME.brought : LINK_OUTCOME.found;
   const unlinked: string[] = [];
-  await pace.each(listRecords(), ({ key }) => links.get(key)?.isAlive || unlinked.push(key));
+  await pace.each(
+    listRecords(),
+    ({ key }, index) => index < from || links.get(key)?.isAlive || unlinked.push(key),
+  );
   await stored.eachWith<[string]>({ table, columns: 'id' }, unlinked, ([id]) =>
     links.set(id, unstoredLink(id, id, outcome)),
   );
@@ -88,7 +93,7 @@ async function followCarried(
       // What one source brought to both phones is one record, as if it had one id.
       const outcome =
         wasBrought(ours) && wasBrought(theirs) ? LINK_OUTCOME.brought : LINK_OUTCOME.found;
-      const { key } = reading.incoming[collection][record]!;
+      const { key } = reading.incoming[collection].at(record)!;
       if (ours.isAlive) list.links[record] = unstoredLink(key, ours.recordId, outcome);
     } else if (
       record === null ? theirs.recordId !== NO_RECORD : list.ids[record] !== ours.recordId
@@ -113,22 +118,23 @@ export type LinkedList = {
 };
 
 /** A file that has only grown starts with the records of the one before, which need no looking up. */
-function countInStep(records: Keyed[], links: Link[]): number {
-  const first = links.findIndex(({ key, isAlive }, at) => !isAlive || key !== records[at]?.key);
+function countInStep(records: LongList<Keyed>, links: Link[]): number {
+  const first = links.findIndex(({ key, isAlive }, at) => !isAlive || key !== records.at(at)?.key);
   return first < 0 ? links.length : first;
 }
 
 export async function matchByLink(reading: Reading, collection: Collection): Promise<LinkedList> {
   const { stored, incoming, pace } = reading;
-  const records: Keyed[] = incoming[collection];
+  const records: LongList<Keyed> = incoming[collection];
   const list = new ListPlan(records.length);
   const linkList = { source: incoming.source, collection };
   const found = await stored.links(linkList);
   const hasNamesakes = collection === 'members' && incoming.source !== OWN_SOURCE;
   const inStep = hasNamesakes ? 0 : countInStep(records, found);
-  const rest = records.slice(inStep);
-  const links = await linksByKey(reading, linkList, found.slice(inStep), () => rest);
-  const changedNamesakes = hasNamesakes ? unlinkChangedNamesakes(records, links, list) : [];
+  const links = await linksByKey(reading, linkList, found.slice(inStep), () => records, inStep);
+  const changedNamesakes = hasNamesakes
+    ? unlinkChangedNamesakes(incoming.members, links, list)
+    : [];
 
   let followed = 0;
   await pace.each(inStep + links.size > 0 ? records : [], ({ key }, index) => {
@@ -141,7 +147,7 @@ export async function matchByLink(reading: Reading, collection: Collection): Pro
     followed++;
   });
   if (followed < inStep + links.size) {
-    await pace.each(rest, ({ key }) => links.delete(key));
+    await pace.each(records, ({ key }, index) => index < inStep || links.delete(key));
     list.absentLinks = [...links.values()];
   }
 

@@ -17,7 +17,7 @@ export function offerDeleted(
   index: number,
 ): DeletedRecord {
   const { incoming, lists } = planning;
-  const record = incoming[collection][index]!;
+  const record = incoming[collection].at(index)!;
   const key = `${collection}/${record.key}`;
   const named = { key, ...describeRecord(incoming, collection, record), recordsWithIt: 0 };
   if (offerRestoring(planning, named)) {

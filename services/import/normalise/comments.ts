@@ -1,3 +1,4 @@
+import type { LongList } from '@/utils/packed-list';
 import { sortByTime } from '@/utils/sort-by-time';
 
 import type { SourceJournalEntry } from '../source-data';
@@ -14,7 +15,7 @@ const byTime = ({ time }: { time?: number | null }): number => time ?? 0;
 export async function addComments(
   { data, findings, pace }: Job,
   pending: PendingEntries,
-  entries: PendingEntry[],
+  entries: LongList<PendingEntry>,
 ): Promise<SourceJournalEntry[]> {
   const report = (): void => findings.skipped(null, 'importing.skipped.commentOfNothing');
 
@@ -34,7 +35,8 @@ export async function addComments(
     const text = longText(comment.text);
     if (text === null) return;
     const time = byTime(comment);
-    while (next < entries.length && entries[next]!.startAt <= time) running.push(entries[next++]!);
+    while (next < entries.length && entries.at(next)!.startAt <= time)
+      running.push(entries.at(next++)!);
     running = running.filter(({ endAt }) => endAt === null || endAt > time);
 
     if (running.length > 0) {

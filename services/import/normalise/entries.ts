@@ -1,4 +1,5 @@
 import { MAX_LENGTH } from '@/constants/limits';
+import { type LongList, toChange } from '@/utils/packed-list';
 import { sortByTime } from '@/utils/sort-by-time';
 
 import type { IncomingEntry } from '../incoming';
@@ -13,19 +14,24 @@ import { addSwitchLog } from './switch-log';
 import { fitted } from './text';
 
 /** Of one member's two open entries, the earlier ends where the later starts. */
-function endEarlierOpenEntries({ findings }: Job, pending: PendingEntry[]): PendingEntry[] {
-  const openOf = new Map<number, PendingEntry>();
+async function endEarlierOpenEntries(
+  { findings, pace }: Job,
+  pending: LongList<PendingEntry>,
+): Promise<LongList<PendingEntry>> {
+  const openOf = new Map<number, number>();
   let emptied = 0;
-  for (const entry of pending.filter(({ endAt }) => endAt === null)) {
-    const earlier = openOf.get(entry.member);
-    openOf.set(entry.member, entry);
-    if (!earlier) continue;
+  await pace.each(pending, (entry, index) => {
+    if (entry.endAt !== null) return;
+    const place = openOf.get(entry.member);
+    openOf.set(entry.member, index);
+    if (place === undefined) return;
+    const earlier = toChange(pending, place);
     earlier.endAt = entry.startAt;
     if (earlier.startAt === entry.startAt) emptied++;
     else findings.repaired('frontEntries', 'importing.repaired.secondOpen');
-  }
+  });
   findings.skipped('frontEntries', 'importing.skipped.noLength', emptied);
-  return emptied > 0 ? pending.filter(({ startAt, endAt }) => startAt !== endAt) : pending;
+  return emptied > 0 ? [...pending].filter(({ startAt, endAt }) => startAt !== endAt) : pending;
 }
 
 function cutStatus({ findings }: Job, entry: PendingEntry, status: string): void {
@@ -39,22 +45,22 @@ function cutStatus({ findings }: Job, entry: PendingEntry, status: string): void
 export async function normaliseEntries(
   job: Job,
   roster: Roster,
-): Promise<{ entries: IncomingEntry[]; looseComments: SourceJournalEntry[] }> {
+): Promise<{ entries: LongList<IncomingEntry>; looseComments: SourceJournalEntry[] }> {
   const pending = new PendingEntries(job.data);
   await addSwitchLog(job, roster, pending);
   await addIntervals(job, roster, pending);
   const sorted = await sortByTime(pending.all, ({ startAt }) => startAt, job.pace);
-  const entries = endEarlierOpenEntries(job, sorted);
+  const entries = await endEarlierOpenEntries(job, sorted);
   const looseComments = await addComments(job, pending, entries);
 
   let primaryUntil = -Infinity;
-  await job.pace.each(entries, (entry) => {
-    entry.isPrimary ??= entry.startAt >= primaryUntil;
-    if (entry.isPrimary) primaryUntil = Math.max(primaryUntil, entry.endAt ?? Infinity);
-    if (entry.status !== null && entry.status.length > MAX_LENGTH.status) {
-      cutStatus(job, entry, entry.status);
+  await job.pace.each(entries, ({ startAt, endAt, isPrimary, status }, index) => {
+    isPrimary ??= toChange(entries, index).isPrimary = startAt >= primaryUntil;
+    if (isPrimary && (endAt ?? Infinity) > primaryUntil) primaryUntil = endAt ?? Infinity;
+    if (status !== null && status.length > MAX_LENGTH.status) {
+      cutStatus(job, toChange(entries, index), status);
     }
   });
   // Every flag is decided by now, and a copy of each entry would only cost memory.
-  return { entries: entries as IncomingEntry[], looseComments };
+  return { entries: entries as LongList<IncomingEntry>, looseComments };
 }

@@ -40,15 +40,15 @@ export function linkParents(
 
 export async function normaliseGroups(job: Job, roster: Roster): Promise<IncomingGroup[]> {
   const { data, findings, pace } = job;
-  const keys = new KeyMaker<SourceGroup>(data, 'groups', findings, ({ name }) =>
+  const keys = new KeyMaker<SourceGroup>(job, 'groups', data.groups, ({ name }) =>
     contentKey(comparable(name ?? '')),
   );
   const groups: IncomingGroup[] = [];
   const parentIds: (string | null | undefined)[] = [];
   const places = new Map<string, number>();
 
-  await pace.each(data.groups, (group) => {
-    const key = keys.keyFor(group);
+  await pace.each(data.groups, (group, index) => {
+    const key = keys.keyFor(group, index);
     if (key === null) return;
     const { name, fullName } = repairName(group.name, 'groups', findings);
     const listed = (group.members ?? []).map((id) => roster.findPresent(id));

@@ -12,7 +12,7 @@ type Fault = 'frontOfNobody' | 'noStart' | 'futureStart' | 'noEnd' | 'noLength';
 
 /** Answers "when is the next later start?", sorting the starts only if it is ever asked. */
 function nextStartFinder(
-  intervals: SourceInterval[],
+  intervals: Iterable<SourceInterval>,
   now: Instant,
 ): (after: Instant) => Instant | null {
   let starts: Float64Array | undefined;
@@ -31,14 +31,17 @@ export async function addIntervals(
 ): Promise<void> {
   const { data, findings, pace, now, fileTime } = job;
   const nextStart = nextStartFinder(data.intervals, now);
-  const keys = new KeyMaker<SourceInterval>(data, 'frontEntries', findings, ({ member, start }) =>
-    entryKey(roster.keyAt(roster.findNamed(member)), start),
+  const keys = new KeyMaker<SourceInterval>(
+    job,
+    'frontEntries',
+    data.intervals,
+    ({ member, start }) => entryKey(roster.keyAt(roster.findNamed(member)), start),
   );
   if (data.intervals.length > 0) await pace.each(pending.all, ({ key }) => keys.reserve(key));
   const skip = (fault: Fault): void =>
     findings.skipped('frontEntries', `importing.skipped.${fault}`);
 
-  await pace.each(data.intervals, (interval) => {
+  await pace.each(data.intervals, (interval, index) => {
     const { start, end } = interval;
     if (!interval.member) return skip('frontOfNobody');
     if (start === null) return skip('noStart');
@@ -52,7 +55,7 @@ export async function addIntervals(
     if (endAt !== null && endAt <= start) return skip('noLength');
 
     const member = roster.findOrPlaceholder(interval.member);
-    const key = keys.keyFor(interval);
+    const key = keys.keyFor(interval, index);
     if (key === null) return;
     if (endsInFuture) findings.repaired('frontEntries', 'importing.repaired.futureEnd');
     pending.add(

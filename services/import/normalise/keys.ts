@@ -1,11 +1,16 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
-import type { Findings, RecordType } from '../findings';
+import { IdPlaces } from '@/utils/ids';
+import type { LongList } from '@/utils/packed-list';
+
+import type { RecordType } from '../findings';
 import type { SourceData } from '../source-data';
+import type { Job } from './job';
 import { storable } from './text';
 
 const HASH_BYTES = 12;
+const ELSEWHERE = -1;
 
 /** A key made of content. It is a hash, so that deleted words do not live on in a link. */
 export function contentKey(...parts: (string | number | null | undefined)[]): string {
@@ -21,32 +26,37 @@ export function idKey({ ids, systemId }: SourceData, id: string | null | undefin
 
 /** Gives each record of one list a key that no other in it has. */
 export class KeyMaker<T extends { id?: string | null }> {
-  private readonly firstWith = new Map<string, T | null>();
+  private readonly placeOf: Pick<IdPlaces, 'get' | 'set'>;
   private readonly repeats = new Map<string, number>();
 
   constructor(
-    private readonly data: SourceData,
+    private readonly job: Job,
     private readonly type: RecordType,
-    private readonly findings: Findings,
+    private readonly records: LongList<T>,
     /** What stays put in a record that has no lasting id. */
     private readonly keyFromContent: (record: T) => string,
-  ) {}
+  ) {
+    this.placeOf = job.data.ids === 'ours' ? new IdPlaces() : new Map();
+  }
 
   /** For a key that a record of the same type has from elsewhere. */
   reserve(key: string): void {
-    this.firstWith.set(key, null);
+    this.placeOf.set(key, ELSEWHERE);
   }
 
   /** Null for a row that the file holds twice, id and all: it is reported, and is to be skipped. */
-  keyFor(record: T): string | null {
-    const base = idKey(this.data, record.id) ?? this.keyFromContent(record);
-    const first = this.firstWith.get(base);
-    if (first && record.id && JSON.stringify(first) === JSON.stringify(record)) {
-      this.findings.skipped(this.type, 'importing.skipped.repeated');
-      return null;
+  keyFor(record: T, place: number): string | null {
+    let key = idKey(this.job.data, record.id) ?? this.keyFromContent(record);
+    const first = this.placeOf.get(key);
+    if (first !== undefined) {
+      const earlier = first !== ELSEWHERE && this.records.at(first);
+      if (record.id && JSON.stringify(earlier) === JSON.stringify(record)) {
+        this.job.findings.skipped(this.type, 'importing.skipped.repeated');
+        return null;
+      }
+      key = this.numbered(key);
     }
-    const key = first === undefined ? base : this.numbered(base);
-    this.firstWith.set(key, record);
+    this.placeOf.set(key, place);
     return key;
   }
 
@@ -54,7 +64,7 @@ export class KeyMaker<T extends { id?: string | null }> {
   private numbered(base: string): string {
     let place = this.repeats.get(base) ?? 1;
     do place++;
-    while (this.firstWith.has(`${base}#${place}`));
+    while (this.placeOf.get(`${base}#${place}`) !== undefined);
     this.repeats.set(base, place);
     return `${base}#${place}`;
   }

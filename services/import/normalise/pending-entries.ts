@@ -1,3 +1,5 @@
+import { PackedList } from '@/utils/packed-list';
+
 import type { IncomingEntry } from '../incoming';
 import type { SourceData } from '../source-data';
 
@@ -6,11 +8,14 @@ export type PendingEntry = Omit<IncomingEntry, 'isPrimary'> & { isPrimary: boole
 
 /** Collects entries, and remembers which came from the rows that comments name. */
 export class PendingEntries {
-  readonly all: PendingEntry[] = [];
+  readonly all: PendingEntry[] | PackedList<PendingEntry>;
   readonly ofRow = new Map<string | null, PendingEntry[]>();
   private readonly paragraphsOf = new Map<PendingEntry, Set<string | null>>();
 
-  constructor({ comments }: SourceData) {
+  constructor({ intervals, switches, comments, timedComments }: SourceData) {
+    // Switches and comments hold on to entries and change them, which takes objects.
+    const areHeld = switches.length + comments.length + timedComments.length > 0;
+    this.all = intervals instanceof PackedList && !areHeld ? new PackedList() : [];
     for (const { row } of comments) if (row !== null) this.ofRow.set(row, []);
   }
 

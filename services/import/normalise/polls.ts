@@ -24,7 +24,7 @@ function votesOf({ findings }: Job, roster: Roster, poll: SourcePoll): IncomingP
 
 export async function normalisePolls(job: Job, roster: Roster): Promise<IncomingPoll[]> {
   const { data, findings, pace, now, fileTime } = job;
-  const keys = new KeyMaker<SourcePoll>(data, 'polls', findings, (poll) =>
+  const keys = new KeyMaker<SourcePoll>(job, 'polls', data.polls, (poll) =>
     contentKey(poll.createdAt, poll.keyText ?? poll.question),
   );
   const named = (text: string | null | undefined): string => {
@@ -34,8 +34,8 @@ export async function normalisePolls(job: Job, roster: Roster): Promise<Incoming
   };
 
   const polls: IncomingPoll[] = [];
-  await pace.each(data.polls, (poll) => {
-    const key = keys.keyFor(poll);
+  await pace.each(data.polls, (poll, index) => {
+    const key = keys.keyFor(poll, index);
     if (key === null) return;
     const closesAt = poll.closesAt ?? Infinity;
     polls.push({

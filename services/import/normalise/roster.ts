@@ -51,13 +51,13 @@ export class Roster {
   private constructor(private readonly job: Job) {}
 
   static async of(job: Job): Promise<Roster> {
-    const { data, findings, pace } = job;
+    const { data, pace } = job;
     const roster = new Roster(job);
-    const keys = new KeyMaker<SourceMember>(data, 'members', findings, ({ name }) =>
+    const keys = new KeyMaker<SourceMember>(job, 'members', data.members, ({ name }) =>
       contentKey(comparable(name ?? '')),
     );
-    await pace.each(data.members, (member) => {
-      const key = keys.keyFor(member);
+    await pace.each(data.members, (member, index) => {
+      const key = keys.keyFor(member, index);
       if (key === null) return;
       if (!member.deleted) roster.add(member, key);
       else roster.waiting.set(member.id ?? key, { member, key });

@@ -24,14 +24,14 @@ function dated(job: Job, type: RecordType, time: Instant | null | undefined): In
 
 export async function normaliseNotes(job: Job, roster: Roster): Promise<IncomingNote[]> {
   const { data, findings, pace } = job;
-  const keys = new KeyMaker<SourceNote>(data, 'notes', findings, (note) =>
+  const keys = new KeyMaker<SourceNote>(job, 'notes', data.notes, (note) =>
     contentKey(roster.keyAt(roster.find(note.author)), note.createdAt, note.body),
   );
   const notes: IncomingNote[] = [];
-  await pace.each(data.notes, (note) => {
+  await pace.each(data.notes, (note, index) => {
     const body = longText(note.body);
     if (body === null) return findings.skipped('notes', 'importing.skipped.noText');
-    const key = keys.keyFor(note);
+    const key = keys.keyFor(note, index);
     if (key === null) return;
     const author = roster.find(note.author);
     const to = roster.find(note.to);
@@ -56,13 +56,12 @@ export async function normaliseJournal(
   roster: Roster,
   entries: SourceJournalEntry[],
 ): Promise<IncomingJournalEntry[]> {
-  const { data, findings, pace } = job;
-  const keys = new KeyMaker<SourceJournalEntry>(data, 'journalEntries', findings, (entry) =>
+  const keys = new KeyMaker<SourceJournalEntry>(job, 'journalEntries', entries, (entry) =>
     contentKey(roster.keyAt(roster.find(entry.member)), entry.createdAt, entry.title, entry.body),
   );
   const journal: IncomingJournalEntry[] = [];
-  await pace.each(entries, (entry) => {
-    const key = keys.keyFor(entry);
+  await job.pace.each(entries, (entry, index) => {
+    const key = keys.keyFor(entry, index);
     if (key === null) return;
     const createdAt = dated(job, 'journalEntries', entry.createdAt ?? entry.updatedAt);
     journal.push({
@@ -105,11 +104,11 @@ export async function normaliseChat(job: Job, roster: Roster): Promise<Chat> {
   const { chatChannels, chatMessages }: Chat = { chatChannels: [], chatMessages: [] };
   const places = new Map<string | null, number>();
 
-  const channelKeys = new KeyMaker<SourceChannel>(data, 'chatChannels', findings, ({ name }) =>
+  const channelKeys = new KeyMaker<SourceChannel>(job, 'chatChannels', data.channels, ({ name }) =>
     contentKey(comparable(name ?? '')),
   );
-  await pace.each(data.channels, (channel) => {
-    const key = channelKeys.keyFor(channel);
+  await pace.each(data.channels, (channel, index) => {
+    const key = channelKeys.keyFor(channel, index);
     if (key === null) return;
     const name = shortText(channel.name);
     if (name === null) findings.repaired('chatChannels', 'importing.repaired.unnamed');
@@ -117,19 +116,19 @@ export async function normaliseChat(job: Job, roster: Roster): Promise<Chat> {
     chatChannels.push({ key, name: name ?? i18n.t('importedWords.names.unnamed') });
   });
 
-  const keys = new KeyMaker<SourceMessage>(data, 'chatMessages', findings, (message) =>
+  const keys = new KeyMaker<SourceMessage>(job, 'chatMessages', data.messages, (message) =>
     contentKey(roster.keyAt(roster.findNamed(message.member)), message.createdAt, message.body),
   );
   const replies: [place: number, answered: string][] = [];
   const sourceIds: (string | null)[] = [];
-  await pace.each(data.messages, (message) => {
+  await pace.each(data.messages, (message, index) => {
     const channel = places.get(message.channel);
     if (channel === undefined)
       return findings.skipped('chatMessages', 'importing.skipped.noChannel');
     const body = longText(message.body);
     if (body === null) return findings.skipped('chatMessages', 'importing.skipped.noText');
     const member = roster.findNamed(message.member);
-    const key = keys.keyFor(message);
+    const key = keys.keyFor(message, index);
     if (key === null) return;
     const createdAt = dated(job, 'chatMessages', message.createdAt);
     if (message.replyTo) replies.push([chatMessages.length, message.replyTo]);

@@ -14,13 +14,13 @@ import type { Writer } from './writer';
 async function writeCarried(writer: Writer, carried: CarriedLinks): Promise<void> {
   const [ids, records] = [writer.ids[carried.collection], writer.incoming[carried.collection]];
   const toLink = (link: CarriedLink): ImportLink | null => {
-    const { key, record, origin, version, guessedEnd } = link;
+    const { record } = link;
     const recordId = record === null ? link.recordId : ids[record];
     if (typeof recordId !== 'string') return null;
     // What a source brought to the other phone, it did not bring to another record of this one.
-    const isAnother = record !== null && recordId !== records[record]!.key;
+    const isAnother = record !== null && recordId !== records.at(record)!.key;
     const outcome = isAnother ? LINK_OUTCOME.found : link.outcome;
-    return { key, recordId, origin, outcome, version, guessedEnd };
+    return { ...link, recordId, outcome };
   };
   for (const batch of carried.batches)
     await writer.send(batch.read(), toLink, (links) => writeBlock(writer.session, carried, links));

@@ -21,7 +21,10 @@ type WriteList = (writer: Writer, photos: StoredPhotos) => Promise<void>;
 const MANY_RECORDS = 500;
 
 const countNew = ({ decisions }: Writer, collection: Collection): number =>
-  decisions.lists[collection].fates.filter((fate) => fate === 'new').length;
+  decisions.lists[collection].fates.reduce(
+    (count, fate) => (fate === 'new' ? count + 1 : count),
+    0,
+  );
 
 function insertMany(writer: Writer, collection: Collection): Promise<void> {
   const insert = (): Promise<void> => writer.insertNew(collection);
@@ -44,7 +47,10 @@ const writeMembers: WriteList = async (writer, photos) => {
 const writeGroups: WriteList = async (writer) => {
   const [last] = await writer.session.rows<[number | null]>('SELECT max("order") FROM "groups"');
   const firstOrder = (last?.[0] ?? -1) + 1;
-  await writer.insertNew('groups', (group) => ({ ...group, order: firstOrder + group.order }));
+  await writer.insertNew('groups', (group, index) => ({
+    ...group,
+    order: firstOrder + writer.incoming.groups[index]!.order,
+  }));
 };
 
 /** A changed entry is deleted and written anew, so that no member has two running in between. */

@@ -11,7 +11,7 @@ export function columnList(first: string[], fields: Field[]): string {
   return [...first, ...fields.map(({ column }) => column)].join(', ');
 }
 
-/** The result adds a record's fields to the start of a row. A photo is read from `photoUri`. */
+/** The result gives a row of these first values and a record's fields. A photo is read from `photoUri`. */
 export function rowMaker(
   fields: Field[],
   idsFor: IdsFor,
@@ -26,7 +26,9 @@ export function rowMaker(
     return (value) =>
       typeof value === 'number' ? idsFor(field)[value] : ((value as Values | null)?.id ?? value);
   });
-  return (row, record) => {
+  return (start, record) => {
+    // A copy, or V8 may take the caller's lists for long-lived and keep half a million of them.
+    const row = start.slice();
     for (let at = 0; at < names.length; at++) {
       const value = (record as Values)[names[at]!];
       const convert = conversions[at];

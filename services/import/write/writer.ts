@@ -4,6 +4,7 @@ import type { Field } from '@/services/records/fields';
 import { RECORDS } from '@/services/records/registry';
 import { type Collection, COLLECTIONS, OWN_SOURCE } from '@/types/import-link';
 import type { Pace } from '@/utils/pace';
+import type { LongList } from '@/utils/packed-list';
 
 import type { Incoming, Keyed } from '../incoming';
 import { columnList, PartRows, rowMaker } from './rows';
@@ -39,7 +40,7 @@ export class Writer {
     const membersHere = new Set(existing.map(([id]) => id));
     for (const collection of COLLECTIONS) {
       const { fates, ids: matched, formerIds } = this.decisions.lists[collection];
-      const records: Keyed[] = this.incoming[collection];
+      const records: LongList<Keyed> = this.incoming[collection];
       const ids = await this.pace.map(records, ({ key }, index) => {
         if (fates[index] !== 'new') return fates[index] === 'alreadyHere' ? matched[index]! : null;
         return keepsIds && !(collection === 'members' && membersHere.has(key)) ? key : this.newId();
@@ -53,13 +54,13 @@ export class Writer {
   }
 
   /** Inserts the new records of a list, each as `adjust` gives it, and the lists inside them. */
-  async insertNew<C extends Collection>(
-    collection: C,
-    adjust?: (record: Incoming[C][number], index: number) => object,
+  async insertNew(
+    collection: Collection,
+    adjust?: (record: Keyed, index: number) => object,
   ): Promise<void> {
     const { table, fields, parts } = RECORDS[collection];
     const { fates } = this.decisions.lists[collection];
-    const records: Incoming[C][number][] = this.incoming[collection];
+    const records: LongList<Keyed> = this.incoming[collection];
     if (!fates.includes('new')) return void (this.itemsDone += records.length);
     const ids = this.ids[collection];
     const toRow = rowMaker(fields, this.idsFor);
@@ -94,7 +95,7 @@ export class Writer {
   /** The same for the lists that the progress bar follows. */
   insert<T>(
     sql: string,
-    items: readonly T[],
+    items: LongList<T>,
     toRow: (item: T, index: number) => BulkRow | null,
   ): Promise<void> {
     return this.send(items, toRow, (rows) => this.session.rows(sql, [JSON.stringify(rows)]));
@@ -102,7 +103,7 @@ export class Writer {
 
   /** Stores what the items give a chunk at a time, and moves the progress bar. */
   async send<T, Value>(
-    items: readonly T[],
+    items: LongList<T>,
     toValue: (item: T, index: number) => Value | null,
     store: (values: Value[]) => Promise<unknown>,
   ): Promise<void> {

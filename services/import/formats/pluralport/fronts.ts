@@ -53,11 +53,11 @@ function addPeriod(period: Row, file: ForeignFile, terms?: Terms): void {
 
   // A period of nobody is handed on all the same, so that it is reported.
   for (const assignment of assignments.length > 0 ? assignments : [{} as Row]) {
-    const member = asId(assignment.member_id);
+    const member = file.memberId(assignment.member_id);
     const details = detailsOf(assignment, file).filter((line) => line !== note);
     file.data.intervals.push({
       id: isOurEntry ? row : entryId(row, member),
-      row: row ?? undefined,
+      row: isOurEntry ? undefined : (row ?? undefined),
       member,
       start,
       end,
@@ -118,7 +118,7 @@ async function readComments(json: Row, file: ForeignFile): Promise<void> {
   const { data } = file;
   const usedEvents = data.switches.filter(({ at }) => (at ?? 0) < (data.switchesUntil ?? Infinity));
   const rows = new Set([
-    ...data.intervals.map(({ row }) => row),
+    ...Array.from(data.intervals, ({ row, id }) => row ?? id),
     ...usedEvents.map(({ id }) => id),
   ]);
 
@@ -155,10 +155,9 @@ export async function readFronts(json: Row, file: ForeignFile, terms: Terms): Pr
   await readPeriods(json.front_periods, file, terms);
   await file.each(json.front_events, 'frontEntries', (event) => addEvent(event, file));
   // Some apps write the same history both ways; others keep older events beside newer periods.
-  data.switchesUntil = data.intervals.reduce<Instant | null>(
-    (earliest, { start }) => (start !== null && start < (earliest ?? Infinity) ? start : earliest),
-    null,
-  );
+  await file.pace.each(data.switches.length > 0 ? data.intervals : [], ({ start }) => {
+    if (start !== null && start < (data.switchesUntil ?? Infinity)) data.switchesUntil = start;
+  });
   await keepCoveredWriting(file);
   await addDialectFronts(json, file);
   await readComments(json, file);

@@ -1,4 +1,5 @@
 import { APP } from '@/constants/app';
+import { PackedList } from '@/utils/packed-list';
 
 import { dialectMarkup, readOtherExtensions } from './dialects';
 import { readFronts, readPeriods } from './fronts';
@@ -114,17 +115,8 @@ async function readOurs(
   for (const key of ['pluralport_version', 'exported_at', 'producer'])
     header[key] = await document.value(key);
   const file = startFile(header, reading);
-  const { intervals } = file.data;
-  const memberIds = new Map<string | null, string | null>();
-  for await (const periods of document.batches('front_periods')) {
-    const earlier = intervals.length;
-    await readPeriods(periods, file);
-    // JSON.parse gives each period its own copy of the id, a fifth of all that is kept.
-    for (const interval of intervals.slice(earlier)) {
-      if (!memberIds.has(interval.member)) memberIds.set(interval.member, interval.member);
-      interval.member = memberIds.get(interval.member) ?? null;
-    }
-  }
+  file.data.intervals = new PackedList();
+  for await (const periods of document.batches('front_periods')) await readPeriods(periods, file);
   return readRecords(await document.readToEnd(), file, place);
 }
 

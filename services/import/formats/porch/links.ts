@@ -5,6 +5,7 @@ import { importFiles } from '@/services/database/schema';
 import { fieldsOf } from '@/services/records/fields';
 import { LINKS_PER_BLOCK } from '@/services/records/link-blocks';
 import { type Collection, COLLECTIONS, type LinkOutcome } from '@/types/import-link';
+import { addToColumns, type Column, type OpenColumn, recordAt, shortened } from '@/utils/columns';
 import type { Pace } from '@/utils/pace';
 
 import type { RecordReader } from './records';
@@ -13,9 +14,6 @@ import type { JsonDocument } from '../../file/json-document';
 import type { CarriedLink, CarriedLinks, ImportedFile, LinkBatch } from '../../incoming';
 import { asList, asRow, type Row } from '../../values';
 
-/** The record is its place in the file, or its id if it was deleted. What it remembers is unchecked. */
-type LinkRow = [key: string, record: number | string, ...remembered: unknown[]];
-
 const IMPORTED_FILE = z.object(fieldShapes(fieldsOf(importFiles)));
 
 /** Version 1 has an object for each link, which reads as a block of one. */
@@ -23,33 +21,41 @@ const columnOf = (value: unknown): readonly unknown[] => (Array.isArray(value) ?
 const asInteger = (value: unknown): number | null =>
   Number.isSafeInteger(value) ? (value as number) : null;
 
-function toRows(block: Row, collection: Collection, reader: RecordReader): LinkRow[] {
+function eachLink(
+  block: Row,
+  collection: Collection,
+  reader: RecordReader,
+  visit: (link: CarriedLink) => void,
+): void {
   const recordIds = columnOf(block.recordId);
-  const memory = [block.origin, block.outcome, block.version, block.guessedEnd].map(asList);
-  return columnOf(block.externalId).flatMap((key, index): LinkRow[] => {
-    const recordId = recordIds[index];
-    if (typeof key !== 'string' || typeof recordId !== 'string') return [];
-    const record = reader.placeOf(collection, recordId) ?? recordId;
-    return [[key, record, ...memory.map((column) => column[index])]];
+  const [origins, outcomes] = [asList(block.origin), asList(block.outcome)];
+  const [versions, guessedEnds] = [asList(block.version), asList(block.guessedEnd)];
+  columnOf(block.externalId).forEach((key, index) => {
+    const [recordId, version] = [recordIds[index], versions[index]];
+    if (typeof key !== 'string' || typeof recordId !== 'string') return;
+    const record = reader.placeOf(collection, recordId) ?? null;
+    visit({
+      key,
+      record,
+      recordId: record === null ? recordId : null,
+      origin: asInteger(origins[index]),
+      outcome: asInteger(outcomes[index]) as LinkOutcome | null,
+      version: typeof version === 'string' ? version : null,
+      guessedEnd: asInteger(guessedEnds[index]),
+    });
   });
 }
 
-function toLink([key, record, origin, outcome, version, guessedEnd]: LinkRow): CarriedLink {
-  return {
-    key,
-    record: typeof record === 'number' ? record : null,
-    recordId: typeof record === 'string' ? record : null,
-    origin: asInteger(origin),
-    outcome: asInteger(outcome) as LinkOutcome | null,
-    version: typeof version === 'string' ? version : null,
-    guessedEnd: asInteger(guessedEnd),
+/** Links wait as text, which takes a quarter of the memory that half a million objects would. */
+function toBatch(links: OpenColumn[]): LinkBatch {
+  const length = links[0]?.values.length ?? 0;
+  // Joining gives one flat string. One long JSON text is kept in pieces, and copied when it is read.
+  const text = links.map((column) => JSON.stringify(shortened(column))).join();
+  const read = (): CarriedLink[] => {
+    const columns = JSON.parse(`[${text}]`) as Column[];
+    return Array.from({ length }, (_, place) => recordAt(columns, place));
   };
-}
-
-/** Links wait as text, which takes a third of the memory that half a million objects would. */
-function toBatch(rows: LinkRow[]): LinkBatch {
-  const text = JSON.stringify(rows);
-  return { length: rows.length, read: () => (JSON.parse(text) as LinkRow[]).map(toLink) };
+  return { length, read };
 }
 
 export async function readLinks(
@@ -57,7 +63,7 @@ export async function readLinks(
   reader: RecordReader,
   pace: Pace,
 ): Promise<CarriedLinks[]> {
-  const kinds = new Map<string, CarriedLinks & { waiting: LinkRow[] }>();
+  const kinds = new Map<string, CarriedLinks & { waiting: OpenColumn[] }>();
   const add = (item: unknown): void => {
     const block = asRow(item);
     const { source } = block;
@@ -69,9 +75,10 @@ export async function readLinks(
     const endBatch = (): void => {
       if (kind.waiting.length > 0) kind.batches.push(toBatch(kind.waiting.splice(0)));
     };
-    for (const row of toRows(block, collection, reader)) {
-      if (kind.waiting.push(row) === LINKS_PER_BLOCK) endBatch();
-    }
+    eachLink(block, collection, reader, (link) => {
+      addToColumns(kind.waiting, link);
+      if (kind.waiting[0]!.values.length === LINKS_PER_BLOCK) endBatch();
+    });
     // A block is stored as it came, so that the next export is the same as this one.
     if (Array.isArray(block.externalId)) endBatch();
   };

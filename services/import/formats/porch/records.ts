@@ -1,7 +1,9 @@
 import type { Field } from '@/services/records/fields';
 import { type RecordKind, RECORDS } from '@/services/records/registry';
 import { type Collection, COLLECTIONS } from '@/types/import-link';
+import { IdPlaces } from '@/utils/ids';
 import type { Pace } from '@/utils/pace';
+import { type LongList, PackedList, toChange } from '@/utils/packed-list';
 
 import { LaterPhotos } from './later-photos';
 import { exportedName, recordShape } from './shapes';
@@ -14,8 +16,6 @@ import type { SourcePhoto } from '../../source-data';
 import { asRow, base64Photo } from '../../values';
 
 type Values = Record<string, unknown>;
-/** Where each id is in its list. */
-type Places = Map<unknown, number>;
 
 /** What the database would refuse beyond a record's shape. Each test remembers what it has passed. */
 function createRules(): Partial<Record<Collection, (record: never) => boolean>> {
@@ -31,7 +31,7 @@ function createRules(): Partial<Record<Collection, (record: never) => boolean>> 
 
 /** Checks the records of our own export, and turns their ids into places in its lists. */
 export class RecordReader {
-  private readonly placesIn = new Map<string | null, Places>();
+  private readonly placesIn = new Map<string | null, Pick<IdPlaces, 'get'>>();
   private readonly rules = createRules();
 
   constructor(
@@ -63,12 +63,15 @@ export class RecordReader {
   }
 
   /** One unfit record never costs the rest of the file: it is skipped and reported. */
-  private async readList(collection: Collection, document: JsonDocument): Promise<Values[]> {
+  private async readList(
+    collection: Collection,
+    document: JsonDocument,
+  ): Promise<LongList<Values>> {
     const kind = RECORDS[collection];
     const shape = recordShape(kind);
-    const records: Values[] = [];
+    const records = collection === 'frontEntries' ? new PackedList<Values>() : ([] as Values[]);
     const ownReferences: unknown[][] = [];
-    const places: Places = new Map();
+    const places = new IdPlaces();
     const pointsIntoOwnList = kind.fields.filter(({ target }) => target === kind.table);
     const photos = new LaterPhotos(document, collection);
     let position = -1;
@@ -76,13 +79,15 @@ export class RecordReader {
     const readItem = (item: unknown): void => {
       position++;
       const { id } = asRow(item);
-      const data = typeof id === 'string' && id && !places.has(id) && shape.safeParse(item).data;
+      const isNewId = typeof id === 'string' && id !== '' && places.get(id) === undefined;
+      const data = isNewId && shape.safeParse(item).data;
       const record = data && this.placeWithParts(kind, data);
       if (!record || this.rules[collection]?.(record as never) === false)
         return this.findings.skipped(collection, 'importing.skipped.unreadable');
       record.key = id;
       if (record.photo) record.photo = photos.at(position, record.photo as SourcePhoto);
-      places.set(id, records.push(record) - 1);
+      places.set(id, records.length);
+      records.push(record);
       if (pointsIntoOwnList.length > 0) {
         ownReferences.push(pointsIntoOwnList.map(({ name }) => data[name]));
       }
@@ -94,7 +99,10 @@ export class RecordReader {
     for (const [index, { incomingName }] of pointsIntoOwnList.entries()) {
       const wanted = ownReferences.map((ids) => (ids[index] ? places.get(ids[index]) : null));
       if (collection === 'groups') linkParents(records as never, wanted, this.findings);
-      else records.forEach((record, place) => (record[incomingName] = wanted[place] ?? null));
+      else
+        wanted.forEach(
+          (target, place) => (toChange(records, place)[incomingName] = target ?? null),
+        );
     }
     return records;
   }

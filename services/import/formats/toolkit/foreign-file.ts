@@ -29,6 +29,7 @@ function countItems(value: unknown): number {
 export class ForeignFile {
   readonly findings: Findings;
   private readonly names = new Map<string | null, string | null>();
+  private readonly ids = new Map<string | null, string | null>();
   private readonly words = new Map<ParseKeys, string>();
 
   constructor(
@@ -70,6 +71,13 @@ export class ForeignFile {
     const key = asId(id);
     const name = asText(member.name)?.trim() || asText(member.display_name);
     if (key && !this.names.has(key)) this.names.set(key, name);
+  }
+
+  /** As `asId`, but one string for each member. JSON.parse gives every record its own copy. */
+  memberId(value: unknown): string | null {
+    const id = asId(value);
+    if (!this.ids.has(id)) this.ids.set(id, id);
+    return this.ids.get(id) ?? null;
   }
 
   isMember(id: string | null): boolean {

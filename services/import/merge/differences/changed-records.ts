@@ -2,6 +2,7 @@
 import { collectionOf, RECORDS } from '@/services/records/registry';
 import { type Collection, COLLECTIONS } from '@/types/import-link';
 import { NOT_SURE_ID } from '@/utils/not-sure';
+import type { LongList } from '@/utils/packed-list';
 
 import { aspectsOf } from './aspects';
 import { RecordComparer } from './compare';
@@ -66,7 +67,7 @@ async function compareList(
 ): Promise<void> {
   const { stored, incoming, lists, versions, edits, pace } = planning;
   const { ids, fates, links } = lists[collection];
-  const records: Values[] = incoming[collection];
+  const records: LongList<Values> = incoming[collection];
   const kind = RECORDS[collection];
   const mentionsAffected = createMentionTest(planning, collection);
   const said = withoutMadeUp(incoming, collection);
@@ -91,7 +92,7 @@ async function compareList(
     );
     await readMentionedNames(planning, collection, [...here.values()], names);
     await pace.each(some, (index) => {
-      const [id, link, record] = [ids[index]!, links[index], records[index]!];
+      const [id, link, record] = [ids[index]!, links[index], records.at(index)!];
       const theirs = said(record, index);
       const ours = here.get(id);
       // A stand-in for someone whom the file no longer has knows nothing about them.

@@ -64,11 +64,11 @@ export class RecordComparer {
     const { incoming, lists } = this.planning;
     const { ids } = lists[collection];
     const id = typeof target === 'string' ? target : ids[target];
-    if (!id) return incoming[collection][target as number]!.key;
+    if (!id) return incoming[collection].at(target as number)!.key;
     if (!this.keysHere.has(collection)) {
       this.keysHere.set(
         collection,
-        new Map(ids.map((here, index) => [here, incoming[collection][index]!.key])),
+        new Map(ids.map((here, index) => [here, incoming[collection].at(index)!.key])),
       );
     }
     return this.keysHere.get(collection)!.get(id) ?? id;
@@ -161,7 +161,7 @@ export class RecordComparer {
     if (!mention) return '';
     const { collection, target } = mention;
     if (typeof target === 'string') return this.namesHere.get(target) ?? '';
-    return labelOf(this.planning.incoming[collection][target]!);
+    return labelOf(this.planning.incoming[collection].at(target)!);
   }
 
   private apply(

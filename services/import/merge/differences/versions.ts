@@ -68,7 +68,7 @@ class VersionMaker {
   /** Thousands of messages name the same few members and channels. */
   private readonly keyHashes = new Map<Fact['value'], number>();
   private readonly keyOf: KeyOf = ({ collection, target }) =>
-    this.incoming[collection][target as number]!.key;
+    this.incoming[collection].at(target as number)!.key;
 
   constructor(private readonly incoming: Incoming) {
     this.memberHashes = incoming.members.map(({ key }) => hashOf(key));

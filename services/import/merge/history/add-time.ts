@@ -17,7 +17,7 @@ export function claimFreedTime(merge: HistoryMerge): void {
     const runs = toRuns(spans);
     for (const index of file.entriesOf(person)) {
       if (lists.frontEntries.fates[index] !== 'alreadyHere') continue;
-      for (const span of intersect(spanOf(incoming.frontEntries[index]!), runs))
+      for (const span of intersect(spanOf(incoming.frontEntries.at(index)!), runs))
         addToGroup(wanted, index, span);
     }
   }
@@ -33,7 +33,7 @@ function membersSharingProfile({ lists }: HistoryMerge): Set<number> {
 /** An entry that was released hands its id and its words to the first piece of its successor. */
 function addPieces(merge: HistoryMerge, index: number, spans: TimeRange[], roles: Roles): void {
   const { incoming, lists, here, hereOf, brought, newId } = merge;
-  const entry = incoming.frontEntries[index]!;
+  const entry = incoming.frontEntries.at(index)!;
   const own = brought.get(index) ?? [];
   const former = own.filter((ours) => !stays(ours));
   const { status, notes } = own[0] ?? entry;
@@ -79,7 +79,7 @@ export async function addTime(merge: HistoryMerge): Promise<number[]> {
   const reshaped: number[] = [];
 
   function add(index: number): void {
-    const entry = incoming.frontEntries[index]!;
+    const entry = incoming.frontEntries.at(index)!;
     const { member } = entry;
     const person = personOf(merge, index);
     if (!timeOf.has(member)) timeOf.set(member, new MemberTime(hereOf.get(person) ?? []));

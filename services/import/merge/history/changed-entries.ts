@@ -46,7 +46,7 @@ function newsOf(merge: HistoryMerge, index: number, link: Link): { role: boolean
   // Release 1 gave roles by other rules, so those are not held against its entries.
   if (comparesAll(merge) || link.version === null)
     return { role: link.outcome !== null, times: true };
-  const entry = merge.incoming.frontEntries[index]!;
+  const entry = merge.incoming.frontEntries.at(index)!;
   const remembered = new Remembered(link.version);
   const inRole = timesToken(merge.incoming, entry, entry.isPrimary);
   const inOtherRole = timesToken(merge.incoming, entry, !entry.isPrimary);
@@ -59,7 +59,7 @@ function newsOf(merge: HistoryMerge, index: number, link: Link): { role: boolean
 /** Whether the file has time that is not here, or what the entry brought is no longer the file's. */
 function differs(merge: HistoryMerge, index: number, own: EntryHere[], time: MemberTime): boolean {
   const { incoming, lists, here } = merge;
-  const entry = incoming.frontEntries[index]!;
+  const entry = incoming.frontEntries.at(index)!;
   const link = lists.frontEntries.links[index]!;
   const news = newsOf(merge, index, link);
   if (news.role && own.some(({ isPrimary }) => isPrimary !== entry.isPrimary)) return true;
@@ -84,7 +84,7 @@ function differs(merge: HistoryMerge, index: number, own: EntryHere[], time: Mem
 
 function offerTimes(merge: HistoryMerge, index: number, own: EntryHere[]): boolean {
   const { incoming, lists, here, names } = merge;
-  const entry = incoming.frontEntries[index]!;
+  const entry = incoming.frontEntries.at(index)!;
   const person = personOf(merge, index);
   const first = own[0] ?? here.get(lists.frontEntries.links[index]!.recordId);
   const to = Math.max(first?.to ?? 0, ...own.map((ours) => ours.to));
@@ -109,7 +109,7 @@ export async function compareLinkedEntries(merge: HistoryMerge): Promise<EntryHe
   const toRelease: EntryHere[] = [];
 
   await pace.each(merge.revisited, (index) => {
-    const entry = incoming.frontEntries[index]!;
+    const entry = incoming.frontEntries.at(index)!;
     const span = spanOf(entry);
     const link = links[index];
     const time = timeOf(personOf(merge, index));

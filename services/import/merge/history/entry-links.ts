@@ -15,7 +15,7 @@ function guessAfter(
 ): number | null {
   const end = runningEnds.get(index);
   if (end !== undefined) return end === Infinity ? null : end;
-  const isKnownNow = standing.isNews && incoming.frontEntries[index]!.endAt !== null;
+  const isKnownNow = standing.isNews && incoming.frontEntries.at(index)!.endAt !== null;
   const runsHere = brought.get(index)?.some((ours) => ours.to === Infinity && stays(ours));
   return isKnownNow || runsHere ? null : (lists.frontEntries.links[index]?.guessedEnd ?? null);
 }
@@ -39,7 +39,7 @@ export async function linkEntries(
   const links = new Map<number, EntryLink>();
 
   await pace.each(places, (index) => {
-    const entry = incoming.frontEntries[index]!;
+    const entry = incoming.frontEntries.at(index)!;
     const earlier = list.links[index];
     const own =
       brought.get(index)?.filter((ours) => stays(ours) && here.get(ours.id) === ours) ?? [];

@@ -14,7 +14,7 @@ export async function compareWords(
   const { incoming, lists, names, brought, pace } = merge;
   const comparer = new RecordComparer(merge, RECORDS.frontEntries);
   await pace.each(places, (index) => {
-    const entry = incoming.frontEntries[index]!;
+    const entry = incoming.frontEntries.at(index)!;
     const entries = counterparts(index);
     const [first] = entries;
     if (!first || (first.status === entry.status && first.notes === entry.notes)) return;

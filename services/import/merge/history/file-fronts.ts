@@ -1,6 +1,7 @@
 import type { Instant, TimeRange } from '@/types/model';
 import { firstIndexWhere } from '@/utils/first-index';
 import { addToGroup } from '@/utils/group-by';
+import type { LongList } from '@/utils/packed-list';
 
 import { spanOf, toRuns } from './spans';
 import type { IncomingEntry } from '../../incoming';
@@ -17,7 +18,7 @@ export class FileFronts {
   private readonly runs = new Map<Target, Partial<Record<Role, TimeRange[]>>>();
 
   private constructor(
-    private readonly entries: IncomingEntry[],
+    private readonly entries: LongList<IncomingEntry>,
     private readonly placesOf: Map<Target, number[]>,
     private readonly starts: Float64Array,
     private readonly ends: Float64Array,
@@ -60,7 +61,7 @@ export class FileFronts {
     if (!this.runs.has(person)) this.runs.set(person, {});
     return (this.runs.get(person)![role] ??= toRuns(
       this.entriesOf(person)
-        .map((index) => this.entries[index]!)
+        .map((index) => this.entries.at(index)!)
         .filter((entry) => role === 'any' || entry.isPrimary === isPrimary)
         .map(spanOf),
     ));

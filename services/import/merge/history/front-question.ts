@@ -31,7 +31,7 @@ export function askAboutFront(merge: HistoryMerge): FrontQuestion | null {
     const until = isDisputed(ours) ? end : null;
     // Where the file goes on in another role, ours ends with its own entry and the rest comes over.
     const isOwn = ours.claimedBy !== null && brought.get(ours.claimedBy)?.includes(ours);
-    const ownEnd = isOwn ? incoming.frontEntries[ours.claimedBy!]!.endAt : null;
+    const ownEnd = isOwn ? incoming.frontEntries.at(ours.claimedBy!)!.endAt : null;
     if (until !== null && ownEnd !== null && ownEnd > ours.from)
       ours.endByFile = Math.min(until, ownEnd);
     return { name: names.get(ours.person)!, since: ours.from, until };
@@ -47,7 +47,7 @@ export function askAboutFront(merge: HistoryMerge): FrontQuestion | null {
     .map((index) => {
       const end = endFor(index);
       const comesOver = lists.frontEntries.isNew(index) && end > timeSettled(merge, index);
-      const since = incoming.frontEntries[index]!.startAt;
+      const since = incoming.frontEntries.at(index)!.startAt;
       return {
         name: names.get(personOf(merge, index))!,
         since,

@@ -32,7 +32,7 @@ function isStillInFile(merge: HistoryMerge, ours: EntryHere, link: Link): boolea
     text === written.notes ||
     text === null ||
     file.entriesOf(ours.person).some((index) => {
-      const entry = incoming.frontEntries[index]!;
+      const entry = incoming.frontEntries.at(index)!;
       return overlapOf(spanOf(entry), span) > 0 && hasWords(entry, text);
     });
   return isKept(ours.status) && isKept(ours.notes);

@@ -38,7 +38,7 @@ export type HistoryMerge = Planning & {
 };
 
 export const personOf = ({ incoming, lists }: Planning, index: number): Target =>
-  lists.members.targetOf(incoming.frontEntries[index]!.member);
+  lists.members.targetOf(incoming.frontEntries.at(index)!.member);
 
 export const stays = ({ state }: EntryHere): boolean => state !== 'released';
 
@@ -97,7 +97,7 @@ async function relate(
     // Release 1 did not note whether it brought an entry or found it.
     const isOwn =
       link.outcome === null
-        ? ours.from === incoming.frontEntries[index]!.startAt
+        ? ours.from === incoming.frontEntries.at(index)!.startAt
         : link.outcome !== LINK_OUTCOME.found;
     if (isOwn || !ours.isSameSource) ours.claimedBy = index;
     if (!isOwn) return;

@@ -33,11 +33,11 @@ export async function moveEntries(merge: HistoryMerge): Promise<void> {
   if (moves.size === 0) return;
   const list = lists.frontEntries;
   const places = merge.revisited.filter(
-    (index) => moves.has(incoming.frontEntries[index]!.member) && list.ids[index],
+    (index) => moves.has(incoming.frontEntries.at(index)!.member) && list.ids[index],
   );
   const movingTo = new Map<number, EntryHere[]>();
   await pace.each(places, (index) => {
-    const { member } = incoming.frontEntries[index]!;
+    const { member } = incoming.frontEntries.at(index)!;
     const move = moves.get(member)!;
     const entries = brought.get(index)?.filter(({ person }) => person === move.from.id) ?? [];
     for (const entry of entries) {
@@ -60,7 +60,7 @@ export async function moveEntries(merge: HistoryMerge): Promise<void> {
   await pace.each(places, (index) => {
     const own = brought.get(index)?.filter(stays) ?? [];
     // The wrong person may have had a part of its time, which the right one lacks.
-    const { startAt, endAt } = incoming.frontEntries[index]!;
+    const { startAt, endAt } = incoming.frontEntries.at(index)!;
     const to = endAt ?? Math.max(startAt, ...own.map(({ from }) => from));
     if (own.length > 0) return addToGroup(merge.wanted, index, { from: startAt, to });
     brought.delete(index);

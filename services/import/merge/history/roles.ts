@@ -51,12 +51,12 @@ export async function settleRoles(merge: HistoryMerge): Promise<Roles> {
   const { incoming, here, brought, taken, choices } = merge;
   const reworked = await reworkInferredRoles(merge);
   const isPrimaryInFile = (index: number): boolean =>
-    incoming.frontEntries[index]!.isPrimary !== reworked.has(index);
+    incoming.frontEntries.at(index)!.isPrimary !== reworked.has(index);
   // A file may name several as primary, and does not contradict itself by that.
   const isAsInFile = (ours: EntryHere): boolean =>
     ours.isSameSource &&
     ours.claimedBy !== null &&
-    isWithin(ours, spanOf(incoming.frontEntries[ours.claimedBy]!));
+    isWithin(ours, spanOf(incoming.frontEntries.at(ours.claimedBy)!));
 
   const reopened = timeReopened(merge);
   const open = reopened.length === 0 ? [] : [...brought.values()].flat();

@@ -14,7 +14,7 @@ const FORGOTTEN_AFTER = 7 * DAY;
 export function timeSettled({ incoming, lists, brought }: HistoryMerge, index: number): Instant {
   const ends = (brought.get(index) ?? []).map(({ to }) => to).filter(Number.isFinite);
   const guess = lists.frontEntries.links[index]?.guessedEnd ?? -Infinity;
-  return Math.max(incoming.frontEntries[index]!.startAt, guess, ...ends);
+  return Math.max(incoming.frontEntries.at(index)!.startAt, guess, ...ends);
 }
 
 /** The first switch here that is later than all that the file knows of, or Infinity. */
@@ -35,7 +35,7 @@ export function endIfNotRunning(merge: HistoryMerge): (index: number) => Instant
   const { frontEntries, fileTime, isSwitchLog, isUndated } = merge.incoming;
   const laterSwitch = firstLaterSwitchHere(merge);
   return (index) => {
-    const { startAt } = frontEntries[index]!;
+    const { startAt } = frontEntries.at(index)!;
     // Such a file's time is only its last switch, which says nothing of how long that front lasted.
     const endsAtLastSwitch = isUndated && (isSwitchLog || startAt >= fileTime);
     const latest =

@@ -26,7 +26,7 @@ function offerLeftOutAgain({
       !wanted.has(index)
     );
   });
-  for (const index of leftOut) wanted.set(index, [spanOf(incoming.frontEntries[index]!)]);
+  for (const index of leftOut) wanted.set(index, [spanOf(incoming.frontEntries.at(index)!)]);
   return new Set(leftOut);
 }
 
@@ -41,7 +41,7 @@ function findAsked(merge: HistoryMerge): number[] {
   return merge.runningInFile.filter((index) => {
     const person = personOf(merge, index);
     const spans = lists.frontEntries.isNew(index)
-      ? [spanOf(incoming.frontEntries[index]!)]
+      ? [spanOf(incoming.frontEntries.at(index)!)]
       : wanted.get(index);
     const brings = spans?.some(
       (span) => span.to === Infinity && timeOf(person).missingOf(span).length > 0,
@@ -97,7 +97,7 @@ export function askAboutRunningFronts(merge: HistoryMerge, takesFile: boolean): 
   const startsHere = Float64Array.from([...here.values()].filter(stays), ({ from }) => from).sort();
 
   return asked.map((index) => {
-    const { member, startAt } = incoming.frontEntries[index]!;
+    const { member, startAt } = incoming.frontEntries.at(index)!;
     const option = (answer: RunningAnswer, end: Instant): RunningOption => {
       if (end === Infinity) return { answer, endAt: null, lengthMs: now - startAt };
       const endAt = Math.max(Math.min(end, now), timeSettled(merge, index));

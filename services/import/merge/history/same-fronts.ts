@@ -34,7 +34,7 @@ export async function matchSameFronts(merge: HistoryMerge): Promise<number[]> {
     const free = await sortByTime(unclaimed, ({ from }) => from, pace);
     await pace.each(free.length > 0 ? file.entriesOf(person) : [], (index) => {
       if (!list.isNew(index)) return;
-      const span = spanOf(incoming.frontEntries[index]!);
+      const span = spanOf(incoming.frontEntries.at(index)!);
       const next = firstIndexWhere(free, ({ from }) => from >= span.from);
       const end = Math.min(next + NEIGHBOURS_EACH_SIDE, free.length);
       for (let at = Math.max(0, next - NEIGHBOURS_EACH_SIDE); at < end; at++) {
