@@ -33,6 +33,10 @@ export class PackedList<T> {
     return this.unpacked.set(index, this.at(index)!).get(index)!;
   }
 
+  slice(from: number, to: number): T[] {
+    return Array.from({ length: Math.min(to, this.length) - from }, (_, at) => this.at(from + at)!);
+  }
+
   some(test: (record: T) => boolean): boolean {
     for (const record of this) if (test(record)) return true;
     return false;

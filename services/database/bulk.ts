@@ -17,8 +17,9 @@ export async function inChunks<T, Value>(
   toValue: (item: T, index: number) => Value | null,
   send: (values: Value[], itemsDone: number) => Promise<unknown>,
   pace: Pace,
+  from = 0,
 ): Promise<void> {
-  for (let index = 0, { length } = items; index < length;) {
+  for (let index = from, { length } = items; index < length;) {
     const values: Value[] = [];
     for (let count = 0; index < length && count < ROWS_PER_CHUNK; index++) {
       const value = toValue(items.at(index) as T, index);

@@ -1,5 +1,5 @@
 /** The one place that reads and writes the blocks of `import_links`. */
-import type { Collection, ImportLink } from '@/types/import-link';
+import { type Collection, type ImportLink, LINK_OUTCOME } from '@/types/import-link';
 
 import { RECORDS } from './registry';
 import type { Session } from '../database/database';
@@ -86,6 +86,40 @@ export async function readBlock(
   );
   for (const [at] of dead) links[at]!.isAlive = false;
   return links;
+}
+
+/** What one import would write for so many records that it brought, but for their ids. */
+export type Brought = (length: number) => { keys: string[]; versions: string[]; origin: number };
+
+/**
+ * The ids of a block's records, if it says just this and they are all still here. It compares whole
+ * lists, far faster than reading them. Null does not prove a change: the ids must also count up.
+ */
+export async function readIfUnchanged(
+  { rows }: Session,
+  collection: Collection,
+  id: number,
+  brought: Brought,
+): Promise<string[] | null> {
+  const [[length = 0] = []] = await rows<[number]>(
+    `SELECT json_array_length(outcome) FROM import_links
+     WHERE id = ? AND guessed_end IS NULL AND trim(outcome, '[,${LINK_OUTCOME.brought}]') = ''`,
+    [id],
+  );
+  if (length === 0) return null;
+  const { keys, versions, origin } = brought(length);
+  const [row] = await rows<[string]>(
+    `SELECT record_id FROM import_links
+     WHERE id = ? AND external_id = ? AND version = ? AND origin = ? AND record_id =
+     (SELECT json_group_array(id) FROM
+       (SELECT id FROM "${RECORDS[collection].table}" WHERE id >= record_id->>0 ORDER BY id LIMIT ?))`,
+    [
+      id,
+      ...[keys, versions, Array(length).fill(origin)].map((list) => JSON.stringify(list)),
+      length,
+    ],
+  );
+  return row ? (JSON.parse(row[0]) as string[]) : null;
 }
 
 /** Adds a block, whose keys must be in no other. With `id`, it takes that block's place. */

@@ -3,9 +3,10 @@
  * gets its turns. It only finds where to cut: the engine's JSON.parse does the parsing. Streaming
  * parsers from libraries step through each byte in JavaScript, far too slowly without a JIT.
  */
+import { MAX_NESTING } from '@/constants/file-limits';
 import type { Pace } from '@/utils/pace';
 
-import { areFlat, checkLevel, checkNesting } from './nesting';
+import { areShallow, checkLevel, checkNesting } from './nesting';
 import { checkSize, unreadable } from './unreadable';
 
 /** How much of a long list is parsed at once. Longer strings would cost the collector far more. */
@@ -134,8 +135,8 @@ export class JsonReader {
     } catch {
       return null;
     }
-    if (areFlat(items, listed)) checkLevel(this.level + 1);
-    else checkNesting(items, this.level);
+    const isNearLimit = this.level + 2 > MAX_NESTING.json;
+    if (isNearLimit || !areShallow(items, listed)) checkNesting(items, this.level);
     this.at += comma;
     return items;
   }

@@ -8,9 +8,14 @@ export function checkLevel(level: number): void {
   if (level > MAX_NESTING.json) throw unreadable('tooDeep', { levels: MAX_NESTING.json });
 }
 
-/** Whether these objects, parsed from `text`, surely hold none. It spares walking them. */
-export function areFlat(items: unknown[], text: string): boolean {
-  return !text.includes('[') && text.split('{').length <= items.length + 1 && items.every(isRow);
+/** Whether these objects, parsed from `text`, surely hold at most plain lists. It spares walking them. */
+export function areShallow(items: unknown[], text: string): boolean {
+  for (let at = text.indexOf('['); at >= 0; at = text.indexOf('[', at + 1)) {
+    if (text[at - 1] !== ':') return false;
+  }
+  let objects = 0;
+  for (let at = text.indexOf('{'); at >= 0; at = text.indexOf('{', at + 1)) objects++;
+  return objects <= items.length && items.every(isRow);
 }
 
 /** Refuses a value so deeply nested that a reader which walks it could overflow the stack. */

@@ -113,7 +113,8 @@ async function matchAlike(
 /** A record whose key has changed in its app is still that app's, and is compared as such. */
 export async function inheritLinks({ incoming, lists, standing, pace }: Planning): Promise<void> {
   for (const collection of COLLECTIONS) {
-    const { ids, links, absentLinks } = lists[collection];
+    const list = lists[collection];
+    const { ids, absentLinks } = list;
     const absent = new Map(
       absentLinks
         .filter(({ origin }) => origin === standing.origin)
@@ -121,8 +122,8 @@ export async function inheritLinks({ incoming, lists, standing, pace }: Planning
     );
     if (absent.size === 0) continue;
     await pace.each<Keyed>(incoming[collection], ({ key }, index) => {
-      const former = links[index] ? undefined : absent.get(ids[index]!);
-      if (former) links[index] = { ...former, key, isStored: false };
+      const former = list.linkAt(index) ? undefined : absent.get(ids[index]!);
+      if (former) list.setLink(index, { ...former, key, isStored: false });
     });
   }
 }

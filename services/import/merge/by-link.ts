@@ -10,6 +10,7 @@ import type { CarriedLink, CarriedLinks, Incoming, Keyed } from '../incoming';
 import { type Link, NO_RECORD, unstoredLink, wasBrought } from './links';
 import { ListPlan } from './list-plan';
 import type { StoredRecords } from './stored-records';
+import { matchUnchanged, type Said } from './unchanged-records';
 
 type Reading = { stored: StoredRecords; incoming: Incoming; pace: Pace };
 
@@ -19,7 +20,7 @@ async function linksByKey(
   { source, collection }: LinkList,
   found: Link[],
   listRecords: () => LongList<Keyed>,
-  from = 0,
+  matchedIds: readonly unknown[] = [],
 ): Promise<Map<string, Link>> {
   const links = new Map<string, Link>();
   await pace.each(found, (link) => links.set(link.key, link));
@@ -31,7 +32,7 @@ async function linksByKey(
   const unlinked: string[] = [];
   await pace.each(
     listRecords(),
-    ({ key }, index) => index < from || links.get(key)?.isAlive || unlinked.push(key),
+    ({ key }, index) => matchedIds[index] || links.get(key)?.isAlive || unlinked.push(key),
   );
   await stored.eachWith<[string]>({ table, columns: 'id' }, unlinked, ([id]) =>
     links.set(id, unstoredLink(id, id, outcome)),
@@ -94,7 +95,7 @@ async function followCarried(
       const outcome =
         wasBrought(ours) && wasBrought(theirs) ? LINK_OUTCOME.brought : LINK_OUTCOME.found;
       const { key } = reading.incoming[collection].at(record)!;
-      if (ours.isAlive) list.links[record] = unstoredLink(key, ours.recordId, outcome);
+      if (ours.isAlive) list.setLink(record, unstoredLink(key, ours.recordId, outcome));
     } else if (
       record === null ? theirs.recordId !== NO_RECORD : list.ids[record] !== ours.recordId
     ) {
@@ -117,39 +118,40 @@ export type LinkedList = {
   changedNamesakes: number[];
 };
 
-/** A file that has only grown starts with the records of the one before, which need no looking up. */
-function countInStep(records: LongList<Keyed>, links: Link[]): number {
-  const first = links.findIndex(({ key, isAlive }, at) => !isAlive || key !== records.at(at)?.key);
-  return first < 0 ? links.length : first;
-}
-
-export async function matchByLink(reading: Reading, collection: Collection): Promise<LinkedList> {
+/** Members are matched without `said`, since it is they who tell the file's origin. */
+export async function matchByLink(
+  reading: Reading,
+  collection: Collection,
+  said?: Said,
+): Promise<LinkedList> {
   const { stored, incoming, pace } = reading;
   const records: LongList<Keyed> = incoming[collection];
-  const list = new ListPlan(records.length);
   const linkList = { source: incoming.source, collection };
-  const found = await stored.links(linkList);
+  const { list, others } = said
+    ? await matchUnchanged(stored, linkList, records, said)
+    : { list: new ListPlan(records.length), others: await stored.links(linkList) };
+  const { unchangedIds } = list;
+  const links = await linksByKey(reading, linkList, others, () => records, unchangedIds);
   const hasNamesakes = collection === 'members' && incoming.source !== OWN_SOURCE;
-  const inStep = hasNamesakes ? 0 : countInStep(records, found);
-  const links = await linksByKey(reading, linkList, found.slice(inStep), () => records, inStep);
   const changedNamesakes = hasNamesakes
     ? unlinkChangedNamesakes(incoming.members, links, list)
     : [];
 
-  let followed = 0;
-  await pace.each(inStep + links.size > 0 ? records : [], ({ key }, index) => {
-    const link = (list.links[index] = index < inStep ? found[index] : links.get(key));
-    if (!link) return;
-    // In our own export, the same id is the same record, however it came here.
-    if (incoming.own && link.recordId === key && !wasBrought(link))
-      link.outcome = LINK_OUTCOME.brought;
-    follow(list, index, link);
-    followed++;
-  });
-  if (followed < inStep + links.size) {
-    await pace.each(records, ({ key }, index) => index < inStep || links.delete(key));
-    list.absentLinks = [...links.values()];
-  }
+  await pace.each(
+    links.size > 0 ? records : [],
+    ({ key }, index) => {
+      const link = !unchangedIds[index] && links.get(key);
+      if (!link) return;
+      // In our own export, the same id is the same record, however it came here.
+      if (incoming.own && link.recordId === key && !wasBrought(link))
+        link.outcome = LINK_OUTCOME.brought;
+      list.setLink(index, link);
+      follow(list, index, link);
+      links.delete(key);
+    },
+    list.firstChanged,
+  );
+  list.absentLinks = [...links.values()];
 
   const missingLinks: CarriedLinks[] = [];
   for (const carried of incoming.own?.links ?? []) {

@@ -71,19 +71,32 @@ export function countOutcomes(
   return counts;
 }
 
+/** From the first switch in the file to the last. With none, it ends before it starts. */
+export async function findFrontSpan(
+  { frontEntries }: Incoming,
+  pace: Pace,
+): Promise<Planning['frontSpan']> {
+  let [from, to, runsOn] = [Infinity, -Infinity, false];
+  await pace.each(frontEntries, ({ startAt, endAt }) => {
+    if (endAt === null) runsOn = true;
+    if (startAt < from) from = startAt;
+    if ((endAt ?? startAt) > to) to = endAt ?? startAt;
+  });
+  return { from, to, runsOn };
+}
+
 /** From the earliest front or writing in the file to the latest. */
-export async function findSpan(incoming: Incoming, pace: Pace): Promise<TimeRange | null> {
-  let from = Infinity;
-  let to = -Infinity;
-  const see = (start: number, end: number): void => {
-    if (start < from) from = start;
-    if (end > to) to = end;
-  };
-  await pace.each(incoming.frontEntries, ({ startAt, endAt }) => see(startAt, endAt ?? startAt));
+export async function findSpan(
+  incoming: Incoming,
+  fronts: TimeRange,
+  pace: Pace,
+): Promise<TimeRange | null> {
+  let { from, to } = fronts;
   for (const collection of ['notes', 'chatMessages', 'journalEntries', 'polls'] as const) {
-    await pace.each<{ createdAt: number }>(incoming[collection], ({ createdAt }) =>
-      see(createdAt, createdAt),
-    );
+    await pace.each<{ createdAt: number }>(incoming[collection], ({ createdAt }) => {
+      if (createdAt < from) from = createdAt;
+      if (createdAt > to) to = createdAt;
+    });
   }
   return from <= to ? { from, to } : null;
 }

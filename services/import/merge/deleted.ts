@@ -29,7 +29,7 @@ export function offerDeleted(
 
 function settle(planning: Planning, collection: Collection, index: number, named: Named): void {
   const list = planning.lists[collection];
-  const link = list.links[index];
+  const link = list.linkAt(index);
   // It went because a file no longer had it, and now a newer file has it again.
   if (link?.outcome === LINK_OUTCOME.goneFromFile && planning.standing.isNews) list.renew(index);
   // A running front that was left out is linked to nothing, and was never deleted.

@@ -110,7 +110,7 @@ function applyChosenTarget(planning: Planning, outcome: MemberOutcome, ours: Mem
     moves.set(index, outcome.moves);
   }
   // What the link remembers was said of someone else.
-  if (from !== target) lists.members.links[index] = undefined;
+  if (from !== target) lists.members.setLink(index, undefined);
   outcome.target = target;
   lists.members.match(index, target?.id ?? null);
 }

@@ -8,7 +8,7 @@ import type { CarriedLinks } from '../incoming';
 import type { ImportPreview } from '../preview';
 import { inheritLinks, matchByLikeness } from './by-likeness';
 import { type LinkedList, matchByLink } from './by-link';
-import { countHere, countOutcomes, findSpan, reportSharedVotes } from './counts';
+import { countHere, countOutcomes, findFrontSpan, findSpan, reportSharedVotes } from './counts';
 import { settleDeletedMembers, settleOtherDeleted } from './deleted';
 import { compareRecords } from './differences/changed-records';
 import { listRemovedRecords } from './differences/removed-records';
@@ -41,20 +41,26 @@ async function followLinks(
   request: Request,
 ): Promise<{ planning: Planning; linked: Record<Collection, LinkedList> }> {
   const { incoming, pace } = request;
-  const linked = {} as Record<Collection, LinkedList>;
+  const reading = { stored, incoming, pace };
+  const versions = await versionsOf(incoming, pace);
+  const linked = { members: await matchByLink(reading, 'members') } as Record<
+    Collection,
+    LinkedList
+  >;
+  const standing = await findStanding(stored, incoming, linked.members.list, versions);
   const lists = {} as Planning['lists'];
   for (const collection of COLLECTIONS) {
-    linked[collection] = await matchByLink({ stored, incoming, pace }, collection);
+    const said = { versions: versions[collection], origin: standing.origin };
+    linked[collection] ??= await matchByLink(reading, collection, said);
     lists[collection] = linked[collection].list;
   }
-  const versions = await versionsOf(incoming, pace);
-  const standing = await findStanding(stored, incoming, lists.members, versions);
   const planning: Planning = {
     ...request,
     stored,
     lists,
     versions,
     standing,
+    frontSpan: await findFrontSpan(incoming, pace),
     findings: new Findings(incoming.findings),
     moves: new Map(),
     restoredMembers: new Set(),
@@ -129,7 +135,7 @@ export async function workOutPlan(
     format: incoming.format,
     producer: incoming.producer,
     fileTime: incoming.fileTime,
-    span: await findSpan(incoming, pace),
+    span: await findSpan(incoming, planning.frontSpan, pace),
     counts: countOutcomes(planning, history, photos),
     findings: planning.findings.list(),
     members: withWhoStaysOut(planning, members),

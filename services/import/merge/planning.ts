@@ -1,6 +1,6 @@
 import type { RecordKind } from '@/services/records/registry';
 import type { Collection } from '@/types/import-link';
-import type { Instant } from '@/types/model';
+import type { Instant, TimeRange } from '@/types/model';
 import type { Pace } from '@/utils/pace';
 
 import { type ImportChoices, isRestored, isTaken } from '../choices';
@@ -8,7 +8,6 @@ import type { Findings } from '../findings';
 import type { Incoming } from '../incoming';
 import type { DeletedRecord, Difference, MemberOutcome } from '../preview';
 import type { Versions } from './differences/versions';
-import type { Link } from './links';
 import type { ListPlan } from './list-plan';
 import type { Standing } from './standing';
 import type { StoredRecords } from './stored-records';
@@ -26,6 +25,7 @@ export type Planning = {
   pace: Pace;
   versions: Versions;
   standing: Standing;
+  frontSpan: TimeRange & { runsOn: boolean };
   lists: Record<Collection, ListPlan>;
   /** By place in the file: members whose match was changed, and what goes with them. */
   moves: Map<number, NonNullable<MemberOutcome['moves']>>;
@@ -58,11 +58,11 @@ export function comparesAll({ incoming, choices }: Planning): boolean {
 }
 
 /** Whether a record that is here may differ in a way that the user has not seen yet. */
-export function needsComparing(
-  planning: Planning,
-  link: Link | undefined,
-  version: string | undefined,
-): boolean {
-  if (!link || link.version === null || comparesAll(planning)) return true;
-  return planning.standing.isNews && link.version !== version;
+export function needsComparing(planning: Planning, collection: Collection, index: number): boolean {
+  if (comparesAll(planning)) return true;
+  const list = planning.lists[collection];
+  if (list.unchangedIds[index]) return false;
+  const version = list.linkAt(index)?.version ?? null;
+  if (version === null) return true;
+  return planning.standing.isNews && version !== planning.versions[collection][index];
 }

@@ -3,7 +3,6 @@ import { EACH_LINK } from '@/services/records/link-blocks';
 
 import type { Incoming } from '../incoming';
 import type { Versions } from './differences/versions';
-import type { Link } from './links';
 import type { ListPlan } from './list-plan';
 import type { StoredRecords } from './stored-records';
 
@@ -28,8 +27,8 @@ function findOrigin(
   members: ListPlan,
 ): number | null {
   // A custom front may be one that its reader made up, with one key in every system's file.
-  const linked = members.links.filter(
-    (link, index): link is Link => link !== undefined && !inFile[index]!.isCustomFront,
+  const linked = inFile.flatMap(({ isCustomFront }, index) =>
+    isCustomFront ? [] : (members.linkAt(index) ?? []),
   );
   const origin = linked.find((link) => link.origin !== null)?.origin ?? null;
   const missing = members.absentLinks.filter((link) => link.origin === origin);
@@ -74,6 +73,6 @@ export async function findStanding(
   const isSeen = files.some(
     ([earlier]) => earlier === fingerprint || outlines.inOtherLanguages.includes(earlier),
   );
-  const isKnown = members.links.some(Boolean);
+  const isKnown = incoming.members.some((_, index) => members.linkAt(index));
   return { origin, isKnown, isLatest, isNews: isLatest && !isSeen, profileVersion };
 }

@@ -6,8 +6,15 @@ import {
   type LinkList,
   listBlocks,
   readBlock,
+  readIfUnchanged,
+  type Brought,
 } from '@/services/records/link-blocks';
 import type { Pace } from '@/utils/pace';
+
+type StoredBlock = {
+  read(): Promise<FoundLink[]>;
+  readIfUnchanged(brought: Brought): Promise<string[] | null>;
+};
 
 /** What is here, as the merge reads it. Replace plans against nothing, so it has no session. */
 export class StoredRecords {
@@ -21,14 +28,21 @@ export class StoredRecords {
   }
 
   /** In the order in which they were written. */
-  async links(list: LinkList): Promise<FoundLink[]> {
+  async *linkBlocks(list: LinkList): AsyncGenerator<StoredBlock> {
     const { session, pace } = this;
-    if (!session) return [];
-    const links: FoundLink[] = [];
+    if (!session) return;
     for (const id of await listBlocks(session, list)) {
-      links.push(...(await readBlock(session, list.collection, id)));
+      yield {
+        read: () => readBlock(session, list.collection, id),
+        readIfUnchanged: (brought) => readIfUnchanged(session, list.collection, id, brought),
+      };
       await pace.breathe();
     }
+  }
+
+  async links(list: LinkList): Promise<FoundLink[]> {
+    const links: FoundLink[] = [];
+    for await (const block of this.linkBlocks(list)) links.push(...(await block.read()));
     return links;
   }
 

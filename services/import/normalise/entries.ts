@@ -41,18 +41,7 @@ function cutStatus({ findings }: Job, entry: PendingEntry, status: string): void
   findings.repaired('frontEntries', 'importing.repaired.statusCut');
 }
 
-/** The file's front history, oldest first, and the comments that found no entry to go on. */
-export async function normaliseEntries(
-  job: Job,
-  roster: Roster,
-): Promise<{ entries: LongList<IncomingEntry>; looseComments: SourceJournalEntry[] }> {
-  const pending = new PendingEntries(job.data);
-  await addSwitchLog(job, roster, pending);
-  await addIntervals(job, roster, pending);
-  const sorted = await sortByTime(pending.all, ({ startAt }) => startAt, job.pace);
-  const entries = await endEarlierOpenEntries(job, sorted);
-  const looseComments = await addComments(job, pending, entries);
-
+async function settleRolesAndStatuses(job: Job, entries: LongList<PendingEntry>): Promise<void> {
   let primaryUntil = -Infinity;
   await job.pace.each(entries, ({ startAt, endAt, isPrimary, status }, index) => {
     isPrimary ??= toChange(entries, index).isPrimary = startAt >= primaryUntil;
@@ -61,6 +50,26 @@ export async function normaliseEntries(
       cutStatus(job, toChange(entries, index), status);
     }
   });
+}
+
+/** The file's front history, oldest first, and the comments that found no entry to go on. */
+export async function normaliseEntries(
+  job: Job,
+  roster: Roster,
+): Promise<{ entries: LongList<IncomingEntry>; looseComments: SourceJournalEntry[] }> {
+  const pending = new PendingEntries(job.data);
+  await addSwitchLog(job, roster, pending);
+  await addIntervals(job, roster, pending);
+  // What comes of a log of switches is in order, and has its roles and no status.
+  const isTidy = job.data.intervals.length === 0;
+  const entries = isTidy
+    ? pending.all
+    : await endEarlierOpenEntries(
+        job,
+        await sortByTime(pending.all, ({ startAt }) => startAt, job.pace),
+      );
+  const looseComments = await addComments(job, pending, entries);
+  if (!isTidy) await settleRolesAndStatuses(job, entries);
   // Every flag is decided by now, and a copy of each entry would only cost memory.
   return { entries: entries as LongList<IncomingEntry>, looseComments };
 }

@@ -27,6 +27,9 @@ export function idKey({ ids, systemId }: SourceData, id: string | null | undefin
 /** Gives each record of one list a key that no other in it has. */
 export class KeyMaker<T extends { id?: string | null }> {
   private readonly placeOf: Pick<IdPlaces, 'get' | 'set'>;
+  /** Ids that an app counts up cannot repeat. They wait here, by place, until one is out of order. */
+  private rising: string[] | null;
+  private highest = '';
   private readonly repeats = new Map<string, number>();
 
   constructor(
@@ -36,17 +39,24 @@ export class KeyMaker<T extends { id?: string | null }> {
     /** What stays put in a record that has no lasting id. */
     private readonly keyFromContent: (record: T) => string,
   ) {
-    this.placeOf = job.data.ids === 'ours' ? new IdPlaces() : new Map();
+    const areOurs = job.data.ids === 'ours';
+    this.placeOf = areOurs ? new IdPlaces() : new Map();
+    this.rising = areOurs ? null : new Array<string>(records.length);
   }
 
   /** For a key that a record of the same type has from elsewhere. */
   reserve(key: string): void {
+    this.stopRising();
     this.placeOf.set(key, ELSEWHERE);
   }
 
   /** Null for a row that the file holds twice, id and all: it is reported, and is to be skipped. */
   keyFor(record: T, place: number): string | null {
     let key = idKey(this.job.data, record.id) ?? this.keyFromContent(record);
+    if (this.rising) {
+      if (key > this.highest) return (this.highest = this.rising[place] = key);
+      this.stopRising();
+    }
     const first = this.placeOf.get(key);
     if (first !== undefined) {
       const earlier = first !== ELSEWHERE && this.records.at(first);
@@ -58,6 +68,11 @@ export class KeyMaker<T extends { id?: string | null }> {
     }
     this.placeOf.set(key, place);
     return key;
+  }
+
+  private stopRising(): void {
+    this.rising?.forEach((key, place) => this.placeOf.set(key, place));
+    this.rising = null;
   }
 
   /** Namesakes, and different rows under one id, are told apart by their place in the file. */

@@ -33,13 +33,15 @@ function linkMaker(
 ): (record: Keyed, index: number) => ImportLink | null {
   const { standing, history, lists } = writer.decisions;
   const { origin, isNews } = standing;
-  const { ids, fates, links, isLeftOut } = lists[collection];
+  const list = lists[collection];
+  const { ids, fates, unchangedIds, isLeftOut } = list;
   const [newIds, versions] = [writer.ids[collection], writer.decisions.versions[collection]];
   const ofHistory = collection === 'frontEntries' ? history.links : undefined;
 
   function matched(key: string, index: number): ImportLink | null {
-    const earlier = links[index];
     let link = ofHistory?.get(index);
+    if (!link && unchangedIds[index]) return null;
+    const earlier = list.linkAt(index);
     if (!link) {
       if (fates[index] !== 'alreadyHere' || ids[index] === null) return null;
       link = earlier ?? { recordId: ids[index]!, outcome: LINK_OUTCOME.found, guessedEnd: null };
@@ -72,11 +74,16 @@ function linkMaker(
 
 async function writeListLinks(writer: Writer, collection: Collection): Promise<void> {
   const { session, incoming, decisions } = writer;
-  const { rewrittenLinks, forgottenKeys } = decisions.lists[collection];
+  const { rewrittenLinks, forgottenKeys, firstChanged } = decisions.lists[collection];
   const stored = new LinkWriter(session, { source: incoming.source, collection });
   const add = (links: ImportLink[]): Promise<void> => stored.add(links);
   await stored.forget(forgottenKeys);
-  await writer.send<Keyed, ImportLink>(incoming[collection], linkMaker(writer, collection), add);
+  await writer.send<Keyed, ImportLink>(
+    incoming[collection],
+    linkMaker(writer, collection),
+    add,
+    firstChanged,
+  );
   await writer.send(
     [...rewrittenLinks.values()],
     (link) => ({ ...link, origin: link.origin ?? decisions.standing.origin }),

@@ -41,9 +41,13 @@ export class Writer {
     for (const collection of COLLECTIONS) {
       const { fates, ids: matched, formerIds } = this.decisions.lists[collection];
       const records: LongList<Keyed> = this.incoming[collection];
-      const ids = await this.pace.map(records, ({ key }, index) => {
-        if (fates[index] !== 'new') return fates[index] === 'alreadyHere' ? matched[index]! : null;
-        return keepsIds && !(collection === 'members' && membersHere.has(key)) ? key : this.newId();
+      const ids = matched.slice();
+      const newId = (index: number): string => {
+        const key = keepsIds && records.at(index)!.key;
+        return key && !(collection === 'members' && membersHere.has(key)) ? key : this.newId();
+      };
+      await this.pace.each(fates, (fate, index) => {
+        if (fate !== 'alreadyHere') ids[index] = fate === 'new' ? newId(index) : null;
       });
       // An entry's former id may have been that of another app's entry, with other times.
       for (const [id, index] of keepsIds || collection === 'frontEntries' ? [] : formerIds) {
@@ -106,6 +110,7 @@ export class Writer {
     items: LongList<T>,
     toValue: (item: T, index: number) => Value | null,
     store: (values: Value[]) => Promise<unknown>,
+    from = 0,
   ): Promise<void> {
     await inChunks(
       items,
@@ -115,6 +120,7 @@ export class Writer {
         this.pace.progress((this.itemsDone + done) / this.itemsInAll);
       },
       this.pace,
+      from,
     );
     this.itemsDone += items.length;
   }

@@ -32,6 +32,11 @@ function plainValue(kind: FieldKind, value: unknown): Fact['value'] | null {
 function fieldAspect(field: Field): Aspect {
   const { name, incomingName, kind, isNullable, fallback } = field;
   const collection = collectionOf(field);
+  const readValue: Required<Aspect>['readValue'] = (record, keyOf) => {
+    const raw = record[incomingName];
+    if (!raw && raw !== 0) return null;
+    return collection ? keyOf({ collection, target: raw as Target }) : plainValue(kind, raw);
+  };
   return {
     name,
     kind,
@@ -39,11 +44,10 @@ function fieldAspect(field: Field): Aspect {
     canBeCleared:
       kind !== 'photo' &&
       (isNullable || fallback !== undefined || name === 'title' || kind === 'flag'),
+    readValue,
     read(record, keyOf) {
-      const raw = record[incomingName];
-      if (raw === null || raw === undefined || raw === '' || raw === false) return [];
-      const mentions = collection && { collection, target: raw as Target };
-      const value = mentions ? keyOf(mentions) : plainValue(kind, raw);
+      const value = readValue(record, keyOf);
+      const mentions = collection && { collection, target: record[incomingName] as Target };
       return value === null ? [] : [{ item: '', value, mentions }];
     },
     copy(from, to) {

@@ -65,8 +65,8 @@ async function compareList(
   collection: Collection,
   names: Map<unknown, string>,
 ): Promise<void> {
-  const { stored, incoming, lists, versions, edits, pace } = planning;
-  const { ids, fates, links } = lists[collection];
+  const { stored, incoming, lists, edits, pace } = planning;
+  const { ids, fates } = lists[collection];
   const records: LongList<Values> = incoming[collection];
   const kind = RECORDS[collection];
   const mentionsAffected = createMentionTest(planning, collection);
@@ -76,11 +76,7 @@ async function compareList(
   const places: number[] = [];
   await pace.each(records, (record, index) => {
     if (fates[index] !== 'alreadyHere' || ids[index] === NOT_SURE_ID) return;
-    if (
-      needsComparing(planning, links[index], versions[collection][index]) ||
-      mentionsAffected(record)
-    )
-      places.push(index);
+    if (needsComparing(planning, collection, index) || mentionsAffected(record)) places.push(index);
   });
 
   for (let start = 0; start < places.length; start += RECORDS_AT_ONCE) {
@@ -92,7 +88,7 @@ async function compareList(
     );
     await readMentionedNames(planning, collection, [...here.values()], names);
     await pace.each(some, (index) => {
-      const [id, link, record] = [ids[index]!, links[index], records.at(index)!];
+      const [id, link, record] = [ids[index]!, lists[collection].linkAt(index), records.at(index)!];
       const theirs = said(record, index);
       const ours = here.get(id);
       // A stand-in for someone whom the file no longer has knows nothing about them.

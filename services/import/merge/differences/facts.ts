@@ -29,6 +29,8 @@ export type Aspect = {
   canBeCleared: boolean;
   /** For a list, one fact for each of its items, in order. */
   read(record: Values, keyOf: KeyOf): Fact[];
+  /** Set for a plain field: the value of its one fact, which is quicker to get than the fact. */
+  readValue?(record: Values, keyOf: KeyOf): Fact['value'] | null;
   /** Makes `to` say about these items what `from` says, which may be nothing. */
   copy(from: Values, to: Values, items: string[], keyOf: KeyOf): void;
   /** Set for a list that follows the file's order once its items do. */

@@ -88,21 +88,31 @@ class VersionMaker {
   }
 
   ofRecords(kind: RecordKind): (record: Values) => string {
-    const aspects = aspectsOf(kind);
-    const names = aspects.map(({ name }) => hashOf(name));
-    return (record) => {
-      let version = '';
-      let all = 0;
-      for (let place = 0; place < aspects.length; place++) {
-        const facts = aspects[place]!.read(record, this.keyOf);
-        for (let at = 0; at < facts.length; at++) {
-          const { item, value, mentions } = facts[at]!;
-          const name = item ? hashOf(item, names[place]) : names[place]!;
-          const hash = mentions ? this.hashOfKey(value) : hashOf(value);
-          all = hashNumber(hash ^ name, all);
-          version += toToken(name, hash);
-        }
+    let version = '';
+    let all = 0;
+    const add = (name: number, hash: number): void => {
+      all = hashNumber(hash ^ name, all);
+      version += toToken(name, hash);
+    };
+    const { keyOf } = this;
+    const adders = aspectsOf(kind).map(({ name, kind: fieldKind, read, readValue }) => {
+      const nameHash = hashOf(name);
+      if (!readValue) {
+        return (record: Values): void => {
+          for (const { item, value } of read(record, keyOf))
+            add(item ? hashOf(item, nameHash) : nameHash, hashOf(value));
+        };
       }
+      return (record: Values): void => {
+        const value = readValue(record, keyOf);
+        if (value !== null)
+          add(nameHash, fieldKind === 'reference' ? this.hashOfKey(value) : hashOf(value));
+      };
+    });
+    return (record) => {
+      version = '';
+      all = 0;
+      for (let place = 0; place < adders.length; place++) adders[place]!(record);
       this.texts = (this.texts + all) | 0;
       return version;
     };

@@ -37,7 +37,7 @@ function addPieces(merge: HistoryMerge, index: number, spans: TimeRange[], roles
   const own = brought.get(index) ?? [];
   const former = own.filter((ours) => !stays(ours));
   const { status, notes } = own[0] ?? entry;
-  const link = lists.frontEntries.links[index];
+  const link = lists.frontEntries.linkAt(index);
   const keepsId =
     incoming.source === OWN_SOURCE &&
     own.length === 0 &&
@@ -100,13 +100,17 @@ export async function addTime(merge: HistoryMerge): Promise<number[]> {
 
   const { from, to } = extentOf(here.values());
   const ofSharing = new Map<number, number[]>();
-  await pace.each(incoming.frontEntries, ({ member, startAt, endAt }, index) => {
-    const isNew = list.fates[index] === 'new';
-    if (!isNew && !wanted.has(index)) return;
-    if (sharing.has(member)) return addToGroup(ofSharing, member, index);
-    const meetsNothing = endAt !== null && (endAt <= from || startAt >= to);
-    if (!isNew || !meetsNothing || roles.areReworked) add(index);
-  });
+  await pace.each(
+    incoming.frontEntries,
+    ({ member, startAt, endAt }, index) => {
+      const isNew = list.fates[index] === 'new';
+      if (!isNew && !wanted.has(index)) return;
+      if (sharing.has(member)) return addToGroup(ofSharing, member, index);
+      const meetsNothing = endAt !== null && (endAt <= from || startAt >= to);
+      if (!isNew || !meetsNothing || roles.areReworked) add(index);
+    },
+    wanted.size > 0 ? 0 : list.firstChanged,
+  );
   // One member after the other, so that each finds the time of those before.
   for (const places of ofSharing.values()) await pace.each(places, add);
   return reshaped;

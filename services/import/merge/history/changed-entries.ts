@@ -60,7 +60,7 @@ function newsOf(merge: HistoryMerge, index: number, link: Link): { role: boolean
 function differs(merge: HistoryMerge, index: number, own: EntryHere[], time: MemberTime): boolean {
   const { incoming, lists, here } = merge;
   const entry = incoming.frontEntries.at(index)!;
-  const link = lists.frontEntries.links[index]!;
+  const link = lists.frontEntries.linkAt(index)!;
   const news = newsOf(merge, index, link);
   if (news.role && own.some(({ isPrimary }) => isPrimary !== entry.isPrimary)) return true;
   if (!news.times) return false;
@@ -86,7 +86,7 @@ function offerTimes(merge: HistoryMerge, index: number, own: EntryHere[]): boole
   const { incoming, lists, here, names } = merge;
   const entry = incoming.frontEntries.at(index)!;
   const person = personOf(merge, index);
-  const first = own[0] ?? here.get(lists.frontEntries.links[index]!.recordId);
+  const first = own[0] ?? here.get(lists.frontEntries.linkAt(index)!.recordId);
   const to = Math.max(first?.to ?? 0, ...own.map((ours) => ours.to));
   return offerDifference(merge, {
     key: `frontEntries/${entry.key}/times`,
@@ -103,15 +103,15 @@ function offerTimes(merge: HistoryMerge, index: number, own: EntryHere[]): boole
 
 /** Gives the entries here that are to be released, once everything has been compared as it is now. */
 export async function compareLinkedEntries(merge: HistoryMerge): Promise<EntryHere[]> {
-  const { incoming, lists, versions, standing, brought, wanted, taken, replaced, pace } = merge;
-  const { fates, links } = lists.frontEntries;
+  const { incoming, lists, standing, brought, wanted, taken, replaced, pace } = merge;
+  const { fates } = lists.frontEntries;
   const timeOf = timeHereNow(merge);
   const toRelease: EntryHere[] = [];
 
   await pace.each(merge.revisited, (index) => {
     const entry = incoming.frontEntries.at(index)!;
     const span = spanOf(entry);
-    const link = links[index];
+    const link = lists.frontEntries.linkAt(index);
     const time = timeOf(personOf(merge, index));
     if (fates[index] === 'deletedHere') {
       // Its time may live on in an entry that it was joined with.
@@ -125,7 +125,7 @@ export async function compareLinkedEntries(merge: HistoryMerge): Promise<EntryHe
     const guess = standingGuess(link!, own, time);
     const grows = guess !== null && standing.isNews && span.to > guess;
     if (grows) addToGroup(wanted, index, { from: Math.max(guess, span.from), to: span.to });
-    if (!grows && !needsComparing(merge, link, versions.frontEntries[index])) return;
+    if (!grows && !needsComparing(merge, 'frontEntries', index)) return;
 
     if (differs(merge, index, own, time)) {
       if (!offerTimes(merge, index, own)) return;

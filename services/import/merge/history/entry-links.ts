@@ -17,7 +17,7 @@ function guessAfter(
   if (end !== undefined) return end === Infinity ? null : end;
   const isKnownNow = standing.isNews && incoming.frontEntries.at(index)!.endAt !== null;
   const runsHere = brought.get(index)?.some((ours) => ours.to === Infinity && stays(ours));
-  return isKnownNow || runsHere ? null : (lists.frontEntries.links[index]?.guessedEnd ?? null);
+  return isKnownNow || runsHere ? null : (lists.frontEntries.linkAt(index)?.guessedEnd ?? null);
 }
 
 /** `whileRunning` is the entry's earlier link, if the file still has the entry running. */
@@ -40,7 +40,7 @@ export async function linkEntries(
 
   await pace.each(places, (index) => {
     const entry = incoming.frontEntries.at(index)!;
-    const earlier = list.links[index];
+    const earlier = list.linkAt(index);
     const own =
       brought.get(index)?.filter((ours) => stays(ours) && here.get(ours.id) === ours) ?? [];
     const guessedEnd = guessAfter(merge, index);

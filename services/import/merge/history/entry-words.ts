@@ -31,7 +31,7 @@ export async function compareWords(
         ? { status: first.status, notes: first.notes }
         : { status: theirs.status && first.status, notes: theirs.notes && first.notes },
       theirs,
-      remembered: lists.frontEntries.links[index]?.version ?? null,
+      remembered: lists.frontEntries.linkAt(index)?.version ?? null,
       isOwnedByFile,
     }) as Partial<Words> | null;
     if (!values) return;

@@ -10,7 +10,7 @@ import { ALLOWANCE } from './spans';
 import { isNewlyGone, linksDeletedThere, speaksOfRemovals } from '../differences/removed-records';
 import { type Link, PIECE_MARK, wasBrought } from '../links';
 import type { Target } from '../list-plan';
-import { needsComparing, type Planning } from '../planning';
+import { comparesAll, needsComparing, type Planning } from '../planning';
 
 /** "Entry" is the file's, known by its place in the file's list. Ours are `EntryHere`. */
 export type HistoryMerge = Planning & {
@@ -104,8 +104,10 @@ async function relate(
     ours.isSameSource = true;
     addToGroup(brought, index, ours);
   }
+  const { unchangedIds } = lists.frontEntries;
   await pace.each(here.size > 0 ? incoming.frontEntries : [], ({ key }, index) => {
-    const link = lists.frontEntries.links[index];
+    const id = unchangedIds[index];
+    const link = (!id || here.has(id)) && lists.frontEntries.linkAt(index);
     if (link) claim(link, index);
     if (pieces.size > 0) for (const piece of pieces.get(key) ?? []) claim(piece, index);
   });
@@ -113,8 +115,9 @@ async function relate(
 
 /** Reads only as much of the history here as the file's new and changed entries reach back. */
 export async function startHistoryMerge(planning: Planning): Promise<HistoryMerge> {
-  const { stored, incoming, lists, versions, moves, pace } = planning;
-  const { fates, links } = lists.frontEntries;
+  const { stored, incoming, lists, moves, pace } = planning;
+  const { fates, unchangedIds } = lists.frontEntries;
+  const leavesUnchanged = moves.size === 0 && !comparesAll(planning);
   const { pieces, others } = await sortAbsentLinks(planning);
   const goneLinks = linksDeletedThere(planning, 'frontEntries').concat(
     speaksOfRemovals(planning, 'frontEntries')
@@ -130,17 +133,19 @@ export async function startHistoryMerge(planning: Planning): Promise<HistoryMerg
   const runningInFile: number[] = [];
   let earliest = Infinity;
   let earliestRunning = Infinity;
-  await pace.each(incoming.frontEntries, ({ key, member, startAt, endAt }, index) => {
+  await pace.each(incoming.frontEntries, (entry, index) => {
+    if (leavesUnchanged && unchangedIds[index] && entry.endAt !== null) return;
+    const { key, member, startAt, endAt } = entry;
     if (fates[index] === 'leftOut' || !memberStays[member]) return;
     if (endAt === null) {
       runningInFile.push(index);
       earliestRunning = Math.min(earliestRunning, startAt);
     }
     if (fates[index] !== 'new') {
-      const link = links[index];
+      const link = lists.frontEntries.linkAt(index);
       const isSettled =
         link?.isAlive && link.guessedEnd === null && endAt !== null && !moves.has(member);
-      if (isSettled && !needsComparing(planning, link, versions.frontEntries[index])) return;
+      if (isSettled && !needsComparing(planning, 'frontEntries', index)) return;
       revisited.push(index);
       if (link?.isAlive) ids.push(link.recordId);
       for (const { recordId } of pieces.get(key) ?? []) ids.push(recordId);

@@ -38,7 +38,7 @@ const NOTHING: HistoryPlan = {
 };
 
 export async function planHistory(planning: Planning): Promise<HistoryPlan> {
-  const { lists, choices, versions } = planning;
+  const { lists, choices } = planning;
   const list = lists.frontEntries;
   if (list.isLeftOut) return NOTHING;
   const merge = await startHistoryMerge(planning);
@@ -52,8 +52,7 @@ export async function planHistory(planning: Planning): Promise<HistoryPlan> {
   // 2. The questions are put to the history as it is, so that no answer changes another question.
   const frontQuestion = askAboutFront(merge);
   const changed = merge.revisited.filter(
-    (index) =>
-      list.ids[index] && needsComparing(merge, list.links[index], versions.frontEntries[index]),
+    (index) => list.ids[index] && needsComparing(merge, 'frontEntries', index),
   );
   await compareWords(merge, changed, counterparts);
   const toRelease = (await compareLinkedEntries(merge)).concat(await listGoneEntries(merge));
@@ -76,7 +75,7 @@ export async function planHistory(planning: Planning): Promise<HistoryPlan> {
   );
   const looked = new Set([
     ...merge.revisited.filter(
-      (index) => list.ids[index] || list.links[index]?.recordId === NO_RECORD,
+      (index) => list.ids[index] || list.linkAt(index)?.recordId === NO_RECORD,
     ),
     ...sameFronts,
     ...reshaped,

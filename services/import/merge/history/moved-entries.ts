@@ -65,7 +65,7 @@ export async function moveEntries(merge: HistoryMerge): Promise<void> {
     if (own.length > 0) return addToGroup(merge.wanted, index, { from: startAt, to });
     brought.delete(index);
     list.match(index, null);
-    list.links[index] = undefined;
+    list.setLink(index, undefined);
   });
   merge.revisited = merge.revisited.filter((index) => !list.isNew(index));
 }

@@ -23,12 +23,8 @@ export async function drawHistory(
   const { incoming, lists, here, freed, pace } = merge;
   const { frontEntries, fileTime } = incoming;
   const { fates } = lists.frontEntries;
-  let [from, to] = [Infinity, -Infinity];
-  await pace.each(frontEntries, ({ startAt, endAt }) => {
-    const end = endAt ?? Math.max(fileTime, startAt);
-    if (startAt < from) from = startAt;
-    if (end > to) to = end;
-  });
+  const { from, to: lastSwitch, runsOn } = merge.frontSpan;
+  const to = runsOn ? Math.max(lastSwitch, fileTime) : lastSwitch;
   if (to <= from) return { history: [], disagreeingMs: 0 };
 
   const width = Math.ceil((to - from) / BUCKETS);

@@ -25,7 +25,7 @@ async function reworkInferredRoles({
 }: HistoryMerge): Promise<Set<number>> {
   const endOf = (index: number): number =>
     runningEnds.get(index) ??
-    (wanted.has(index) ? null : lists.frontEntries.links[index]?.guessedEnd) ??
+    (wanted.has(index) ? null : lists.frontEntries.linkAt(index)?.guessedEnd) ??
     Infinity;
   const changed = new Set<number>();
   if (!incoming.lacksRoles || runningInFile.every((index) => endOf(index) === Infinity))

@@ -13,7 +13,7 @@ const FORGOTTEN_AFTER = 7 * DAY;
 /** Up to when the entry has come over already, so that no answer may end it earlier. */
 export function timeSettled({ incoming, lists, brought }: HistoryMerge, index: number): Instant {
   const ends = (brought.get(index) ?? []).map(({ to }) => to).filter(Number.isFinite);
-  const guess = lists.frontEntries.links[index]?.guessedEnd ?? -Infinity;
+  const guess = lists.frontEntries.linkAt(index)?.guessedEnd ?? -Infinity;
   return Math.max(incoming.frontEntries.at(index)!.startAt, guess, ...ends);
 }
 

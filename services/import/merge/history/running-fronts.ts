@@ -18,11 +18,11 @@ function offerLeftOutAgain({
   incoming,
 }: HistoryMerge): Set<number> {
   const leftOut = runningInFile.filter((index) => {
-    const { fates, links } = lists.frontEntries;
+    const { fates } = lists.frontEntries;
     return (
       standing.isLatest &&
       fates[index] === 'alreadyHere' &&
-      links[index]?.recordId === NO_RECORD &&
+      lists.frontEntries.linkAt(index)?.recordId === NO_RECORD &&
       !wanted.has(index)
     );
   });
