@@ -17,7 +17,7 @@ export class Cancelled extends AppError {
 
 const LONGEST_RUN_MS = 20;
 // Reading the clock for every record would cost more than most records do.
-const ITEMS_PER_LOOK = 128;
+const ITEMS_PER_LOOK = 256;
 
 /** Lets long work share the one thread with the screen, and stop when it is cancelled. */
 export class Pace {

@@ -1,4 +1,5 @@
-import { open, stat } from 'node:fs/promises';
+import { closeSync, openSync, readSync } from 'node:fs';
+import { stat } from 'node:fs/promises';
 
 import type { PickedFile } from './picked-file';
 
@@ -8,12 +9,11 @@ export async function fileFromPath(path: string): Promise<PickedFile> {
     sizeBytes: size,
     async read(start, end) {
       const bytes = new Uint8Array(Math.max(0, Math.min(end, size) - start));
-      const handle = await open(path);
+      const handle = openSync(path, 'r');
       try {
-        const { bytesRead } = await handle.read(bytes, 0, bytes.length, start);
-        return bytes.subarray(0, bytesRead);
+        return bytes.subarray(0, readSync(handle, bytes, 0, bytes.length, start));
       } finally {
-        await handle.close();
+        closeSync(handle);
       }
     },
   };

@@ -1,6 +1,7 @@
 import type { PickedFile } from '@/services/device/picked-file';
 import type { Pace } from '@/utils/pace';
 
+import type { LongListReading } from './file/json';
 import type { JsonDocument } from './file/json-document';
 import type { Zip } from './file/zip';
 import type { SourceData } from './source-data';
@@ -28,6 +29,8 @@ export interface Format<Result = SourceData> {
   /** A document on its own, or one found anywhere in a zip. */
   json?: {
     matches(json: Row): boolean;
+    /** Condenses the items under one key as they are parsed, so that they are never all held. */
+    longList?: LongListReading;
     read(json: Row, reading: Reading, place: ZipPlace | null): Promise<Result>;
   };
   /** A document that says at its start what it is, and is read without being held whole. */

@@ -3,9 +3,8 @@ import type { PickedFile } from '@/services/device/picked-file';
 import { Pace } from '@/utils/pace';
 
 import { type Content, contentOf, toFile } from './file/content';
-import { formatOfJson, identify } from './file/identify';
+import { formatOfJson, identify, readDocument } from './file/identify';
 import { openGzip } from './file/inflate';
-import { readJsonEntry } from './file/json';
 import { readStreamed } from './file/json-document';
 import { openProtected } from './file/passphrase';
 import { isUnreadable, unreadable } from './file/unreadable';
@@ -111,7 +110,7 @@ async function readContent(
     case 'streamed':
       return readStreamed(content, format.streamed!, reading, around.place);
     case 'json': {
-      const json = await readJsonEntry(content, pace);
+      const json = await readDocument(content, pace);
       const reader = formatOfJson(json)?.json;
       if (!reader) throw unreadable('unknownApp');
       return reader.read(asRow(json), reading, around.place);

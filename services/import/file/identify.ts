@@ -3,7 +3,7 @@ import { strFromU8 } from 'fflate';
 import type { Pace } from '@/utils/pace';
 
 import { type Content, readHead } from './content';
-import { decoderFor, mayBeJson } from './json';
+import { decoderFor, mayBeJson, readJsonEntry } from './json';
 import type { Format } from '../format';
 import { FORMATS } from '../formats';
 import type { ReadFile } from '../incoming';
@@ -40,4 +40,22 @@ export async function identify(content: Content, pace: Pace): Promise<Identity> 
 
 export function formatOfJson(json: unknown): Format<ReadFile> | undefined {
   return isRow(json) ? FORMATS.find((format) => format.json?.matches(json)) : undefined;
+}
+
+/** A whole document, with its long list condensed by the format that it turns out to be of. */
+export async function readDocument(content: Content, pace: Pace): Promise<unknown> {
+  const condensedBy = new Set<Format<ReadFile>>();
+  const longLists = FORMATS.flatMap((format) => {
+    const list = format.json?.longList;
+    if (!list) return [];
+    const condense = (item: unknown): unknown => {
+      const condensed = list.condense(item);
+      if (condensed !== item) condensedBy.add(format);
+      return condensed;
+    };
+    return { key: list.key, condense };
+  });
+  const json = await readJsonEntry(content, pace, longLists);
+  const isMistaken = [...condensedBy].some((format) => format !== formatOfJson(json));
+  return isMistaken ? readJsonEntry(content, pace) : json;
 }

@@ -58,6 +58,7 @@ describe('a long document', () => {
 it.each([
   ['objects', `${'{"a":'.repeat(100)}1${'}'.repeat(100)}`],
   ['lists', `${'['.repeat(100)}${']'.repeat(100)}`],
+  ['lists in a record', `{"id":${'['.repeat(100)}${']'.repeat(100)}}`],
   ['objects beside numbers', `${'1,'.repeat(100)}${'{"a":'.repeat(100)}1${'}'.repeat(100)}`],
 ])('refuses %s nested too deep among the flat records of a long list', (_, deep) => {
   const flat = '{"id":1},'.repeat(10_000);

@@ -53,20 +53,43 @@ export async function blamingDamage<T>(content: Content, pace: Pace, work: Promi
   }
 }
 
-async function readAll(reader: JsonReader): Promise<unknown> {
+export type LongListReading = { key: string; condense(item: unknown): unknown };
+
+async function readObject(reader: JsonReader, longLists: LongListReading[]): Promise<unknown> {
+  const entries: [string, unknown][] = [];
+  for await (const key of reader.keys()) {
+    const condense = longLists.find((list) => list.key === key)?.condense;
+    if (condense && (await reader.peek()) === '[') {
+      const items: unknown[] = [];
+      for await (const batch of reader.batches())
+        batch.forEach((item) => items.push(condense(item)));
+      entries.push([key, items]);
+    } else {
+      entries.push([key, await reader.value()]);
+    }
+  }
+  return Object.fromEntries(entries);
+}
+
+async function readAll(reader: JsonReader, longLists: LongListReading[]): Promise<unknown> {
   const first = await reader.peek();
   if (!first) throw unreadable('empty');
   if (!mayBeJson(first)) throw unreadable('notJson');
-  const json = await reader.value();
+  const json = await (first === '{' ? readObject(reader, longLists) : reader.value());
   if (await reader.peek()) throw unreadable('brokenJson');
   return json;
 }
 
 /** The whole document of a file or a zip's entry, within the limits, or why it cannot be read. */
-export async function readJsonEntry(content: Content, pace: Pace): Promise<unknown> {
+export async function readJsonEntry(
+  content: Content,
+  pace: Pace,
+  longLists: LongListReading[] = [],
+): Promise<unknown> {
   checkSize(content.sizeBytes, 'json');
   await verifyIfSuspect(content, pace);
-  return blamingDamage(content, pace, readAll(new JsonReader(decodeDocument(content, pace), pace)));
+  const reader = new JsonReader(decodeDocument(content, pace), pace);
+  return blamingDamage(content, pace, readAll(reader, longLists));
 }
 
 export function parseJson(bytes: Uint8Array, pace = new Pace()): Promise<unknown> {

@@ -68,3 +68,11 @@ it('compares an entry that was edited here only when asked to', async () => {
   await add(context, file, { ...TAKE_ALL, comparesAgain: true });
   expect(await historyOf(context)).toEqual(before);
 });
+
+it('knows an entry again by an id that SQLite could not hold as it is', async () => {
+  const context = await createTestContext();
+  const withEnd = (end) => entryList([['Ash', 1, end, { id: 'a\0b\ud83d' }]], { at: end });
+  await add(context, withEnd(2));
+  expect(unchangedIn(await plan(context, withEnd(2)))).toBe(1);
+  expect(listed((await plan(context, withEnd(3))).preview)).toEqual(['change Ash times']);
+});

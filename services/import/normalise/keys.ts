@@ -20,8 +20,9 @@ export function contentKey(...parts: (string | number | null | undefined)[]): st
 /** The key that an id gives, or null where the file's ids do not last. */
 export function idKey({ ids, systemId }: SourceData, id: string | null | undefined): string | null {
   if (!id || ids === 'file-only') return null;
-  // A key that SQLite gave back altered would not be found by the next import.
-  return storable(systemId === null ? id : `${systemId}/${id}`);
+  // Our own become the records' ids again. Others are only kept in JSON, which holds any text.
+  if (ids === 'ours') return storable(id);
+  return systemId === null ? id : `${systemId}/${id}`;
 }
 
 /** Gives each record of one list a key that no other in it has. */

@@ -117,3 +117,9 @@ it('counts what has no home', async () => {
   expect(data.messages[0].body).toBe('[file]');
   expect(findingCounts(data)).toEqual({ medical: 2, planner: 1, attachments: 1, reactions: 2 });
 });
+
+it('keeps all of a row that still has its id from Simply Plural', async () => {
+  const row = { memberIds: ['a'], startTime: 10, endTime: 20, note: 'At the dentist' };
+  const data = await read({ frontHistory: [{ _id: '61d63100f2d3080b420004b9', ...row }] });
+  expect(fronts(data)).toEqual([['10:a', 20, true, 'At the dentist']]);
+});

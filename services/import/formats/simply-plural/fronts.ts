@@ -1,4 +1,5 @@
 import type { SimplyPluralDump } from './dump';
+import type { LongListReading } from '../../file/json';
 import type { SourceComment, SourceData, SourceInterval } from '../../source-data';
 import { asId, asNumeral, asRows, asText, asTime, type Row } from '../toolkit';
 
@@ -18,6 +19,29 @@ function readOldFronters(dump: SimplyPluralDump): SourceInterval[] {
   }));
 }
 
+/** No JSON can hold this, so it tells an interval from a row. */
+const IS_READ = Symbol();
+
+function toInterval(row: Row): SourceInterval & { mark: symbol } {
+  return {
+    mark: IS_READ,
+    id: asId(row._id),
+    member: asId(row.member),
+    start: asTime(row.startTime),
+    end: row.live === true ? 'open' : asTime(row.endTime),
+    status: row.customStatus ? asText(row.customStatus) : null,
+  };
+}
+
+/** Most rows need nothing else from the file, and take a third of the memory as intervals. */
+export const FRONT_HISTORY: LongListReading = {
+  key: 'frontHistory',
+  condense(item) {
+    const row = item as Row | null;
+    return row?._id && !row.custom && !row.comments ? toInterval(row) : item;
+  },
+};
+
 export async function readFronts(
   dump: SimplyPluralDump,
 ): Promise<Pick<SourceData, 'intervals' | 'comments'>> {
@@ -28,18 +52,13 @@ export async function readFronts(
   const customFrontIds = new Set(dump.customFronts.map((row) => asId(row._id)));
 
   const intervals = await dump.pace.map(
-    dump.collection('frontHistory', 'frontEntries'),
+    dump.collection(FRONT_HISTORY.key, 'frontEntries'),
     (row, index) => {
-      const member = asId(row.member);
-      const interval: SourceInterval = {
-        id: asId(row._id),
-        // `custom` is often missing or wrong. It only settles an id that both collections have.
-        member:
-          row.custom === true && customFrontIds.has(member) ? dump.customFrontId(member) : member,
-        start: asTime(row.startTime),
-        end: row.live === true ? 'open' : asTime(row.endTime),
-        status: row.customStatus ? dump.text(row.customStatus) : null,
-      };
+      const interval = row.mark === IS_READ ? (row as SourceInterval) : toInterval(row);
+      if (interval.status) interval.status = dump.text(interval.status);
+      // `custom` is often missing or wrong. It only settles an id that both collections have.
+      if (row.custom === true && customFrontIds.has(interval.member))
+        interval.member = dump.customFrontId(interval.member);
       if (row.comments) {
         interval.row = interval.id ?? `#${index}`;
         for (const comment of asRows(row.comments)) addComment(interval.row, comment);

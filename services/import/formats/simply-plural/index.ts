@@ -1,6 +1,6 @@
 import { readChat } from './chat';
 import { asCollection, createSimplyPluralData, SimplyPluralDump } from './dump';
-import { readFronts } from './fronts';
+import { FRONT_HISTORY, readFronts } from './fronts';
 import { readGroups, readMembers } from './members';
 import { addPhotos, isPhotoZip } from './photos';
 import { readPolls } from './polls';
@@ -59,4 +59,7 @@ async function readZipWithoutData(zip: Zip): Promise<SourceData | null> {
   return data;
 }
 
-export const simplyPlural: Format = { json: { matches, read }, readZipWithoutData };
+export const simplyPlural: Format = {
+  json: { matches, read, longList: FRONT_HISTORY },
+  readZipWithoutData,
+};
