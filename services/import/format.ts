@@ -30,7 +30,7 @@ export interface Format<Result = SourceData> {
   json?: {
     matches(json: Row): boolean;
     /** Condenses the items under one key as they are parsed, so that they are never all held. */
-    longList?: LongListReading;
+    longList?(): LongListReading;
     read(json: Row, reading: Reading, place: ZipPlace | null): Promise<Result>;
   };
   /** A document that says at its start what it is, and is read without being held whole. */

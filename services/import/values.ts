@@ -37,6 +37,12 @@ export function asText(value: unknown): string | null {
 /** Ids are compared as text, whether the file has strings or numbers. */
 export const asId = asText;
 
+/** Gives an `asId` that has one string for each id. JSON.parse gives every record its own copy. */
+export function createSharedIds(): typeof asId {
+  const ids = new Map<unknown, string | null>();
+  return (value) => ids.get(value) ?? ids.set(value, asId(value)).get(value) ?? null;
+}
+
 const isFilledText = (value: unknown): boolean => typeof value === 'string' && value !== '';
 
 /** The texts or ids in a list. A clean list is not copied. */

@@ -46,7 +46,7 @@ export function formatOfJson(json: unknown): Format<ReadFile> | undefined {
 export async function readDocument(content: Content, pace: Pace): Promise<unknown> {
   const condensedBy = new Set<Format<ReadFile>>();
   const longLists = FORMATS.flatMap((format) => {
-    const list = format.json?.longList;
+    const list = format.json?.longList?.();
     if (!list) return [];
     const condense = (item: unknown): unknown => {
       const condensed = list.condense(item);

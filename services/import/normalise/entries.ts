@@ -60,16 +60,15 @@ export async function normaliseEntries(
   const pending = new PendingEntries(job.data);
   await addSwitchLog(job, roster, pending);
   await addIntervals(job, roster, pending);
-  // What comes of a log of switches is in order, and has its roles and no status.
-  const isTidy = job.data.intervals.length === 0;
-  const entries = isTidy
+  const entries = pending.areTidy
     ? pending.all
     : await endEarlierOpenEntries(
         job,
         await sortByTime(pending.all, ({ startAt }) => startAt, job.pace),
       );
   const looseComments = await addComments(job, pending, entries);
-  if (!isTidy) await settleRolesAndStatuses(job, entries);
+  // What comes of a log of switches has its role already, and no status.
+  if (job.data.intervals.length > 0) await settleRolesAndStatuses(job, entries);
   // Every flag is decided by now, and a copy of each entry would only cost memory.
   return { entries: entries as LongList<IncomingEntry>, looseComments };
 }

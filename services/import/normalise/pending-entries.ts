@@ -10,18 +10,29 @@ export type PendingEntry = Omit<IncomingEntry, 'isPrimary'> & { isPrimary: boole
 export class PendingEntries {
   readonly all: PendingEntry[] | PackedList<PendingEntry>;
   readonly ofRow = new Map<string | null, PendingEntry[]>();
+  /** Whether they came in order of start, and nobody has two that are open. Most files' do. */
+  areTidy = true;
+  private lastStart: number;
+  private readonly openMembers = new Set<number>();
   private readonly paragraphsOf = new Map<PendingEntry, Set<string | null>>();
 
   constructor({ intervals, switches, comments, timedComments }: SourceData) {
     // Switches and comments hold on to entries and change them, which takes objects.
     const areHeld = switches.length + comments.length + timedComments.length > 0;
     this.all = intervals instanceof PackedList && !areHeld ? new PackedList() : [];
+    this.lastStart = switches.length > 0 ? Infinity : -Infinity;
     for (const { row } of comments) if (row !== null) this.ofRow.set(row, []);
   }
 
+  /** For the entry of an interval. */
   add(entry: PendingEntry, row: string | null | undefined): void {
     this.all.push(entry);
-    if (row) this.ofRow.get(row)?.push(entry);
+    if (row && this.ofRow.size > 0) this.ofRow.get(row)?.push(entry);
+    if (entry.startAt < this.lastStart) this.areTidy = false;
+    this.lastStart = entry.startAt;
+    if (entry.endAt !== null) return;
+    if (this.openMembers.has(entry.member)) this.areTidy = false;
+    this.openMembers.add(entry.member);
   }
 
   /** Adds a paragraph to each entry's notes, the same words only once. */

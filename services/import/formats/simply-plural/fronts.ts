@@ -1,7 +1,7 @@
 import type { SimplyPluralDump } from './dump';
 import type { LongListReading } from '../../file/json';
 import type { SourceComment, SourceData, SourceInterval } from '../../source-data';
-import { asId, asNumeral, asRows, asText, asTime, type Row } from '../toolkit';
+import { asId, asNumeral, asRows, asText, asTime, createSharedIds, type Row } from '../toolkit';
 
 /** Before this version of the app, who was fronting stood in `fronters` and not in the history. */
 const FIRST_VERSION_WITH_LIVE_ROWS = 149;
@@ -19,14 +19,15 @@ function readOldFronters(dump: SimplyPluralDump): SourceInterval[] {
   }));
 }
 
+const HISTORY_KEY = 'frontHistory';
 /** No JSON can hold this, so it tells an interval from a row. */
 const IS_READ = Symbol();
 
-function toInterval(row: Row): SourceInterval & { mark: symbol } {
+function toInterval(row: Row, memberId = asId): SourceInterval & { mark: symbol } {
   return {
     mark: IS_READ,
     id: asId(row._id),
-    member: asId(row.member),
+    member: memberId(row.member),
     start: asTime(row.startTime),
     end: row.live === true ? 'open' : asTime(row.endTime),
     status: row.customStatus ? asText(row.customStatus) : null,
@@ -34,13 +35,16 @@ function toInterval(row: Row): SourceInterval & { mark: symbol } {
 }
 
 /** Most rows need nothing else from the file, and take a third of the memory as intervals. */
-export const FRONT_HISTORY: LongListReading = {
-  key: 'frontHistory',
-  condense(item) {
-    const row = item as Row | null;
-    return row?._id && !row.custom && !row.comments ? toInterval(row) : item;
-  },
-};
+export function frontHistoryReading(): LongListReading {
+  const memberId = createSharedIds();
+  return {
+    key: HISTORY_KEY,
+    condense(item) {
+      const row = item as Row | null;
+      return row?._id && !row.custom && !row.comments ? toInterval(row, memberId) : item;
+    },
+  };
+}
 
 export async function readFronts(
   dump: SimplyPluralDump,
@@ -52,7 +56,7 @@ export async function readFronts(
   const customFrontIds = new Set(dump.customFronts.map((row) => asId(row._id)));
 
   const intervals = await dump.pace.map(
-    dump.collection(FRONT_HISTORY.key, 'frontEntries'),
+    dump.collection(HISTORY_KEY, 'frontEntries'),
     (row, index) => {
       const interval = row.mark === IS_READ ? (row as SourceInterval) : toInterval(row);
       if (interval.status) interval.status = dump.text(interval.status);

@@ -1,6 +1,6 @@
 import { readChat } from './chat';
 import { asCollection, createSimplyPluralData, SimplyPluralDump } from './dump';
-import { FRONT_HISTORY, readFronts } from './fronts';
+import { frontHistoryReading, readFronts } from './fronts';
 import { readGroups, readMembers } from './members';
 import { addPhotos, isPhotoZip } from './photos';
 import { readPolls } from './polls';
@@ -60,6 +60,6 @@ async function readZipWithoutData(zip: Zip): Promise<SourceData | null> {
 }
 
 export const simplyPlural: Format = {
-  json: { matches, read, longList: FRONT_HISTORY },
+  json: { matches, read, longList: frontHistoryReading },
   readZipWithoutData,
 };

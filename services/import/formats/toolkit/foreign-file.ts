@@ -5,7 +5,17 @@ import type { Pace } from '@/utils/pace';
 
 import type { Findings, RecordType } from '../../findings';
 import type { SourceData } from '../../source-data';
-import { asId, asList, asRows, asText, isRow, joinList, labelled, type Row } from '../../values';
+import {
+  asId,
+  asList,
+  asRows,
+  asText,
+  createSharedIds,
+  isRow,
+  joinList,
+  labelled,
+  type Row,
+} from '../../values';
 
 /** Rewrites an app's own marks in text as ours: a mention as `@Name`, a spoiler as `||text||`. */
 export type Markup = (text: string, file: ForeignFile) => string;
@@ -28,8 +38,8 @@ function countItems(value: unknown): number {
 /** Another app's file while it is read into `data`: what the parts of a reader share. */
 export class ForeignFile {
   readonly findings: Findings;
+  readonly memberId = createSharedIds();
   private readonly names = new Map<string | null, string | null>();
-  private readonly ids = new Map<string | null, string | null>();
   private readonly words = new Map<ParseKeys, string>();
 
   constructor(
@@ -71,13 +81,6 @@ export class ForeignFile {
     const key = asId(id);
     const name = asText(member.name)?.trim() || asText(member.display_name);
     if (key && !this.names.has(key)) this.names.set(key, name);
-  }
-
-  /** As `asId`, but one string for each member. JSON.parse gives every record its own copy. */
-  memberId(value: unknown): string | null {
-    const id = asId(value);
-    if (!this.ids.has(id)) this.ids.set(id, id);
-    return this.ids.get(id) ?? null;
   }
 
   isMember(id: string | null): boolean {

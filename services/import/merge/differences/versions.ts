@@ -87,12 +87,12 @@ class VersionMaker {
     return hash;
   }
 
-  ofRecords(kind: RecordKind): (record: Values) => string {
-    let version = '';
+  ofRecords(kind: RecordKind): (record: Values, firstToken?: string) => string {
+    let tokens: string[] = [];
     let all = 0;
     const add = (name: number, hash: number): void => {
       all = hashNumber(hash ^ name, all);
-      version += toToken(name, hash);
+      tokens.push(toToken(name, hash));
     };
     const { keyOf } = this;
     const adders = aspectsOf(kind).map(({ name, kind: fieldKind, read, readValue }) => {
@@ -109,12 +109,13 @@ class VersionMaker {
           add(nameHash, fieldKind === 'reference' ? this.hashOfKey(value) : hashOf(value));
       };
     });
-    return (record) => {
-      version = '';
+    return (record, firstToken = '') => {
+      tokens = [firstToken];
       all = 0;
       for (let place = 0; place < adders.length; place++) adders[place]!(record);
       this.texts = (this.texts + all) | 0;
-      return version;
+      // Joining gives one flat string, where adding would keep two for each token.
+      return tokens.join('');
     };
   }
 
@@ -125,7 +126,7 @@ class VersionMaker {
       const hash = hashTimes(entry, this.memberHashes[entry.member]!);
       this.outline = (this.outline + (hash ^ role)) | 0;
       return entry.status || entry.notes
-        ? toToken(role, hash) + ofWords(entry)
+        ? ofWords(entry, toToken(role, hash))
         : toToken(role, hash);
     };
   }
