@@ -21,7 +21,7 @@ export class PackedList<T> {
     if (++this.length % BLOCK_LENGTH === 0) this.blocks.push(this.lastBlock.splice(0).map(pack));
   }
 
-  /** A copy, and so only for reading. */
+  /** Only for reading, since it is mostly a copy. */
   at(index: number): T | undefined {
     if (index >= this.length) return undefined;
     const block = this.blocks[Math.floor(index / BLOCK_LENGTH)] ?? this.lastBlock;

@@ -24,6 +24,7 @@ import type { SourceData } from './source-data';
 import { watchRecords } from './watch-records';
 import { storeImportedPhoto } from './write/photos';
 import { type StoredPhotos, writeRecords } from './write/records';
+import { withSmallCache } from './write/small-cache';
 import { Writer } from './write/writer';
 
 /** Screens show `preview` and `choices`, and hand the whole to `runImport`. */
@@ -130,11 +131,8 @@ function commit(
       await forgetFrontUndo(session);
       await clearRecords(session, incoming.own ? [] : PERSONAL_TABLES);
     }
-    await writeRecords(
-      new Writer(session, incoming, decisions, context.newId, pace),
-      photos,
-      context.now(),
-    );
+    const writer = new Writer(session, incoming, decisions, context.newId, pace);
+    await withSmallCache(session, () => writeRecords(writer, photos, context.now()));
     pace.checkCancelled();
   });
 }

@@ -89,7 +89,11 @@ export async function readBlock(
 }
 
 /** What one import would write for so many records that it brought, but for their ids. */
-export type Brought = (length: number) => { keys: string[]; versions: string[]; origin: number };
+export type ExpectedLinks = (length: number) => {
+  keys: string[];
+  versions: string[];
+  origin: number;
+};
 
 /**
  * The ids of a block's records, if it says just this and they are all still here. It compares whole
@@ -99,15 +103,16 @@ export async function readIfUnchanged(
   { rows }: Session,
   collection: Collection,
   id: number,
-  brought: Brought,
+  expected: ExpectedLinks,
 ): Promise<string[] | null> {
+  // Trimming leaves nothing of a list in which every outcome is `brought`.
   const [[length = 0] = []] = await rows<[number]>(
     `SELECT json_array_length(outcome) FROM import_links
      WHERE id = ? AND guessed_end IS NULL AND trim(outcome, '[,${LINK_OUTCOME.brought}]') = ''`,
     [id],
   );
   if (length === 0) return null;
-  const { keys, versions, origin } = brought(length);
+  const { keys, versions, origin } = expected(length);
   const [row] = await rows<[string]>(
     `SELECT record_id FROM import_links
      WHERE id = ? AND external_id = ? AND version = ? AND origin = ? AND record_id =

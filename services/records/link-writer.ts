@@ -3,7 +3,7 @@ import type { ImportLink } from '@/types/import-link';
 import { type LinkList, listBlocks, readBlock, readBlockJson, writeBlock } from './link-blocks';
 import type { Session } from '../database/database';
 
-/** Adds blocks to one list of links. `finish` removes the earlier links that have the same keys. */
+/** Adds to one list of links, each key only once. `finish` removes the earlier links of those keys. */
 export class LinkWriter {
   /** The block of each key that was there before the first change. */
   private blockOf: Map<string, number> | undefined;
@@ -41,5 +41,25 @@ export class LinkWriter {
       for (const key of JSON.parse(externalId!) as string[]) blockOf.set(key, id);
     }
     return blockOf;
+  }
+}
+
+/** For links that came from a file, which may have been edited. Of each key, the first stays. */
+export async function dropRepeatedKeys(session: Session, list: LinkList): Promise<void> {
+  const repeated = await session.rows(
+    `SELECT 1 FROM import_links, json_each(external_id) link WHERE source = ? AND record_type = ?
+     GROUP BY link.value HAVING count(*) > 1 LIMIT 1`,
+    [list.source, list.collection],
+  );
+  if (repeated.length === 0) return;
+  const seen = new Set<string>();
+  for (const id of await listBlocks(session, list)) {
+    const links = await readBlock(session, list.collection, id);
+    await writeBlock(
+      session,
+      list,
+      links.filter(({ key }) => !seen.has(key) && seen.add(key)),
+      id,
+    );
   }
 }

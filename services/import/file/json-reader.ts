@@ -12,7 +12,8 @@ import { checkSize, unreadable } from './unreadable';
 /** How much of a long list is parsed at once. Longer strings would cost the collector far more. */
 const WINDOW = 2 ** 15;
 const WIDEST_WINDOW = 2 ** 18;
-const NOT_SPACE = /[^ \t\r\n]/g;
+/** A byte order mark counts as a space. */
+const NOT_SPACE = /[^ \t\r\n\ufeff]/g;
 const AFTER_LITERAL = /[\s,\]}]/g;
 const QUOTE_OR_BRACKET = /["[\]{}]/g;
 /** An object's opening brace and first key. */

@@ -34,7 +34,7 @@ async function* decodePieces(content: Content, pace: Pace): AsyncGenerator<strin
 async function* decodeDocument(content: Content, pace: Pace): AsyncGenerator<string> {
   const isUtf8 = decoderFor(await readHead(content, pace)).encoding === 'utf-8';
   const text = isUtf8 && (await content.file?.text?.());
-  if (text) yield text.startsWith('\ufeff') ? text.slice(1) : text;
+  if (text) yield text;
   else yield* decodePieces(content, pace);
 }
 

@@ -10,7 +10,7 @@ import type { CarriedLink, CarriedLinks, Incoming, Keyed } from '../incoming';
 import { type Link, NO_RECORD, unstoredLink, wasBrought } from './links';
 import { ListPlan } from './list-plan';
 import type { StoredRecords } from './stored-records';
-import { matchUnchanged, type Said } from './unchanged-records';
+import { matchUnchanged, type ListInFile } from './unchanged-records';
 
 type Reading = { stored: StoredRecords; incoming: Incoming; pace: Pace };
 
@@ -118,17 +118,17 @@ export type LinkedList = {
   changedNamesakes: number[];
 };
 
-/** Members are matched without `said`, since it is they who tell the file's origin. */
+/** Members are matched without `inFile`, since it is they who tell the file's origin. */
 export async function matchByLink(
   reading: Reading,
   collection: Collection,
-  said?: Said,
+  inFile?: ListInFile,
 ): Promise<LinkedList> {
   const { stored, incoming, pace } = reading;
   const records: LongList<Keyed> = incoming[collection];
   const linkList = { source: incoming.source, collection };
-  const { list, others } = said
-    ? await matchUnchanged(stored, linkList, records, said)
+  const { list, others } = inFile
+    ? await matchUnchanged(stored, linkList, records, inFile)
     : { list: new ListPlan(records.length), others: await stored.links(linkList) };
   const { unchangedIds } = list;
   const links = await linksByKey(reading, linkList, others, () => records, unchangedIds);
@@ -144,7 +144,7 @@ export async function matchByLink(
       if (!link) return;
       // In our own export, the same id is the same record, however it came here.
       if (incoming.own && link.recordId === key && !wasBrought(link))
-        link.outcome = LINK_OUTCOME.brought;
+        Object.assign(link, { outcome: LINK_OUTCOME.brought, isStored: false });
       list.setLink(index, link);
       follow(list, index, link);
       links.delete(key);

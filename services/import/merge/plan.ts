@@ -50,8 +50,8 @@ async function followLinks(
   const standing = await findStanding(stored, incoming, linked.members.list, versions);
   const lists = {} as Planning['lists'];
   for (const collection of COLLECTIONS) {
-    const said = { versions: versions[collection], origin: standing.origin };
-    linked[collection] ??= await matchByLink(reading, collection, said);
+    const inFile = { versions: versions[collection], origin: standing.origin };
+    linked[collection] ??= await matchByLink(reading, collection, inFile);
     lists[collection] = linked[collection].list;
   }
   const planning: Planning = {

@@ -7,13 +7,13 @@ import {
   listBlocks,
   readBlock,
   readIfUnchanged,
-  type Brought,
+  type ExpectedLinks,
 } from '@/services/records/link-blocks';
 import type { Pace } from '@/utils/pace';
 
 type StoredBlock = {
   read(): Promise<FoundLink[]>;
-  readIfUnchanged(brought: Brought): Promise<string[] | null>;
+  readIfUnchanged(expected: ExpectedLinks): Promise<string[] | null>;
 };
 
 /** What is here, as the merge reads it. Replace plans against nothing, so it has no session. */
@@ -34,7 +34,7 @@ export class StoredRecords {
     for (const id of await listBlocks(session, list)) {
       yield {
         read: () => readBlock(session, list.collection, id),
-        readIfUnchanged: (brought) => readIfUnchanged(session, list.collection, id, brought),
+        readIfUnchanged: (expected) => readIfUnchanged(session, list.collection, id, expected),
       };
       await pace.breathe();
     }

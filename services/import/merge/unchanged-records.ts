@@ -9,14 +9,14 @@ import { ListPlan } from './list-plan';
 import type { StoredRecords } from './stored-records';
 
 /** What the file says of one list, as its links would remember it. */
-export type Said = { versions: string[]; origin: number };
+export type ListInFile = { versions: string[]; origin: number };
 
 /** Starts a list's plan, and gives the links that are still to be followed one by one. */
 export async function matchUnchanged(
   stored: StoredRecords,
   linkList: LinkList,
   records: LongList<Keyed>,
-  { versions, origin }: Said,
+  { versions, origin }: ListInFile,
 ): Promise<{ list: ListPlan; others: Link[] }> {
   const list = new ListPlan(records.length, (index, id) => ({
     ...unstoredLink(records.at(index)!.key, id, LINK_OUTCOME.brought),

@@ -43,8 +43,9 @@ function cutStatus({ findings }: Job, entry: PendingEntry, status: string): void
 
 async function settleRolesAndStatuses(job: Job, entries: LongList<PendingEntry>): Promise<void> {
   let primaryUntil = -Infinity;
-  await job.pace.each(entries, ({ startAt, endAt, isPrimary, status }, index) => {
-    isPrimary ??= toChange(entries, index).isPrimary = startAt >= primaryUntil;
+  await job.pace.each(entries, ({ startAt, endAt, isPrimary: stated, status }, index) => {
+    const isPrimary = stated ?? startAt >= primaryUntil;
+    if (stated === null) toChange(entries, index).isPrimary = isPrimary;
     if (isPrimary && (endAt ?? Infinity) > primaryUntil) primaryUntil = endAt ?? Infinity;
     if (status !== null && status.length > MAX_LENGTH.status) {
       cutStatus(job, toChange(entries, index), status);

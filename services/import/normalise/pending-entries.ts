@@ -20,6 +20,7 @@ export class PendingEntries {
     // Switches and comments hold on to entries and change them, which takes objects.
     const areHeld = switches.length + comments.length + timedComments.length > 0;
     this.all = intervals instanceof PackedList && !areHeld ? new PackedList() : [];
+    // The entries of switches come first, and any interval has to be sorted in among them.
     this.lastStart = switches.length > 0 ? Infinity : -Infinity;
     for (const { row } of comments) if (row !== null) this.ofRow.set(row, []);
   }

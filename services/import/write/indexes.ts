@@ -1,8 +1,4 @@
 import type { Session } from '@/services/database/database';
-import { USUAL_CACHE } from '@/services/database/driver';
-
-/** SQLite sorts an index in as much memory again as its cache has. */
-const SMALL_CACHE = 'PRAGMA cache_size = -6000';
 
 /**
  * Fills a table, and if it held fewer rows than it gets builds its indexes anew, which is far quicker
@@ -20,11 +16,6 @@ export async function withIndexesBuiltLast(
     [table, newRows],
   );
   for (const [name] of indexes) await rows(`DROP INDEX "${name}"`);
-  await rows(SMALL_CACHE);
-  try {
-    await fill();
-    for (const [, definition] of indexes) await rows(definition);
-  } finally {
-    await rows(USUAL_CACHE);
-  }
+  await fill();
+  for (const [, definition] of indexes) await rows(definition);
 }

@@ -3,7 +3,7 @@ import { insertFromJson } from '@/services/database/bulk';
 import { importFiles } from '@/services/database/schema';
 import { fieldsOf } from '@/services/records/fields';
 import { writeBlock } from '@/services/records/link-blocks';
-import { LinkWriter } from '@/services/records/link-writer';
+import { dropRepeatedKeys, LinkWriter } from '@/services/records/link-writer';
 import { type Collection, COLLECTIONS, type ImportLink, LINK_OUTCOME } from '@/types/import-link';
 
 import type { CarriedLink, CarriedLinks, IncomingEntry, Keyed } from '../incoming';
@@ -24,6 +24,8 @@ async function writeCarried(writer: Writer, carried: CarriedLinks): Promise<void
   };
   for (const batch of carried.batches)
     await writer.send(batch.read(), toLink, (links) => writeBlock(writer.session, carried, links));
+  if (carried.batches.some(({ length }) => length > 0))
+    await dropRepeatedKeys(writer.session, carried);
 }
 
 /** Gives each record's link, or null where it has none or is to say what it says already. */
@@ -76,7 +78,12 @@ async function writeListLinks(writer: Writer, collection: Collection): Promise<v
   const { session, incoming, decisions } = writer;
   const { rewrittenLinks, forgottenKeys, firstChanged } = decisions.lists[collection];
   const stored = new LinkWriter(session, { source: incoming.source, collection });
-  const add = (links: ImportLink[]): Promise<void> => stored.add(links);
+  const others = new Map(rewrittenLinks);
+  const add = (links: ImportLink[]): Promise<void> => {
+    // A record's own link counts before another with its key.
+    if (others.size > 0) for (const { key } of links) others.delete(key);
+    return stored.add(links);
+  };
   await stored.forget(forgottenKeys);
   await writer.send<Keyed, ImportLink>(
     incoming[collection],
@@ -85,7 +92,7 @@ async function writeListLinks(writer: Writer, collection: Collection): Promise<v
     firstChanged,
   );
   await writer.send(
-    [...rewrittenLinks.values()],
+    [...others.values()],
     (link) => ({ ...link, origin: link.origin ?? decisions.standing.origin }),
     add,
   );

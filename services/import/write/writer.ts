@@ -9,6 +9,7 @@ import type { LongList } from '@/utils/packed-list';
 import type { Incoming, Keyed } from '../incoming';
 import { columnList, PartRows, rowMaker } from './rows';
 import type { Decisions } from '../merge/plan';
+import { StoredRecords } from '../merge/stored-records';
 
 /** Gives new records their ids, and writes lists of them in bulk. */
 export class Writer {
@@ -33,18 +34,36 @@ export class Writer {
     this.itemsInAll = 2 * records + links + decisions.history.written.length;
   }
 
-  /** Records of our own exports keep their ids, unless the user wants a second of someone here. */
+  /** The ids that new records of our own export have, and that records here will keep. */
+  private async idsInUse(collection: Collection): Promise<Set<string>> {
+    const { lists, history } = this.decisions;
+    const { table } = RECORDS[collection];
+    const stored = new StoredRecords(this.session, this.pace);
+    const inUse = new Set<string>();
+    if (!(await stored.hasAny(table))) return inUse;
+    const wanted: string[] = [];
+    await this.pace.each<Keyed>(
+      this.incoming[collection],
+      ({ key }, index) => lists[collection].isNew(index) && wanted.push(key),
+    );
+    await stored.eachWith<[string]>({ table, columns: 'id' }, wanted, ([id]) => inUse.add(id));
+    if (collection !== 'frontEntries') return inUse;
+    for (const id of history.removedIds) inUse.delete(id);
+    for (const { id } of history.written) inUse.add(id);
+    return inUse;
+  }
+
+  /** Records of our own exports keep their ids, unless a changed match makes a second of one. */
   async assignIds(): Promise<void> {
     const keepsIds = this.incoming.source === OWN_SOURCE;
-    const existing = keepsIds ? await this.session.rows<[string]>('SELECT id FROM members') : [];
-    const membersHere = new Set(existing.map(([id]) => id));
     for (const collection of COLLECTIONS) {
       const { fates, ids: matched, formerIds } = this.decisions.lists[collection];
       const records: LongList<Keyed> = this.incoming[collection];
+      const inUse = keepsIds ? await this.idsInUse(collection) : null;
       const ids = matched.slice();
       const newId = (index: number): string => {
         const key = keepsIds && records.at(index)!.key;
-        return key && !(collection === 'members' && membersHere.has(key)) ? key : this.newId();
+        return key && !inUse?.has(key) ? key : this.newId();
       };
       await this.pace.each(fates, (fate, index) => {
         if (fate !== 'alreadyHere') ids[index] = fate === 'new' ? newId(index) : null;

@@ -14,7 +14,10 @@ const BY_KIND: Record<Exclude<FieldKind, 'json'>, z.ZodType> = {
   text: z.string(),
   integer: z.int(),
   flag: z.boolean(),
-  time: z.string().transform(Date.parse).pipe(z.number().min(YEARS.first).max(YEARS.last)),
+  time: z.codec(z.string(), z.number().min(YEARS.first).max(YEARS.last), {
+    decode: (text) => Date.parse(text),
+    encode: (time) => new Date(time).toISOString(),
+  }),
   photo: z.string(),
   // One that leads nowhere is dealt with when the record is placed.
   reference: z.unknown().optional(),

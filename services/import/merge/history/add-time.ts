@@ -41,6 +41,7 @@ function addPieces(merge: HistoryMerge, index: number, spans: TimeRange[], roles
   const keepsId =
     incoming.source === OWN_SOURCE &&
     own.length === 0 &&
+    !here.has(entry.key) &&
     !(link?.isAlive && link.recordId === entry.key);
 
   spans.forEach(({ from, to }, place) => {
