@@ -38,6 +38,20 @@ describe('a front left running in the app that they left', () => {
     expect(await historyOf(context)).toEqual(['Ash 1-10', 'Bo 10-20', 'Cy 20-']);
   });
 
+  it.each([
+    ['its date', 30, 'Bo 10-30'],
+    ['its latest entry', null, 'Bo 10-20'],
+  ])('ends the front of a file that is right, but old by %s', async (_, exported, entry) => {
+    await add(context, switchLog([[1, 'Ash']]));
+    const entries = [
+      ['Bo', 10],
+      ['Cy', 15, 20],
+    ];
+    const old = entryList(entries, { at: exported });
+    await add(context, old, { ...AS_PRESELECTED, front: 'take-file' });
+    expect(await historyOf(context)).toEqual(['Ash 1-10', entry, '+Cy 15-20']);
+  });
+
   it('can be answered otherwise by importing the file again', async () => {
     await add(context, left);
     await add(context, next, { front: 'keep-here' });

@@ -62,6 +62,9 @@ function createRunningRule(
   const isFresh = choices.running
     ? choices.running === 'keep'
     : now - incoming.fileTime < FRESH_FOR;
+  // An undated log may be from today however old its last switch, so the user's word decides.
+  const isVouchedFor =
+    takesFile && choices.running === null && incoming.isUndated && incoming.isSwitchLog;
   const laterSwitch = firstLaterSwitchHere(merge);
   const likeliestEnd = endIfNotRunning(merge);
   const knowsOurFront =
@@ -77,9 +80,7 @@ function createRunningRule(
       return leadsIn ? 'preselected' : 'offered';
     }
     if (!takesFile && !isAgreed) return 'no';
-    // To say that the file is right about who is fronting is to say that its fronts run on.
-    const isConfirmed =
-      takesFile && choices.running === null && likeliestEnd(index) >= incoming.fileTime;
+    const isConfirmed = isVouchedFor && likeliestEnd(index) >= incoming.fileTime;
     return (isFresh || isConfirmed) && (knowsOurFront || laterSwitch === Infinity)
       ? 'preselected'
       : 'offered';
