@@ -55,35 +55,26 @@ export class Pace {
   }
 
   /** `forEach` for a list of any length, from a place on. */
-  each<T>(items: LongList<T>, visit: (item: T, index: number) => void, from = 0): Promise<void> {
-    return this.inRuns(from, items.length, (index, stop) => {
+  async each<T>(
+    items: LongList<T>,
+    visit: (item: T, index: number) => void,
+    from = 0,
+  ): Promise<void> {
+    for (let index = from, { length } = items; index < length;) {
+      const stop = Math.min(index + ITEMS_PER_LOOK, length);
       if (items instanceof PackedList)
         for (; index < stop; index++) visit(items.at(index) as T, index);
       else for (; index < stop; index++) visit(items[index] as T, index);
-    });
+      if (this.isRestDue()) await this.breathe();
+      else this.checkCancelled();
+    }
   }
 
   /** `map` for a list of any length. */
   async map<T, U>(items: LongList<T>, convert: (item: T, index: number) => U): Promise<U[]> {
-    const all = new Array<U>(items.length);
-    await this.inRuns(0, items.length, (index, stop) => {
-      if (items instanceof PackedList)
-        for (; index < stop; index++) all[index] = convert(items.at(index) as T, index);
-      else for (; index < stop; index++) all[index] = convert(items[index] as T, index);
-    });
-    return all;
-  }
-
-  private async inRuns(
-    from: number,
-    to: number,
-    run: (start: number, stop: number) => void,
-  ): Promise<void> {
-    for (let start = from; start < to; start += ITEMS_PER_LOOK) {
-      run(start, Math.min(start + ITEMS_PER_LOOK, to));
-      if (this.isRestDue()) await this.breathe();
-      else this.checkCancelled();
-    }
+    const converted = new Array<U>(items.length);
+    await this.each(items, (item, index) => (converted[index] = convert(item, index)));
+    return converted;
   }
 
   private isRestDue(): boolean {
