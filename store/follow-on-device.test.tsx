@@ -15,12 +15,9 @@ import { takeSnapshot } from '@/testing/snapshots';
 import { loadWidgetCard } from './follow-on-device';
 
 const { frontDisplay: display, reminderScheduler: scheduler } = phone;
-const eventually = (check) => waitFor(check);
-const widgetReads = (headline) => eventually(() => expect(display.widget?.headline).toBe(headline));
+const widgetReads = (headline) => waitFor(() => expect(display.widget?.headline).toBe(headline));
 const reminderTexts = (...texts) =>
-  eventually(() =>
-    expect([...scheduler.scheduled.values()].map(({ text }) => text)).toEqual(texts),
-  );
+  waitFor(() => expect([...scheduler.scheduled.values()].map(({ text }) => text)).toEqual(texts));
 
 async function openWithAshFronting(settings = {}) {
   display.permission = scheduler.permission = 'granted';
@@ -108,28 +105,28 @@ test('reminders are set again in a new time zone, which Date may not have notice
   schedule.mockClear();
   act(() => setAppState('background'));
   act(() => setAppState('active'));
-  await eventually(() => expect(schedule).toHaveBeenCalledTimes(1));
+  await waitFor(() => expect(schedule).toHaveBeenCalledTimes(1));
   zone.mockRestore();
 });
 
 test('the activity is renewed each time that the app comes back', async () => {
   await openWithAshFronting({ lockScreenActivity: true });
-  await eventually(() => expect(display.renewals).toBe(1));
+  await waitFor(() => expect(display.renewals).toBe(1));
   act(() => setAppState('background'));
   act(() => setAppState('active'));
-  await eventually(() => expect(display.renewals).toBe(2));
+  await waitFor(() => expect(display.renewals).toBe(2));
   expect(display.widgetUpdates).toBe(1);
 });
 
 test('a renewal that falls under Face ID’s prompt is made once the prompt has gone', async () => {
   await openWithAshFronting({ lockScreenActivity: true });
-  await eventually(() => expect(display.renewals).toBe(1));
+  await waitFor(() => expect(display.renewals).toBe(1));
   const shown = jest.spyOn(display, 'showActivity');
   act(() => ['background', 'active', 'inactive'].forEach(setAppState));
-  await eventually(() => expect(shown).toHaveBeenCalled());
+  await waitFor(() => expect(shown).toHaveBeenCalled());
   expect(display.renewals).toBe(1);
   act(() => setAppState('active'));
-  await eventually(() => expect(display.renewals).toBe(2));
+  await waitFor(() => expect(display.renewals).toBe(2));
 });
 
 test('reminders are set again on coming back from Android’s alarm settings', async () => {
@@ -149,7 +146,7 @@ test('in Settings, the activity is off until turned on, and the lock hides names
   await press('Settings');
 
   await press(/^Show on the lock screen/);
-  await eventually(() => expect(display.activity?.headline).toBe('Ash'));
+  await waitFor(() => expect(display.activity?.headline).toBe('Ash'));
   await press(/^Biometric lock/);
   await widgetReads('Open to see more');
   expect(JSON.stringify([display.widget, display.activity])).not.toContain('Ash');
